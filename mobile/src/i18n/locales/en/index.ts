@@ -1,0 +1,39 @@
+import { assets } from './assets';
+import { budgets } from './budgets';
+import { cards } from './cards';
+import { categories } from './categories';
+import { common } from './common';
+import { currencies } from './currencies';
+import { entry } from './entry';
+import { errors } from './errors';
+import { home } from './home';
+import { kit } from './kit';
+import { ledger } from './ledger';
+import { lock } from './lock';
+import { onboarding } from './onboarding';
+import { recurring } from './recurring';
+import { settings } from './settings';
+import { signIn } from './sign-in';
+import { sync } from './sync';
+import { travel } from './travel';
+
+export const en = {
+  assets,
+  budgets,
+  cards,
+  categories,
+  common,
+  currencies,
+  entry,
+  errors,
+  home,
+  kit,
+  ledger,
+  lock,
+  onboarding,
+  recurring,
+  settings,
+  signIn,
+  sync,
+  travel,
+};
