@@ -1,0 +1,48 @@
+const moduleNameMapper = {
+  '^@family-ledger/core$': '<rootDir>/../core/src/index.ts',
+  '^uuid$': require.resolve('uuid'),
+  '\\.css$': '<rootDir>/test/empty.js',
+};
+const plainNodeTests = '<rootDir>/src/services/(?!device/).*\\.test\\.ts$';
+const sourceOnlyPackages = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@sentry',
+  '@gluestack-ui',
+  '@shopify/flash-list',
+  'nativewind',
+];
+
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/src'],
+  moduleNameMapper,
+  testPathIgnorePatterns: [plainNodeTests],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${sourceOnlyPackages.join('|')})`,
+    '/node_modules/react-native-(reanimated|worklets)/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+  setupFiles: ['<rootDir>/test/hermes.js', '<rootDir>/test/native-modules.js'],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    phone('ios'),
+    phone('android'),
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      roots: ['<rootDir>/src'],
+      moduleNameMapper,
+      testRegex: 'src/services/(?!device/).*\\.test\\.ts$',
+      transform: { '\\.tsx?$': ['ts-jest', { tsconfig: '<rootDir>/test/tsconfig.json' }] },
+    },
+  ],
+};
