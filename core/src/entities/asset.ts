@@ -1,0 +1,22 @@
+import type { Day } from '../calendar/days';
+import type { Currency } from '../money/currencies';
+import { Checked, currency, day, flag, money, name, oneOf, uuid } from './checks';
+import { LedgerRow, NO_CURRENCY } from './ledger-row';
+
+export const ASSET_KINDS = ['cash', 'savings', 'investment', 'real_estate'] as const;
+export type AssetKind = (typeof ASSET_KINDS)[number];
+
+export class AssetAccount extends LedgerRow {
+  @Checked(uuid) owner_id: string = '';
+  @Checked(name) name: string = '';
+  @Checked(oneOf(ASSET_KINDS)) kind: AssetKind = 'cash';
+  @Checked(currency) currency: Currency = NO_CURRENCY;
+  @Checked(flag) archived: boolean = false;
+}
+
+/** An account's balance on a day, in the account's currency. */
+export class AssetSnapshot extends LedgerRow {
+  @Checked(uuid) account_id: string = '';
+  @Checked(day) as_of: Day = '';
+  @Checked(money('balance')) balance: string = '';
+}

@@ -1,0 +1,16 @@
+import { v5 } from 'uuid';
+import type { Day, Month } from '../calendar/days';
+
+// These ids are stored on every phone and backend: changing the namespace or a key's spelling would make twins.
+const NAMESPACE = '6f0c5a52-8d1b-4c7e-9a44-2b7d3e91f6a8';
+const derive = (...key: (string | number)[]): string => v5(key.join('/'), NAMESPACE);
+
+export const budgetId = (categoryId: string, month: Month): string => derive('budget', categoryId, month);
+
+export const snapshotId = (accountId: string, day: Day): string => derive('snapshot', accountId, day);
+
+export const recurringEntryId = (ruleId: string, month: Month): string => derive('recurring', ruleId, month);
+
+/** The first share has the purchase's own id, so splitting an entry and editing it unsplit meet on one row. */
+export const shareId = (purchaseId: string, number: number): string =>
+  number === 1 ? purchaseId : derive('share', purchaseId, number);

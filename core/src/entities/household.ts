@@ -1,0 +1,74 @@
+import type { Timestamp } from '../calendar/timestamps';
+import type { Currency } from '../money/currencies';
+import { Checked, currency, must, name } from './checks';
+import { type LedgerRow, NO_CURRENCY } from './ledger-row';
+
+export interface Household extends LedgerRow {
+  name: string;
+  home_currency: Currency;
+  invite_code: string;
+  owner_id: string;
+  created_at: Timestamp;
+}
+
+/** `id` is the user's id. A former member is a tombstone, with no name once their account is deleted. */
+export interface Member extends LedgerRow {
+  user_id: string;
+  display_name: string | null;
+  color: Tone;
+  role: 'owner' | 'member';
+  joined_at: Timestamp;
+  /** True from a restore until the owner confirms this member. */
+  awaiting_confirmation: boolean;
+}
+
+/** The colours of avatars and category discs, by name. Members get them in this order; the theme gives the values. */
+export const TONES = [
+  'pink',
+  'sky',
+  'green',
+  'purple',
+  'amber',
+  'teal',
+  'red',
+  'blue',
+  'orange',
+  'indigo',
+  'gray',
+] as const;
+export type Tone = (typeof TONES)[number];
+
+/** No 0, O, 1, I or L, which are easily mistaken for one another. */
+export const INVITE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+export const INVITE_LENGTH = 6;
+
+export const normalizeInviteCode = (typed: string): string =>
+  typed.normalize('NFKC').replace(/[\s-]/g, '').toUpperCase();
+
+export const normalizeEmail = (typed: string): string => typed.normalize('NFKC').trim().toLowerCase();
+
+export const isPin = (typed: string): boolean => /^\d{4,6}$/.test(typed);
+
+const isInviteCode = (value: unknown) => typeof value === 'string' && /^[A-Z0-9]{6}$/.test(normalizeInviteCode(value));
+
+const isEmail = (value: unknown) =>
+  typeof value === 'string' &&
+  value.length <= 254 &&
+  /^[\w.!#$%&'*+/=?^`{|}~-]+@[a-z0-9-]+(\.[a-z0-9-]+)+$/.test(normalizeEmail(value));
+
+export class SignInRequest {
+  @Checked(must(isEmail, 'email_invalid')) email: string = '';
+}
+
+export class MemberName {
+  @Checked(name) display_name: string = '';
+}
+
+export class NewHousehold extends MemberName {
+  @Checked(name) name: string = '';
+  @Checked(currency) home_currency: Currency = NO_CURRENCY;
+}
+
+export class JoinRequest extends MemberName {
+  @Checked(must(isInviteCode, 'invite_code_invalid')) invite_code: string = '';
+}

@@ -1,0 +1,67 @@
+import type { Day } from '../calendar/days';
+import type { Timestamp } from '../calendar/timestamps';
+import type { Currency } from '../money/currencies';
+import { isDecimal } from '../money/fraction';
+import type { Rate } from '../money/rates';
+import { shareNumber } from './card';
+import {
+  Checked,
+  currency,
+  day,
+  flag,
+  money,
+  must,
+  note,
+  oneOf,
+  optional,
+  rate,
+  shape,
+  timestamp,
+  uuid,
+} from './checks';
+import { type AsSet, LedgerRow, NO_CURRENCY } from './ledger-row';
+
+export const ENTRY_TYPES = ['expense', 'income', 'transfer'] as const;
+export type EntryType = (typeof ENTRY_TYPES)[number];
+
+export const TRIP_SEGMENTS = ['flight', 'lodging', 'on_trip', 'statement'] as const;
+export type TripSegment = (typeof TRIP_SEGMENTS)[number];
+
+/** The price that an entry had before it was checked against a card statement. */
+export interface Estimate {
+  home_amount: string;
+  rate: Rate | null;
+}
+
+/** An entry of the ledger. */
+export class Transaction extends LedgerRow {
+  @Checked(uuid) member_id: string = '';
+  @Checked(oneOf(ENTRY_TYPES)) type: EntryType = '' as EntryType;
+  @Checked(money('entry')) amount: string = '';
+  @Checked(currency) currency: Currency = NO_CURRENCY;
+  @Checked(day) occurred_on: Day = '';
+  @Checked(note) note: string = '';
+  @Checked(timestamp) created_at: Timestamp = '';
+
+  /** The home currency that the figures below are in. */
+  @Checked(currency) home_currency: Currency = NO_CURRENCY;
+  @Checked(optional(money('home', 'home_currency'))) home_amount: string | null = null;
+  @Checked(optional(must((value) => isDecimal(value) && /^\d{1,10}(\.|$)/.test(value), 'rate_invalid')))
+  rate_to_home: string | null = null;
+  @Checked(optional(rate)) rate: Rate | null = null;
+  @Checked(flag) statement_checked: boolean = false;
+  @Checked(optional(shape({ home_amount: money('home'), rate: optional(rate) }))) estimate: Estimate | null = null;
+  as_set: AsSet<Transaction, 'home_amount' | 'rate_to_home' | 'rate' | 'estimate'> | null = null;
+
+  @Checked(optional(uuid)) category_id: string | null = null;
+  @Checked(optional(uuid)) card_id: string | null = null;
+  @Checked(optional(uuid)) recurring_id: string | null = null;
+  @Checked(optional(uuid)) trip_id: string | null = null;
+  @Checked(optional(oneOf(TRIP_SEGMENTS))) trip_segment: TripSegment | null = null;
+
+  @Checked(optional(uuid)) installment_id: string | null = null;
+  /** On a share: it is number `share_number` of `share_count`, counted from 1, of a purchase made on `purchased_on`. */
+  @Checked(shareNumber) share_number: number | null = null;
+  @Checked(shareNumber) share_count: number | null = null;
+  @Checked(optional(day)) purchased_on: Day | null = null;
+}

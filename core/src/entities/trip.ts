@@ -1,0 +1,23 @@
+import type { Day } from '../calendar/days';
+import type { Currency } from '../money/currencies';
+import { Checked, currency, day, money, name, notBefore, optional, rateFigure, shape } from './checks';
+import { type AsSet, LedgerRow, NO_CURRENCY } from './ledger-row';
+
+/** Money changed for the trip: `to` of the home currency bought `from` of `currency`. */
+export interface CashRate {
+  currency: Currency;
+  from: string;
+  to: string;
+}
+
+/** Its status is not stored: `tripStatus` derives it from the dates. */
+export class Trip extends LedgerRow {
+  @Checked(name) name: string = '';
+  @Checked(day) start_on: Day = '';
+  @Checked(notBefore('start_on', day)) end_on: Day = '';
+  @Checked(currency) local_currency: Currency = NO_CURRENCY;
+  @Checked(optional(money('budget', 'home_currency'))) budget: string | null = null;
+  @Checked(optional(shape({ currency, from: rateFigure, to: rateFigure }))) cash_rate: CashRate | null = null;
+  @Checked(currency) home_currency: Currency = NO_CURRENCY;
+  as_set: AsSet<Trip, 'budget' | 'cash_rate'> | null = null;
+}

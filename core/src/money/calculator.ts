@@ -1,0 +1,55 @@
+import type { Parsed } from '../errors';
+import { type Currency, decimalsOf } from './currencies';
+import { type Fraction, fraction, over, plus, roundHalfUp, times } from './fraction';
+import { fromMinor, moneyError } from './money';
+
+export const OPERATORS = ['+', '−', '×', '÷'] as const;
+export type Operator = (typeof OPERATORS)[number];
+export type Digit = '0' | '1' | '2' | '3' | '4' | '5' | '6' | '7' | '8' | '9';
+export type CalculatorKey = Digit | Operator | '00' | '.' | 'backspace' | 'clear';
+
+const MAX_DIGITS = 12;
+const MAX_LENGTH = 80;
+const OPERATOR = /([+−×÷])/;
+
+/** Splits what has been keyed in, such as "1200+350×2", into numbers and operators. */
+export const tokensOf = (keyed: string): string[] => keyed.split(OPERATOR).filter(Boolean);
+
+export const hasOperator = (keyed: string): boolean => OPERATOR.test(keyed);
+
+/** What the keypad holds after one more key. A key that makes no sense there changes nothing. */
+export function pressKey(keyed: string, key: CalculatorKey, currency: Currency): string {
+  if (key === 'clear') return '';
+  if (key === 'backspace') return keyed.slice(0, -1);
+  if (key === '00') return pressKey(pressKey(keyed, '0', currency), '0', currency);
+  if (keyed.length >= MAX_LENGTH) return keyed;
+  if (OPERATOR.test(key)) return keyed && keyed.replace(/[+−×÷.]$/, '') + key;
+
+  const number = keyed.split(OPERATOR).pop() ?? '';
+  const before = keyed.slice(0, keyed.length - number.length);
+  // A factor or divisor is no amount, so it may have decimals in any currency.
+  const decimals = /[×÷]$/.test(before) ? 4 : decimalsOf(currency);
+  const [whole = '', part] = number.split('.');
+  if (key === '.') return part === undefined && decimals > 0 ? `${before}${whole || '0'}.` : keyed;
+  if (part !== undefined) return part.length < decimals ? keyed + key : keyed;
+  if (whole === '0') return before + key;
+  return whole.length < MAX_DIGITS ? keyed + key : keyed;
+}
+
+/** The amount keyed in so far: × and ÷ bind first, and the result is rounded once. A trailing operator is ignored. */
+export function calculate(keyed: string, currency: Currency): Parsed<string> {
+  const [first, ...rest] = tokensOf(keyed);
+  if (first === undefined) return { error: 'required' };
+  let sum = fraction('0');
+  let term: Fraction = fraction(first);
+  for (let at = 0; at + 1 < rest.length; at += 2) {
+    const operand = fraction(rest[at + 1] ?? '0');
+    if (rest[at] === '÷' && operand.n === 0n) return { error: 'division_by_zero' };
+    if (rest[at] === '×') term = times(term, operand);
+    else if (rest[at] === '÷') term = over(term, operand);
+    else [sum, term] = [plus(sum, term), rest[at] === '+' ? operand : { ...operand, n: -operand.n }];
+  }
+  const value = fromMinor(roundHalfUp(plus(sum, term), decimalsOf(currency)), currency);
+  const error = moneyError(value, 'entry', currency);
+  return error ? { error: error === 'amount_invalid' ? 'amount_too_large' : error } : { value };
+}
