@@ -1,0 +1,45 @@
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { buildIfStale } from '../lib/cached-build';
+import { ROOT, runTool } from '../lib/commands';
+import { bundledSettings, runExpo } from '../lib/expo';
+
+const SHARED_INPUTS = ['core/src', 'core/tsconfig.json', 'tsconfig.base.json', 'package-lock.json'];
+// Types are checked by "npm run typecheck". Leaving them out makes a build take seconds.
+const TRANSPILE_ONLY = [
+  ...['--noCheck', '--noResolve', '--noEmit', 'false', '--declaration', 'false'],
+  ...['--composite', 'false', '--incremental', 'false', '--tsBuildInfoFile', 'null'],
+];
+
+const transpile = (project: string, outDir: string) =>
+  runTool('tsc', ['-p', project, ...TRANSPILE_ONLY, '--outDir', outDir], { quiet: true });
+
+const buildBackend = () =>
+  buildIfStale({
+    title: 'the backend',
+    root: ROOT,
+    inputs: ['backend/src', 'backend/tsconfig.json', ...SHARED_INPUTS],
+    output: 'backend/dist',
+    async make(folder) {
+      // core goes inside the output, so that the installed package needs no workspace.
+      const core = join(folder, 'node_modules/@family-ledger/core');
+      await Promise.all([transpile('backend', folder), transpile('core', core)]);
+      writeFileSync(join(core, 'package.json'), JSON.stringify({ name: '@family-ledger/core', main: 'index.js' }));
+    },
+  });
+
+const buildWeb = () =>
+  buildIfStale({
+    title: 'the app (a minute or two the first time)',
+    root: ROOT,
+    inputs: ['mobile', ...SHARED_INPUTS],
+    variant: bundledSettings(),
+    output: 'mobile/dist',
+    make: async (folder) => void (await runExpo(['export', '--platform', 'web', '--output-dir', folder])),
+  });
+
+/** Builds "backend", "web", or by default both. */
+export default async function build([part]: string[] = []): Promise<void> {
+  if (part !== 'web') await buildBackend();
+  if (part !== 'backend') await buildWeb();
+}
