@@ -1,1 +1,20 @@
-export const categories = {} as const;
+export const categories = {
+  defaults: {
+    food: 'Food',
+    transport: 'Transport',
+    shopping: 'Shopping',
+    leisure: 'Leisure',
+    groceries: 'Groceries',
+    cafe: 'Cafe',
+    housing: 'Housing',
+    bills: 'Bills',
+    health: 'Health',
+    education: 'Education',
+    gifts: 'Gifts',
+    travel: 'Travel',
+    other: 'Other',
+    salary: 'Salary',
+    refund: 'Refund',
+    other_income: 'Other income',
+  },
+} as const;

@@ -1,1 +1,19 @@
-export const currencies = {} as const;
+export const currencies = {
+  USD: 'US dollar',
+  EUR: 'Euro',
+  JPY: 'Japanese yen',
+  KRW: 'South Korean won',
+  CNY: 'Chinese yuan',
+  GBP: 'British pound',
+  AUD: 'Australian dollar',
+  CAD: 'Canadian dollar',
+  CHF: 'Swiss franc',
+  HKD: 'Hong Kong dollar',
+  SGD: 'Singapore dollar',
+  THB: 'Thai baht',
+  PHP: 'Philippine peso',
+  IDR: 'Indonesian rupiah',
+  MYR: 'Malaysian ringgit',
+  NZD: 'New Zealand dollar',
+  INR: 'Indian rupee',
+} as const;

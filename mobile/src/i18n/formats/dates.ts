@@ -1,0 +1,68 @@
+import { daysBetween, localDay, toLocalDate } from '@family-ledger/core';
+import type { TFunction } from 'i18next';
+
+import type { Language } from '../languages';
+import type { Conventions } from './conventions';
+import { DATE_STYLES, type DateParts } from './date-styles';
+
+type WholeDate = Required<DateParts>;
+
+/** Reads a calendar day or month as written, so that no time zone can shift it. */
+const partsOf = (text: string): WholeDate => ({
+  year: Number(text.slice(0, 4)),
+  month: Number(text.slice(5, 7)),
+  day: Number(text.slice(8, 10)),
+});
+
+const twoDigits = (value: number) => String(value).padStart(2, '0');
+
+export function dateFormats(language: Language, conventions: Conventions, t: TFunction) {
+  const style = DATE_STYLES[language](conventions.region);
+  const { months, shortMonths, weekdays, shortWeekdays } = style;
+  const nearDayNames = [t('common.today'), t('common.yesterday')];
+
+  const isThisYear = ({ year }: WholeDate) => year === new Date().getFullYear();
+  const write = (parts: WholeDate) => style.date(isThisYear(parts) ? { ...parts, year: undefined } : parts);
+  const date = (day: string) => write(partsOf(day));
+  const weekday = (day: string) => shortWeekdays[toLocalDate(day).getDay()] ?? '';
+  const nearDayName = (day: string) => nearDayNames[daysBetween(day, localDay(new Date()))];
+
+  function time(timestamp: string): string {
+    const moment = new Date(timestamp);
+    const hour = moment.getHours();
+    const minutes = twoDigits(moment.getMinutes());
+    if (conventions.uses24HourClock) return `${twoDigits(hour)}:${minutes}`;
+    return style.twelveHour(`${hour % 12 || style.twelfthHour}:${minutes}`, hour >= 12);
+  }
+
+  return {
+    calendar: { firstWeekday: conventions.firstWeekday, months, shortMonths, weekdays, shortWeekdays },
+    /** "Mar 19", with the year unless it is this one. */
+    date,
+    fullDate: (day: string) => style.date(partsOf(day)),
+    /** "Today", "Yesterday" or the date. */
+    relativeDate: (day: string) => nearDayName(day) ?? date(day),
+    /** "Today · Sat, Mar 20", over a day's entries. */
+    dayHeading(day: string): string {
+      const text = style.withWeekday(date(day), weekday(day));
+      const name = nearDayName(day);
+      return name ? `${name} · ${text}` : text;
+    },
+    dateRange(first: string, last: string): string {
+      if (first === last) return date(first);
+      const start = partsOf(first);
+      return style.range(start, partsOf(last), !isThisYear(start));
+    },
+    weekday,
+    /** "25th", for a day that comes every month. */
+    dayOfMonth: style.dayOfMonth,
+    /** The day alone, for a chart's axis. */
+    shortDay: (day: string) => style.date({ day: partsOf(day).day }),
+    month: (month: string) => style.monthOfYear(partsOf(month).year, partsOf(month).month),
+    monthName: (month: string) => months[partsOf(month).month - 1] ?? '',
+    shortMonth: (month: string) => shortMonths[partsOf(month).month - 1] ?? '',
+    /** A timestamp's time of day, in the viewer's zone. */
+    time,
+    dateTime: (timestamp: string) => style.withTime(date(localDay(new Date(timestamp))), time(timestamp)),
+  };
+}

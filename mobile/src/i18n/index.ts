@@ -1,0 +1,6 @@
+export type { Format } from './formats';
+export { i18n, type TextKey } from './instance';
+export { LanguageProvider } from './LanguageProvider';
+export { LANGUAGE_NAMES, LANGUAGES, type Language } from './languages';
+export { useDeviceLocale } from './use-device-locale';
+export { useFormat } from './use-format';
