@@ -26,6 +26,7 @@ export const FIELD_ERRORS = [
   'invite_code_invalid',
   'pin_invalid',
   'trip_closed',
+  'trip_too_long',
 ] as const;
 
 /** Why a request or a change was turned down. */
@@ -54,6 +55,8 @@ export const REQUEST_ERRORS = [
   'keeper_only',
   'read_only',
   'unknown_reference',
+  'offline',
+  'storage_full',
 ] as const;
 
 export type FieldError = (typeof FIELD_ERRORS)[number];

@@ -1,0 +1,12 @@
+export { errorCode } from '../services/api/request-error';
+export { newId } from '../services/ids';
+export type { Undo, Written } from '../services/ledger/ledger-writer';
+export * from './DataProvider';
+export * from './entries';
+export * from './household';
+export * from './rates';
+export * from './session';
+export * from './sync-status';
+export * from './tables';
+export * from './today';
+export * from './writes';

@@ -1,0 +1,31 @@
+import { useMutation } from '@tanstack/react-query';
+import { useShallow } from 'zustand/react/shallow';
+import { signInApi } from '../services/api/backend';
+import type { AppleCredential } from '../services/api/routes';
+import { signedIn, signIn, signOut, useSessionStore } from '../stores/session';
+import { forgetLedger } from '../stores/sync';
+
+export const useSession = () =>
+  useSessionStore(useShallow(({ status, userId, householdId, notice }) => ({ status, userId, householdId, notice })));
+
+export const useSendSignInLink = () => useMutation({ mutationFn: signInApi.sendLink });
+
+export const useVerifySignInLink = () =>
+  useMutation({ mutationFn: async (token: string) => signIn(await signInApi.verifyLink(token)) });
+
+export const useAppleSignIn = () =>
+  useMutation({ mutationFn: async (credential: AppleCredential) => signIn(await signInApi.apple(credential)) });
+
+/** Works offline. Unsent changes are kept for this user's next sign-in. */
+export const useSignOut = () => useMutation({ mutationFn: () => signOut() });
+
+export const useDeleteAccount = () =>
+  useMutation({
+    async mutationFn() {
+      const { userId, api } = signedIn();
+      const { householdId } = useSessionStore.getState();
+      await api.deleteAccount();
+      await signOut();
+      if (householdId) forgetLedger({ userId, householdId }, { keepUnsent: false });
+    },
+  });

@@ -1,0 +1,50 @@
+import type { Tokens } from '@family-ledger/core';
+import type { AxiosRequestConfig } from 'axios';
+import type { Send } from './http';
+import { isAnswer, RequestError } from './request-error';
+
+/** Where one user's tokens are kept. `read` gives null once that user is no longer the one signed in. */
+export interface TokenKeeper {
+  read(): Promise<Tokens | null>;
+  write(tokens: Tokens): Promise<void>;
+  expire(): Promise<void>;
+}
+
+/** Sends as the keeper's user. A 401 starts one refresh for all waiting requests; only a refused one ends the session. */
+export function authorize(send: Send, keeper: TokenKeeper): Send {
+  let accessToken: string | undefined;
+  let refreshing: Promise<string> | undefined;
+
+  async function stored(): Promise<Tokens> {
+    const tokens = await keeper.read();
+    if (tokens) return tokens;
+    await keeper.expire();
+    throw new RequestError(401, 'session_expired');
+  }
+
+  async function refresh(): Promise<string> {
+    const { refresh_token } = await stored();
+    try {
+      const tokens = await send<Tokens>({ method: 'post', url: '/auth/refresh', data: { refresh_token } });
+      await keeper.write(tokens);
+      return (accessToken = tokens.access_token);
+    } catch (error) {
+      if (!isAnswer(error, 401)) throw error;
+      await keeper.expire();
+      throw new RequestError(401, 'session_expired');
+    }
+  }
+
+  return async <Answer>(request: AxiosRequestConfig) => {
+    const attempt = (token: string) => send<Answer>({ ...request, headers: { Authorization: `Bearer ${token}` } });
+    const used = (accessToken ??= (await stored()).access_token);
+    try {
+      return await attempt(used);
+    } catch (error) {
+      if (!isAnswer(error, 401)) throw error;
+      if (accessToken !== used) return attempt(accessToken);
+      refreshing ??= refresh().finally(() => (refreshing = undefined));
+      return attempt(await refreshing);
+    }
+  };
+}

@@ -1,0 +1,19 @@
+import axios, { type AxiosInstance, type AxiosRequestConfig } from 'axios';
+import { RequestError, toRequestError } from './request-error';
+
+const TIMEOUT_MS = 15_000;
+
+export type Send = <Answer = void>(request: AxiosRequestConfig) => Promise<Answer>;
+
+export const createHttp = (baseURL: string): AxiosInstance => axios.create({ baseURL, timeout: TIMEOUT_MS });
+
+/** Sends without credentials. Resolves with the answer's body, or rejects with a RequestError. */
+export const sendThrough =
+  (http: AxiosInstance): Send =>
+  async <Answer>(request: AxiosRequestConfig) => {
+    const { status, data } = await http.request<Answer>(request).catch((error: unknown) => {
+      throw toRequestError(error);
+    });
+    if (status !== 204 && typeof data !== 'object') throw new RequestError(status, 'unavailable');
+    return data;
+  };

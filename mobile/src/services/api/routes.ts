@@ -1,0 +1,69 @@
+import type {
+  Change,
+  ChangeResult,
+  Day,
+  Household,
+  JoinRequest,
+  Member,
+  NewHousehold,
+  RateTable,
+  SyncPage,
+  Timestamp,
+  Tokens,
+} from '@family-ledger/core';
+import type { Send } from './http';
+
+const BULK_TIMEOUT_MS = 60_000;
+const HOUSEHOLD = '/households/current';
+
+export interface Profile {
+  user_id: string;
+  email: string | null;
+  household_id: string | null;
+}
+
+export interface AppleCredential {
+  identity_token: string;
+  authorization_code: string;
+  nonce: string;
+}
+
+export type HouseholdEdit = Partial<Pick<Household, 'name' | 'home_currency'>>;
+
+export const signInRoutes = (send: Send) => ({
+  sendLink: (data: { email: string; language: string }) => send({ method: 'post', url: '/auth/magic-link', data }),
+  verifyLink: (token: string) => send<Tokens>({ method: 'post', url: '/auth/magic-link/verify', data: { token } }),
+  apple: (data: AppleCredential) => send<Tokens>({ method: 'post', url: '/auth/apple', data }),
+  signOut: (refresh_token: string) => send({ method: 'post', url: '/auth/sign-out', data: { refresh_token } }),
+});
+
+export const memberRoutes = (send: Send) => ({
+  profile: () => send<Profile>({ url: '/me' }),
+  deleteAccount: () => send({ method: 'delete', url: '/me' }),
+
+  createHousehold: (data: NewHousehold) => send<Household>({ method: 'post', url: '/households', data }),
+  joinHousehold: (data: JoinRequest) => send<Household>({ method: 'post', url: '/households/join', data }),
+  updateHousehold: (data: HouseholdEdit) =>
+    send<Household>({ method: 'patch', url: HOUSEHOLD, data, timeout: BULK_TIMEOUT_MS }),
+  regenerateInviteCode: () => send<Household>({ method: 'post', url: `${HOUSEHOLD}/invite-code` }),
+  renameMember: (userId: string, display_name: string) =>
+    send<Member>({ method: 'patch', url: `${HOUSEHOLD}/members/${userId}`, data: { display_name } }),
+  confirmMember: (userId: string) => send<Member>({ method: 'post', url: `${HOUSEHOLD}/members/${userId}/confirm` }),
+  removeMember: (userId: string) => send({ method: 'delete', url: `${HOUSEHOLD}/members/${userId}` }),
+
+  /** A held poll is given up soon if nothing answers; catching up may bring thousands of rows, and gets longer. */
+  pull: (since: Timestamp | null, wait: number, signal?: AbortSignal) =>
+    send<SyncPage>({
+      url: '/sync',
+      params: { since, wait: wait || null },
+      signal,
+      ...(wait === 0 && { timeout: BULK_TIMEOUT_MS }),
+    }),
+  push: async (changes: Change[]) =>
+    (await send<{ results: ChangeResult[] }>({ method: 'post', url: '/changes', data: { changes } })).results,
+
+  rates: (on?: Day) => send<RateTable>({ url: '/rates', params: { on } }),
+});
+
+export type MemberRoutes = ReturnType<typeof memberRoutes>;
+export type SyncRoutes = Pick<MemberRoutes, 'pull' | 'push'>;

@@ -1,0 +1,18 @@
+export type SqlValue = string | number | null;
+
+/** The part of expo-sqlite that the ledger store uses. */
+export interface Database {
+  execAsync(sql: string): Promise<void>;
+  runAsync(sql: string, params: SqlValue[]): Promise<unknown>;
+  getFirstAsync<Row>(sql: string, params: SqlValue[]): Promise<Row | null>;
+  withTransactionAsync(task: () => Promise<void>): Promise<void>;
+}
+
+/** The rows of a query as one array. On the web each value crosses a worker boundary, so they come as one string. */
+export async function selectJson<Item>(db: Database, sql: string, params: SqlValue[] = []): Promise<Item[]> {
+  const row = await db.getFirstAsync<{ items: string | null }>(
+    `SELECT group_concat(item) AS items FROM (${sql})`,
+    params,
+  );
+  return JSON.parse(`[${row?.items ?? ''}]`) as Item[];
+}

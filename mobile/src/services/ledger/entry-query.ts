@@ -1,0 +1,68 @@
+import {
+  type EntryFilter,
+  filterRange,
+  foldText,
+  isApproximate,
+  matcherFor,
+  newestFirst,
+  NONE,
+  type Transaction,
+} from '@family-ledger/core';
+import type { SqlValue } from './database';
+
+/** The entries that meet every given condition. An empty query is the whole ledger. */
+export interface EntryQuery extends EntryFilter {
+  id?: string;
+  installment_id?: string;
+  approximate?: true;
+  /** By id, in the reader's language. `text` is looked for in an entry's category name as well as its note. */
+  categoryNames?: Record<string, string>;
+  /** Only this many of the newest. */
+  limit?: number;
+}
+
+export function matcherOf({ id, installment_id, approximate, categoryNames = {}, ...filter }: EntryQuery) {
+  const matchesFilter = matcherFor(filter, (entry) => `${entry.note} ${categoryNames[entry.category_id ?? ''] ?? ''}`);
+  return (entry: Transaction): boolean =>
+    (!id || entry.id === id) &&
+    (!installment_id || entry.installment_id === installment_id) &&
+    (!approximate || isApproximate(entry)) &&
+    matchesFilter(entry);
+}
+
+type Condition = [sql: string, ...params: SqlValue[]];
+
+function wordCondition(word: string, categoryNames: Record<string, string>): Condition {
+  const ids = Object.keys(categoryNames).filter((id) => foldText(categoryNames[id] ?? '').includes(word));
+  return [`(${['instr(note, ?)', ...ids.map(() => 'instr(body, ?)')].join(' OR ')})`, word, ...ids];
+}
+
+/** Narrows a read to a superset of the query's entries; `matcherOf` has the last word. */
+export function whereOf(query: EntryQuery): { where: string; params: SqlValue[] } {
+  const range = filterRange(query);
+  const given = (sql: string, value?: string): Condition[] => (value && value !== NONE ? [[sql, value]] : []);
+  const words = foldText(query.text ?? '').match(/\S+/g) ?? [];
+  const conditions: Condition[] = [
+    [query.approximate ? 'approximate = 1' : 'live'],
+    ...given('day >= ?', range?.from),
+    ...given('day <= ?', range?.to),
+    ...given('id = ?', query.id),
+    ...given('trip_id = ?', query.trip_id),
+    ...given('purchase_id = ?', query.installment_id),
+    ...[query.card_id, query.category_id, query.member_id].flatMap((id) => given('instr(body, ?)', id)),
+    ...words.map((word) => wordCondition(word, query.categoryNames ?? {})),
+  ];
+  return { where: conditions.map(([sql]) => sql).join(' AND '), params: conditions.flatMap(([, ...params]) => params) };
+}
+
+/** The new version of each entry that changed, and null for one that is gone. */
+export type EntryPatch = ReadonlyMap<string, Transaction | null>;
+
+/** The query's result after a patch. Untouched entries keep their identity, and so does an untouched list. */
+export function patchEntries(entries: Transaction[], query: EntryQuery, patch: EntryPatch): Transaction[] {
+  const matches = matcherOf(query);
+  const added = [...patch.values()].filter((entry): entry is Transaction => entry !== null && matches(entry));
+  const kept = entries.filter((entry) => !patch.has(entry.id));
+  if (added.length === 0 && kept.length === entries.length) return entries;
+  return kept.concat(added).sort(newestFirst);
+}

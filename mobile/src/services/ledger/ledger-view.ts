@@ -1,0 +1,152 @@
+import { type Change, type EntityRow, isLive, newestFirst, type RowKey, type Transaction } from '@family-ledger/core';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Serial } from '../serial';
+import { type EntryPatch, type EntryQuery, matcherOf } from './entry-query';
+import type { LedgerStore, Position } from './ledger-store';
+import { buildTables, keyOf, SMALL_ENTITIES, type Tables } from './tables';
+
+/** Told which entries changed, or 'all' when everything read so far is out of date. */
+export type EntryListener = (patch: EntryPatch | 'all') => void;
+
+const byKey = (items: EntityRow[]) => new Map(items.map((item) => [keyOf(item), item]));
+const rowsOf = (changes: Change[]) => byKey(changes.flatMap((change) => change.rows));
+const entriesIn = (items: Iterable<EntityRow>) =>
+  [...items].flatMap((item) => (item.entity === 'transaction' ? [item.row] : []));
+
+/**
+ * The ledger as the member sees it: the store, with the queued changes laid over it. The store never holds an unsent
+ * row, so a pull cannot overwrite one, and a refused change needs no rolling back.
+ */
+export class LedgerView {
+  readonly tables: StoreApi<Tables>;
+  private readonly listeners = new Set<EntryListener>();
+
+  private constructor(
+    private readonly store: LedgerStore,
+    private readonly inTurn: Serial,
+    private records: Map<string, EntityRow>,
+    private queued: Map<string, EntityRow>,
+  ) {
+    this.tables = createStore(() => buildTables(SMALL_ENTITIES, [...records.values(), ...queued.values()]) as Tables);
+  }
+
+  /** `inTurn` orders every use of the store's database. */
+  static async open(store: LedgerStore, inTurn: Serial, queued: Change[]): Promise<LedgerView> {
+    return new LedgerView(store, inTurn, byKey(await inTurn(() => store.readRecords())), rowsOf(queued));
+  }
+
+  get position(): Position {
+    return this.store.position;
+  }
+
+  onEntries(listener: EntryListener): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  /** Newest first. */
+  readEntries(query: EntryQuery): Promise<Transaction[]> {
+    return this.inTurn(async () => {
+      const stored = await this.store.readEntries({ ...query, limit: query.limit && query.limit + this.queued.size });
+      const shown = this.overlay(stored).map((entry) => this.present(entry));
+      return shown.filter(matcherOf(query)).sort(newestFirst).slice(0, query.limit);
+    });
+  }
+
+  /** The current version of each of these rows that exists, deleted or not, by `keyOf`. */
+  find(items: EntityRow[]): Promise<Map<string, EntityRow>> {
+    return this.inTurn(async () => new Map([...(await this.findStored(items)), ...this.pick(this.queued, items)]));
+  }
+
+  /** Like `find`, but only what the backend has sent. */
+  findPulled(items: EntityRow[]): Promise<Map<string, EntityRow>> {
+    return this.inTurn(() => this.findStored(items));
+  }
+
+  /** Lays the queue, as it is when the turn comes, over the store. */
+  showQueued(changes: () => Change[]): Promise<void> {
+    return this.inTurn(async () => {
+      const next = rowsOf(changes());
+      const arrived = [...next].filter(([key, item]) => this.queued.get(key) !== item).map(([, item]) => item);
+      const left = [...this.queued].filter(([key]) => !next.has(key)).map(([, item]) => item);
+      const uncovered = await this.findStored(left);
+      this.queued = next;
+      this.publish([...left, ...arrived], entriesIn([...uncovered.values(), ...arrived]));
+    });
+  }
+
+  savePulled(rows: EntityRow[], position: Partial<Position>): Promise<void> {
+    return this.inTurn(async () => {
+      const wasComplete = this.position.complete;
+      await this.store.save(rows, position);
+      for (const item of rows) if (item.entity !== 'transaction') this.records.set(keyOf(item), item);
+      if (!wasComplete) return this.position.complete ? this.publishAll() : undefined;
+      const visible = rows.filter((item) => !this.queued.has(keyOf(item)));
+      this.publish(visible, entriesIn(visible));
+    });
+  }
+
+  startOver(): Promise<void> {
+    return this.inTurn(async () => {
+      await this.store.startOver();
+      this.records = new Map();
+    });
+  }
+
+  readSetAside(): Promise<EntityRow[]> {
+    return this.inTurn(() => this.store.readSetAside());
+  }
+
+  keepSetAside(kept: RowKey[]): Promise<void> {
+    return this.inTurn(() => this.store.keepSetAside(kept));
+  }
+
+  private pick(from: Map<string, EntityRow>, items: EntityRow[]): Map<string, EntityRow> {
+    return byKey(items.flatMap((item) => from.get(keyOf(item)) ?? []));
+  }
+
+  private async findStored(items: EntityRow[]): Promise<Map<string, EntityRow>> {
+    const entries = await this.store.findEntries(entriesIn(items).map(({ id }) => id));
+    return byKey([
+      ...this.pick(this.records, items).values(),
+      ...entries.map((row) => ({ entity: 'transaction' as const, row })),
+    ]);
+  }
+
+  private overlay(stored: Transaction[]): Transaction[] {
+    if (this.queued.size === 0) return stored;
+    const queued = entriesIn(this.queued.values());
+    const covered = new Set(queued.map(({ id }) => id));
+    return stored.filter(({ id }) => !covered.has(id)).concat(queued);
+  }
+
+  /** The backend detaches the entries of a deleted trip. Until it has, they are shown as they will be. */
+  private present(entry: Transaction): Transaction {
+    const trip = entry.trip_id === null ? undefined : this.tables.getState().trip.withDeleted.get(entry.trip_id);
+    return trip && !isLive(trip) ? { ...entry, trip_id: null, trip_segment: null } : entry;
+  }
+
+  private rebuild(entities: typeof SMALL_ENTITIES): void {
+    if (entities.length === 0) return;
+    this.tables.setState(buildTables(entities, [...this.records.values(), ...this.queued.values()]));
+  }
+
+  private publishAll(): void {
+    this.rebuild(SMALL_ENTITIES);
+    for (const listener of this.listeners) listener('all');
+  }
+
+  /** `current` has the new version of each changed entry that still exists. */
+  private publish(changed: EntityRow[], current: Transaction[]): void {
+    const tripsBefore = this.tables.getState().trip.byId;
+    this.rebuild(SMALL_ENTITIES.filter((entity) => changed.some((item) => item.entity === entity)));
+    const patch = new Map<string, Transaction | null>(entriesIn(changed).map(({ id }) => [id, null]));
+    for (const entry of current) patch.set(entry.id, this.present(entry));
+    if (patch.size > 0) for (const listener of this.listeners) listener(patch);
+
+    const trips = this.tables.getState().trip.byId;
+    const cameOrWent = ({ entity, row }: EntityRow) =>
+      entity === 'trip' && tripsBefore.has(row.id) !== trips.has(row.id);
+    if (changed.some(cameOrWent)) for (const listener of this.listeners) listener('all');
+  }
+}

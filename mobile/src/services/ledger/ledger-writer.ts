@@ -1,0 +1,107 @@
+import {
+  type Change,
+  dueMonths,
+  editStamp,
+  type EntityRow,
+  type RateBook,
+  readRow,
+  recurringEntry,
+  type Timestamp,
+  toTimestamp,
+  type WritableEntity,
+} from '@family-ledger/core';
+import type { Outbox } from '../queue/outbox';
+import { createSerial } from '../serial';
+import type { BackendClock } from '../sync/clock';
+import type { LedgerView } from './ledger-view';
+import { keyOf } from './tables';
+
+export type Written = EntityRow<WritableEntity>;
+export type Undo = () => Promise<void>;
+
+interface Parts {
+  view: LedgerView;
+  outbox: Outbox;
+  clock: BackendClock;
+  rates(): RateBook;
+  newId(): string;
+  onSaved(): void;
+}
+
+const withFields = (item: Written, fields: { updated_at?: Timestamp; deleted_at?: Timestamp }) =>
+  ({ entity: item.entity, row: { ...item.row, ...fields } }) as Written;
+
+const versionOf = ({ row }: Written) => `${row.id}/${row.updated_at}`;
+
+const validated = ({ entity, row }: Written) => ({ entity, row: readRow(entity, row) }) as Written;
+
+/** Turns a member's edits, and the months that recurring rules owe, into stamped and queued changes. */
+export class LedgerWriter {
+  private readonly inTurn = createSerial();
+  /** Generated entries that exist or were already tried, so an idle round does not ask the store again. */
+  private readonly generated = new Set<string>();
+
+  constructor(private readonly parts: Parts) {}
+
+  /** Each list of rows is one change. Rejects with a Refusal, having saved none of them. */
+  save(changes: Written[][]): Promise<Undo> {
+    return this.inTurn(async () => {
+      const { view, outbox, clock, newId, onSaved } = this.parts;
+      const editsRule = changes.flat().some(({ entity }) => entity === 'recurring_rule');
+      if (editsRule) await this.generate();
+
+      const before = await view.find(changes.flat());
+      const versionsOf = (item: Written) => [item.row.updated_at, before.get(keyOf(item))?.row.updated_at];
+      const stamped = changes
+        .filter((rows) => rows.length > 0)
+        .map((rows) => {
+          const updated_at = editStamp(clock.now(), ...rows.flatMap(versionsOf));
+          return { change_id: newId(), rows: rows.map((item) => validated(withFields(item, { updated_at }))) };
+        });
+      await outbox.add(stamped, this.now());
+      // The edit is safe by now. Months that find no room are made in a later round.
+      if (editsRule) await this.generate().catch(() => undefined);
+      onSaved();
+
+      const earlier = (item: Written) => (before.get(keyOf(item)) as Written | undefined) ?? this.tombstone(item);
+      return async () => void (await this.save(stamped.map(({ rows }) => rows.map(earlier)).reverse()));
+    });
+  }
+
+  remove(rows: Written[]): Promise<Undo> {
+    return this.save([rows.map((item) => this.tombstone(item))]);
+  }
+
+  generateDue(): Promise<void> {
+    return this.inTurn(() => this.generate());
+  }
+
+  now(): Timestamp {
+    return toTimestamp(this.parts.clock.now());
+  }
+
+  private tombstone(item: Written): Written {
+    return withFields(item, { deleted_at: this.now() });
+  }
+
+  private async generate(): Promise<void> {
+    const { view, outbox, clock, rates, newId } = this.parts;
+    const tables = view.tables.getState();
+    const [household] = tables.household.rows;
+    if (!household || !view.position.complete) return;
+
+    const context = { home: household.home_currency, now: this.now(), rates: rates() };
+    const due = tables.recurring_rule.rows
+      .flatMap((rule) => dueMonths(rule, clock.today()).map((month) => recurringEntry(rule, month, context)))
+      .map((row): Written => ({ entity: 'transaction', row }))
+      .filter((item) => !this.generated.has(versionOf(item)));
+    if (due.length === 0) return;
+
+    const existing = await view.find(due);
+    const changes = due
+      .filter((item) => !existing.has(keyOf(item)))
+      .map((item): Change => ({ change_id: newId(), if_absent: true, rows: [item] }));
+    if (changes.length > 0) await outbox.add(changes, context.now);
+    for (const item of due) this.generated.add(versionOf(item));
+  }
+}

@@ -1,0 +1,82 @@
+import type { Change, ChangeResult, Timestamp } from '@family-ledger/core';
+import type { LedgerView } from '../ledger/ledger-view';
+import { createSerial } from '../serial';
+import type { SyncStatusStore } from '../sync/status';
+import type { QueuedChange, WriteQueue } from './write-queue';
+
+/**
+ * Follows each change from Save until the store has it. A change that the backend accepted stays queued, and on screen,
+ * until a pull has brought it back; were the app killed before that, it is sent again and applied once.
+ */
+export class Outbox {
+  private readonly accepted = new Set<string>();
+  private readonly inTurn = createSerial();
+
+  constructor(
+    private readonly queue: WriteQueue,
+    private readonly view: LedgerView,
+    private readonly status: SyncStatusStore,
+  ) {
+    this.report();
+  }
+
+  get unsent(): QueuedChange[] {
+    return this.queue.waiting.filter(({ key }) => !this.accepted.has(key));
+  }
+
+  get awaitsPull(): boolean {
+    return this.accepted.size > 0;
+  }
+
+  add(changes: Change[], savedAt: Timestamp): Promise<void> {
+    return this.update(() => this.queue.add(changes, savedAt));
+  }
+
+  record(sent: QueuedChange[], results: ChangeResult[]): Promise<void> {
+    const resultOf = new Map(results.map((result) => [result.change_id, result]));
+    return this.update(async () => {
+      for (const item of sent) {
+        const result = resultOf.get(item.change.change_id);
+        if (!result) continue;
+        // No one typed a generated change, so there is no one to tell.
+        if (result.status === 200 || item.change.if_absent) this.accepted.add(item.key);
+        else await this.queue.refuse(item, result.code ?? 'invalid_value');
+      }
+    });
+  }
+
+  /** Call once a pull that began after the last `record` has reached the end. */
+  releaseAccepted(): Promise<void> {
+    return this.update(async () => {
+      await this.queue.remove([...this.accepted]);
+      this.accepted.clear();
+    });
+  }
+
+  /** A restored backend may not have what the old one accepted. */
+  forgetAccepted(): void {
+    this.accepted.clear();
+    this.report();
+  }
+
+  dismiss(refused: QueuedChange[]): Promise<void> {
+    return this.update(() => this.queue.remove(refused.map(({ key }) => key)));
+  }
+
+  private update(step: () => Promise<void>): Promise<void> {
+    return this.inTurn(async () => {
+      await step();
+      this.report();
+      await this.view.showQueued(() => this.queue.waiting.map(({ change }) => change));
+    });
+  }
+
+  private report(): void {
+    const { unsent } = this;
+    this.status.setState({
+      unsent,
+      unsentIds: new Set(unsent.flatMap(({ change }) => change.rows.map(({ row }) => row.id))),
+      refused: this.queue.items.filter((item) => item.refusal),
+    });
+  }
+}

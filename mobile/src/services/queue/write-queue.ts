@@ -1,0 +1,82 @@
+import { type Change, type ErrorCode, Refusal, type Timestamp } from '@family-ledger/core';
+import type { KeyValueStorage } from '../storage/key-value';
+
+export interface QueuedChange {
+  key: string;
+  change: Change;
+  savedAt: Timestamp;
+  /** Why the backend turned it down. A refused change is not sent again, and is kept until its author dismisses it. */
+  refusal?: ErrorCode;
+}
+
+const prefixOf = (owner: string) => `queue.v1/${owner}/`;
+
+async function keysOf(storage: KeyValueStorage, owner: string): Promise<string[]> {
+  return (await storage.getAllKeys()).filter((key) => key.startsWith(prefixOf(owner))).sort();
+}
+
+export async function discardQueue(storage: KeyValueStorage, owner: string): Promise<void> {
+  const keys = await keysOf(storage, owner);
+  if (keys.length > 0) await storage.multiRemove(keys);
+}
+
+/** One user's changes in one household, oldest first. Each has its own key, so every step is one atomic write. */
+export class WriteQueue {
+  private lastNumber: number;
+
+  private constructor(
+    private readonly storage: KeyValueStorage,
+    private readonly prefix: string,
+    public items: readonly QueuedChange[],
+  ) {
+    this.lastNumber = Number(items.at(-1)?.key.slice(prefix.length) ?? 0);
+  }
+
+  static async open(storage: KeyValueStorage, owner: string): Promise<WriteQueue> {
+    const keys = await keysOf(storage, owner);
+    const stored = new Map(keys.length > 0 ? await storage.multiGet(keys) : []);
+    const items = keys.flatMap((key) => {
+      const text = stored.get(key);
+      return text ? [{ ...(JSON.parse(text) as Omit<QueuedChange, 'key'>), key }] : [];
+    });
+    return new WriteQueue(storage, prefixOf(owner), items);
+  }
+
+  get waiting(): QueuedChange[] {
+    return this.items.filter((item) => !item.refusal);
+  }
+
+  /** Queues all of the changes, or none when the storage is full. */
+  async add(changes: Change[], savedAt: Timestamp): Promise<void> {
+    const added = changes.map((change) => ({ key: this.nextKey(), change, savedAt }));
+    try {
+      for (const item of added) await this.write(item);
+    } catch {
+      await this.storage.multiRemove(added.map(({ key }) => key)).catch(() => undefined);
+      throw new Refusal('storage_full');
+    }
+    this.items = [...this.items, ...added];
+  }
+
+  async refuse(item: QueuedChange, refusal: ErrorCode): Promise<void> {
+    const refused = { ...item, refusal };
+    // With no room for the mark, the change is simply refused again after the next launch.
+    await this.write(refused).catch(() => undefined);
+    this.items = this.items.map((other) => (other.key === item.key ? refused : other));
+  }
+
+  async remove(keys: readonly string[]): Promise<void> {
+    if (keys.length === 0) return;
+    await this.storage.multiRemove(keys);
+    const removed = new Set(keys);
+    this.items = this.items.filter(({ key }) => !removed.has(key));
+  }
+
+  private nextKey(): string {
+    return this.prefix + String(++this.lastNumber).padStart(9, '0');
+  }
+
+  private write({ key, ...content }: QueuedChange): Promise<void> {
+    return this.storage.setItem(key, JSON.stringify(content));
+  }
+}

@@ -1,0 +1,45 @@
+import { type Change, ENTITIES, isWritable } from '@family-ledger/core';
+import type { SyncRoutes } from '../api/routes';
+import type { LedgerView } from '../ledger/ledger-view';
+import type { Written } from '../ledger/ledger-writer';
+import { keyOf } from '../ledger/tables';
+import { inBatches, pushBatch } from './batches';
+
+/** A purchase travels with its shares, and every other row alone. */
+function unitOf(item: Written): string {
+  const purchaseId = item.entity === 'transaction' && item.row.installment_id;
+  return purchaseId ? `installment/${purchaseId}` : keyOf(item);
+}
+
+// A purchase goes among the entries, since its shares may name any other row.
+const rankOf = ({ entity }: Written) => ENTITIES.indexOf(entity === 'installment' ? 'transaction' : entity);
+
+/**
+ * After a restore, sends what the phone held and the backup lacks or has in an older version. Rows that name something
+ * still missing stay set aside for the next launch, by when another member's phone may have sent it.
+ */
+export async function resendSetAside(view: LedgerView, api: SyncRoutes, newId: () => string): Promise<void> {
+  const held = (await view.readSetAside()).filter((item): item is Written => isWritable(item.entity));
+  const restored = await view.findPulled(held);
+  const isNewer = (item: Written) => item.row.updated_at > (restored.get(keyOf(item))?.row.updated_at ?? '');
+  const lacking = new Set(held.filter(isNewer).map(unitOf));
+
+  const changes = new Map<string, Change>();
+  for (const item of held.sort((a, b) => rankOf(a) - rankOf(b))) {
+    const unit = unitOf(item);
+    if (!lacking.has(unit)) continue;
+    if (!changes.has(unit)) changes.set(unit, { change_id: newId(), rows: [] });
+    changes.get(unit)?.rows.push(item);
+  }
+
+  const unresolved = new Set<string>();
+  for (const batch of inBatches([...changes.values()].map((change) => ({ change })))) {
+    const results = await pushBatch(
+      api,
+      batch.map(({ change }) => change),
+    );
+    for (const { change_id, code } of results) if (code === 'unknown_reference') unresolved.add(change_id);
+  }
+  const kept = [...changes.values()].filter(({ change_id }) => unresolved.has(change_id)).flatMap(({ rows }) => rows);
+  await view.keepSetAside(kept.map(({ entity, row }) => ({ entity, id: row.id })));
+}

@@ -1,0 +1,119 @@
+import { Refusal, type SyncPage, type Timestamp } from '@family-ledger/core';
+import type { SyncRoutes } from '../api/routes';
+import type { LedgerView } from '../ledger/ledger-view';
+import type { Outbox } from '../queue/outbox';
+import { inBatches, pushBatch } from './batches';
+import type { BackendClock } from './clock';
+import { resendSetAside } from './resend';
+import type { SyncStatusStore } from './status';
+
+/** Asks the backend to hold an empty answer for `wait` milliseconds, unless `signal` ends the wait. */
+export interface Hold {
+  wait: number;
+  signal: AbortSignal;
+}
+
+interface Parts {
+  api: SyncRoutes;
+  view: LedgerView;
+  outbox: Outbox;
+  clock: BackendClock;
+  status: SyncStatusStore;
+  newId(): string;
+  generateDue(): Promise<void>;
+}
+
+/** One round of sync at a time: send the queue, then pull to the end. It has no timers; `SyncLoop` repeats it. */
+export class SyncEngine {
+  private caughtUp = false;
+
+  constructor(private readonly parts: Parts) {}
+
+  /** Resolves with whether anything was sent or received. */
+  async round(hold?: Hold): Promise<boolean> {
+    const { outbox, generateDue } = this.parts;
+    const starting = !this.caughtUp;
+    // Recurring months are made after a pull, from rules that are up to date, or when it has failed.
+    if (starting) await this.catchUp().finally(generateDue);
+    else await generateDue();
+
+    const sending = outbox.unsent.length > 0;
+    if (starting && !sending && !outbox.awaitsPull) return true;
+    try {
+      await this.push();
+    } catch (error) {
+      // A backend that takes no writes may still have the partner's entries to give.
+      if (error instanceof Refusal && error.code !== 'offline') await this.pull();
+      throw error;
+    }
+    const received = await this.pull(sending || outbox.awaitsPull ? undefined : hold);
+    if (received) await generateDue();
+    return sending || received;
+  }
+
+  /** Nothing is sent before the phone knows whether the backend was restored. */
+  private async catchUp(): Promise<void> {
+    const { view, api, newId } = this.parts;
+    await this.pull();
+    if (view.position.hasSetAside) {
+      await resendSetAside(view, api, newId);
+      await this.pull();
+    }
+    this.caughtUp = true;
+  }
+
+  private async push(): Promise<void> {
+    const { api, outbox } = this.parts;
+    for (const batch of inBatches(outbox.unsent)) {
+      const changes = batch.map(({ change }) => change);
+      await outbox.record(batch, await pushBatch(api, changes));
+    }
+  }
+
+  private async pull(hold?: Hold): Promise<boolean> {
+    const { view, outbox } = this.parts;
+    let page = await this.request(view.position.since, hold).catch((error: unknown) => {
+      if (!hold?.signal.aborted) throw error;
+    });
+    if (!page) return false;
+    for (let received = false; ;) {
+      if (view.position.epoch !== null && page.epoch !== view.position.epoch) {
+        await this.startOver();
+        page = await this.request(null);
+      }
+      // The next page travels while this one is written.
+      const next: Promise<SyncPage> | undefined = page.has_more ? this.request(page.next_since) : undefined;
+      next?.catch(() => undefined);
+      received ||= page.changes.length > 0;
+      await this.save(page);
+      if (!next) {
+        if (outbox.awaitsPull) await outbox.releaseAccepted();
+        return received;
+      }
+      page = await next;
+    }
+  }
+
+  private async request(since: Timestamp | null, hold?: Hold): Promise<SyncPage> {
+    const page = await this.parts.api.pull(since, hold?.wait ?? 0, hold?.signal);
+    this.parts.clock.observe(page.server_time);
+    return page;
+  }
+
+  private async save({ changes, epoch, next_since, has_more, remaining }: SyncPage): Promise<void> {
+    const { view, clock, status } = this.parts;
+    const { complete, pulled, clockOffset } = view.position;
+    if (complete && changes.length === 0 && !clock.differsFrom(clockOffset)) return;
+    const progress = complete ? {} : { complete: !has_more, pulled: pulled + changes.length };
+    await view.savePulled(changes, { ...progress, epoch, since: next_since, clockOffset: clock.offset });
+    if (!complete) status.setState({ ...progress, remaining: remaining ?? null, trouble: null });
+  }
+
+  private async startOver(): Promise<void> {
+    const { view, outbox, status } = this.parts;
+    this.caughtUp = false;
+    outbox.forgetAccepted();
+    await view.startOver();
+    status.setState({ complete: false, pulled: 0, remaining: null });
+  }
+}

@@ -1,0 +1,87 @@
+import { Refusal, type Tokens } from '@family-ledger/core';
+import { create } from 'zustand';
+import { authorize } from '../services/api/authorize';
+import { send, signInApi } from '../services/api/backend';
+import { type MemberRoutes, memberRoutes } from '../services/api/routes';
+import { storedSession } from '../services/storage/stored-session';
+
+export interface Session {
+  status: 'loading' | 'signedOut' | 'signedIn';
+  userId: string | null;
+  householdId: string | null;
+  /** Why the member finds themselves at Sign in or Onboarding, when it was not their own doing. */
+  notice: 'expired' | 'removed' | null;
+  /** The routes as this user. It never sends as whoever signs in next. */
+  api: MemberRoutes | null;
+}
+
+const NO_ONE = { userId: null, householdId: null, notice: null, api: null };
+
+export const useSessionStore = create<Session>(() => ({ status: 'loading', ...NO_ONE }));
+const { getState, setState } = useSessionStore;
+
+function apiFor(userId: string): MemberRoutes {
+  const api: MemberRoutes = memberRoutes(
+    authorize(send, {
+      async read() {
+        const session = await storedSession.read();
+        return session?.tokens.user_id === userId ? session.tokens : null;
+      },
+      write: (tokens) => storedSession.update(userId, { tokens }),
+      async expire() {
+        if (getState().api !== api) return;
+        await storedSession.remove(userId);
+        setState({ status: 'signedOut', ...NO_ONE, notice: 'expired' });
+      },
+    }),
+  );
+  return api;
+}
+
+export function signedIn(): { userId: string; api: MemberRoutes } {
+  const { userId, api } = getState();
+  if (!userId || !api) throw new Refusal('session_expired');
+  return { userId, api };
+}
+
+export async function setHousehold(householdId: string | null, notice: Session['notice'] = null): Promise<void> {
+  const { userId } = signedIn();
+  setState({ householdId, notice });
+  await storedSession.update(userId, { householdId });
+}
+
+/** Finds a household that this phone has not heard of: one joined on another device, or whose answer was lost. */
+export async function findHousehold(): Promise<boolean> {
+  const { api } = signedIn();
+  const profile = await api.profile().catch(() => undefined);
+  if (!profile?.household_id || getState().api !== api) return false;
+  await setHousehold(profile.household_id);
+  return true;
+}
+
+/** Starts from what the phone remembers, without waiting for the network. */
+export async function restoreSession(): Promise<void> {
+  const session = await storedSession.read().catch(() => null);
+  if (!session) return setState({ status: 'signedOut', ...NO_ONE });
+  const userId = session.tokens.user_id;
+  setState({ status: 'signedIn', userId, householdId: session.householdId, notice: null, api: apiFor(userId) });
+  if (!session.householdId) await findHousehold();
+}
+
+export async function signIn(tokens: Tokens): Promise<void> {
+  const userId = tokens.user_id;
+  await storedSession.write({ tokens, householdId: null });
+  const api = apiFor(userId);
+  // The link is spent by now, so a failure here must not lose the session: Onboarding looks again.
+  const householdId = (await api.profile().catch(() => undefined))?.household_id ?? null;
+  await storedSession.update(userId, { householdId });
+  setState({ status: 'signedIn', userId, householdId, notice: null, api });
+}
+
+export async function signOut(): Promise<void> {
+  const { userId } = getState();
+  const tokens = userId ? await storedSession.remove(userId) : undefined;
+  setState({ status: 'signedOut', ...NO_ONE });
+  // Offline, the session is forgotten here and runs out on the backend.
+  if (tokens) signInApi.signOut(tokens.refresh_token).catch(() => undefined);
+}

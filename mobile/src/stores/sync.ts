@@ -1,0 +1,115 @@
+import { addMonths, monthOf } from '@family-ledger/core';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { create } from 'zustand';
+import type { MemberRoutes } from '../services/api/routes';
+import { newId } from '../services/ids';
+import { EntryCache } from '../services/ledger/entry-cache';
+import { type Owner, ownerKey } from '../services/ledger/ledger-store';
+import { type Ledger, openLedger } from '../services/ledger/open-ledger';
+import { inDatabaseTurn, phoneDatabase } from '../services/ledger/phone-database';
+import { erase } from '../services/ledger/schema';
+import { tabLock } from '../services/ledger/tab-lock';
+import { queryClient } from '../services/query-client';
+import { discardQueue } from '../services/queue/write-queue';
+import { RateCache } from '../services/rates/rate-cache';
+import { createSerial } from '../services/serial';
+import { forgetHouseholdPreferences } from './preferences';
+import { type Session, setHousehold, useSessionStore } from './session';
+import { useTodayStore } from './today';
+
+export type OpenLedger = Ledger & { api: MemberRoutes; entries: EntryCache; rates: RateCache };
+
+interface SyncState {
+  phase: 'closed' | 'opening' | 'other_tab' | 'failed' | 'open';
+  ledger: OpenLedger | null;
+}
+
+/** The ledger of whoever is signed in. It opens and closes with the session. */
+export const useSyncStore = create<SyncState>(() => ({ phase: 'closed', ledger: null }));
+
+const inTurn = createSerial();
+let stopLedger: (() => void) | undefined;
+
+const ownerOf = ({ userId, householdId }: Session): Owner | null =>
+  userId && householdId ? { userId, householdId } : null;
+
+function run(ledger: OpenLedger): () => void {
+  const { loop, entries, api } = ledger;
+  const stops = [
+    entries.follow(),
+    focusManager.subscribe((focused) => loop.setForeground(focused)),
+    onlineManager.subscribe(() => loop.wake()),
+    ledger.close,
+  ];
+  // Home's two months are read while its code is still being drawn for the first time.
+  const month = monthOf(useTodayStore.getState().today);
+  for (const step of [0, -1]) void queryClient.prefetchQuery(entries.options({ month: addMonths(month, step) }));
+  loop.start(() => void (useSessionStore.getState().api === api && setHousehold(null, 'removed')));
+  return () => stops.forEach((stop) => stop());
+}
+
+async function open(): Promise<void> {
+  const session = useSessionStore.getState();
+  const [owner, api] = [ownerOf(session), session.api];
+  if (!owner || !api || useSyncStore.getState().ledger) return;
+  useSyncStore.setState({ phase: 'opening' });
+  try {
+    if (!(await tabLock.claim())) return useSyncStore.setState({ phase: 'other_tab' });
+    const rates = new RateCache(AsyncStorage);
+    const [db] = await Promise.all([phoneDatabase(), rates.load()]);
+    const device = { db, inTurn: inDatabaseTurn, storage: AsyncStorage, api, newId, now: () => Date.now() };
+    const opened = await openLedger(owner, { ...device, rates: () => rates.state.getState().book });
+    const current = useSessionStore.getState();
+    if (current.api !== api || current.householdId !== owner.householdId) return;
+    const ledger = { ...opened, api, rates, entries: new EntryCache(queryClient, opened.view) };
+    stopLedger = run(ledger);
+    useSyncStore.setState({ phase: 'open', ledger });
+  } catch {
+    useSyncStore.setState({ phase: 'failed' });
+  }
+}
+
+function close(): void {
+  stopLedger?.();
+  stopLedger = undefined;
+  useSyncStore.setState({ phase: 'closed', ledger: null });
+}
+
+/** Should this fail, the next ledger to be opened erases what is not its own. */
+export function forgetLedger(owner: Owner, { keepUnsent }: { keepUnsent: boolean }): void {
+  forgetHouseholdPreferences();
+  inTurn(async () => {
+    queryClient.removeQueries({ queryKey: ['entries'] });
+    if (!keepUnsent) await discardQueue(AsyncStorage, ownerKey(owner));
+    if (!(await tabLock.claim())) return;
+    const db = await phoneDatabase();
+    await inDatabaseTurn(() => erase(db));
+  }).catch(() => undefined);
+}
+
+function onSessionChange(session: Session, before: Session): void {
+  if (session.api === before.api && session.householdId === before.householdId) return;
+  close();
+  const left = ownerOf(before);
+  // Someone who is still signed in has left the household, and their unsent changes have nowhere to go.
+  if (left && !ownerOf(session) && session.notice !== 'expired') forgetLedger(left, { keepUnsent: !session.userId });
+  void inTurn(open);
+}
+
+/** Returns the function that stops following the session and closes the ledger. */
+export function followSession(): () => void {
+  const unsubscribe = useSessionStore.subscribe(onSessionChange);
+  return () => {
+    unsubscribe();
+    close();
+  };
+}
+
+export const retryOpening = (): Promise<void> => inTurn(open);
+
+export async function takeOverFromOtherTab(): Promise<void> {
+  useSyncStore.setState({ phase: 'opening' });
+  await tabLock.takeOver();
+  await inTurn(open);
+}
