@@ -28,7 +28,7 @@ const phone = (platform) => ({
     '/node_modules/react-native-(reanimated|worklets)/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],
-  setupFiles: ['<rootDir>/test/hermes.js', '<rootDir>/test/native-modules.js'],
+  setupFiles: ['<rootDir>/test/hermes.js', '<rootDir>/test/native-modules.js', '<rootDir>/test/data-modules.js'],
 });
 
 module.exports = {
