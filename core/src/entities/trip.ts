@@ -1,7 +1,13 @@
-import type { Day } from '../calendar/days';
+import { type Day, daysBetween, isDay } from '../calendar/days';
 import type { Currency } from '../money/currencies';
-import { Checked, currency, day, money, name, notBefore, optional, rateFigure, shape } from './checks';
+import { type Check, Checked, currency, day, money, name, notBefore, optional, rateFigure, shape } from './checks';
 import { type AsSet, LedgerRow, NO_CURRENCY } from './ledger-row';
+
+export const MAX_TRIP_DAYS = 731;
+
+const tripEnd: Check = (value, row) =>
+  notBefore('start_on', day)(value, row) ??
+  (isDay(row.start_on) && daysBetween(row.start_on, value as Day) >= MAX_TRIP_DAYS ? 'trip_too_long' : null);
 
 /** Money changed for the trip: `to` of the home currency bought `from` of `currency`. */
 export interface CashRate {
@@ -14,7 +20,7 @@ export interface CashRate {
 export class Trip extends LedgerRow {
   @Checked(name) name: string = '';
   @Checked(day) start_on: Day = '';
-  @Checked(notBefore('start_on', day)) end_on: Day = '';
+  @Checked(tripEnd) end_on: Day = '';
   @Checked(currency) local_currency: Currency = NO_CURRENCY;
   @Checked(optional(money('budget', 'home_currency'))) budget: string | null = null;
   @Checked(optional(shape({ currency, from: rateFigure, to: rateFigure }))) cash_rate: CashRate | null = null;

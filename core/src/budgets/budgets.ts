@@ -1,0 +1,83 @@
+import { type Day, daysBetween, daysInMonth, firstDay, lastDay, type Month, monthOf } from '../calendar/days';
+import { ascending } from '../collections';
+import type { Budget, Category } from '../entities/category';
+import { budgetId } from '../entities/derived-ids';
+import { newRow } from '../entities/entities';
+import { isLive } from '../entities/ledger-row';
+import type { Currency } from '../money/currencies';
+import { type Minor, sumOf, toMinor } from '../money/money';
+import { type Allowance, allowanceOf, emptyTotal, type Total } from '../summary/totals';
+
+/** Each category's budget in that month: the latest one set in it or before, unless that one clears it. */
+export function budgetsIn(budgets: readonly Budget[], month: Month, home: Currency): Map<string, Minor> {
+  const amounts = new Map<string, Minor>();
+  const inForce = budgets.filter((budget) => isLive(budget) && monthOf(budget.month) <= month);
+  for (const budget of inForce.sort(ascending((budget) => budget.month + budget.updated_at))) {
+    if (budget.amount === null || budget.home_currency !== home) amounts.delete(budget.category_id);
+    else amounts.set(budget.category_id, toMinor(budget.amount, home));
+  }
+  return amounts;
+}
+
+/** The row that sets a category's budget from that month on, or with null clears it. */
+export const budgetRow = (category: Category, month: Month, amount: string | null, home: Currency): Budget =>
+  newRow('budget', {
+    id: budgetId(category.id, month),
+    household_id: category.household_id,
+    category_id: category.id,
+    month: firstDay(month),
+    amount,
+    home_currency: home,
+  });
+
+export interface BudgetLine {
+  category: Category;
+  spent: Total;
+  /** Null for "No budget". */
+  allowance: Allowance | null;
+}
+
+export interface BudgetSummary {
+  /** Every expense category, in the order given. An archived one appears only while it has a budget or spending. */
+  lines: BudgetLine[];
+  /** Over the budgeted categories only, and null when there are none. */
+  allowance: Allowance | null;
+  budgeted: Total;
+  /** Spending in categories with no budget, or with no category. */
+  elsewhere: Total;
+}
+
+interface Sources {
+  categories: readonly Category[];
+  budgets: readonly Budget[];
+  /** From `monthSummary`. */
+  byCategory: ReadonlyMap<string | null, Total>;
+  home: Currency;
+}
+
+export function budgetSummary(
+  month: Month,
+  today: Day,
+  { categories, budgets, byCategory, home }: Sources,
+): BudgetSummary {
+  const limits = budgetsIn(budgets, month, home);
+  const daysLeft = Math.max(0, Math.min(daysInMonth(month), daysBetween(today, lastDay(month)) + 1));
+  const lines = categories
+    .filter(isLive)
+    .filter(({ id, kind, archived }) => limits.has(id) || byCategory.has(id) || (kind === 'expense' && !archived))
+    .map((category) => {
+      const spent = byCategory.get(category.id) ?? emptyTotal();
+      const limit = limits.get(category.id);
+      return { category, spent, allowance: limit === undefined ? null : allowanceOf(limit, spent.amount, daysLeft) };
+    });
+
+  const withBudget = new Set<string | null>(lines.filter((line) => line.allowance).map((line) => line.category.id));
+  const [budgeted, elsewhere] = [emptyTotal(), emptyTotal()];
+  for (const [categoryId, spent] of byCategory) {
+    const total = withBudget.has(categoryId) ? budgeted : elsewhere;
+    total.amount += spent.amount;
+    total.pending += spent.pending;
+  }
+  const limit = sumOf(lines, (line) => line.allowance?.limit ?? 0n);
+  return { lines, budgeted, elsewhere, allowance: limit > 0n ? allowanceOf(limit, budgeted.amount, daysLeft) : null };
+}

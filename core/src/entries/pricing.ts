@@ -1,0 +1,85 @@
+import { daysBetween } from '../calendar/days';
+import { isLive } from '../entities/ledger-row';
+import type { Transaction } from '../entities/transaction';
+import type { Trip } from '../entities/trip';
+import { groupShares, joinShares, purchaseDay, spreadPrice } from '../installments/shares';
+import type { Currency } from '../money/currencies';
+import { type Minor, toMinor } from '../money/money';
+import { priceAt, priceOn } from '../money/price';
+import type { Rate, RateBook } from '../money/rates';
+
+const APPROXIMATE_AFTER_DAYS = 7;
+
+export const isPending = (entry: Transaction): boolean => entry.home_amount === null;
+
+/** Null while the entry waits for a rate, or for the backend to restate it in a new home currency. */
+export const homeMinor = (entry: Transaction, home: Currency): Minor | null =>
+  entry.home_amount === null || entry.home_currency !== home ? null : toMinor(entry.home_amount, home);
+
+/** The rate that a new entry takes: its trip's cash rate when it is paid without a card, else its day's. */
+export function suggestedRate(
+  entry: Pick<Transaction, 'currency' | 'home_currency' | 'occurred_on' | 'card_id'>,
+  rates: RateBook,
+  trip?: Trip | null,
+): Rate | null {
+  if (entry.currency === entry.home_currency) return null;
+  const cash = trip?.home_currency === entry.home_currency && entry.card_id === null ? trip.cash_rate : null;
+  if (cash?.currency === entry.currency) return { from: cash.from, to: cash.to, as_of: null, source: 'cash' };
+  return rates.rateOn(entry.occurred_on, entry.currency, entry.home_currency);
+}
+
+/** Reprices the entry. Whatever a card statement said of it no longer holds. */
+export const withRate = (entry: Transaction, rate: Rate | null): Transaction => ({
+  ...entry,
+  ...priceAt(entry, entry.home_currency, rate),
+  statement_checked: false,
+  estimate: null,
+});
+
+/** Editing the amount keeps the entry's rate. */
+export function withAmount(entry: Transaction, amount: string): Transaction {
+  if (entry.amount !== '' && toMinor(amount, entry.currency) === toMinor(entry.amount, entry.currency)) return entry;
+  const priced = (rate: Rate | null) => priceAt({ amount, currency: entry.currency }, entry.home_currency, rate);
+  const estimated = entry.estimate && priced(entry.estimate.rate);
+  return {
+    ...entry,
+    amount,
+    ...priced(entry.rate),
+    estimate: estimated?.home_amount ? { home_amount: estimated.home_amount, rate: estimated.rate } : null,
+  };
+}
+
+/** The pending entries that `rates` can price, priced. `entries` must hold all the live shares of each purchase. */
+export const fillPending = (entries: Transaction[], rates: RateBook): Transaction[] =>
+  groupShares(entries.filter(isLive)).flatMap((shares) => {
+    const whole = joinShares(shares);
+    if (!isPending(whole)) return [];
+    const filled = { ...whole, ...priceOn(whole, whole.home_currency, purchaseDay(whole), rates) };
+    return isPending(filled) || !fitsLedger(filled) ? [] : spreadPrice(filled, shares);
+  });
+
+/** Whether the converted figures fit numeric(14,2) and numeric(18,8). */
+export const fitsLedger = ({ home_amount, rate_to_home }: Transaction): boolean =>
+  !/^\d{13}/.test(home_amount ?? '') && !/^\d{11}/.test(rate_to_home ?? '');
+
+const daysOff = (entry: Transaction, rate: Rate | null) =>
+  rate?.as_of ? Math.abs(daysBetween(rate.as_of, purchaseDay(entry))) : 0;
+
+/** Priced with a rate from more than a week away from its date. */
+export const isApproximate = (entry: Transaction): boolean => daysOff(entry, entry.rate) > APPROXIMATE_AFTER_DAYS;
+
+export interface Repricing {
+  before: Transaction;
+  after: Transaction;
+  difference: Minor;
+}
+
+/** What updating would do to those whole entries that are approximate and now have a closer rate. */
+export const repricings = (wholes: Transaction[], rates: RateBook): Repricing[] =>
+  wholes.filter(isApproximate).flatMap((before) => {
+    const home = before.home_currency;
+    const rate = rates.rateOn(purchaseDay(before), before.currency, home);
+    if (!rate || daysOff(before, rate) >= daysOff(before, before.rate)) return [];
+    const after = withRate(before, rate);
+    return [{ before, after, difference: (homeMinor(after, home) ?? 0n) - (homeMinor(before, home) ?? 0n) }];
+  });

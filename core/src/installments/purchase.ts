@@ -1,0 +1,100 @@
+import { type Day, firstDay, monthOf, monthsLater } from '../calendar/days';
+import type { Timestamp } from '../calendar/timestamps';
+import type { Installment } from '../entities/card';
+import { shareId } from '../entities/derived-ids';
+import { type EntityRow, newRow } from '../entities/entities';
+import type { Transaction } from '../entities/transaction';
+import { toMinor } from '../money/money';
+import { joinShares, type Shares, splitAmount, spreadPrice } from './shares';
+
+/** What a member bought, however it is paid. Forms edit `entry`, and `purchaseRows` turns it back into rows. */
+export interface Purchase {
+  /** The whole purchase as one entry. */
+  entry: Transaction;
+  /** As many as the months that it is paid in. */
+  shares: Shares;
+  installment: Installment | null;
+}
+
+export type PurchaseRow = EntityRow<'transaction' | 'installment'>;
+
+export const purchaseOf = (shares: Shares, installment: Installment | null = null): Purchase => ({
+  entry: joinShares(shares),
+  shares,
+  installment,
+});
+
+const entryRows = (entries: Transaction[]) => entries.map((row): PurchaseRow => ({ entity: 'transaction', row }));
+const installmentRows = (row: Installment | null | undefined): PurchaseRow[] =>
+  row ? [{ entity: 'installment', row }] : [];
+const deleted = (rows: PurchaseRow[], now: Timestamp) =>
+  rows.map(({ entity, row }) => ({ entity, row: { ...row, deleted_at: now } }) as PurchaseRow);
+
+const sameAmount = (a: Transaction, b: Transaction) =>
+  a.currency === b.currency && toMinor(a.amount, a.currency) === toMinor(b.amount, b.currency);
+
+function splitPurchase(entry: Transaction, months: number, previous?: Purchase): PurchaseRow[] {
+  // Once its future shares are deleted a purchase is no longer an even split, and an edit of its note must not make it one.
+  const kept =
+    previous?.installment && months === previous.shares.length && sameAmount(entry, previous.entry) ? previous : null;
+  const installment = newRow('installment', {
+    id: previous?.installment?.id ?? entry.id,
+    household_id: entry.household_id,
+    updated_at: entry.updated_at,
+    card_id: entry.card_id ?? '',
+    total: kept?.installment?.total ?? entry.amount,
+    months: kept?.installment?.months ?? months,
+    first_month: firstDay(monthOf(entry.occurred_on)),
+    description: entry.note,
+  });
+  const shares = splitAmount(entry.amount, entry.currency, months).map((amount, index) => ({
+    ...entry,
+    id: previous?.shares[index]?.id ?? shareId(installment.id, index + 1),
+    amount: kept?.shares[index]?.amount ?? amount,
+    occurred_on: monthsLater(entry.occurred_on, index),
+    installment_id: installment.id,
+    share_number: index + 1,
+    share_count: installment.months,
+    purchased_on: entry.occurred_on,
+  }));
+  const priced = spreadPrice(entry, shares).map((share, index) => {
+    const before = kept?.entry.home_amount === entry.home_amount ? kept.shares[index] : undefined;
+    return before ? { ...share, home_amount: before.home_amount } : share;
+  });
+  return [...installmentRows(installment), ...entryRows(priced)];
+}
+
+/**
+ * The rows of one change that saves `entry`, paid in `months` shares, in place of `previous`.
+ * Rows that the purchase no longer has are deleted at `now`.
+ */
+export function purchaseRows(entry: Transaction, months: number, now: Timestamp, previous?: Purchase): PurchaseRow[] {
+  const unsplit = { ...entry, installment_id: null, share_number: null, share_count: null, purchased_on: null };
+  const rows = months > 1 ? splitPurchase(entry, months, previous) : entryRows([unsplit]);
+  const dropped = [
+    ...installmentRows(months > 1 ? null : previous?.installment),
+    ...entryRows(previous?.shares.slice(months) ?? []),
+  ];
+  return [...rows, ...deleted(dropped, now)];
+}
+
+/** The rows that save an edit which leaves the number of months alone: attaching to a trip, repricing, checking. */
+export const revisionRows = (purchase: Purchase, entry: Transaction, now: Timestamp): PurchaseRow[] =>
+  purchaseRows(entry, purchase.shares.length, now, purchase);
+
+/** The rows that bring a purchase back as it was, after a delete. */
+export const rowsOfPurchase = ({ installment, shares }: Purchase): PurchaseRow[] => [
+  ...installmentRows(installment),
+  ...entryRows(shares),
+];
+
+/** The rows that delete a purchase, or with `after` only its shares dated after that day. */
+export function deletionRows(purchase: Purchase, now: Timestamp, after?: Day): PurchaseRow[] {
+  const paid = purchase.shares.filter((share) => after !== undefined && share.occurred_on <= after);
+  if (paid.length === 0) return deleted(rowsOfPurchase(purchase), now);
+  return [
+    ...installmentRows(purchase.installment),
+    ...entryRows(paid),
+    ...deleted(entryRows(purchase.shares.slice(paid.length)), now),
+  ];
+}

@@ -1,0 +1,94 @@
+import { addMonths, type Day, lastDay, type Month, monthOf, monthsOf } from '../calendar/days';
+import { ascending, groupBy } from '../collections';
+import { ASSET_KINDS, type AssetAccount, type AssetKind, type AssetSnapshot } from '../entities/asset';
+import { snapshotId } from '../entities/derived-ids';
+import { newRow } from '../entities/entities';
+import { isLive } from '../entities/ledger-row';
+import type { Currency } from '../money/currencies';
+import { type Minor, toMinor } from '../money/money';
+import { convert, type RateBook } from '../money/rates';
+import { addTo, emptyTotal, type Total } from '../summary/totals';
+
+export interface Holding {
+  account: AssetAccount;
+  /** The latest balance, or null when none has been recorded yet. */
+  snapshot: AssetSnapshot | null;
+  /** In the home currency, and null when it needs a rate. */
+  value: Minor | null;
+  /** Converted with a rate from after the day in question. */
+  approximate: boolean;
+}
+
+export interface NetWorth extends Total {
+  month: Month;
+  approximate: boolean;
+  holdings: Holding[];
+}
+
+export interface Assets {
+  accounts: readonly AssetAccount[];
+  snapshots: readonly AssetSnapshot[];
+  home: Currency;
+  rates: RateBook;
+}
+
+/** The day whose rate values a month: its last, or today while it is still running. */
+export const valuationDay = (month: Month, today: Day): Day => (month < monthOf(today) ? lastDay(month) : today);
+
+/** The twelve months that end with this one. */
+export const yearEndingIn = (month: Month): Month[] => monthsOf({ from: addMonths(month, -11), to: month });
+
+/** Each account's snapshots, newest first. */
+export const historiesOf = (snapshots: readonly AssetSnapshot[]): Map<string, AssetSnapshot[]> =>
+  groupBy(
+    snapshots
+      .filter(isLive)
+      .sort(ascending((snapshot) => snapshot.as_of + snapshot.updated_at))
+      .reverse(),
+    (snapshot) => snapshot.account_id,
+  );
+
+function holdingOf(account: AssetAccount, snapshot: AssetSnapshot | null, day: Day, { home, rates }: Assets): Holding {
+  const balance = snapshot ? toMinor(snapshot.balance, account.currency) : 0n;
+  if (balance === 0n || account.currency === home) return { account, snapshot, value: balance, approximate: false };
+  const rate = rates.rateOn(day, account.currency, home);
+  const value = rate && convert(balance, account.currency, home, rate);
+  return { account, snapshot, value, approximate: (rate?.as_of ?? day) > day };
+}
+
+const totalOf = (holdings: Holding[]) => holdings.reduce((total, { value }) => addTo(total, value), emptyTotal());
+
+/** Net worth at the end of each month. An archived account counts for as long as it has a balance. */
+export function netWorthOver(months: Month[], today: Day, assets: Assets): NetWorth[] {
+  const histories = historiesOf(assets.snapshots);
+  return months.map((month) => {
+    const end = lastDay(month);
+    const holdings = assets.accounts.filter(isLive).map((account) => {
+      const snapshot = histories.get(account.id)?.find(({ as_of }) => as_of <= end) ?? null;
+      return holdingOf(account, snapshot, valuationDay(month, today), assets);
+    });
+    return { month, holdings, ...totalOf(holdings), approximate: holdings.some((holding) => holding.approximate) };
+  });
+}
+
+export interface KindTotal extends Total {
+  kind: AssetKind;
+  holdings: Holding[];
+}
+
+/** The kinds that have an account, in their fixed order. */
+export const totalsByKind = (all: Holding[]): KindTotal[] =>
+  ASSET_KINDS.flatMap((kind) => {
+    const holdings = all.filter(({ account }) => account.kind === kind);
+    return holdings.length > 0 ? [{ kind, holdings, ...totalOf(holdings) }] : [];
+  });
+
+/** An account has one snapshot a day, so a second balance for that day replaces the first. */
+export const snapshotRow = (account: AssetAccount, day: Day, balance: string): AssetSnapshot =>
+  newRow('asset_snapshot', {
+    id: snapshotId(account.id, day),
+    household_id: account.household_id,
+    account_id: account.id,
+    as_of: day,
+    balance,
+  });

@@ -1,0 +1,66 @@
+import { addMonths, clampedDay, type Day, type Month, monthOf, monthsOf } from '../calendar/days';
+import type { Timestamp } from '../calendar/timestamps';
+import { recurringEntryId } from '../entities/derived-ids';
+import { newRow } from '../entities/entities';
+import { isLive } from '../entities/ledger-row';
+import type { RecurringRule } from '../entities/recurring-rule';
+import type { Transaction } from '../entities/transaction';
+import type { Currency } from '../money/currencies';
+import { priceOn } from '../money/price';
+import type { RateBook } from '../money/rates';
+
+/** The day of the rule's entry in that month, or null when it has none there. */
+export function dueDay(rule: RecurringRule, month: Month): Day | null {
+  const day = clampedDay(month, rule.day_of_month);
+  const runs = month >= monthOf(rule.start_month) && (rule.end_month === null || month <= monthOf(rule.end_month));
+  return isLive(rule) && rule.active && runs && day >= (rule.resumed_on ?? day) ? day : null;
+}
+
+export const isUngenerated = (rule: RecurringRule, month: Month): boolean =>
+  rule.last_generated === null || month > monthOf(rule.last_generated);
+
+/** The months after `last_generated` whose day has come. */
+export const dueMonths = (rule: RecurringRule, today: Day): Month[] =>
+  monthsOf({ from: rule.last_generated ?? rule.start_month, to: today }).filter((month) => {
+    const day = dueDay(rule, month);
+    return day !== null && day <= today && isUngenerated(rule, month);
+  });
+
+/** The day of the rule's next entry, or null when it will make no more. */
+export function nextDueDay(rule: RecurringRule, today: Day): Day | null {
+  const from = monthOf(rule.start_month > today ? rule.start_month : today);
+  const months = [from, addMonths(from, 1)].filter((month) => isUngenerated(rule, month));
+  return months.map((month) => dueDay(rule, month)).find((day) => day !== null && day > today) ?? null;
+}
+
+export interface Generation {
+  home: Currency;
+  rates: RateBook;
+  now: Timestamp;
+}
+
+/**
+ * The rule's entry for a month, to be sent as it is in an `if_absent` change. It carries the rule's own `updated_at`:
+ * any member's edit then wins over it, and the backend can tell that it came from an outdated rule.
+ */
+export function recurringEntry(rule: RecurringRule, month: Month, { home, rates, now }: Generation): Transaction {
+  const { household_id, member_id, type, amount, currency, category_id, card_id, updated_at } = rule;
+  const occurred_on = clampedDay(month, rule.day_of_month);
+  return newRow('transaction', {
+    ...{ household_id, member_id, type, amount, currency, category_id, card_id, updated_at, occurred_on },
+    ...priceOn(rule, home, occurred_on, rates),
+    id: recurringEntryId(rule.id, month),
+    recurring_id: rule.id,
+    note: rule.name,
+    home_currency: home,
+    created_at: now,
+  });
+}
+
+/** The rule after an edit. When the edit restarts a stopped or ended rule, the months in between stay empty. */
+export function editedRule(before: RecurringRule, edit: Partial<RecurringRule>, today: Day): RecurringRule {
+  const after = { ...before, ...edit };
+  const ended = before.end_month !== null && monthOf(before.end_month) < monthOf(today);
+  const restarts = (!before.active && after.active) || (ended && after.end_month !== before.end_month);
+  return restarts ? { ...after, resumed_on: today } : after;
+}

@@ -1,0 +1,77 @@
+import { addMonths, type Day, lastDay, type Month, monthOf, monthsLater } from '../calendar/days';
+import { isLive } from '../entities/ledger-row';
+import type { Transaction } from '../entities/transaction';
+import { type EntryFilter, matcherFor } from '../entries/filter';
+import { homeMinor } from '../entries/pricing';
+import type { Currency } from '../money/currencies';
+import type { Minor } from '../money/money';
+import { addTo, addUnder, emptyTotal, type Flow, flowOf, type Total } from './totals';
+
+/** The parts below each add up to `expense`. */
+export interface MonthSummary extends Flow {
+  everyday: Total;
+  travel: Total;
+  byMember: Map<string, Total>;
+  byCategory: Map<string | null, Total>;
+}
+
+/** Entries of other months are passed over. */
+export function monthSummary(entries: readonly Transaction[], month: Month, home: Currency): MonthSummary {
+  const own = entries.filter((entry) => isLive(entry) && entry.occurred_on.startsWith(month));
+  const summary: MonthSummary = {
+    ...flowOf(own, home),
+    everyday: emptyTotal(),
+    travel: emptyTotal(),
+    byMember: new Map(),
+    byCategory: new Map(),
+  };
+  for (const entry of own) {
+    if (entry.type !== 'expense') continue;
+    const amount = homeMinor(entry, home);
+    addTo(entry.trip_id ? summary.travel : summary.everyday, amount);
+    addUnder(summary.byMember, entry.member_id, amount);
+    addUnder(summary.byCategory, entry.category_id, amount);
+  }
+  return summary;
+}
+
+export interface Comparison {
+  /** Above zero when more was spent than in the month before. */
+  difference: Minor;
+  pending: number;
+  /** The last day of the month before that is counted. */
+  until: Day;
+  /** False when whole months are compared. */
+  partial: boolean;
+  /** The two sets of entries compared. */
+  current: EntryFilter;
+  previous: EntryFilter;
+}
+
+/**
+ * Compares the month's expense with the month before's: both up to today's day for the running month, and both whole
+ * for a past one. Null for a future month, or when the month before has no expense to compare with.
+ */
+export function comparisonWithMonthBefore(
+  entries: readonly Transaction[],
+  month: Month,
+  today: Day,
+  home: Currency,
+): Comparison | null {
+  const before = addMonths(month, -1);
+  const partial = month === monthOf(today);
+  const until = partial ? monthsLater(today, -1) : lastDay(before);
+  const current: EntryFilter = { month, type: 'expense', ...(partial && { to: today }) };
+  const previous: EntryFilter = { month: before, type: 'expense', ...(partial && { to: until }) };
+  if (month > monthOf(today) || !entries.some(matcherFor({ month: before, type: 'expense' }))) return null;
+  const spent = (filter: EntryFilter) => flowOf(entries.filter(matcherFor(filter)), home).expense;
+  const [now, then] = [spent(current), spent(previous)];
+  return {
+    difference: now.amount - then.amount,
+    pending: now.pending + then.pending,
+    until,
+    partial,
+    current,
+    previous,
+  };
+}

@@ -1,0 +1,45 @@
+import type { Day } from '../calendar/days';
+import type { Entity, EntityRow, Rows, WritableEntity } from '../entities/entities';
+import type { Restatement } from '../restating/restate';
+import type { MergeContext } from './context';
+
+export const keyOf = (entity: Entity, id: string): string => `${entity}/${id}`;
+
+/** The rows that a change is about to write, laid over the stored ledger. */
+export class MergeDraft {
+  private readonly written = new Map<string, EntityRow<WritableEntity>>();
+  /** In UTC, so a member's own day may be one later. */
+  readonly today: Day;
+
+  constructor(readonly context: MergeContext) {
+    this.today = context.now.slice(0, 10);
+  }
+
+  get restatement(): Restatement {
+    return { home: this.context.household.home_currency, rates: this.context.rates, today: this.today };
+  }
+
+  put<E extends WritableEntity>(entity: E, row: Rows[E]): void {
+    this.written.set(keyOf(entity, row.id), { entity, row } as EntityRow<WritableEntity>);
+  }
+
+  remove(entity: WritableEntity, id: string): void {
+    this.written.delete(keyOf(entity, id));
+  }
+
+  has(entity: Entity, id: string): boolean {
+    return this.written.has(keyOf(entity, id));
+  }
+
+  async find<E extends Entity>(entity: E, id: string): Promise<Rows[E] | undefined> {
+    return (this.written.get(keyOf(entity, id))?.row as Rows[E] | undefined) ?? this.context.find(entity, id);
+  }
+
+  all(): EntityRow<WritableEntity>[] {
+    return [...this.written.values()];
+  }
+
+  rowsOf<E extends WritableEntity>(entity: E): Rows[E][] {
+    return this.all().flatMap((item) => (item.entity === entity ? [item.row as Rows[E]] : []));
+  }
+}

@@ -1,0 +1,101 @@
+import type { EntityRow } from '../entities/entities';
+import { isLive } from '../entities/ledger-row';
+import type { Transaction } from '../entities/transaction';
+import { fitsLedger, isPending } from '../entries/pricing';
+import { Refusal } from '../errors';
+import { groupShares, joinShares, purchaseDay, type Shares, spreadPrice } from '../installments/shares';
+import { abs } from '../money/fraction';
+import { toMinor } from '../money/money';
+import { priceAt } from '../money/price';
+import { convert, manualRate, type RateBook, unitRate } from '../money/rates';
+import { isRateFigure } from '../money/typed';
+import { figuresOf, isPriced, type PricedEntity, restateLimits, restateShares } from '../restating/restate';
+import type { MergeDraft } from './merge-draft';
+
+// With sorted keys, so that the order in which a sender wrote a nested object does not matter.
+const FIGURE_KEYS =
+  'amount as_of budget cash_rate currency estimate from goal home_amount home_currency rate rate_to_home source to';
+const spell = (entity: PricedEntity, row: EntityRow<PricedEntity>['row']) =>
+  JSON.stringify(figuresOf(entity, row), FIGURE_KEYS.split(' '));
+
+/** Makes a priced entry's exact rate agree with its home amount, for a sender that gave only the rounded rate. */
+function withExactRate(whole: Transaction, homeAmount: string): Transaction {
+  const { currency, home_currency: home, rate_to_home: shown } = whole;
+  const gapAt = (rate: { from: string; to: string }) =>
+    abs(convert(toMinor(whole.amount, currency), currency, home, rate) - toMinor(homeAmount, home));
+  if (whole.rate && gapAt(whole.rate) === 0n) return { ...whole, rate_to_home: unitRate(whole.rate) };
+  if (isRateFigure(shown) && gapAt(manualRate('1', shown)) === 0n) return { ...whole, rate: manualRate('1', shown) };
+  const slack = 1n + convert(toMinor(whole.amount, currency), currency, home, manualRate('1', '0.00000001'));
+  if (!isRateFigure(homeAmount) || (shown !== null && gapAt(manualRate('1', shown)) > slack))
+    throw new Refusal('home_amount_mismatch');
+  const rate = manualRate(whole.amount, homeAmount);
+  return { ...whole, rate, rate_to_home: shown ?? unitRate(rate) };
+}
+
+function priceShares(shares: Shares, rates: RateBook): Transaction[] {
+  const whole = joinShares(shares);
+  const { currency, home_currency: home, rate_to_home: shown, share_count } = whole;
+  if (currency !== home && whole.home_amount !== null) {
+    // Some of a purchase's shares were split off its price, so they do not convert exactly by themselves.
+    if (whole.rate && shares.length < (share_count ?? 1)) return shares;
+    const { rate, rate_to_home } = withExactRate(whole, whole.home_amount);
+    return shares.map((share) => ({ ...share, rate, rate_to_home }));
+  }
+  const rate =
+    whole.rate ?? (isRateFigure(shown) ? manualRate('1', shown) : rates.rateOn(purchaseDay(whole), currency, home));
+  return spreadPrice({ ...whole, ...priceAt(whole, home, rate) }, shares);
+}
+
+/** The stored shares when the sender left their price alone, or still takes them for pending. */
+async function storedPrices(draft: MergeDraft, shares: Shares): Promise<Transaction[] | null> {
+  const stored: Transaction[] = [];
+  for (const { id, amount, currency } of shares) {
+    const row = await draft.context.find('transaction', id);
+    if (
+      !row ||
+      isPending(row) ||
+      row.currency !== currency ||
+      toMinor(row.amount, currency) !== toMinor(amount, currency)
+    )
+      return null;
+    stored.push(row);
+  }
+  const [first] = shares;
+  if (isPending(first) && first.rate_to_home === null) return stored;
+  const asSenderSaw = restateShares(stored as Shares, { ...draft.restatement, home: first.home_currency });
+  const untouched = shares.every((share, index) => {
+    const seen = asSenderSaw[index];
+    return (
+      seen?.statement_checked === share.statement_checked && spell('transaction', seen) === spell('transaction', share)
+    );
+  });
+  return untouched ? stored : null;
+}
+
+async function settleShares(draft: MergeDraft, sent: Shares): Promise<void> {
+  const stored = await storedPrices(draft, sent);
+  const priced = stored
+    ? stored.map((row, index) => {
+        const { as_set, statement_checked } = row;
+        return { ...sent[index], ...figuresOf('transaction', row), as_set, statement_checked };
+      })
+    : priceShares(sent, draft.context.rates);
+  if (!fitsLedger(joinShares(priced as Shares))) throw new Refusal('home_amount_too_large');
+  for (const share of restateShares(priced as Shares, draft.restatement)) draft.put('transaction', share);
+}
+
+/** Leaves every live row priced in the household's home currency, or pending when no rate is known. */
+export async function settlePrices(draft: MergeDraft): Promise<void> {
+  for (const shares of groupShares(draft.rowsOf('transaction').filter(isLive))) await settleShares(draft, shares);
+  for (const item of draft.all()) {
+    if (!isPriced(item) || item.entity === 'transaction' || !isLive(item.row)) continue;
+    const { entity, row } = item;
+    const stored = await draft.context.find(entity, row.id);
+    const seen =
+      stored &&
+      restateLimits({ entity, row: stored } as typeof item, { ...draft.restatement, home: row.home_currency });
+    const untouched = seen && spell(entity, seen.row) === spell(entity, row);
+    const kept = untouched ? { ...row, ...figuresOf(entity, stored), as_set: stored.as_set } : row;
+    draft.put(entity, restateLimits({ entity, row: kept } as typeof item, draft.restatement).row);
+  }
+}

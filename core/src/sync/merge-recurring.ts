@@ -1,0 +1,47 @@
+import { firstDay, monthOf } from '../calendar/days';
+import { isLive } from '../entities/ledger-row';
+import { dueDay, isUngenerated, recurringEntry } from '../recurring/months';
+import type { MergeDraft } from './merge-draft';
+
+/**
+ * A phone that was offline generates from the rule as it last saw it. For days after the rule was edited or stopped,
+ * or after its member left, the stored rule decides. Returns the rules that did.
+ */
+export async function regenerateOutdated(draft: MergeDraft): Promise<string[]> {
+  const decided: string[] = [];
+  for (const entry of draft.rowsOf('transaction')) {
+    const rule =
+      entry.recurring_id && isLive(entry) && (await draft.context.find('recurring_rule', entry.recurring_id));
+    if (!rule) continue;
+    const left = (await draft.context.find('member', rule.member_id))?.deleted_at;
+    const changed = left ?? (rule.updated_at > entry.updated_at ? rule.updated_at : null);
+    if (!changed || entry.occurred_on <= changed.slice(0, 10)) continue;
+    decided.push(rule.id);
+    const month = monthOf(entry.occurred_on);
+    const day = left ? null : dueDay(rule, month);
+    // When the day has moved later and not yet come, a phone generates the month again then.
+    if (day === null || (day > entry.occurred_on && day > draft.today)) draft.remove('transaction', entry.id);
+    else
+      draft.put('transaction', {
+        ...recurringEntry(rule, month, { ...draft.restatement, now: entry.created_at }),
+        id: entry.id,
+      });
+  }
+  return decided;
+}
+
+/** `last_generated` is the backend's to move, and a former member's rules stay stopped. */
+export async function settleRules(draft: MergeDraft): Promise<void> {
+  for (const rule of draft.rowsOf('recurring_rule')) {
+    const { last_generated } = (await draft.context.find('recurring_rule', rule.id)) ?? rule;
+    const member = await draft.context.find('member', rule.member_id);
+    draft.put('recurring_rule', { ...rule, last_generated, active: rule.active && !member?.deleted_at });
+  }
+  for (const entry of draft.rowsOf('transaction')) {
+    // A member who moves an existing entry to a later month must not make the rule skip that month.
+    if (entry.recurring_id === null || (await draft.context.find('transaction', entry.id))) continue;
+    const rule = await draft.find('recurring_rule', entry.recurring_id);
+    const month = monthOf(entry.occurred_on);
+    if (rule && isUngenerated(rule, month)) draft.put('recurring_rule', { ...rule, last_generated: firstDay(month) });
+  }
+}

@@ -1,0 +1,114 @@
+import { addDays, latestEntryDay } from '../calendar/days';
+import { type EntityRow, mayEdit, referencesOf, type RowKey, type WritableEntity } from '../entities/entities';
+import { isLive } from '../entities/ledger-row';
+import { type ErrorCode, Refusal } from '../errors';
+import { purchaseDay } from '../installments/shares';
+import { moneyError } from '../money/money';
+import type { MergeContext } from './context';
+import { keyOf, MergeDraft } from './merge-draft';
+import { settlePrices } from './merge-prices';
+import { settlePurchases } from './merge-purchases';
+import { regenerateOutdated, settleRules } from './merge-recurring';
+import type { ChangeResult, ChangeStatus } from './protocol';
+import { readChange, rowsWrittenBy } from './read-change';
+
+export interface MergeOutcome extends Omit<ChangeResult, 'change_id'> {
+  /** What to store, together or not at all. It can hold rows that the change did not name. */
+  writes: EntityRow<WritableEntity>[];
+}
+
+const STATUS: Partial<Record<ErrorCode, ChangeStatus>> = {
+  newer_edit: 409,
+  forbidden: 403,
+  keeper_only: 403,
+  read_only: 403,
+};
+
+type Incoming = EntityRow<WritableEntity>;
+
+/** Puts the row in the draft if the sender may edit it and no newer edit is stored. A tie goes to the later arrival. */
+async function admit(draft: MergeDraft, item: Incoming, purchases: Set<string>): Promise<void> {
+  const { context } = draft;
+  const stored = await context.find(item.entity, item.row.id);
+  if (stored && !mayEdit({ entity: item.entity, row: stored } as Incoming, context.userId, context.household)) {
+    throw new Refusal('keeper_only');
+  }
+  const latest = stored && stored.updated_at > context.now ? stored.updated_at : context.now;
+  const updated_at = item.row.updated_at > latest ? latest : item.row.updated_at;
+  const decidedByPurchase = stored && 'installment_id' in stored && purchases.has(stored.installment_id ?? '');
+  if (stored && updated_at < stored.updated_at && !decidedByPurchase) throw new Refusal('newer_edit');
+  const origin = stored && 'occurred_on' in stored && { member_id: stored.member_id, created_at: stored.created_at };
+  draft.put(item.entity, { ...item.row, ...origin, updated_at });
+}
+
+async function checkAgainstLedger(draft: MergeDraft): Promise<void> {
+  const furthest = latestEntryDay(addDays(draft.today, 1));
+  for (const item of draft.all()) {
+    for (const { entity, id } of referencesOf(item)) {
+      if (!(await draft.find(entity, id))) throw new Refusal('unknown_reference');
+    }
+    if (!isLive(item.row)) continue;
+    if (item.entity === 'transaction' && purchaseDay(item.row) > furthest) throw new Refusal('date_too_far');
+    if (item.entity === 'asset_snapshot') {
+      const account = await draft.find('asset_account', item.row.account_id);
+      const error =
+        item.row.as_of > furthest ? 'date_too_far' : moneyError(item.row.balance, 'balance', account?.currency);
+      if (error) throw new Refusal(error);
+    }
+  }
+}
+
+/** A deleted trip lets go of its entries, and of any that arrive later. */
+async function settleTrips(draft: MergeDraft): Promise<void> {
+  for (const trip of draft.rowsOf('trip')) {
+    const entries = isLive(trip) ? [] : await draft.context.entriesOfTrip(trip.id);
+    for (const entry of entries)
+      if (isLive(entry) && !draft.has('transaction', entry.id)) draft.put('transaction', entry);
+  }
+  for (const entry of draft.rowsOf('transaction')) {
+    const trip = entry.trip_id && (await draft.find('trip', entry.trip_id));
+    const attached = trip && isLive(trip);
+    const place = attached ? { trip_segment: entry.trip_segment ?? 'on_trip' } : { trip_id: null, trip_segment: null };
+    draft.put('transaction', { ...entry, ...place });
+  }
+}
+
+/** The stored versions of those rows that exist. */
+export async function currentRows(keys: RowKey[], ledger: Pick<MergeContext, 'find'>): Promise<EntityRow[]> {
+  const rows = new Map<string, EntityRow>();
+  for (const { entity, id } of keys) {
+    const row = await ledger.find(entity, id);
+    if (row) rows.set(keyOf(entity, id), { entity, row } as EntityRow);
+  }
+  return [...rows.values()];
+}
+
+/** The merge rule: decides what an untrusted change does to the stored ledger. It stores nothing itself. */
+export async function mergeChange(input: unknown, context: MergeContext): Promise<MergeOutcome> {
+  const named = rowsWrittenBy(input);
+  try {
+    const { rows, if_absent } = readChange(input, context);
+    const existing = if_absent ? await currentRows(named, context) : [];
+    if (existing.length > 0) return { status: 200, writes: [], rows: existing };
+
+    const draft = new MergeDraft(context);
+    const purchases = new Set(rows.filter(({ entity }) => entity === 'installment').map(({ row }) => row.id));
+    for (const item of rows) await admit(draft, item, purchases);
+    const rules = if_absent ? await regenerateOutdated(draft) : [];
+    await settlePurchases(draft);
+    await checkAgainstLedger(draft);
+    await settlePrices(draft);
+    await settleTrips(draft);
+    await settleRules(draft);
+
+    const writes = draft.all();
+    const told = [
+      ...writes.map(({ entity, row }) => ({ entity, id: row.id })),
+      ...rules.map((id) => ({ entity: 'recurring_rule' as const, id })),
+    ];
+    return { status: 200, writes, rows: await currentRows(told, draft) };
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    return { status: STATUS[error.code] ?? 422, code: error.code, writes: [], rows: await currentRows(named, context) };
+  }
+}
