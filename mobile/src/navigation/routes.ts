@@ -1,0 +1,43 @@
+import type { AssetKind, EntryFilter, EntryType, Month, TripSegment } from '@family-ledger/core';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+export type TabRoutes = {
+  Home: undefined;
+  Ledger: EntryFilter | undefined;
+  Budgets: { month?: Month } | undefined;
+  Assets: { kind?: AssetKind } | undefined;
+  Settings: undefined;
+};
+
+export type TravelRoutes = {
+  Trips: undefined;
+  Trip: { id: string; segment?: TripSegment };
+  TripForm: { id?: string } | undefined;
+  QuickAdd: { tripId: string; segment?: TripSegment };
+  AttachEntries: { tripId: string; segment?: TripSegment };
+};
+
+export type RootRoutes = {
+  SignIn: undefined;
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Travel: NavigatorScreenParams<TravelRoutes> | undefined;
+  Entry: { id?: string; type?: EntryType; tripId?: string; segment?: TripSegment } | undefined;
+  Categories: undefined;
+  Cards: undefined;
+  Card: { id: string; cycle?: Month };
+  CardForm: { id?: string } | undefined;
+  Rules: undefined;
+  RuleForm: { id?: string } | undefined;
+  Account: { id: string };
+  AccountForm: { id?: string; kind?: AssetKind } | undefined;
+  Household: undefined;
+  LockSettings: undefined;
+  UnsentChanges: undefined;
+};
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootRoutes {}
+  }
+}
