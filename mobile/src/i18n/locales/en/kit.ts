@@ -1,1 +1,20 @@
-export const kit = {} as const;
+export const kit = {
+  tabs: { Home: 'Home', Ledger: 'Ledger', Budgets: 'Budgets', Assets: 'Assets', Settings: 'Settings' },
+  keys: {
+    divide: 'Divide',
+    times: 'Multiply',
+    minus: 'Minus',
+    plus: 'Plus',
+    point: 'Decimal point',
+    backspace: 'Delete last digit',
+  },
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  previousYear: 'Previous year',
+  nextYear: 'Next year',
+  year: '{{year}}',
+  noCard: 'Cash',
+  noCurrency: 'No currency matches. Try its code, such as USD.',
+  pickRange: 'Tap the first day, then the last',
+  chooseRange: 'Choose {{range}}',
+} as const;

@@ -1,0 +1,38 @@
+import { View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
+
+import { useColors, type ColorRole } from '../../theme';
+import { EasedWidth } from '../platform/motion';
+
+export const NEAR_PERCENT = 80;
+
+interface ProgressBarProps {
+  percent: number;
+  /** Past the limit. Give it where 100.4% rounds to 100. */
+  over?: boolean;
+  /** The colour while on track. */
+  tone?: ColorRole;
+  /** Without one the bar is decoration, for a row that already says its figures. */
+  label?: string;
+  height?: number;
+}
+
+/** On track, near the limit, or over it. */
+export function ProgressBar({ percent, over = percent > 100, tone = 'good', label, height = 6 }: ProgressBarProps) {
+  const colors = useColors();
+  const filled = Math.max(0, Math.min(100, percent));
+  const color = colors[over ? 'danger' : percent >= NEAR_PERCENT ? 'near' : tone];
+  return (
+    <View
+      {...(label ? { role: 'progressbar', 'aria-label': label, 'aria-valuenow': filled } : { 'aria-hidden': true })}
+      className="overflow-hidden rounded-full bg-line"
+      style={{ height }}
+    >
+      <EasedWidth percent={filled}>
+        <Svg width="100%" height={height}>
+          <Rect width="100%" height={height} rx={height / 2} fill={color} />
+        </Svg>
+      </EasedWidth>
+    </View>
+  );
+}

@@ -1,0 +1,123 @@
+import { decimalsOf, OPERATORS, type CalculatorKey, type Currency } from '@family-ledger/core';
+import { NavigationContext } from '@react-navigation/native';
+import { memo, useCallback, useContext, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { tapFeedback } from '../../services/device/haptics';
+import { Icon } from '../base/Icon';
+import { Text } from '../base/Text';
+import { useTopLayer } from '../overlays/layers';
+import { HardwareKeys } from '../platform/hardware-keys';
+import { Touchable } from './Touchable';
+
+const NAMES = {
+  '÷': 'divide',
+  '×': 'times',
+  '−': 'minus',
+  '+': 'plus',
+  '.': 'point',
+  backspace: 'backspace',
+} as const;
+
+const TYPED: Record<string, CalculatorKey> = {
+  '/': '÷',
+  '*': '×',
+  x: '×',
+  '-': '−',
+  '+': '+',
+  '.': '.',
+  Backspace: 'backspace',
+  Delete: 'clear',
+};
+
+const isNamed = (key: string): key is keyof typeof NAMES => key in NAMES;
+const keyTyped = (name: string) => (/^\d$/.test(name) ? (name as CalculatorKey) : TYPED[name]);
+
+function useScreenInFront(): boolean {
+  const navigation = useContext(NavigationContext);
+  const subscribe = useCallback(
+    (changed: () => void) => {
+      const stops = [navigation?.addListener('focus', changed), navigation?.addListener('blur', changed)];
+      return () => stops.forEach((stop) => stop?.());
+    },
+    [navigation],
+  );
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+}
+
+interface KeypadProps {
+  currency: Currency;
+  /** Keep it stable, and a key press redraws only the amount. */
+  onKey: (key: CalculatorKey) => void;
+  /** Enter on a hardware keyboard. */
+  onSubmit?: () => void;
+  /** By default it follows the window's height, from 44 to 64. */
+  keySize?: number;
+}
+
+function AttachedKeyboard({ onKey, onSubmit }: Pick<KeypadProps, 'onKey' | 'onSubmit'>) {
+  const inFront = useScreenInFront();
+  const uncovered = useTopLayer();
+  const handle = (name: string) => {
+    const key = keyTyped(name.normalize('NFKC'));
+    if (key) onKey(key);
+    else if (name === 'Enter') onSubmit?.();
+    return Boolean(key) || name === 'Enter';
+  };
+  return inFront && uncovered ? <HardwareKeys onKey={handle} /> : null;
+}
+
+function Key({ name, size, onKey }: { name: CalculatorKey; size: number; onKey: KeypadProps['onKey'] }) {
+  const { t } = useTranslation();
+  const operator = OPERATORS.some((sign) => sign === name);
+  const press = (key: CalculatorKey) => {
+    tapFeedback();
+    onKey(key);
+  };
+  return (
+    <Touchable
+      testID={`key-${isNamed(name) ? NAMES[name] : name}`}
+      aria-label={isNamed(name) ? t(`kit.keys.${NAMES[name]}`) : name}
+      onPress={() => press(name)}
+      onLongPress={name === 'backspace' ? () => press('clear') : undefined}
+      className="flex-1 items-center py-1 web:touch-manipulation"
+    >
+      <View
+        className={`items-center justify-center rounded-full border border-line ${operator ? 'bg-accent-wash' : 'bg-card'}`}
+        style={{ width: size, height: size }}
+      >
+        {name === 'backspace' ? (
+          <Icon name="backspace-outline" size={22} />
+        ) : (
+          <Text bold size="figure" tone={operator ? 'accentText' : 'ink'} selectable={false} allowFontScaling={false}>
+            {name}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+export const Keypad = memo(function Keypad({ currency, onKey, onSubmit, keySize }: KeypadProps) {
+  const { height } = useWindowDimensions();
+  const size = keySize ?? Math.max(44, Math.min(64, Math.floor((height - 520) / 5) + 14));
+  const rows: CalculatorKey[][] = [
+    ['7', '8', '9', '÷'],
+    ['4', '5', '6', '×'],
+    ['1', '2', '3', '−'],
+    [decimalsOf(currency) ? '.' : '00', '0', 'backspace', '+'],
+  ];
+  return (
+    <View>
+      {rows.map((keys, row) => (
+        <View key={row} className="flex-row">
+          {keys.map((name) => (
+            <Key key={name} name={name} size={size} onKey={onKey} />
+          ))}
+        </View>
+      ))}
+      <AttachedKeyboard onKey={onKey} onSubmit={onSubmit} />
+    </View>
+  );
+});

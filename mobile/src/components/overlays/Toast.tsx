@@ -1,0 +1,85 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+
+import { FLOATING_SHADOW } from '../../theme';
+import { Icon } from '../base/Icon';
+import { Text } from '../base/Text';
+import { Touchable } from '../controls/Touchable';
+import { Appear } from '../platform/motion';
+import { useTopLayer } from './layers';
+
+const LOOKS = {
+  success: { wash: 'bg-good-wash', icon: 'checkmark-circle', tone: 'good' },
+  warning: { wash: 'bg-near-wash', icon: 'cloud-offline', tone: 'nearText' },
+  error: { wash: 'bg-danger-wash', icon: 'alert-circle', tone: 'danger' },
+} as const;
+
+interface ToastOptions {
+  kind?: keyof typeof LOOKS;
+  undo?: () => unknown;
+  action?: { label: string; onPress: () => unknown };
+}
+
+const useToast = create<{ shown: (ToastOptions & { message: string }) | null }>(() => ({ shown: null }));
+const dismiss = () => useToast.setState({ shown: null });
+
+/** Replaces the toast on screen. Works outside React too. */
+export function toast(message: string, options: ToastOptions = {}): void {
+  useToast.setState({ shown: { message, ...options } });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** Shows the toast over whichever layer is on top. Only its button takes taps, so it blocks nothing beneath. */
+export function ToastHost() {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const shown = useToast((state) => state.shown);
+  const onTop = useTopLayer();
+  useEffect(() => {
+    if (!shown || !onTop) return;
+    const timer = setTimeout(dismiss, shown.undo || shown.action || shown.kind ? 6000 : 2500);
+    return () => clearTimeout(timer);
+  }, [shown, onTop]);
+  if (!shown || !onTop) return null;
+
+  const { wash, icon, tone } = LOOKS[shown.kind ?? 'success'];
+  const action = shown.undo ? { label: t('common.undo'), onPress: shown.undo } : shown.action;
+  return (
+    <View pointerEvents="box-none" className="absolute inset-x-0 items-center px-4" style={{ top: top + 56 }}>
+      <Appear key={shown.message} motion="drop" pointerEvents="box-none" style={{ maxWidth: '100%' }}>
+        <View pointerEvents="box-none" role="status" testID="toast" className="max-w-[448px] flex-row items-center">
+          <View
+            pointerEvents="none"
+            className="absolute inset-0 overflow-hidden rounded-tile border border-line bg-card"
+            style={{ boxShadow: FLOATING_SHADOW }}
+          >
+            <View className={`flex-1 ${wash}`} />
+          </View>
+          <View pointerEvents="none" className="min-h-11 shrink flex-row items-center gap-2 py-2 pl-3 pr-4">
+            <Icon name={icon} size={18} tone={tone} />
+            <Text size="support" className="shrink">
+              {shown.message}
+            </Text>
+          </View>
+          {action && (
+            <Touchable
+              testID="toast-action"
+              className="min-h-11 min-w-11 justify-center pl-1 pr-4"
+              onPress={() => {
+                dismiss();
+                void action.onPress();
+              }}
+            >
+              <Text bold size="support" tone="accentText">
+                {action.label}
+              </Text>
+            </Touchable>
+          )}
+        </View>
+      </Appear>
+    </View>
+  );
+}
