@@ -5,7 +5,7 @@ export type TabRoutes = {
   Home: undefined;
   Ledger: EntryFilter | undefined;
   Budgets: { month?: Month } | undefined;
-  Assets: { kind?: AssetKind } | undefined;
+  Assets: { kind?: AssetKind; month?: Month } | undefined;
   Settings: undefined;
 };
 
