@@ -4,6 +4,7 @@ export type { Undo, Written } from '../services/ledger/ledger-writer';
 export * from './DataProvider';
 export * from './entries';
 export * from './household';
+export * from './opening';
 export * from './rates';
 export * from './session';
 export * from './sync-status';

@@ -1,9 +1,13 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import type { QueuedChange } from '../services/queue/write-queue';
 import type { SyncStatus } from '../services/sync/status';
 import { useLedger } from './ledger';
 
+export type { QueuedChange };
+
 const summarize = ({ trouble, unsent, refused }: SyncStatus) => ({
+  trouble,
   offline: trouble === 'offline',
   /** Changes are waiting, and the last attempt to send them failed. */
   failed: trouble !== null && unsent.length > 0,
@@ -20,10 +24,23 @@ export const useIsUnsent = (rowId: string): boolean =>
 
 /** The changes themselves, and what can be done about them. */
 export function useUnsentChanges() {
-  const { status, outbox, loop } = useLedger();
-  const changes = useStore(
+  const { status, outbox, loop, writer } = useLedger();
+  const state = useStore(
     status,
-    useShallow(({ unsent, refused }) => ({ unsent, refused })),
+    useShallow(({ unsent, refused, trouble }) => ({ unsent, refused, trouble })),
   );
-  return { ...changes, dismiss: outbox.dismiss.bind(outbox), sendNow: () => loop.syncNow() };
+  return {
+    ...state,
+    dismiss: (item: QueuedChange) => outbox.dismiss(item),
+    /** Saves what a refused change held as a new edit. */
+    async saveAgain(item: QueuedChange) {
+      await writer.save([item.change.rows]);
+      await outbox.dismiss(item);
+    },
+    /** Resolves with whether the backend could be reached. */
+    async sendNow() {
+      await loop.syncNow();
+      return status.getState().trouble === null;
+    },
+  };
 }

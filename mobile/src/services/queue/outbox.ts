@@ -59,8 +59,8 @@ export class Outbox {
     this.report();
   }
 
-  dismiss(refused: QueuedChange[]): Promise<void> {
-    return this.update(() => this.queue.remove(refused.map(({ key }) => key)));
+  dismiss({ key }: QueuedChange): Promise<void> {
+    return this.update(() => this.queue.remove([key]));
   }
 
   private update(step: () => Promise<void>): Promise<void> {
@@ -72,7 +72,7 @@ export class Outbox {
   }
 
   private report(): void {
-    const { unsent } = this;
+    const unsent = this.unsent.filter(({ change }) => !change.if_absent);
     this.status.setState({
       unsent,
       unsentIds: new Set(unsent.flatMap(({ change }) => change.rows.map(({ row }) => row.id))),

@@ -1,0 +1,3 @@
+export { NeedsRateMark } from './NeedsRateMark';
+export { SyncMark } from './SyncMark';
+export { UnsentMark } from './UnsentMark';

@@ -1,0 +1,76 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, EmptyState, Header, Screen, SectionTitle, Text, toast } from '../../components';
+import { type QueuedChange, useUnsentChanges } from '../../hooks';
+import { ChangeCard } from './ChangeCard';
+import { RefusalActions } from './RefusalActions';
+
+interface Heading {
+  key: string;
+  title: string;
+  message?: string;
+}
+
+const section = (heading: Heading, items: QueuedChange[]) =>
+  items.length > 0 ? [heading, ...[...items].reverse()] : [];
+
+function renderItem({ item }: { item: Heading | QueuedChange }) {
+  if ('change' in item)
+    return <ChangeCard item={item}>{item.refusal && <RefusalActions key={item.key} item={item} />}</ChangeCard>;
+  return (
+    <View className="gap-1 pb-2.5">
+      <SectionTitle title={item.title} />
+      {item.message ? (
+        <Text size="support" tone="muted" className="px-1">
+          {item.message}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+export function UnsentChangesScreen() {
+  const { t } = useTranslation();
+  const { unsent, refused, trouble, sendNow } = useUnsentChanges();
+  const sending = useMutation({
+    mutationFn: sendNow,
+    onSuccess: (reached) => reached || toast(t('sync.stillWaiting'), { kind: 'warning' }),
+  });
+  const waiting = { title: t('sync.waitingHeading', { count: unsent.length }), message: t('sync.waitingMessage') };
+  const items = [
+    ...section({ key: 'refused', title: t('sync.refusedHeading') }, refused),
+    ...section({ key: 'waiting', ...waiting }, unsent),
+  ];
+  const label = t(unsent.length > 0 ? 'sync.sendNow' : 'common.retry');
+  return (
+    <Screen
+      scroll={false}
+      testID="unsent-changes"
+      header={<Header back title={t('sync.title')} />}
+      footer={trouble && <Button label={label} busy={sending.isPending} onPress={() => sending.mutate()} />}
+    >
+      {items.length === 0 ? (
+        <EmptyState
+          icon={trouble ? 'cloud-offline-outline' : 'cloud-done-outline'}
+          message={
+            trouble === 'awaiting_confirmation'
+              ? t('errors.awaiting_confirmation')
+              : t(trouble ? 'sync.nothingWaiting' : 'sync.allSent')
+          }
+        />
+      ) : (
+        <FlashList
+          data={items}
+          tabIndex={0}
+          keyExtractor={(item) => item.key}
+          getItemType={(item) => ('change' in item ? 'change' : 'heading')}
+          renderItem={renderItem}
+          contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 8 }}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+export { LedgerGate } from './LedgerGate';
+export { UnsentChangesScreen } from './UnsentChangesScreen';
