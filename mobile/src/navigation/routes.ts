@@ -31,8 +31,7 @@ export type RootRoutes = {
   RuleForm: { id?: string } | undefined;
   Account: { id: string };
   AccountForm: { id?: string; kind?: AssetKind } | undefined;
-  Household: undefined;
-  LockSettings: undefined;
+  Pin: { turnOff?: boolean } | undefined;
   UnsentChanges: undefined;
 };
 
