@@ -36,3 +36,10 @@ body :focus-visible {
 body :is(input, textarea, [tabindex='-1']):focus-visible {
   outline: none;
 }
+
+.scene {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  min-height: 0;
+}

@@ -16,6 +16,7 @@ export { ErrorText, Field, SelectField } from './forms/Field';
 export { FormAmountField, FormTextField, useEntityForm, useField } from './forms/form-fields';
 export { TextField } from './forms/TextField';
 export { Card, Divider, RowGroup, SectionTitle } from './layout/Card';
+export { Column } from './layout/Column';
 export { EmptyState } from './layout/EmptyState';
 export { Header, Screen } from './layout/Screen';
 export { SettingsRow } from './layout/SettingsRow';

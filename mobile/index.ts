@@ -1,0 +1,9 @@
+import './global.css';
+
+import { registerRootComponent } from 'expo';
+
+import { App } from './App';
+import { startCrashReports } from './src/services/crash/crash-reports';
+
+startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN);
+registerRootComponent(App);

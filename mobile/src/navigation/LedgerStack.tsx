@@ -1,0 +1,57 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { getLinkingURL } from 'expo-linking';
+import { useState } from 'react';
+
+import { useTravelToReopen } from '../hooks/travel-place';
+import { AccountFormScreen, AccountScreen } from '../screens/assets';
+import { CategoriesScreen } from '../screens/budgets';
+import { CardFormScreen, CardScreen, CardsScreen } from '../screens/cards';
+import { EntryScreen } from '../screens/entry';
+import { RuleFormScreen, RulesScreen } from '../screens/recurring';
+import { HouseholdScreen, LockSettingsScreen } from '../screens/settings';
+import { UnsentChangesScreen } from '../screens/sync';
+import { TravelWorkspace } from '../screens/travel';
+import { Container } from './Container';
+import { linking } from './linking';
+import type { RootRoutes } from './routes';
+import { sceneLayout, STACK_OPTIONS } from './stack';
+import { Tabs } from './Tabs';
+
+const { Navigator, Group, Screen } = createNativeStackNavigator<RootRoutes>();
+const RISING = { animation: 'slide_from_bottom' } as const;
+
+const namesAScreen = (url: string | null) => /^(https?:\/\/[^/]+|familyledger:\/)\/+\w/.test(url ?? '');
+
+/** Travel Mode opens where it was left, unless a link asks for something else. */
+function useInitialState() {
+  const params = useTravelToReopen();
+  const [state] = useState(() =>
+    params && !namesAScreen(getLinkingURL()) ? { routes: [{ name: 'Tabs' }, { name: 'Travel', params }] } : undefined,
+  );
+  return state;
+}
+
+export function LedgerStack() {
+  return (
+    <Container linking={linking} initialState={useInitialState()}>
+      <Navigator screenOptions={STACK_OPTIONS}>
+        <Screen name="Tabs" component={Tabs} />
+        <Screen name="Travel" getComponent={() => TravelWorkspace} options={{ ...RISING, gestureEnabled: false }} />
+        <Group screenLayout={sceneLayout}>
+          <Screen name="Entry" getComponent={() => EntryScreen} options={RISING} />
+          <Screen name="Categories" getComponent={() => CategoriesScreen} />
+          <Screen name="Cards" getComponent={() => CardsScreen} />
+          <Screen name="Card" getComponent={() => CardScreen} />
+          <Screen name="CardForm" getComponent={() => CardFormScreen} />
+          <Screen name="Rules" getComponent={() => RulesScreen} />
+          <Screen name="RuleForm" getComponent={() => RuleFormScreen} />
+          <Screen name="Account" getComponent={() => AccountScreen} />
+          <Screen name="AccountForm" getComponent={() => AccountFormScreen} />
+          <Screen name="Household" getComponent={() => HouseholdScreen} />
+          <Screen name="LockSettings" getComponent={() => LockSettingsScreen} />
+          <Screen name="UnsentChanges" getComponent={() => UnsentChangesScreen} />
+        </Group>
+      </Navigator>
+    </Container>
+  );
+}

@@ -1,0 +1,47 @@
+import { Activity, useLayoutEffect, useState } from 'react';
+import { createPortal } from 'react-dom';
+
+import type { RestingProps } from './Resting';
+
+function createPage() {
+  const element = document.createElement('div');
+  element.className = 'scene';
+  const offsets = new Map<Element, ScrollToOptions>();
+  element.addEventListener(
+    'scroll',
+    ({ target }) =>
+      target instanceof Element && offsets.set(target, { top: target.scrollTop, left: target.scrollLeft }),
+    { capture: true, passive: true },
+  );
+  return {
+    element,
+    /** An element forgets its scroll position outside the document. */
+    attachTo(frame: Element) {
+      frame.append(element);
+      offsets.forEach((offset, list) => (list.isConnected ? list.scrollTo(offset) : offsets.delete(list)));
+      return () => element.remove();
+    },
+  };
+}
+
+/** Comes before the screen, so that the screen's own effects measure a page that is in the document. */
+function Attached({ page, frame }: { page: ReturnType<typeof createPage>; frame: Element }) {
+  useLayoutEffect(() => page.attachTo(frame), [page, frame]);
+  return null;
+}
+
+/** A resting screen keeps its state, but follows no store and is out of the document, so nothing can find it. */
+export function Resting({ when, children }: RestingProps) {
+  const [page] = useState(createPage);
+  const [frame, setFrame] = useState<Element | null>(null);
+  return (
+    <div ref={setFrame} className="scene">
+      {frame && (
+        <Activity mode={when ? 'hidden' : 'visible'}>
+          <Attached page={page} frame={frame} />
+          {createPortal(children, page.element)}
+        </Activity>
+      )}
+    </div>
+  );
+}

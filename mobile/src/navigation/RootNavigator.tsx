@@ -1,0 +1,35 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { useSession } from '../hooks';
+import { OnboardingScreen } from '../screens/onboarding';
+import { SignInScreen } from '../screens/sign-in';
+import { LedgerGate } from '../screens/sync';
+import { Container } from './Container';
+import { LedgerStack } from './LedgerStack';
+import type { RootRoutes } from './routes';
+import { STACK_OPTIONS } from './stack';
+
+const { Navigator, Screen } = createNativeStackNavigator<RootRoutes>();
+
+export function RootNavigator() {
+  const { status, householdId } = useSession();
+  if (status === 'loading') return null;
+  if (householdId) {
+    return (
+      <LedgerGate>
+        <LedgerStack />
+      </LedgerGate>
+    );
+  }
+  return (
+    <Container>
+      <Navigator screenOptions={STACK_OPTIONS}>
+        {status === 'signedOut' ? (
+          <Screen name="SignIn" component={SignInScreen} />
+        ) : (
+          <Screen name="Onboarding" component={OnboardingScreen} />
+        )}
+      </Navigator>
+    </Container>
+  );
+}

@@ -1,0 +1,52 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon, Text, Touchable } from '../components';
+import type { TabRoutes } from './routes';
+
+const ICONS = {
+  Home: 'home',
+  Ledger: 'receipt',
+  Budgets: 'pie-chart',
+  Assets: 'wallet',
+  Settings: 'settings',
+} as const;
+
+function Tab({ name, active, onPress }: { name: keyof TabRoutes; active: boolean; onPress: () => void }) {
+  const { t } = useTranslation();
+  const tone = active ? 'accentText' : 'muted';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={active}
+      testID={`tab-${name.toLowerCase()}`}
+      onPress={onPress}
+      className="min-h-[60px] flex-1 items-center gap-0.5 pb-1.5 pt-2"
+    >
+      <Icon name={active ? ICONS[name] : `${ICONS[name]}-outline`} size={23} tone={tone} />
+      <Text size="tiny" bold={active} tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2} selectable={false}>
+        {t(`kit.tabs.${name}`)}
+      </Text>
+      <View className={`mt-px h-1 w-1 rounded-full ${active ? 'bg-accent-text' : 'bg-transparent'}`} />
+    </Touchable>
+  );
+}
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  return (
+    <View role="tablist" className="flex-row border-t border-line bg-card" style={{ paddingBottom: insets.bottom }}>
+      {state.routes.map(({ key, name, params }, index) => (
+        <Tab
+          key={key}
+          name={name as keyof TabRoutes}
+          active={index === state.index}
+          onPress={() => {
+            const { defaultPrevented } = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+            if (index !== state.index && !defaultPrevented) navigation.navigate(name, params);
+          }}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+
+import { AssetsScreen } from '../screens/assets';
+import { BudgetsScreen } from '../screens/budgets';
+import { HomeScreen } from '../screens/home';
+import { LedgerScreen } from '../screens/ledger';
+import { SettingsScreen } from '../screens/settings';
+import type { TabRoutes } from './routes';
+import { sceneLayout, STACK_OPTIONS } from './stack';
+import { TabBar } from './TabBar';
+
+const { Navigator, Screen } = createBottomTabNavigator<TabRoutes>();
+const tabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+
+/** `getComponent` leaves a screen's code unevaluated until it is first opened. */
+export function Tabs() {
+  return (
+    <Navigator backBehavior="history" tabBar={tabBar} screenOptions={STACK_OPTIONS} screenLayout={sceneLayout}>
+      <Screen name="Home" getComponent={() => HomeScreen} />
+      <Screen name="Ledger" getComponent={() => LedgerScreen} />
+      <Screen name="Budgets" getComponent={() => BudgetsScreen} />
+      <Screen name="Assets" getComponent={() => AssetsScreen} />
+      <Screen name="Settings" getComponent={() => SettingsScreen} />
+    </Navigator>
+  );
+}

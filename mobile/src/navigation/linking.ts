@@ -1,0 +1,45 @@
+import type { LinkingOptions } from '@react-navigation/native';
+
+import type { RootRoutes } from './routes';
+
+/** Sign in and Onboarding answer every address, so a link survives them. No path may be one of the API's. */
+export const linking: LinkingOptions<RootRoutes> = {
+  prefixes: ['familyledger://'],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Home: '',
+          Ledger: { path: 'ledger', parse: { billing_day: Number, pending: (value: string) => value === 'true' } },
+          Budgets: 'budgets',
+          Assets: 'assets',
+          Settings: 'settings',
+        },
+      },
+      Travel: {
+        path: 'travel',
+        initialRouteName: 'Trips',
+        screens: {
+          Trips: '',
+          TripForm: 'form/:id?',
+          Trip: 'trip/:id',
+          QuickAdd: 'trip/:tripId/add',
+          AttachEntries: 'trip/:tripId/attach',
+        },
+      },
+      Entry: 'entry/:id?',
+      Categories: 'categories',
+      Cards: 'cards',
+      Card: 'cards/:id',
+      CardForm: 'card-form/:id?',
+      Rules: 'recurring',
+      RuleForm: 'recurring-form/:id?',
+      Account: 'accounts/:id',
+      AccountForm: 'account-form/:id?',
+      Household: 'settings/household',
+      LockSettings: 'settings/lock',
+      UnsentChanges: 'unsent',
+    },
+  },
+};

@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+
+import { Scene } from './Scene';
+
+/** Every screen draws its own header. */
+export const STACK_OPTIONS = { headerShown: false, freezeOnBlur: true } as const;
+
+/** A navigator's `screenLayout`. */
+export const sceneLayout = ({ children }: { children: ReactElement }) => <Scene>{children}</Scene>;

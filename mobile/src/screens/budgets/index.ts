@@ -1,0 +1,2 @@
+export { BudgetsScreen } from './BudgetsScreen';
+export { CategoriesScreen } from './CategoriesScreen';

@@ -1,0 +1,3 @@
+export { CardFormScreen } from './CardFormScreen';
+export { CardScreen } from './CardScreen';
+export { CardsScreen } from './CardsScreen';

@@ -1,0 +1,2 @@
+export { RuleFormScreen } from './RuleFormScreen';
+export { RulesScreen } from './RulesScreen';
