@@ -6,28 +6,31 @@ import { LanguageProvider } from './src/i18n';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { CrashBoundary } from './src/screens/crash';
 import { LockGate } from './src/screens/lock';
+import { SignInLinkGate } from './src/screens/sign-in';
 import { AppTheme } from './src/theme';
 
 export function App() {
   return (
-    <DataProvider>
-      <LanguageProvider>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <AppTheme>
-            <NativeProviders>
-              <Column>
-                <LockGate>
-                  <CrashBoundary>
-                    <OverlayHost>
-                      <RootNavigator />
-                    </OverlayHost>
-                  </CrashBoundary>
-                </LockGate>
-              </Column>
-            </NativeProviders>
-          </AppTheme>
-        </SafeAreaProvider>
-      </LanguageProvider>
-    </DataProvider>
+    <LanguageProvider>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <AppTheme>
+          <NativeProviders>
+            <Column>
+              <CrashBoundary>
+                <DataProvider>
+                  <SignInLinkGate>
+                    <LockGate>
+                      <OverlayHost>
+                        <RootNavigator />
+                      </OverlayHost>
+                    </LockGate>
+                  </SignInLinkGate>
+                </DataProvider>
+              </CrashBoundary>
+            </Column>
+          </NativeProviders>
+        </AppTheme>
+      </SafeAreaProvider>
+    </LanguageProvider>
   );
 }

@@ -7,8 +7,8 @@ import { AccountFormScreen, AccountScreen } from '../screens/assets';
 import { CategoriesScreen } from '../screens/budgets';
 import { CardFormScreen, CardScreen, CardsScreen } from '../screens/cards';
 import { EntryScreen } from '../screens/entry';
+import { PinScreen } from '../screens/lock';
 import { RuleFormScreen, RulesScreen } from '../screens/recurring';
-import { HouseholdScreen, LockSettingsScreen } from '../screens/settings';
 import { UnsentChangesScreen } from '../screens/sync';
 import { TravelWorkspace } from '../screens/travel';
 import { Container } from './Container';
@@ -47,8 +47,7 @@ export function LedgerStack() {
           <Screen name="RuleForm" getComponent={() => RuleFormScreen} />
           <Screen name="Account" getComponent={() => AccountScreen} />
           <Screen name="AccountForm" getComponent={() => AccountFormScreen} />
-          <Screen name="Household" getComponent={() => HouseholdScreen} />
-          <Screen name="LockSettings" getComponent={() => LockSettingsScreen} />
+          <Screen name="Pin" getComponent={() => PinScreen} />
           <Screen name="UnsentChanges" getComponent={() => UnsentChangesScreen} />
         </Group>
       </Navigator>

@@ -1,6 +1,5 @@
 import { decimalsOf, OPERATORS, type CalculatorKey, type Currency } from '@family-ledger/core';
-import { NavigationContext } from '@react-navigation/native';
-import { memo, useCallback, useContext, useSyncExternalStore } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -34,18 +33,6 @@ const TYPED: Record<string, CalculatorKey> = {
 const isNamed = (key: string): key is keyof typeof NAMES => key in NAMES;
 const keyTyped = (name: string) => (/^\d$/.test(name) ? (name as CalculatorKey) : TYPED[name]);
 
-function useScreenInFront(): boolean {
-  const navigation = useContext(NavigationContext);
-  const subscribe = useCallback(
-    (changed: () => void) => {
-      const stops = [navigation?.addListener('focus', changed), navigation?.addListener('blur', changed)];
-      return () => stops.forEach((stop) => stop?.());
-    },
-    [navigation],
-  );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
-}
-
 interface KeypadProps {
   currency: Currency;
   /** Keep it stable, and a key press redraws only the amount. */
@@ -57,7 +44,6 @@ interface KeypadProps {
 }
 
 function AttachedKeyboard({ onKey, onSubmit }: Pick<KeypadProps, 'onKey' | 'onSubmit'>) {
-  const inFront = useScreenInFront();
   const uncovered = useTopLayer();
   const handle = (name: string) => {
     const key = keyTyped(name.normalize('NFKC'));
@@ -65,7 +51,7 @@ function AttachedKeyboard({ onKey, onSubmit }: Pick<KeypadProps, 'onKey' | 'onSu
     else if (name === 'Enter') onSubmit?.();
     return Boolean(key) || name === 'Enter';
   };
-  return inFront && uncovered ? <HardwareKeys onKey={handle} /> : null;
+  return uncovered ? <HardwareKeys onKey={handle} /> : null;
 }
 
 function Key({ name, size, onKey }: { name: CalculatorKey; size: number; onKey: KeypadProps['onKey'] }) {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '../base/Icon';
@@ -71,5 +71,20 @@ export function SelectField({ value, placeholder, leading, onPress, testID, ...f
         <Icon name="chevron-down" size={18} tone="muted" />
       </Touchable>
     </Field>
+  );
+}
+
+interface PickerFieldProps extends Omit<SelectFieldProps, 'onPress'> {
+  picker: (sheet: { title: string; onClose: () => void }) => ReactNode;
+}
+
+/** A SelectField that opens and closes its own picker. */
+export function PickerField({ picker, ...field }: PickerFieldProps) {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <SelectField {...field} onPress={() => setOpen(true)} />
+      {open && picker({ title: field.label, onClose: () => setOpen(false) })}
+    </>
   );
 }

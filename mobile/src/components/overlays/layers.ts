@@ -7,7 +7,7 @@ const useLayers = create<{ ids: string[] }>(() => ({ ids: [] }));
 /** The sheet or dialog that a component is in. */
 export const LayerId = createContext<string | undefined>(undefined);
 
-/** True under the lock screen or its cover, where no sheet, dialog or toast may show. */
+/** True under the lock screen, its cover or another screen, where no sheet, dialog or toast may show. */
 export const Concealed = createContext(false);
 
 export function useOpenLayer(id: string): void {

@@ -1,0 +1,32 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { errorCode, useSave, type Undo, type Written } from '../../hooks';
+import { useFormat } from '../../i18n';
+import { toast } from '../overlays/Toast';
+
+/**
+ * Saves rows as one change, or runs another write, and tells how it went in a toast that offers Undo. It answers false
+ * when nothing was written: after a failure, and for a second tap while the first is still saving.
+ */
+export function useCommit(): (write: Written[] | (() => Promise<Undo>), message?: string) => Promise<boolean> {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const save = useSave();
+  const saving = useRef(false);
+  const explain = (error: unknown) => toast(format.error(errorCode(error)), { kind: 'error' });
+  return async (write, message = t('common.saved')) => {
+    if (saving.current) return false;
+    saving.current = true;
+    try {
+      const undo = await (Array.isArray(write) ? save(write) : write());
+      toast(message, { undo: () => undo().catch(explain) });
+      return true;
+    } catch (error) {
+      explain(error);
+      return false;
+    } finally {
+      saving.current = false;
+    }
+  };
+}
