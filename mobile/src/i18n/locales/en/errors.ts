@@ -27,6 +27,7 @@ export const errors = {
   invite_code_invalid: 'An invite code has 6 letters and digits.',
   pin_invalid: 'A PIN has 4 to 6 digits.',
   trip_closed: 'This trip has ended. Add new charges under Card statements.',
+  trip_too_long: 'A trip can last up to two years.',
   bad_request: "The server couldn't read the request. Check it and try again.",
   unauthorized: 'Sign in to continue.',
   forbidden: "You aren't allowed to do that.",

@@ -1,1 +1,24 @@
-export const lock = {} as const;
+export const lock = {
+  enterPin: 'Enter your PIN',
+  currentPin: 'Enter your current PIN',
+  newPin: 'Choose a PIN',
+  newPinHint: 'Use 4 to 6 digits.',
+  repeatPin: 'Enter it once more',
+  mismatch: "Those didn't match. Start again.",
+  next: 'Next',
+  wrong_one: 'Wrong PIN. {{count}} try left.',
+  wrong_other: 'Wrong PIN. {{count}} tries left.',
+  lockedOut: 'Too many tries. Try again in {{seconds}} s.',
+  digitsEntered_one: '{{count}} digit entered',
+  digitsEntered_other: '{{count}} digits entered',
+  useBiometrics: 'Unlock with biometrics',
+  usePin: 'Use PIN',
+  unreadable: "Couldn't read your PIN. Restart the app, or sign in again.",
+  forgot: {
+    action: 'Forgot your PIN?',
+    body: "Sign out, then sign in again to clear the PIN. Changes that haven't been sent are kept for you.",
+  },
+  turnedOn: 'App lock is on.',
+  turnedOff: 'App lock is off.',
+  pinChanged: 'PIN changed.',
+} as const;

@@ -1,1 +1,26 @@
-export const signIn = {} as const;
+export const signIn = {
+  tagline: 'One money diary for the whole household: everyday spending, trips and assets.',
+  email: 'Email',
+  emailExample: 'you@example.com',
+  send: 'Email me a sign-in link',
+  noPassword: 'No password needed. New here? The link creates your account.',
+  expired: 'Your session has expired. Sign in again to send any changes that are waiting.',
+  sent: {
+    title: 'Check your email',
+    body: 'Open the link on this device. It works once, for 15 minutes.',
+    again: 'Send the link again',
+    resent: 'A new link is on its way.',
+    otherAddress: 'Use another address',
+  },
+  link: {
+    title: 'Finish signing in',
+    body: 'Where would you like to open your ledger?',
+    openApp: 'Open the app',
+    continue: 'Continue in this browser',
+    continueHere: 'Sign in',
+    working: 'Signing in…',
+    replacing: 'Someone is already signed in here. Continuing switches to the account that this link was sent to.',
+    failed: "Couldn't sign in",
+    newLink: 'Get a new link',
+  },
+} as const;

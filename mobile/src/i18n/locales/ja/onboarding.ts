@@ -1,3 +1,20 @@
 import type { Translation } from '../../translation';
 
-export const onboarding: Translation<'onboarding'> = {};
+export const onboarding: Translation<'onboarding'> = {
+  title: '家計簿をはじめる',
+  body: '新しく作成するか、家族が使っている家計簿に参加します。',
+  removed: '以前の家計簿のメンバーではなくなりました。',
+  create: {
+    title: '家計簿を作成',
+    name: '家計簿の名前',
+    nameExample: 'わが家',
+    currencyHint: '合計と予算はこの通貨で表示されます。',
+    submit: 'はじめる',
+  },
+  join: {
+    title: 'コードで参加',
+    hint: '家族の設定画面にある6文字のコードを入力します。',
+    submit: '参加する',
+  },
+  displayNameHint: 'あなたの記録に表示される名前です。',
+};

@@ -1,0 +1,5 @@
+export { Heading } from './Heading';
+export { LanguagePicker, LanguageSwitch, useLanguageChoice } from './LanguagePicker';
+export { RequestErrorText } from './RequestErrorText';
+export { useAccountExits } from './use-account-exits';
+export { useAttempt } from './use-attempt';

@@ -1,0 +1,7 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { hasBiometrics } from '../services/device/biometrics';
+
+/** Whether this device has a face or finger enrolled. */
+export const useHasBiometrics = (): boolean =>
+  useQuery({ queryKey: ['biometrics'], queryFn: hasBiometrics, networkMode: 'always', staleTime: 0 }).data ?? false;

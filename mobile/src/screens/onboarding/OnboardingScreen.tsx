@@ -1,0 +1,63 @@
+import { JoinRequest, NewHousehold } from '@family-ledger/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, Card, Screen, Segmented, Text, useEntityForm } from '../../components';
+import { Heading, LanguageSwitch, useAccountExits } from '../../components/account';
+import { useSession } from '../../hooks';
+import { useDeviceLocale, useFormat } from '../../i18n';
+import { CreateForm, JoinForm } from './household-forms';
+import { suggestedCurrency } from './suggested-currency';
+
+const WAYS = ['create', 'join'] as const;
+
+export function OnboardingScreen() {
+  const { t } = useTranslation();
+  const { notice } = useSession();
+  const exits = useAccountExits();
+  const home_currency = suggestedCurrency(useDeviceLocale().conventions.region, useFormat().language);
+  // Both forms live here, so that looking at the other one loses nothing.
+  const forms = { create: useEntityForm(NewHousehold, { home_currency }), join: useEntityForm(JoinRequest) };
+  const [way, setWay] = useState<(typeof WAYS)[number]>('create');
+
+  function switchTo(next: typeof way) {
+    const { display_name } = forms[way].getValues();
+    forms.create.setValue('display_name', display_name);
+    forms.join.setValue('display_name', display_name);
+    setWay(next);
+  }
+
+  return (
+    <Screen header={<LanguageSwitch />} testID="onboarding">
+      <View className="grow gap-2.5 px-2">
+        <Heading icon="home" title={t('onboarding.title')} body={t('onboarding.body')} />
+        {notice === 'removed' && (
+          <Card tint="accent" role="status">
+            <Text size="support">{t('onboarding.removed')}</Text>
+          </Card>
+        )}
+        <Segmented
+          label={t('onboarding.title')}
+          options={WAYS.map((value) => ({
+            value,
+            label: t(`onboarding.${value}.title`),
+            testID: `onboarding-${value}`,
+          }))}
+          value={way}
+          onChange={switchTo}
+        />
+        {way === 'create' ? <CreateForm form={forms.create} /> : <JoinForm form={forms.join} />}
+      </View>
+      <View className="flex-row flex-wrap justify-center">
+        <Button small variant="quiet" label={t('settings.signOut.action')} onPress={() => void exits.signOut()} />
+        <Button
+          small
+          variant="quiet"
+          label={t('settings.deleteAccount.action')}
+          onPress={() => void exits.deleteAccount(t('settings.deleteAccount.aloneBody'))}
+        />
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,106 @@
+import { normalizeInviteCode, type JoinRequest, type NewHousehold } from '@family-ledger/core';
+import { useState } from 'react';
+import type { Control, UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button, CurrencyPicker, CurrencyTile, FormTextField, SelectField, useField } from '../../components';
+import { RequestErrorText } from '../../components/account';
+import { errorCode, useCreateHousehold, useJoinHousehold } from '../../hooks';
+import { useFormat } from '../../i18n';
+
+function HomeCurrencyField({ control }: { control: Control<NewHousehold> }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { value, onChange } = useField({ control, name: 'home_currency' });
+  const [picking, setPicking] = useState(false);
+  const label = t('settings.homeCurrency.title');
+  return (
+    <>
+      <SelectField
+        label={label}
+        hint={t('onboarding.create.currencyHint')}
+        leading={<CurrencyTile currency={value} />}
+        value={`${value} · ${format.currencyName(value)}`}
+        testID="onboarding-currency"
+        onPress={() => setPicking(true)}
+      />
+      {picking && <CurrencyPicker title={label} value={value} onPick={onChange} onClose={() => setPicking(false)} />}
+    </>
+  );
+}
+
+function useDisplayNameField(submit: () => unknown) {
+  const { t } = useTranslation();
+  return {
+    name: 'display_name',
+    label: t('settings.displayName'),
+    hint: t('onboarding.displayNameHint'),
+    autoComplete: 'given-name',
+    enterKeyHint: 'done',
+    testID: 'onboarding-display-name',
+    onSubmitEditing: () => void submit(),
+  } as const;
+}
+
+export function CreateForm({ form: { control, handleSubmit } }: { form: UseFormReturn<NewHousehold> }) {
+  const { t } = useTranslation();
+  const create = useCreateHousehold();
+  const submit = handleSubmit((household) => create.mutate(household));
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('settings.householdName')}
+        placeholder={t('onboarding.create.nameExample')}
+        testID="onboarding-name"
+      />
+      <HomeCurrencyField control={control} />
+      <FormTextField control={control} {...useDisplayNameField(submit)} />
+      <RequestErrorText error={create.error} />
+      <Button
+        label={t('onboarding.create.submit')}
+        busy={create.isPending}
+        testID="onboarding-submit"
+        onPress={() => void submit()}
+        className="mt-2"
+      />
+    </>
+  );
+}
+
+export function JoinForm({ form: { control, handleSubmit, setError } }: { form: UseFormReturn<JoinRequest> }) {
+  const { t } = useTranslation();
+  const join = useJoinHousehold();
+  const isAboutCode = (error: unknown) => errorCode(error) === 'invite_not_found';
+  const submit = handleSubmit((request) =>
+    join.mutate(
+      { ...request, invite_code: normalizeInviteCode(request.invite_code) },
+      { onError: (error) => isAboutCode(error) && setError('invite_code', { message: errorCode(error) }) },
+    ),
+  );
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="invite_code"
+        label={t('settings.invite.title')}
+        hint={t('onboarding.join.hint')}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        testID="onboarding-code"
+        style={{ fontSize: 21, letterSpacing: 4 }}
+      />
+      <FormTextField control={control} {...useDisplayNameField(submit)} />
+      {!isAboutCode(join.error) && <RequestErrorText error={join.error} />}
+      <Button
+        label={t('onboarding.join.submit')}
+        busy={join.isPending}
+        testID="onboarding-submit"
+        onPress={() => void submit()}
+        className="mt-2"
+      />
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+
+import { choose, confirm, RowGroup, SectionTitle, SettingsRow } from '../../components';
+import { useAccountExits, useAttempt } from '../../components/account';
+import { useLeaveHousehold, useMe, useMembers, useRenameMe, useUnsentChanges } from '../../hooks';
+import { NameRow } from './NameRow';
+
+/** The three ways out, each with a question that says what it costs. */
+function useExits() {
+  const { t } = useTranslation();
+  const attempt = useAttempt();
+  const exits = useAccountExits();
+  const leaving = useLeaveHousehold();
+  const count = useUnsentChanges().unsent.length;
+  const alone = useMembers().length === 1;
+  const mustStay = useMe().role === 'owner' && !alone;
+
+  const withUnsent = (body: string) => (count > 0 ? `${body}\n\n${t('settings.unsentLost', { count })}` : body);
+  const explainStaying = (title: string) => choose({ title, message: t('errors.owner_has_members'), options: [] });
+  return {
+    signOut: () => exits.signOut(count > 0 ? t('settings.signOut.unsent', { count }) : t('settings.signOut.body')),
+    async leave() {
+      if (mustStay) return void explainStaying(t('settings.leave.action'));
+      const agreed = await confirm({
+        title: t('settings.leave.title'),
+        message: withUnsent(t(alone ? 'settings.leave.soleBody' : 'settings.leave.body')),
+        confirmLabel: t('settings.leave.confirm'),
+        danger: true,
+      });
+      if (agreed) await attempt(leaving.mutateAsync());
+    },
+    deleteAccount: () =>
+      mustStay
+        ? explainStaying(t('settings.deleteAccount.action'))
+        : exits.deleteAccount(withUnsent(t(alone ? 'settings.deleteAccount.soleBody' : 'settings.deleteAccount.body'))),
+  };
+}
+
+export function AccountSection() {
+  const { t } = useTranslation();
+  const me = useMe();
+  const renameMe = useRenameMe();
+  const exits = useExits();
+  return (
+    <>
+      <SectionTitle title={t('settings.sections.account')} />
+      <RowGroup>
+        <NameRow
+          icon="person-outline"
+          label={t('settings.displayName')}
+          name={me.display_name ?? ''}
+          testID="settings-display-name"
+          rename={renameMe.mutateAsync}
+        />
+        <SettingsRow
+          icon="log-out-outline"
+          label={t('settings.signOut.action')}
+          testID="settings-sign-out"
+          onPress={() => void exits.signOut()}
+        />
+        <SettingsRow
+          danger
+          icon="exit-outline"
+          label={t('settings.leave.action')}
+          testID="settings-leave"
+          onPress={() => void exits.leave()}
+        />
+        <SettingsRow
+          danger
+          icon="trash-outline"
+          label={t('settings.deleteAccount.action')}
+          testID="settings-delete-account"
+          onPress={() => void exits.deleteAccount()}
+        />
+      </RowGroup>
+    </>
+  );
+}

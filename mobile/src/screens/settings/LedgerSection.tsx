@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { RowGroup, SectionTitle, SettingsRow } from '../../components';
+import { useHousehold, useMe, useUpdateHousehold } from '../../hooks';
+import { ExportRow } from './ExportRow';
+import { HomeCurrencyRow } from './HomeCurrencyRow';
+import { NameRow } from './NameRow';
+
+const LINKS = [
+  { route: 'Cards', name: 'cards', icon: 'card-outline' },
+  { route: 'Rules', name: 'recurring', icon: 'repeat' },
+  { route: 'Categories', name: 'categories', icon: 'pricetags-outline' },
+] as const;
+
+export function LedgerSection() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const household = useHousehold();
+  const update = useUpdateHousehold();
+  const owning = useMe().role === 'owner';
+  return (
+    <>
+      <SectionTitle title={t('settings.sections.ledger')} />
+      <RowGroup>
+        {LINKS.map(({ route, name, icon }) => (
+          <SettingsRow
+            key={route}
+            icon={icon}
+            label={t(`settings.links.${name}`)}
+            testID={`settings-${name}`}
+            onPress={() => navigation.navigate(route)}
+          />
+        ))}
+        <HomeCurrencyRow editable={owning} />
+        <NameRow
+          icon="home-outline"
+          label={t('settings.householdName')}
+          name={household.name}
+          editable={owning}
+          testID="settings-household-name"
+          rename={(name) => update.mutateAsync({ name })}
+        />
+        <ExportRow />
+      </RowGroup>
+    </>
+  );
+}

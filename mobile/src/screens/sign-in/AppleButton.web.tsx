@@ -1,0 +1,2 @@
+/** Apple sign-in is offered by iOS alone. */
+export const AppleButton = () => null;

@@ -1,0 +1,2 @@
+export { SignInLinkGate } from './SignInLinkGate';
+export { SignInScreen } from './SignInScreen';
