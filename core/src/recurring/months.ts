@@ -9,6 +9,9 @@ import type { Currency } from '../money/currencies';
 import { priceOn } from '../money/price';
 import type { RateBook } from '../money/rates';
 
+/** How far ahead of the backend's date a phone may generate. Past this its clock is wrong. */
+export const MAX_DAYS_EARLY = 31;
+
 /** The day of the rule's entry in that month, or null when it has none there. */
 export function dueDay(rule: RecurringRule, month: Month): Day | null {
   const day = clampedDay(month, rule.day_of_month);

@@ -1,11 +1,12 @@
-import { firstDay, monthOf } from '../calendar/days';
+import { addDays, firstDay, monthOf } from '../calendar/days';
 import { isLive } from '../entities/ledger-row';
-import { dueDay, isUngenerated, recurringEntry } from '../recurring/months';
+import { dueDay, isUngenerated, MAX_DAYS_EARLY, recurringEntry } from '../recurring/months';
 import type { MergeDraft } from './merge-draft';
 
 /**
  * A phone that was offline generates from the rule as it last saw it. For days after the rule was edited or stopped,
- * or after its member left, the stored rule decides. Returns the rules that did.
+ * or after its member left, the stored rule decides. Returns the rules that did. A month that is far from due came
+ * from a wrong clock, and is left for later.
  */
 export async function regenerateOutdated(draft: MergeDraft): Promise<string[]> {
   const decided: string[] = [];
@@ -13,6 +14,10 @@ export async function regenerateOutdated(draft: MergeDraft): Promise<string[]> {
     const rule =
       entry.recurring_id && isLive(entry) && (await draft.context.find('recurring_rule', entry.recurring_id));
     if (!rule) continue;
+    if (entry.occurred_on > addDays(draft.today, MAX_DAYS_EARLY)) {
+      draft.remove('transaction', entry.id);
+      continue;
+    }
     const left = (await draft.context.find('member', rule.member_id))?.deleted_at;
     const changed = left ?? (rule.updated_at > entry.updated_at ? rule.updated_at : null);
     if (!changed || entry.occurred_on <= changed.slice(0, 10)) continue;

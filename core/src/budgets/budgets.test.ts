@@ -1,0 +1,43 @@
+import { budgetRow, budgetsIn, budgetSummary, monthSummary } from '..';
+import { TRIP } from '../testing/arbitraries';
+import { category, entry } from '../testing/rows';
+
+const [food, cafe] = [category(), category()];
+const set = (month, amount) => budgetRow(food, month, amount, 'KRW');
+
+function summary(entries) {
+  const { byCategory } = monthSummary(entries, '2027-03', 'KRW');
+  const budgets = [set('2027-03', '300000')];
+  return budgetSummary('2027-03', '2027-03-20', { categories: [food, cafe], budgets, byCategory, home: 'KRW' });
+}
+
+test('300,000 with 320,000 spent leaves −20,000, and trip expenses count', () => {
+  const spent = [{ amount: '300000' }, { amount: '20000', trip_id: TRIP }];
+  const { lines } = summary(spent.map((fields) => entry({ ...fields, category_id: food.id })));
+  expect(lines.map(({ allowance }) => allowance)).toMatchObject([
+    { remaining: -20000n, perDay: null, progress: { state: 'over' } },
+    null,
+  ]);
+});
+
+test('the total covers budgeted categories only, and allows a sum for each day left', () => {
+  const entries = [entry({ amount: '240000', category_id: food.id }), entry({ category_id: cafe.id }), entry()];
+  expect(summary(entries)).toMatchObject({
+    allowance: { remaining: 60000n, daysLeft: 12, perDay: 5000n, progress: { state: 'near' } },
+    elsewhere: { amount: 24000n },
+  });
+});
+
+test('a budget carries on until it is changed or cleared, and earlier months keep theirs', () => {
+  const budgets = [set('2027-06', null), set('2027-02', '100'), set('2027-04', '200')];
+  const months = ['2027-01', '2027-02', '2027-03', '2027-04', '2027-05', '2027-06', '2028-01'];
+  expect(months.map((month) => budgetsIn(budgets, month, 'KRW').get(food.id) ?? null)).toEqual([
+    null,
+    100n,
+    100n,
+    200n,
+    200n,
+    null,
+    null,
+  ]);
+});

@@ -1,0 +1,37 @@
+import { fillPending, isApproximate, purchaseRows, repricings, suggestedRate, withAmount } from '..';
+import { CARD } from '../testing/arbitraries';
+import { book, column, entriesIn, entry, NO_RATES, NOW, SPEC_RATES, trip } from '../testing/rows';
+
+const yen = (fields, rates) => entry({ amount: '1000', currency: 'JPY', ...fields }, rates);
+
+test('editing the amount keeps the rate', () => {
+  expect(withAmount(yen(), '2000')).toMatchObject({ home_amount: '18125', rate: yen().rate });
+});
+
+test('a trip’s cash rate prices only what is paid in its currency without a card', () => {
+  const tokyo = trip({ cash_rate: { currency: 'JPY', from: '55000', to: '500000' } });
+  expect(suggestedRate(yen(), SPEC_RATES, tokyo)).toMatchObject({ from: '55000', to: '500000', source: 'cash' });
+  expect(suggestedRate(yen({ card_id: CARD }), SPEC_RATES, tokyo).source).toBe('table');
+  expect(suggestedRate(yen({ currency: 'EUR' }), SPEC_RATES, tokyo).source).toBe('table');
+});
+
+test('filling prices a purchase as one, and leaves updated_at alone', () => {
+  const shares = entriesIn(purchaseRows(yen({ amount: '100000', card_id: CARD }, NO_RATES), 3, NOW));
+  const filled = fillPending([...shares, entry(), entry({ currency: 'USD' })], SPEC_RATES);
+  expect(column(filled, 'home_amount')).toEqual(['302084', '302083', '302083']);
+  expect(column(filled, 'updated_at')).toEqual(column(shares, 'updated_at'));
+});
+
+test('a rate more than a week away is approximate', () => {
+  const days = ['2027-03-26', '2027-03-27', '2027-03-12', '2027-03-11'];
+  expect(days.map((occurred_on) => isApproximate(yen({ occurred_on })))).toEqual([false, true, false, true]);
+});
+
+test('only an approximate entry with a closer rate is offered an update, with its difference', () => {
+  const [near, far] = [yen(), yen({ occurred_on: '2027-04-20' })];
+  expect(repricings([near, far], SPEC_RATES)).toEqual([]);
+  const closer = book({ '2027-03-20': { KRW: 1500, JPY: 150 }, '2027-04-19': { KRW: 1500, JPY: 150 } });
+  expect(repricings([near, far], closer)).toMatchObject([
+    { before: far, after: { home_amount: '10000' }, difference: 937n },
+  ]);
+});

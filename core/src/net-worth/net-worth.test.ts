@@ -1,0 +1,48 @@
+import { netWorthOver, snapshotRow, totalsByKind } from '..';
+import { account, book, column, NO_RATES } from '../testing/rows';
+
+function worth(months, holdings, rates = NO_RATES, today = '2027-03-20') {
+  const accounts = holdings.map(([fields]) => account(fields));
+  const snapshots = holdings.flatMap(([, balances], index) =>
+    Object.entries(balances).map(([day, balance]) => snapshotRow(accounts[index], day, balance)),
+  );
+  return netWorthOver(months, today, { accounts, snapshots, home: 'KRW', rates });
+}
+
+const YEN = [[{ currency: 'JPY' }, { '2024-03-01': '10000000' }]];
+
+test('a balance holds until the next, and counts as 0 before the first', () => {
+  const savings = [{}, { '2027-01-10': '1000000', '2027-03-10': '1500000' }];
+  const months = ['2026-12', '2027-01', '2027-02', '2027-03'];
+  expect(column(worth(months, [savings]), 'amount')).toEqual([0n, 1000000n, 1000000n, 1500000n]);
+});
+
+test('an ₩800M flat with a ₩500M loan is worth ₩300M', () => {
+  const holdings = ['800000000', '-500000000'].map((balance) => [{ kind: 'real_estate' }, { '2027-01-01': balance }]);
+  const [month] = worth(['2027-03'], holdings);
+  expect(totalsByKind(month.holdings)).toMatchObject([{ kind: 'real_estate', amount: 300000000n }]);
+});
+
+test('a month-end takes the last rate on or before it, and the running month today’s', () => {
+  const rates = book({
+    '2024-03-28': { KRW: 1458.67, JPY: 163.45 },
+    '2024-04-02': { KRW: 1450, JPY: 160 },
+    '2024-04-30': { KRW: 1, JPY: 1 },
+  });
+  expect(worth(['2024-03', '2024-04'], YEN, rates, '2024-04-10')).toMatchObject([
+    { amount: 89242582n, approximate: false },
+    { amount: 90625000n, approximate: false },
+  ]);
+});
+
+test('with only a later rate the point is approximate, and with none it needs a rate', () => {
+  expect(worth(['2024-03'], YEN, book({ '2026-01-02': { KRW: 1450, JPY: 160 } }))).toMatchObject([
+    { amount: 90625000n, approximate: true },
+  ]);
+  expect(worth(['2024-03'], YEN)).toMatchObject([{ amount: 0n, pending: 1 }]);
+});
+
+test('an archived account keeps its history', () => {
+  const closed = [{ archived: true }, { '2027-01-10': '5000', '2027-03-20': '0' }];
+  expect(column(worth(['2027-02', '2027-03'], [closed]), 'amount')).toEqual([5000n, 0n]);
+});

@@ -1,0 +1,70 @@
+import fc from 'fast-check';
+import { comparisonWithMonthBefore, flowOf, matcherFor, monthSummary, NONE, upcomingIn } from '..';
+import { anyEntries } from '../testing/arbitraries';
+import { entry, rule, SPEC_RATES } from '../testing/rows';
+
+const MONTH = '2027-03';
+const added = (totals) => ({
+  amount: totals.reduce((sum, total) => sum + total.amount, 0n),
+  pending: totals.reduce((sum, total) => sum + total.pending, 0),
+});
+
+test('transfers count in no total, and an entry with no rate is counted apart', () => {
+  const entries = [{}, { type: 'income', amount: '50000' }, { type: 'transfer' }, { currency: 'USD' }];
+  expect(
+    monthSummary(
+      entries.map((fields) => entry(fields)),
+      MONTH,
+      'KRW',
+    ),
+  ).toMatchObject({
+    expense: { amount: 12000n, pending: 1 },
+    income: { amount: 50000n, pending: 0 },
+    net: { amount: 38000n, pending: 1 },
+  });
+});
+
+test('everyday and travel, the members, and the categories each add up to the expense', () => {
+  fc.assert(
+    fc.property(anyEntries, (entries) => {
+      const { expense, everyday, travel, byMember, byCategory } = monthSummary(entries, MONTH, 'KRW');
+      const spent = entries.filter(
+        (row) => !row.deleted_at && row.type === 'expense' && row.occurred_on.startsWith(MONTH),
+      );
+      expect(expense.amount).toBe(spent.reduce((sum, row) => sum + BigInt(row.home_amount ?? 0), 0n));
+      for (const parts of [[everyday, travel], [...byMember.values()], [...byCategory.values()]]) {
+        expect(added(parts)).toEqual(expense);
+      }
+    }),
+  );
+});
+
+test('each figure equals the entries that its filter selects', () => {
+  fc.assert(
+    fc.property(anyEntries, (entries) => {
+      const { travel, everyday, byCategory } = monthSummary(entries, MONTH, 'KRW');
+      const selected = (filter) => flowOf(entries.filter(matcherFor({ month: MONTH, ...filter })), 'KRW').expense;
+      expect([selected({ scope: 'travel' }), selected({ scope: 'everyday' })]).toEqual([travel, everyday]);
+      for (const [id, total] of byCategory) expect(selected({ category_id: id ?? NONE })).toEqual(total);
+    }),
+  );
+});
+
+test('the running month is compared up to the same day, and a past month whole', () => {
+  const spent = { '2027-02-20': '100', '2027-02-21': '1000', '2027-03-20': '30', '2027-03-21': '5' };
+  const entries = Object.entries(spent).map(([occurred_on, amount]) => entry({ occurred_on, amount }));
+  const compared = (today, month = MONTH) => comparisonWithMonthBefore(entries, month, today, 'KRW');
+  expect(compared('2027-03-20')).toMatchObject({ difference: -70n, until: '2027-02-20' });
+  expect(compared('2027-03-31')).toMatchObject({ difference: -1065n, until: '2027-02-28' });
+  expect(compared('2027-04-02')).toMatchObject({ difference: -1065n, partial: false });
+  expect(compared('2027-03-20', '2027-02')).toBeNull();
+});
+
+test('what is still to come holds later entries and rules whose day has not come', () => {
+  const entries = [entry(), entry({ occurred_on: '2027-03-28' })];
+  const rules = [rule(), rule({ day_of_month: 20 }), rule({ active: false })];
+  expect(upcomingIn(MONTH, '2027-03-20', { entries, rules, home: 'KRW', rates: SPEC_RATES })).toMatchObject([
+    { entry: { occurred_on: '2027-03-25' }, rule: rules[0] },
+    { entry: entries[1], rule: null },
+  ]);
+});

@@ -1,0 +1,47 @@
+import { recurringEntry } from '..';
+import { NOW, PARTNER, rule, SPEC_RATES } from '../testing/rows';
+import { later, storedLedger } from '../testing/stored-ledger';
+
+const rent = rule({ member_id: PARTNER, day_of_month: 5, updated_at: '2027-01-20T00:00:00.000Z' });
+const month = (name) => recurringEntry(rent, name, { home: 'KRW', rates: SPEC_RATES, now: NOW });
+const generate = (ledger, name) =>
+  ledger.apply({ if_absent: true, rows: [{ entity: 'transaction', row: month(name) }] });
+
+test('two phones make one entry, and last_generated only moves forward', async () => {
+  const ledger = storedLedger({ recurring_rule: rent });
+  for (const name of ['2027-03', '2027-03', '2027-02']) await generate(ledger, name);
+  expect(ledger.live()).toHaveLength(2);
+  expect(ledger.get('recurring_rule', rent.id)).toEqual({ ...rent, last_generated: '2027-03-01' });
+  await ledger.save('recurring_rule', { ...rent, name: 'Flat', updated_at: later(1) });
+  expect(ledger.get('recurring_rule', rent.id).last_generated).toBe('2027-03-01');
+});
+
+test.each([{ deleted_at: NOW }, { amount: '1', home_amount: '1' }])(
+  'a phone that was offline leaves a month with %p alone',
+  async (edit) => {
+    const row = { ...month('2027-02'), ...edit, updated_at: NOW };
+    const outcome = await generate(storedLedger({ recurring_rule: rent, transaction: row }), '2027-02');
+    expect(outcome).toMatchObject({ status: 200, writes: [], rows: [{ row }] });
+  },
+);
+
+describe('a phone with an outdated rule', () => {
+  const changed = '2027-02-20T00:00:00.000Z';
+  async function amounts(given) {
+    const ledger = storedLedger({ recurring_rule: rent, ...given });
+    for (const name of ['2027-02', '2027-03']) await generate(ledger, name);
+    return ledger.live().map(({ amount }) => amount);
+  }
+
+  test('gets the new amount only for months after the edit', async () => {
+    expect(await amounts({ recurring_rule: { ...rent, amount: '600000', updated_at: changed } })).toEqual([
+      '500000',
+      '600000',
+    ]);
+  });
+
+  test('makes nothing after the rule was stopped, or its member left', async () => {
+    expect(await amounts({ recurring_rule: { ...rent, active: false, updated_at: changed } })).toEqual(['500000']);
+    expect(await amounts({ member: { id: PARTNER, deleted_at: changed } })).toEqual(['500000']);
+  });
+});
