@@ -1,0 +1,108 @@
+import js from '@eslint/js';
+import i18next from 'eslint-plugin-i18next';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import { readdirSync } from 'node:fs';
+import typescript from 'typescript-eslint';
+
+const TESTS = ['**/*.{test,spec}.{ts,tsx}', '**/testing/**', 'mobile/test/**'];
+
+const forbidImports = (files, ...patterns) => ({
+  files,
+  ignores: TESTS,
+  rules: { 'no-restricted-imports': ['error', { patterns }] },
+});
+const folders = (names, message) => ({ regex: `^(\\.\\./)+(${names.join('|')})(/|$)`, message });
+const ONE_WAY = 'Imports run one way: screens, then components and hooks, then services and stores, then core.';
+const FAKE = { regex: '/fake/', message: 'The fake backend is for tests.' };
+
+const features = readdirSync(new URL('mobile/src/screens', import.meta.url));
+
+export default defineConfig(
+  globalIgnores(['**/dist', '**/dist-*', '**/.expo', '.cache', 'test-results', 'mobile/ios', 'mobile/android']),
+  js.configs.recommended,
+  typescript.configs.recommended,
+  {
+    rules: {
+      eqeqeq: 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      // React Navigation learns the app's routes through a global interface.
+      '@typescript-eslint/no-namespace': ['error', { allowDeclarations: true }],
+      '@typescript-eslint/no-empty-object-type': ['error', { allowInterfaces: 'with-single-extends' }],
+      // Metro loads pictures and fonts through require.
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(otf|ttf|png)$'] }],
+    },
+  },
+  { files: ['**/*.{ts,tsx}'], ignores: TESTS, rules: { 'max-lines': ['error', 250] } },
+  {
+    files: ['**/*.{js,cjs,mjs}', ...TESTS],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  { files: ['mobile/public/**/*.js'], languageOptions: { globals: { ...globals.browser, ...globals.serviceworker } } },
+  {
+    files: ['mobile/**/*.{ts,tsx}'],
+    plugins: { 'react-hooks': reactHooks },
+    rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  {
+    files: ['mobile/**/*.tsx'],
+    ignores: TESTS,
+    plugins: { i18next },
+    rules: {
+      'i18next/no-literal-string': [
+        'error',
+        {
+          mode: 'jsx-only',
+          'jsx-attributes': {
+            include: [
+              'label',
+              'title',
+              'subtitle',
+              'placeholder',
+              'message',
+              'hint',
+              'aria-label',
+              'accessibility(Label|Hint)',
+            ],
+          },
+          callees: { exclude: ['t', 'format\\..*'] },
+          words: { exclude: [/^[^\p{L}]*$/u] },
+        },
+      ],
+    },
+  },
+  {
+    files: ['mobile/src/**/*.{ts,tsx}'],
+    ignores: [...TESTS, 'mobile/src/theme/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'Literal[value=/#[0-9a-f]{6}\\b|rgba?\\(/i]', message: 'Colours come from the theme.' },
+      ],
+    },
+  },
+
+  forbidImports(['core/src/**'], {
+    regex: '^(?!\\.|class-validator$|date-fns/|uuid$)',
+    message: 'core is pure: no React, Nest or I/O.',
+  }),
+  forbidImports(['backend/src/**'], folders(['mobile', 'core'], 'The backend imports only the core package.')),
+  forbidImports(
+    ['mobile/src/{services,stores}/**'],
+    folders(['screens', 'navigation', 'components', 'hooks'], ONE_WAY),
+    FAKE,
+  ),
+  forbidImports(['mobile/src/hooks/**'], folders(['screens', 'components'], ONE_WAY), FAKE),
+  forbidImports(['mobile/src/components/**'], folders(['screens'], ONE_WAY), FAKE),
+  features.map((feature) => {
+    const others = features.filter((other) => other !== feature);
+    const message = 'What two features share goes in components or hooks.';
+    return forbidImports(
+      [`mobile/src/screens/${feature}/*`],
+      { regex: `^\\.\\./(${others.join('|')})(/|$)`, message },
+      FAKE,
+    );
+  }),
+);
