@@ -1,5 +1,4 @@
 import js from '@eslint/js';
-import i18next from 'eslint-plugin-i18next';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
@@ -16,6 +15,17 @@ const forbidImports = (files, ...patterns) => ({
 const folders = (names, message) => ({ regex: `^(\\.\\./)+(${names.join('|')})(/|$)`, message });
 const ONE_WAY = 'Imports run one way: screens, then components and hooks, then services and stores, then core.';
 const FAKE = { regex: '/fake/', message: 'The fake backend is for tests.' };
+
+const WORDS = '/[a-z\\u3040-\\ud7a3]/i';
+const READ_OUT = '/^(label|title|subtitle|placeholder|message|hint|aria-label|accessibility(Label|Hint))$/';
+const SHOWN = `:matches(JSXElement, JSXFragment, JSXAttribute[name.name=${READ_OUT}]) > JSXExpressionContainer`;
+const LITERAL_TEXT = [
+  `JSXText[value=${WORDS}]`,
+  `JSXAttribute[name.name=${READ_OUT}] > Literal[value=${WORDS}]`,
+  `${SHOWN} > Literal[value=${WORDS}]`,
+  `${SHOWN} > :matches(ConditionalExpression, LogicalExpression) > Literal[value=${WORDS}]`,
+  `${SHOWN} > TemplateLiteral > TemplateElement[value.raw=${WORDS}]`,
+];
 
 const features = readdirSync(new URL('mobile/src/screens', import.meta.url));
 
@@ -47,38 +57,12 @@ export default defineConfig(
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
   {
-    files: ['mobile/**/*.tsx'],
-    ignores: TESTS,
-    plugins: { i18next },
-    rules: {
-      'i18next/no-literal-string': [
-        'error',
-        {
-          mode: 'jsx-only',
-          'jsx-attributes': {
-            include: [
-              'label',
-              'title',
-              'subtitle',
-              'placeholder',
-              'message',
-              'hint',
-              'aria-label',
-              'accessibility(Label|Hint)',
-            ],
-          },
-          callees: { exclude: ['t', 'format\\..*'] },
-          words: { exclude: [/^[^\p{L}]*$/u] },
-        },
-      ],
-    },
-  },
-  {
     files: ['mobile/src/**/*.{ts,tsx}'],
-    ignores: [...TESTS, 'mobile/src/theme/**'],
+    ignores: [...TESTS, 'mobile/src/theme/**', 'mobile/src/i18n/**'],
     rules: {
       'no-restricted-syntax': [
         'error',
+        ...LITERAL_TEXT.map((selector) => ({ selector, message: 'Text comes from the locale files.' })),
         { selector: 'Literal[value=/#[0-9a-f]{6}\\b|rgba?\\(/i]', message: 'Colours come from the theme.' },
       ],
     },
