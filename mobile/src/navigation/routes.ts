@@ -9,9 +9,12 @@ export type TabRoutes = {
   Settings: undefined;
 };
 
+/** What a trip shows under its totals: one segment's entries, or the overview, which is a closed trip's recap. */
+export type TripView = TripSegment | 'overview';
+
 export type TravelRoutes = {
   Trips: undefined;
-  Trip: { id: string; segment?: TripSegment };
+  Trip: { id: string; segment?: TripView };
   TripForm: { id?: string } | undefined;
   QuickAdd: { tripId: string; segment?: TripSegment };
   AttachEntries: { tripId: string; segment?: TripSegment };

@@ -9,7 +9,10 @@ import { toast } from '../overlays/Toast';
  * Saves rows as one change, or runs another write, and tells how it went in a toast that offers Undo. It answers false
  * when nothing was written: after a failure, and for a second tap while the first is still saving.
  */
-export function useCommit(): (write: Written[] | (() => Promise<Undo>), message?: string) => Promise<boolean> {
+export function useCommit(): (
+  write: Written[] | (() => Promise<Undo | undefined>),
+  message?: string,
+) => Promise<boolean> {
   const { t } = useTranslation();
   const format = useFormat();
   const save = useSave();
@@ -20,7 +23,7 @@ export function useCommit(): (write: Written[] | (() => Promise<Undo>), message?
     saving.current = true;
     try {
       const undo = await (Array.isArray(write) ? save(write) : write());
-      toast(message, { undo: () => undo().catch(explain) });
+      toast(message, { undo: undo && (() => undo().catch(explain)) });
       return true;
     } catch (error) {
       explain(error);
