@@ -1,0 +1,12 @@
+import { createSecretKey, hkdfSync, type KeyObject } from 'node:crypto';
+import type { Settings } from '../config/settings';
+
+export interface AccessClaims {
+  sub: string;
+  /** The session that the token belongs to. */
+  sid: string;
+}
+
+/** A key object, because given bytes the JWT library would try to parse them as a public key on every request. */
+export const accessTokenKey = ({ masterKey }: Settings): KeyObject =>
+  createSecretKey(Buffer.from(hkdfSync('sha256', masterKey, '', 'access tokens', 32)));

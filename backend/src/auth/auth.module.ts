@@ -1,0 +1,38 @@
+import { Module } from '@nestjs/common';
+import { APP_GUARD } from '@nestjs/core';
+import { JwtModule } from '@nestjs/jwt';
+import { Settings } from '../config/settings';
+import { MailModule } from '../mail/mail.module';
+import { accessTokenKey } from './access-token-key';
+import { AccessTokenStrategy } from './access-token.strategy';
+import { AccountsService } from './accounts.service';
+import { AppleClient } from './apple.client';
+import { AuthController } from './auth.controller';
+import { AuthService } from './auth.service';
+import { ExpirySweeper } from './expiry.sweeper';
+import { SessionsService } from './sessions.service';
+import { SignInLinksService } from './sign-in-links.service';
+import { SignedInGuard } from './signed-in.guard';
+
+@Module({
+  imports: [
+    MailModule,
+    JwtModule.registerAsync({
+      inject: [Settings],
+      useFactory: (settings: Settings) => ({ secret: accessTokenKey(settings), signOptions: { expiresIn: '15m' } }),
+    }),
+  ],
+  controllers: [AuthController],
+  providers: [
+    AccessTokenStrategy,
+    AccountsService,
+    AppleClient,
+    AuthService,
+    ExpirySweeper,
+    SessionsService,
+    SignInLinksService,
+    { provide: APP_GUARD, useClass: SignedInGuard },
+  ],
+  exports: [AccountsService],
+})
+export class AuthModule {}

@@ -1,0 +1,46 @@
+import { Command, InvalidArgumentError } from 'commander';
+import { say } from '../common/terminal';
+import { loadSettings } from '../config/load-settings';
+import { newMasterKey } from '../config/master-key';
+import type { DemoOptions } from './demo';
+
+const MAX_DEMO_ENTRIES = 50_000;
+
+function entryCount(text: string): number {
+  if (/^\d+$/.test(text) && Number(text) <= MAX_DEMO_ENTRIES) return Number(text);
+  throw new InvalidArgumentError(`Give a whole number from 0 to ${MAX_DEMO_ENTRIES}.`);
+}
+
+const settings = () => loadSettings(process.env);
+
+/** Each command loads its own code, so that help and a mistyped command answer at once. */
+export const program = new Command('family-ledger')
+  .description('The Family Ledger backend. Its settings are environment variables: see docs/hosting.md.')
+  .showHelpAfterError();
+
+program
+  .command('serve', { isDefault: true })
+  .description('serve the API and the web app (the default)')
+  .action(async () => (await import('./serve.js')).serve(settings()));
+
+program
+  .command('demo')
+  .description('serve a sample household from a scratch database')
+  .option('--entries <count>', 'how many entries it has', entryCount, 3000)
+  .option('--rates <file>', 'price it with these rates instead of the starter table')
+  .action(async (options: DemoOptions) => (await import('./demo.js')).demo(process.env, options));
+
+program
+  .command('rates')
+  .description('manage exchange rates')
+  .command('import')
+  .description("load a file of rates: JSON, or the European Central Bank's XML or CSV")
+  .argument('<file>')
+  .action(async (file: string) => (await import('./import-rates.js')).importRates(settings(), file));
+
+const key = program.command('key').description('manage the master key');
+
+key
+  .command('new')
+  .description('print a fresh key, for LEDGER_KEY')
+  .action(() => say(newMasterKey().toString('base64')));

@@ -1,0 +1,53 @@
+import { once } from 'node:events';
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import { Log } from '../common/log';
+import { Shutdown } from '../common/shutdown';
+import { say } from '../common/terminal';
+import { localUrl } from '../config/load-settings';
+import type { Settings } from '../config/settings';
+import { MailService } from '../mail/mail.service';
+import { RatesFeed } from '../rates/rates.feed';
+import { RatesInbox } from '../rates/rates.inbox';
+import { createApp } from '../server/create-app';
+import { checkPort, drain, listen } from '../server/listen';
+
+const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
+
+/** Runs with the database open and the port still closed. Gives the lines to print once the port is open. */
+type Preparation = (app: NestExpressApplication) => Promise<string[]>;
+
+/** Serves until the process is told to stop, then finishes the requests in progress and closes the database. */
+export async function serve(settings: Settings, prepare?: Preparation): Promise<void> {
+  const stop = new AbortController();
+  const stopped = once(stop.signal, 'abort');
+  for (const signal of STOP_SIGNALS) process.on(signal, () => stop.abort());
+
+  await checkPort(settings);
+  const app = await createApp(settings);
+  try {
+    void stopped.then(() => app.get(Shutdown).begin());
+    const lines = (await prepare?.(app)) ?? [];
+    if (stop.signal.aborted) return;
+    await listen(app.getHttpServer(), settings);
+    say([greeting(settings), ...lines].join('\n'));
+    startBackgroundWork(app);
+    await stopped;
+    app.get(Log).info('stopping');
+    await drain(app.getHttpServer());
+  } finally {
+    await app.close();
+  }
+}
+
+function greeting({ host, port, publicUrl, keyFile }: Settings): string {
+  const address = localUrl(host, port);
+  const running = `Family Ledger is running at ${publicUrl}${address === publicUrl ? '' : ` (listening at ${address})`}`;
+  return keyFile ? `${running}\nIts key is in ${keyFile}. Keep a copy: nothing can be read without it.` : running;
+}
+
+function startBackgroundWork(app: NestExpressApplication): void {
+  app.get(RatesInbox).start();
+  Promise.all([app.get(MailService).announce(), app.get(RatesFeed).start()]).catch((error: unknown) =>
+    app.get(Log).failure('start-up check failed', error),
+  );
+}

@@ -1,0 +1,21 @@
+import { setMaxListeners } from 'node:events';
+import { Injectable, type OnModuleDestroy } from '@nestjs/common';
+
+/** Tells held requests and background work that the server is stopping. */
+@Injectable()
+export class Shutdown implements OnModuleDestroy {
+  private readonly controller = new AbortController();
+  readonly signal = this.controller.signal;
+
+  constructor() {
+    setMaxListeners(0, this.signal);
+  }
+
+  begin(): void {
+    this.controller.abort();
+  }
+
+  onModuleDestroy(): void {
+    this.begin();
+  }
+}

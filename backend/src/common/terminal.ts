@@ -1,0 +1,4 @@
+/** Plain lines for whoever runs the server, on standard output. Records of what it does go to `Log`. */
+export function say(line: string): void {
+  process.stdout.write(`${line}\n`);
+}

@@ -1,0 +1,35 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { existsSync, linkSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { dirname } from 'node:path';
+import { OperatorError } from '../common/operator-error';
+
+const BASE64_OF_32_BYTES = /^[A-Za-z0-9+/_-]{43}=?$/;
+
+export const newMasterKey = (): Buffer => randomBytes(32);
+
+export function parseMasterKey(text: string, source: string): Buffer {
+  if (!BASE64_OF_32_BYTES.test(text.trim())) {
+    throw new OperatorError(`${source} must hold 32 bytes in base64. "family-ledger key new" prints such a key.`);
+  }
+  return Buffer.from(text.trim(), 'base64');
+}
+
+/** Reads the key file, making it first if need be. Processes that start together all get the same key. */
+export function ensureKeyFile(file: string): Buffer {
+  if (!existsSync(file)) createKeyFile(file);
+  return parseMasterKey(readFileSync(file, 'utf8'), `The key file ${file}`);
+}
+
+function createKeyFile(file: string): void {
+  mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
+  const draft = `${file}.${randomUUID()}`;
+  writeFileSync(draft, `${newMasterKey().toString('base64')}\n`, { mode: 0o600, flush: true });
+  try {
+    // Unlike a rename, a link never replaces a key that another process has just made.
+    linkSync(draft, file);
+  } catch (error) {
+    if (!existsSync(file)) throw error;
+  } finally {
+    rmSync(draft);
+  }
+}

@@ -1,0 +1,34 @@
+import Papa from 'papaparse';
+import { type QuotedDay, RateFileError } from './quoted-day';
+
+const HEADER = /^[^\S\n]*"?\s*date\s*"?[^\S\t\n]*([,;\t|])/im;
+
+/** The ECB's CSV: a Date column, then a column per currency. Lines above the header are passed over. */
+export function readCsv(text: string): QuotedDay[] {
+  const lines = text.replace(/\r\n?/g, '\n');
+  const found = HEADER.exec(lines);
+  if (!found) {
+    throw new RateFileError(
+      'Expected UTF-8 text: JSON, XML, or CSV whose header begins with Date and lists currencies.',
+    );
+  }
+  const firstLine = lines.slice(0, found.index).split('\n').length;
+  const { data, errors } = Papa.parse<string[]>(lines.slice(found.index), { delimiter: found[1], newline: '\n' });
+  if (errors[0]) throw new RateFileError(`At line ${firstLine + (errors[0].row ?? 0)}: ${errors[0].message}.`);
+
+  const [header = [], ...rows] = data.map((cells) => cells.map((cell) => cell.trim()));
+  const width = filledWidth(header);
+  return rows.flatMap((cells, index): QuotedDay[] => {
+    const place = `line ${firstLine + index + 1}`;
+    if (filledWidth(cells) === 0 || cells.join() === header.join()) return [];
+    // A row that lost or gained a cell would put rates under the wrong currency.
+    const keepsClosingComma = header.length === width || cells.at(-1) !== '' || cells.length > width;
+    if (cells.length < width || filledWidth(cells) > width || !keepsClosingComma) {
+      throw new RateFileError(`At ${place}: the row does not line up with the header's ${width} columns.`);
+    }
+    const quotes = header.slice(1, width).map((name, column): [string, string] => [name, cells[column + 1] ?? '']);
+    return [{ place, date: cells[0] ?? '', quotes: quotes.filter(([, rate]) => !/^(N\/A)?$/i.test(rate)) }];
+  });
+}
+
+const filledWidth = (cells: string[]): number => cells.map(Boolean).lastIndexOf(true) + 1;

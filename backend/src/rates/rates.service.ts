@@ -1,0 +1,91 @@
+import { RateBook, type RateTable } from '@family-ledger/core';
+import { Injectable, type OnApplicationBootstrap } from '@nestjs/common';
+import { eq, sql } from 'drizzle-orm';
+import { Settings } from '../config/settings';
+import { Database } from '../database/database';
+import { rateDays } from './rates.schema';
+import { STARTER_TABLE } from './starter-table';
+
+const DAYS_PER_STATEMENT = 1000;
+// Writers take turns, so the newest `loaded_at` changes with every load and readers can cache by it.
+const TAKE_TURN = sql`lock table ${rateDays} in exclusive mode`;
+const NOW = sql`clock_timestamp()`;
+const MERGED = sql`${rateDays.rates} || excluded.rates`;
+
+@Injectable()
+export class RatesService implements OnApplicationBootstrap {
+  private readonly listeners: (() => Promise<unknown>)[] = [];
+  private cached?: { version: string | null; book: Promise<RateBook> };
+
+  constructor(
+    private readonly settings: Settings,
+    private readonly database: Database,
+  ) {}
+
+  async onApplicationBootstrap(): Promise<void> {
+    if (!this.settings.production) await this.addStarterTable();
+    await this.announce();
+  }
+
+  /** The listener runs at start-up and after every load. Add it in a constructor or `onModuleInit`. */
+  onChange(listener: () => Promise<unknown>): void {
+    this.listeners.push(listener);
+  }
+
+  /** Every known rate, those loaded by another process included. Call it outside a transaction. */
+  async book(): Promise<RateBook> {
+    const [newest] = await this.database.system
+      .select({ version: sql<string | null>`max(${rateDays.loadedAt})::text` })
+      .from(rateDays);
+    const version = newest?.version ?? null;
+    if (this.cached?.version !== version) {
+      const book = this.readBook();
+      this.cached = { version, book };
+      book.catch(() => (this.cached = undefined));
+    }
+    return this.cached.book;
+  }
+
+  async latest(onOrBefore = '9999-12-31'): Promise<RateTable | undefined> {
+    return (await this.book()).tableOn(onOrBefore);
+  }
+
+  /** Stores all the tables or none. A day already known keeps the currencies that its new table lacks. */
+  async load(tables: RateTable[]): Promise<void> {
+    await this.database.system.transaction(async (db) => {
+      await db.execute(TAKE_TURN);
+      await db.delete(rateDays).where(eq(rateDays.starter, true));
+      for (let start = 0; start < tables.length; start += DAYS_PER_STATEMENT) {
+        const days = tables.slice(start, start + DAYS_PER_STATEMENT);
+        await db
+          .insert(rateDays)
+          .values(days.map(({ asOf, rates }) => ({ asOf, rates, loadedAt: NOW })))
+          .onConflictDoUpdate({
+            target: rateDays.asOf,
+            set: { rates: MERGED, loadedAt: NOW },
+            setWhere: sql`${rateDays.rates} <> (${MERGED})`,
+          });
+      }
+    });
+    await this.announce();
+  }
+
+  private async addStarterTable(): Promise<void> {
+    await this.database.system.transaction(async (db) => {
+      await db.execute(TAKE_TURN);
+      if ((await db.$count(rateDays)) > 0) return;
+      await db
+        .insert(rateDays)
+        .values({ asOf: STARTER_TABLE.asOf, rates: STARTER_TABLE.rates, starter: true, loadedAt: NOW });
+    });
+  }
+
+  private async readBook(): Promise<RateBook> {
+    const days = await this.database.system.select({ asOf: rateDays.asOf, rates: rateDays.rates }).from(rateDays);
+    return new RateBook(days.map((day) => ({ base: 'EUR', ...day })));
+  }
+
+  private async announce(): Promise<void> {
+    for (const listener of this.listeners) await listener();
+  }
+}
