@@ -1,0 +1,26 @@
+import type { Currency } from '@family-ledger/core';
+import { useTranslation } from 'react-i18next';
+
+import { CurrencyPicker, PickerField } from '../../components';
+import { useFormat } from '../../i18n';
+
+interface CurrencyFieldProps {
+  label: string;
+  value: Currency | undefined;
+  error: string | undefined;
+  onPick: (currency: Currency) => void;
+}
+
+export function CurrencyField({ value, onPick, ...field }: CurrencyFieldProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <PickerField
+      {...field}
+      value={value && `${value} · ${format.currencyName(value)}`}
+      placeholder={t('travel.form.choose')}
+      testID="trip-currency"
+      picker={(sheet) => <CurrencyPicker {...sheet} value={value} onPick={onPick} />}
+    />
+  );
+}

@@ -1,0 +1,96 @@
+import {
+  likelySegment,
+  type Transaction,
+  type Trip,
+  TRIP_SEGMENTS,
+  type TripSegment,
+  tripTakes,
+} from '@family-ledger/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, Screen, Segmented, Text, useCommit } from '../../../components';
+import { useToday } from '../../../hooks';
+import { useRevise } from '../../../hooks/revisions';
+import { type TravelScreenProps, useTravelNavigation } from '../navigation';
+import { TravelHeader } from '../TravelHeader';
+import { useTrip } from '../trip-data';
+import { TripGone } from '../TripGone';
+import { LedgerChoices, TripChoices } from './choice-lists';
+import { useSelection } from './selection';
+
+type Mode = 'attach' | 'detach';
+
+function AttachEntries({ trip, suggested }: { trip: Trip; suggested: TripSegment | undefined }) {
+  const { t } = useTranslation();
+  const navigation = useTravelNavigation();
+  const today = useToday();
+  const commit = useCommit();
+  const revise = useRevise();
+  const [mode, setMode] = useState<Mode>('attach');
+  const [wanted, setWanted] = useState(suggested);
+  const selections = { attach: useSelection(), detach: useSelection() };
+  const selection = selections[mode];
+  const count = selection.entries.length;
+  const open = TRIP_SEGMENTS.filter((segment) => tripTakes(trip, segment, today));
+  const segment = open.find((one) => one === wanted) ?? likelySegment(trip, today);
+
+  async function apply() {
+    const attaching = mode === 'attach';
+    const place = attaching ? { trip_id: trip.id, trip_segment: segment } : { trip_id: null, trip_segment: null };
+    const write = () => revise(selection.entries, (whole): Transaction => ({ ...whole, ...place }));
+    if (!(await commit(write, t(`travel.attach.${mode}ed`, { count })))) return;
+    navigation.popTo('Trip', { id: trip.id, ...(attaching && { segment }) }, { merge: true });
+  }
+
+  const segmentChoice =
+    open.length > 1 ? (
+      <Segmented
+        label={t('entry.segment')}
+        value={segment}
+        onChange={setWanted}
+        options={open.map((value) => ({ value, label: t(`entry.segments.${value}`), testID: `segment-${value}` }))}
+      />
+    ) : (
+      <Text size="caption" tone="muted" className="text-center">
+        {t('travel.trip.closedNote')}
+      </Text>
+    );
+
+  return (
+    <Screen
+      scroll={false}
+      header={<TravelHeader title={t('travel.attach.title')} />}
+      footer={
+        <>
+          {mode === 'attach' && segmentChoice}
+          <Button
+            label={count > 0 ? t(`travel.attach.${mode}`, { count }) : t('travel.attach.choose')}
+            disabled={count === 0}
+            testID="attach-apply"
+            onPress={apply}
+          />
+        </>
+      }
+    >
+      <View className="px-4">
+        <Segmented<Mode>
+          label={t('travel.attach.title')}
+          value={mode}
+          onChange={setMode}
+          options={[
+            { value: 'attach', label: t('travel.attach.fromLedger'), testID: 'attach-mode-attach' },
+            { value: 'detach', label: t('travel.attach.inTrip'), testID: 'attach-mode-detach' },
+          ]}
+        />
+      </View>
+      {mode === 'attach' ? <LedgerChoices selection={selection} /> : <TripChoices trip={trip} selection={selection} />}
+    </Screen>
+  );
+}
+
+export function AttachEntriesScreen({ route: { params } }: TravelScreenProps<'AttachEntries'>) {
+  const trip = useTrip(params.tripId);
+  return trip ? <AttachEntries trip={trip} suggested={params.segment} /> : <TripGone />;
+}

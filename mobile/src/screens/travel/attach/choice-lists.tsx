@@ -1,0 +1,64 @@
+import { monthOf, type Transaction, type Trip } from '@family-ledger/core';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { EmptyState, Icon, MonthSwitcher, TextField } from '../../../components';
+import { EntryList, EntryRow } from '../../../components/entry';
+import { useEntries, useToday } from '../../../hooks';
+import { useTripSummary } from '../trip-data';
+import type { Selection } from './selection';
+
+const checkboxes = (selection: Selection, whole = false) =>
+  function Checkbox(entry: Transaction) {
+    return <EntryRow whole={whole} entry={entry} selected={selection.has(entry)} onPress={selection.toggle} />;
+  };
+
+/** The entries that belong to no trip: one month's, or those of any month that a search finds. */
+export function LedgerChoices({ selection }: { selection: Selection }) {
+  const { t } = useTranslation();
+  const [month, setMonth] = useState(monthOf(useToday()));
+  const [typed, setTyped] = useState('');
+  const text = useDeferredValue(typed.trim());
+  const found = useEntries({ scope: 'everyday', ...(text ? { text } : { month }) });
+  const entries = useMemo(() => found?.filter((entry) => entry.type !== 'transfer'), [found]);
+  return (
+    <>
+      <View className="px-4 pt-1">
+        <TextField
+          hideLabel
+          label={t('common.search')}
+          placeholder={t('common.search')}
+          leading={<Icon name="search" size={18} tone="muted" />}
+          value={typed}
+          testID="attach-search"
+          onChangeText={setTyped}
+        />
+      </View>
+      <EntryList
+        entries={entries}
+        resetKey={text || month}
+        renderRow={checkboxes(selection)}
+        header={text ? undefined : <MonthSwitcher month={month} onChange={setMonth} />}
+        empty={
+          <EmptyState
+            icon="search-outline"
+            message={t(text ? 'travel.attach.emptySearch' : 'travel.attach.emptyLedger')}
+          />
+        }
+      />
+    </>
+  );
+}
+
+export function TripChoices({ trip, selection }: { trip: Trip; selection: Selection }) {
+  const { t } = useTranslation();
+  return (
+    <EntryList
+      lessRefunds
+      entries={useTripSummary(trip)?.entries}
+      renderRow={checkboxes(selection, true)}
+      empty={<EmptyState icon="airplane-outline" message={t('travel.attach.emptyTrip')} />}
+    />
+  );
+}

@@ -1,0 +1,2 @@
+export { useTravelToReopen } from '../../hooks/travel-place';
+export { TravelWorkspace } from './TravelWorkspace';

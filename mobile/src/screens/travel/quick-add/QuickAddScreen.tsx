@@ -1,0 +1,132 @@
+import {
+  type DefaultCategoryKey,
+  likelyMatches,
+  likelySegment,
+  type Transaction,
+  type Trip,
+  TRIP_SEGMENTS,
+  type TripSegment,
+  tripTakes,
+  wholeEntries,
+} from '@family-ledger/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Pill, Screen, useDiscardGuard } from '../../../components';
+import { EntryComposer, useEntryDraft } from '../../../components/entry';
+import { useCategories, useMe, useRowsById, useToday, useTripEntries } from '../../../hooks';
+import { rememberEntryChoices, usePreferences } from '../../../stores/preferences';
+import { type TravelScreenProps, useTravelNavigation } from '../navigation';
+import { MatchSheet } from '../statement/MatchSheet';
+import { TravelHeader } from '../TravelHeader';
+import { useTrip } from '../trip-data';
+import { TripGone } from '../TripGone';
+import { startingChoices } from './starting-choices';
+
+const PILLS = ['date', 'card', 'segment', 'note'] as const;
+const BOOKING_PILLS = ['date', 'card', 'months', 'segment', 'note'] as const;
+
+const isBooking = (segment: TripSegment | null) => segment === 'flight' || segment === 'lodging';
+
+interface QuickAddProps {
+  trip: Trip;
+  segment: TripSegment;
+  rows: Transaction[];
+}
+
+function QuickAdd({ trip, segment, rows }: QuickAddProps) {
+  const { t } = useTranslation();
+  const navigation = useTravelNavigation();
+  const me = useMe();
+  const cards = useRowsById('card');
+  const categories = useCategories();
+  const usual = (key: DefaultCategoryKey) =>
+    categories.find((category) => category.translation_key === key && !category.archived)?.id ?? null;
+  const usualExpense = (part: TripSegment | null) => (isBooking(part) ? usual('travel') : null);
+
+  const [start] = useState(() => ({
+    ...{ tripId: trip.id, segment, categoryId: usualExpense(segment) },
+    ...startingChoices(trip, segment, rows, {
+      memberId: me.id,
+      lastCardId: usePreferences.getState().lastCardId,
+      isUsable: (id) => cards.get(id)?.archived === false,
+    }),
+  }));
+  const draft = useEntryDraft(start);
+  const leave = useDiscardGuard(draft.edited);
+  const [matches, setMatches] = useState<Transaction[]>([]);
+  const { entry, choices } = draft;
+  const refund = choices.type === 'income';
+
+  function finish() {
+    leave();
+    if (choices.segment && choices.segment !== segment)
+      navigation.popTo('Trip', { id: trip.id, segment: choices.segment });
+  }
+
+  async function add() {
+    if (!(await draft.save())) return;
+    rememberEntryChoices(choices);
+    finish();
+  }
+
+  function addUnlessLogged() {
+    const found = entry.trip_segment === 'statement' ? likelyMatches(entry, wholeEntries(rows)) : [];
+    return found.length > 0 ? setMatches(found) : add();
+  }
+
+  const toggleRefund = () =>
+    draft.choose(
+      refund
+        ? { type: 'expense', categoryId: usualExpense(choices.segment) }
+        : { type: 'income', categoryId: usual('refund') },
+    );
+
+  return (
+    <Screen
+      scroll={false}
+      header={
+        <TravelHeader title={trip.name}>
+          <Pill
+            role="checkbox"
+            aria-checked={refund}
+            selected={refund}
+            icon={refund ? 'checkmark' : undefined}
+            label={t('travel.quickAdd.refund')}
+            testID="entry-refund"
+            onPress={toggleRefund}
+          />
+        </TravelHeader>
+      }
+    >
+      <EntryComposer
+        draft={draft}
+        pills={isBooking(choices.segment) || draft.months > 1 ? BOOKING_PILLS : PILLS}
+        onSave={addUnlessLogged}
+      />
+      {matches.length > 0 && (
+        <MatchSheet
+          charge={entry}
+          matches={matches}
+          onMatched={finish}
+          onAddAnyway={add}
+          onClose={() => setMatches([])}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function QuickAddScreen({ route: { params } }: TravelScreenProps<'QuickAdd'>) {
+  const today = useToday();
+  // The form outlives its trip: if the partner deletes it meanwhile, the entry is still saved.
+  const [trip] = useState(useTrip(params.tripId));
+  const rows = useTripEntries(trip?.id);
+  // It also outlives the cached rows, which may be dropped while another screen is in front.
+  const [firstRows, setFirstRows] = useState(rows);
+  if (rows && !firstRows) setFirstRows(rows);
+  if (!trip) return <TripGone />;
+  if (!firstRows) return <Screen header={<TravelHeader title={trip.name} />}>{null}</Screen>;
+  const asked = TRIP_SEGMENTS.find((segment) => segment === params.segment && tripTakes(trip, segment, today));
+  return <QuickAdd trip={trip} segment={asked ?? likelySegment(trip, today)} rows={rows ?? firstRows} />;
+}

@@ -1,0 +1,63 @@
+import { checkedAgainstStatement, fitsLedger, parseAmount, type Transaction } from '@family-ledger/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AmountField, Button, closeUnlessEdited, RowGroup, Sheet, Text } from '../../../components';
+import { EntryRow } from '../../../components/entry';
+import { useFormat } from '../../../i18n';
+import { useStatementChecks } from './checks';
+import { differenceText } from './difference-text';
+
+interface BilledSheetProps {
+  entry: Transaction;
+  onClose: () => void;
+  onSaved?: () => void;
+}
+
+/** Asks what the statement billed for a whole entry. */
+export function BilledSheet({ entry, onClose, onSaved = onClose }: BilledSheetProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { check } = useStatementChecks();
+  const [typed, setTyped] = useState('');
+  const [tried, setTried] = useState(false);
+
+  const billed = parseAmount(typed, entry.home_currency, 'budget');
+  const checked = billed.value ? checkedAgainstStatement(entry, billed.value) : null;
+  const problem = billed.error ?? (checked && !fitsLedger(checked) ? 'home_amount_too_large' : null);
+
+  async function save() {
+    setTried(true);
+    if (billed.value && !problem && (await check(entry, billed.value))) onSaved();
+  }
+
+  return (
+    <Sheet
+      title={t('travel.statement.billedTitle')}
+      onClose={closeUnlessEdited(typed !== '', onClose)}
+      footer={<Button label={t('common.save')} testID="billed-save" onPress={save} />}
+    >
+      <RowGroup>
+        <EntryRow whole dated entry={entry} onPress={null} />
+      </RowGroup>
+      <AmountField
+        autoFocus
+        hideLabel
+        label={t('travel.statement.billedTitle')}
+        hint={t(entry.installment_id ? 'travel.statement.billedWhole' : 'travel.statement.billedAbout')}
+        currency={entry.home_currency}
+        value={typed}
+        error={tried && problem ? format.error(problem) : undefined}
+        testID="billed-amount"
+        onChangeText={setTyped}
+        onSubmitEditing={save}
+      />
+      <View aria-live="polite" className="min-h-[21px]">
+        <Text bold tabular tone="accentText" testID="billed-difference" className="text-center">
+          {checked && differenceText(checked, t, format)}
+        </Text>
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,70 @@
+import type { Transaction } from '@family-ledger/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, RowGroup, Sheet, Text } from '../../../components';
+import { EntryRow } from '../../../components/entry';
+import { BilledSheet } from './BilledSheet';
+import { useStatementChecks } from './checks';
+
+const MOST_SHOWN = 3;
+
+interface MatchSheetProps {
+  charge: Transaction;
+  /** Likeliest first. */
+  matches: Transaction[];
+  onMatched: () => void;
+  onAddAnyway: () => void;
+  onClose: () => void;
+}
+
+/** Offers to take a new charge as the bill for an entry that is already logged. */
+export function MatchSheet({ charge, matches, onMatched, onAddAnyway, onClose }: MatchSheetProps) {
+  const { t } = useTranslation();
+  const { check } = useStatementChecks();
+  const [billing, setBilling] = useState<Transaction | null>(null);
+  // A charge typed in the local currency, at our own rate, does not yet say what the card billed.
+  const billed =
+    charge.currency === charge.home_currency || charge.rate?.source === 'manual' ? charge.home_amount : null;
+
+  async function match(entry: Transaction) {
+    if (billed === null) setBilling(entry);
+    else if (await check(entry, billed)) onMatched();
+  }
+
+  if (billing) return <BilledSheet entry={billing} onClose={() => setBilling(null)} onSaved={onMatched} />;
+  return (
+    <Sheet
+      title={t('travel.statement.matchTitle')}
+      onClose={onClose}
+      footer={
+        <Button
+          variant="secondary"
+          label={t('travel.statement.addAnyway')}
+          testID="match-decline"
+          onPress={onAddAnyway}
+        />
+      }
+    >
+      <Text size="support" tone="muted">
+        {t('travel.statement.matchMessage')}
+      </Text>
+      {matches.slice(0, MOST_SHOWN).map((entry) => (
+        <RowGroup key={entry.id}>
+          <EntryRow
+            whole
+            dated
+            entry={entry}
+            onPress={match}
+            below={
+              <View className="px-4 pb-3">
+                <Button small label={t('travel.statement.match')} testID="match-accept" onPress={() => match(entry)} />
+              </View>
+            }
+          />
+        </RowGroup>
+      ))}
+    </Sheet>
+  );
+}

@@ -1,0 +1,120 @@
+import type { Transaction, TripSummary } from '@family-ledger/core';
+import { FlashList } from '@shopify/flash-list';
+import type { TFunction } from 'i18next';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { FLOATING_CLEARANCE, Pill, RowGroup, SectionTitle, Text } from '../../../components';
+import { EntryRow } from '../../../components/entry';
+import { useFormat } from '../../../i18n';
+import { Hint } from '../Hint';
+import type { TripParts } from '../trip-data';
+import { BilledSheet } from './BilledSheet';
+import { useStatementChecks } from './checks';
+import { differenceText } from './difference-text';
+
+type Kind = 'charges' | 'unchecked' | 'checked';
+type Item = { kind: Kind; entry: Transaction } | { kind: 'title'; title: string };
+
+/** Charges come first, as they make up the segment's total. The rest is oldest first, like the statement itself. */
+function itemsOf({ entries, unchecked, checked }: TripSummary, t: TFunction): Item[] {
+  const section = (kind: Kind, members: Transaction[]): Item[] =>
+    members.length === 0
+      ? []
+      : [
+          { kind: 'title', title: t(`travel.statement.${kind}`, { count: members.length }) },
+          ...members.map((entry) => ({ kind, entry })).reverse(),
+        ];
+  return [
+    ...section(
+      'charges',
+      entries.filter((entry) => entry.trip_segment === 'statement'),
+    ),
+    ...section('unchecked', unchecked),
+    ...section('checked', checked),
+  ];
+}
+
+export function StatementList({ summary, header }: TripParts) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { check, uncheck } = useStatementChecks();
+  const [billing, setBilling] = useState<Transaction | null>(null);
+  const items = useMemo(() => itemsOf(summary, t), [summary, t]);
+
+  function actionsOf(kind: Kind, entry: Transaction) {
+    const { home_amount: estimate } = entry;
+    if (kind === 'charges') return undefined;
+    return (
+      <View className="-mt-2 flex-row flex-wrap items-center justify-end gap-x-2 px-4 pb-1.5">
+        {kind === 'checked' ? (
+          <>
+            <Text size="support" tone="muted" testID="statement-difference" className="flex-1">
+              {differenceText(entry, t, format)}
+            </Text>
+            <Pill
+              icon="arrow-undo-outline"
+              label={t('travel.statement.uncheck')}
+              testID="statement-uncheck"
+              onPress={() => uncheck(entry)}
+            />
+          </>
+        ) : (
+          <>
+            {estimate !== null && (
+              <Pill
+                icon="checkmark"
+                label={t('travel.statement.same')}
+                testID="statement-same"
+                onPress={() => check(entry, estimate)}
+              />
+            )}
+            <Pill
+              label={t('travel.statement.enterBilled')}
+              testID="statement-billed"
+              onPress={() => setBilling(entry)}
+            />
+          </>
+        )}
+      </View>
+    );
+  }
+
+  function row(kind: Kind, entry: Transaction) {
+    const estimate = kind === 'unchecked' && entry.home_amount && format.money(entry.home_amount, entry.home_currency);
+    return (
+      <View testID={`statement-${kind}`}>
+        <RowGroup>
+          <EntryRow
+            whole
+            dated
+            entry={entry}
+            subAmount={estimate ? t('travel.statement.estimate', { amount: estimate }) : undefined}
+            below={actionsOf(kind, entry)}
+          />
+        </RowGroup>
+      </View>
+    );
+  }
+
+  return (
+    <>
+      <FlashList
+        data={items}
+        keyExtractor={(item) => (item.kind === 'title' ? item.title : `${item.kind}/${item.entry.id}`)}
+        getItemType={({ kind }) => kind}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: FLOATING_CLEARANCE }}
+        ListHeaderComponent={header}
+        ListEmptyComponent={<Hint icon="card-outline" text={t('travel.trip.empty.statement')} />}
+        renderItem={({ item }) => (
+          <View className="pb-2">
+            {item.kind === 'title' ? <SectionTitle title={item.title} /> : row(item.kind, item.entry)}
+          </View>
+        )}
+      />
+      {billing && <BilledSheet entry={billing} onClose={() => setBilling(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import type { NavigationAction, PartialState, Router, StackNavigationState } from '@react-navigation/native';
+
+import type { TravelRoutes } from '../../navigation/routes';
+
+type State = StackNavigationState<TravelRoutes>;
+type Routes = PartialState<State>['routes'];
+
+const tripRoute = (id: string | undefined): Routes => (id ? [{ name: 'Trip', params: { id } }] : []);
+
+/** Puts the trip list under any screen, and its trip under a screen that works on one. */
+function completed(routes: Routes): Routes {
+  const above = routes.filter(({ name }) => name !== 'Trips');
+  const { tripId } = { ...above[0]?.params } as { tripId?: string };
+  return [{ name: 'Trips' }, ...tripRoute(tripId), ...above];
+}
+
+/**
+ * Builds the whole stack before the first frame, however Travel Mode is entered, so that Back always leads to the list
+ * and the list never flashes by. Entered with no destination, it opens on `startingTripId`.
+ */
+export function withWayBack<Action extends NavigationAction>(
+  router: Router<State, Action>,
+  startingTripId: string | undefined,
+): Partial<Router<State, Action>> {
+  return {
+    getInitialState: (options) => router.getRehydratedState({ routes: completed(tripRoute(startingTripId)) }, options),
+    getRehydratedState: (state, options) =>
+      router.getRehydratedState(state.stale === false ? state : { routes: completed(state.routes) }, options),
+  };
+}
