@@ -1,11 +1,15 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { createRequire } from 'node:module';
 import { basename, join, resolve } from 'node:path';
 
 /** Ends a task with its message and no stack trace. */
 export class TaskError extends Error {}
 
 export const ROOT = resolve(__dirname, '../..');
+
+/** Loads a file that imports core, which cannot be done until core has been built. */
+export const requireBuilt = (path: string): unknown => createRequire(__filename)(join(ROOT, path));
 
 const TOOLS = {
   eslint: 'eslint/bin/eslint.js',

@@ -38,6 +38,12 @@ const buildWeb = () =>
     make: async (folder) => void (await runExpo(['export', '--platform', 'web', '--output-dir', folder])),
   });
 
+/** Tests and benchmarks import core from its own folder, so they need that build too. */
+export async function buildForTests(part?: 'backend'): Promise<void> {
+  await runTool('tsc', ['-b', 'core']);
+  await build(part ? [part] : []);
+}
+
 /** Builds "backend", "web", or by default both. */
 export default async function build([part]: string[] = []): Promise<void> {
   if (part !== 'web') await buildBackend();

@@ -1,7 +1,7 @@
 import { runTool } from '../lib/commands';
-import build from './build';
+import { buildForTests } from './build';
 
 export default async function testInBrowser(args: string[]): Promise<void> {
-  await build();
+  await buildForTests();
   await runTool('playwright', ['test', ...args]);
 }

@@ -1,0 +1,15 @@
+import { defineConfig } from '@playwright/test';
+import { launchOptions, PHONE } from './e2e/support/browser';
+
+export default defineConfig({
+  testDir: 'e2e',
+  // Each worker runs a backend and a browser.
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  // A folder per run, because a run empties its folder as it starts.
+  outputDir: (process.env.E2E_OUTPUT ??= `test-results/${process.pid}`),
+  use: { ...PHONE, launchOptions: launchOptions(), screenshot: 'only-on-failure', actionTimeout: 20_000 },
+});
