@@ -1,0 +1,66 @@
+import { latestEntryDay } from '@family-ledger/core';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useCards, useToday } from '../../hooks';
+import { Button } from '../controls/Button';
+import { CardPicker } from '../pickers/CardPicker';
+import { CurrencyPicker } from '../pickers/CurrencyPicker';
+import { DatePicker } from '../pickers/DatePicker';
+import type { PillName } from './DetailPills';
+import { InstallmentsSheet } from './InstallmentsSheet';
+import { NoteSheet } from './NoteSheet';
+import { RateSheet } from './RateSheet';
+import { SegmentPicker, TripPicker } from './trip-pickers';
+import type { EntryDraft } from './use-entry-draft';
+
+export type SheetName = PillName | 'currency' | 'rate';
+
+const OWN_SHEETS = {
+  months: InstallmentsSheet,
+  note: NoteSheet,
+  rate: RateSheet,
+  trip: TripPicker,
+  segment: SegmentPicker,
+};
+
+/** The sheet that sets one of a draft's choices. */
+export function DraftSheet({ name, draft, onClose }: { name: SheetName; draft: EntryDraft; onClose: () => void }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [today, cards] = [useToday(), useCards()];
+  const { choices, choose, trip, entry } = draft;
+
+  if (name === 'date') {
+    const limits = { today, max: latestEntryDay(today) };
+    return <DatePicker {...limits} value={choices.day} onPick={(day) => choose({ day })} onClose={onClose} />;
+  }
+  if (name === 'currency') {
+    const pinned = trip ? [trip.local_currency, entry.home_currency] : [entry.home_currency];
+    return (
+      <CurrencyPicker
+        pinned={pinned}
+        value={choices.currency}
+        onPick={(currency) => choose({ currency })}
+        onClose={onClose}
+      />
+    );
+  }
+  if (name === 'card') {
+    const addCard = () => {
+      onClose();
+      navigation.navigate('CardForm');
+    };
+    return (
+      <CardPicker
+        cards={cards}
+        value={choices.cardId}
+        onPick={(cardId) => choose({ cardId })}
+        onClose={onClose}
+        footer={<Button variant="secondary" icon="add" label={t('entry.addCard')} onPress={addCard} />}
+      />
+    );
+  }
+  const Sheet = OWN_SHEETS[name];
+  return <Sheet draft={draft} onClose={onClose} />;
+}

@@ -1,0 +1,105 @@
+import {
+  calculate,
+  type Currency,
+  type Day,
+  type EntryType,
+  type FieldError,
+  fitsLedger,
+  type Purchase,
+  type Rate,
+  type RateBook,
+  suggestedRate,
+  type Transaction,
+  type Trip,
+  type TripSegment,
+  withAmount,
+  withRate,
+} from '@family-ledger/core';
+
+/** A rate that a member picked. It lapses once either currency is another. */
+interface ChosenRate {
+  currency: Currency;
+  home: Currency;
+  /** Null asks for the rate that a new entry would take. */
+  rate: Rate | null;
+}
+
+/** What a member sets on the form. */
+export interface Choices {
+  /** What the keypad holds, such as "1200+350". */
+  keyed: string;
+  type: EntryType;
+  currency: Currency;
+  day: Day;
+  categoryId: string | null;
+  cardId: string | null;
+  months: number;
+  note: string;
+  tripId: string | null;
+  segment: TripSegment | null;
+  rate: ChosenRate | null;
+}
+
+export const choicesOf = (entry: Transaction, months: number): Choices => ({
+  keyed: entry.amount.replace(/\.0+$/, ''),
+  type: entry.type,
+  currency: entry.currency,
+  day: entry.occurred_on,
+  categoryId: entry.category_id,
+  cardId: entry.card_id,
+  months,
+  note: entry.note,
+  tripId: entry.trip_id,
+  segment: entry.trip_segment,
+  rate: null,
+});
+
+export interface Drafted {
+  /** The whole purchase, priced. Its amount is zero while the keypad holds none that can be saved. */
+  entry: Transaction;
+  months: number;
+  amountError: FieldError | null;
+  /** The rate that a new entry with these choices would take. */
+  suggested: Rate | null;
+}
+
+interface Surroundings {
+  rates: RateBook;
+  /** Undefined with no trip, and once the chosen one has been deleted. */
+  trip: Trip | undefined;
+  /** The purchase being edited. */
+  previous?: Purchase;
+}
+
+/** Lays the choices over `base`. A saved entry keeps its rate until its currency changes or a rate is chosen. */
+export function drafted(base: Transaction, choices: Choices, { rates, trip, previous }: Surroundings): Drafted {
+  const { type, currency, cardId } = choices;
+  const { value: amount = '0', error } = calculate(choices.keyed, currency);
+  const described: Transaction = {
+    ...base,
+    type,
+    currency,
+    occurred_on: choices.day,
+    purchased_on: null,
+    category_id: choices.categoryId,
+    card_id: cardId,
+    note: choices.note,
+    trip_id: trip?.id ?? null,
+    trip_segment: trip ? choices.segment : null,
+  };
+  const suggested = suggestedRate(described, rates, trip);
+  const chosen = choices.rate?.currency === currency && choices.rate.home === base.home_currency ? choices.rate : null;
+  const keepsRate = previous && !chosen && currency === base.currency && base.home_amount !== null;
+  const entry = keepsRate
+    ? withAmount(described, amount)
+    : withRate({ ...described, amount }, chosen?.rate ?? suggested);
+  return {
+    entry,
+    months: cardId !== null && type === 'expense' ? choices.months : 1,
+    amountError: error ?? (fitsLedger(entry) ? null : 'home_amount_too_large'),
+    suggested,
+  };
+}
+
+export const sameRate = (a: Rate | null, b: Rate | null): boolean =>
+  a?.from === b?.from && a?.to === b?.to && a?.as_of === b?.as_of;

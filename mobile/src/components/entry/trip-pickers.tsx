@@ -1,0 +1,83 @@
+import { likelySegment, TRIP_SEGMENTS, tripsByStatus, type TripSegment, tripTakes } from '@family-ledger/core';
+import { useTranslation } from 'react-i18next';
+
+import { useToday, useTrips } from '../../hooks';
+import { useFormat } from '../../i18n';
+import type { IconName } from '../base/Icon';
+import { Text } from '../base/Text';
+import { type Option, OptionPicker } from '../pickers/OptionPicker';
+import type { EntryDraft } from './use-entry-draft';
+
+const SEGMENT_ICONS: Record<TripSegment, IconName> = {
+  flight: 'airplane-outline',
+  lodging: 'bed-outline',
+  on_trip: 'walk-outline',
+  statement: 'receipt-outline',
+};
+
+interface DraftPickerProps {
+  draft: EntryDraft;
+  onClose: () => void;
+}
+
+export function TripPicker({ draft, onClose }: DraftPickerProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const { active, planned, closed } = tripsByStatus(useTrips(), today);
+  const trips = [...active, ...planned, ...closed];
+  const options = trips.map((trip): Option<string | null> => ({
+    value: trip.id,
+    label: trip.name,
+    detail: format.dateRange(trip.start_on, trip.end_on),
+    icon: 'airplane-outline',
+  }));
+
+  function pick(tripId: string | null) {
+    if (tripId === draft.choices.tripId) return;
+    const trip = trips.find(({ id }) => id === tripId);
+    const before = draft.previous?.entry;
+    const segment = before?.trip_id === tripId ? before.trip_segment : trip ? likelySegment(trip, today) : null;
+    draft.choose({ tripId, segment });
+  }
+  return (
+    <OptionPicker
+      title={t('entry.trip')}
+      options={[{ value: null, label: t('entry.noTrip'), icon: 'home-outline' }, ...options]}
+      value={draft.entry.trip_id}
+      onPick={pick}
+      onClose={onClose}
+    />
+  );
+}
+
+/** A closed trip offers only Card statements, unless the entry already belongs to it. */
+export function SegmentPicker({ draft: { trip, previous, entry, choose }, onClose }: DraftPickerProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const offered = TRIP_SEGMENTS.filter(
+    (segment) => !trip || previous?.entry.trip_id === trip.id || tripTakes(trip, segment, today),
+  );
+  return (
+    <OptionPicker<TripSegment | null>
+      title={t('entry.segment')}
+      top={
+        offered.length < TRIP_SEGMENTS.length && (
+          <Text size="support" tone="muted">
+            {format.error('trip_closed')}
+          </Text>
+        )
+      }
+      options={offered.map((segment) => ({
+        value: segment,
+        label: t(`entry.segments.${segment}`),
+        icon: SEGMENT_ICONS[segment],
+        testID: `segment-${segment}`,
+      }))}
+      value={entry.trip_segment}
+      onPick={(segment) => choose({ segment })}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,97 @@
+import {
+  type CalculatorKey,
+  type Currency,
+  entryErrors,
+  type EntryType,
+  type FieldError,
+  hasOperator,
+  newRow,
+  pressKey,
+  type Purchase,
+  purchaseRows,
+  type TripSegment,
+} from '@family-ledger/core';
+import { useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useHomeCurrency, useMe, useNewRow, useNow, useRates, useRowsById, useSave, useToday } from '../../hooks';
+import { type Choices, choicesOf, drafted } from './draft';
+import { useUndoableWrite } from './use-undoable-write';
+
+/** What a new entry starts with. */
+export interface DraftStart {
+  type?: EntryType;
+  currency?: Currency;
+  cardId?: string | null;
+  tripId?: string | null;
+  segment?: TripSegment | null;
+}
+
+function useBlankEntry(start: DraftStart) {
+  const [home, me, today, freshRow] = [useHomeCurrency(), useMe(), useToday(), useNewRow()];
+  const [fields] = useState(() => ({
+    ...freshRow(),
+    member_id: me.id,
+    type: start.type ?? 'expense',
+    currency: start.currency ?? home,
+    card_id: start.cardId ?? null,
+    trip_id: start.tripId ?? null,
+    trip_segment: start.segment ?? null,
+  }));
+  return useMemo(
+    () => newRow('transaction', { ...fields, created_at: fields.updated_at, home_currency: home, occurred_on: today }),
+    [fields, home, today],
+  );
+}
+
+/**
+ * An entry being written, or with `previous` edited. Only the member's edits are held, so whatever they left alone
+ * follows the ledger: a partner's change to another field is not written over.
+ */
+export function useEntryDraft(start: DraftStart, previous?: Purchase) {
+  const { t } = useTranslation();
+  const [today, now, saveRows] = [useToday(), useNow(), useSave()];
+  const blank = useBlankEntry(start);
+  const base = previous?.entry ?? blank;
+  const initial = useMemo(() => choicesOf(base, previous?.shares.length ?? 1), [base, previous]);
+  const [edits, setEdits] = useState<Partial<Choices>>({});
+  const choices = { ...initial, ...edits };
+
+  const rates = useRates(choices.currency === base.home_currency ? [] : [choices.day]);
+  const trip = useRowsById('trip').get(choices.tripId ?? '');
+  const { entry, months, amountError, suggested } = drafted(base, choices, { rates: rates.book, trip, previous });
+  const problem: FieldError | null =
+    amountError ?? Object.values(entryErrors(entry, { today, months, trip, previous: previous?.entry }))[0] ?? null;
+
+  const choose = useCallback((chosen: Partial<Choices>) => setEdits((held) => ({ ...held, ...chosen })), []);
+  const press = useCallback(
+    (key: CalculatorKey) =>
+      setEdits((held) => {
+        const currency = held.currency ?? initial.currency;
+        // A first digit replaces a saved amount; an operator or backspace works on it.
+        const keyed = held.keyed ?? (hasOperator(key) || key === 'backspace' ? initial.keyed : '');
+        return { ...held, currency, keyed: pressKey(keyed, key, currency) };
+      }),
+    [initial],
+  );
+
+  const { write, finished } = useUndoableWrite();
+  async function save(): Promise<boolean> {
+    if (problem) return false;
+    const stamped = previous ? entry : { ...entry, created_at: now() };
+    return write(() => saveRows(purchaseRows(stamped, months, now(), previous)), t('common.saved'));
+  }
+
+  const changed = (Object.keys(edits) as (keyof Choices)[]).some((field) => choices[field] !== initial[field]);
+  return {
+    ...{ choices, entry, months, trip, previous, suggested, amountError, problem },
+    staleRates: rates.stale,
+    /** Whether leaving would lose something. On a new entry that is only what was typed. */
+    edited: previous ? changed : choices.keyed !== '' || choices.note !== '',
+    /** True from the tap on Save, unless saving fails. */
+    finished,
+    ...{ choose, press, save },
+  };
+}
+
+export type EntryDraft = ReturnType<typeof useEntryDraft>;
