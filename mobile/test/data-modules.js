@@ -1,4 +1,7 @@
-jest.mock('expo-sqlite', () => ({ openDatabaseAsync: () => require('./sql-database').openSqlDatabase() }));
+jest.mock('expo-sqlite', () => ({
+  openDatabaseAsync: () => require('./sql-database').openSqlDatabase(),
+  deleteDatabaseAsync: async () => undefined,
+}));
 
 jest.mock('expo-crypto', () => {
   const { randomBytes, randomUUID, createHash } = require('node:crypto');

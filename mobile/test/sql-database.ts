@@ -4,7 +4,9 @@ import type { Database } from '../src/services/ledger/database';
 const sqlite = initSqlJs();
 
 /** Real SQLite in memory, behind the calls that the app makes of expo-sqlite. */
-export async function openSqlDatabase(file?: Uint8Array): Promise<Database & { file(): Uint8Array; close(): void }> {
+export async function openSqlDatabase(
+  file?: Uint8Array,
+): Promise<Database & { file(): Uint8Array; closeAsync(): Promise<void> }> {
   const db = new (await sqlite).Database(file);
   return {
     execAsync: async (sql) => void db.exec(sql),
@@ -28,6 +30,6 @@ export async function openSqlDatabase(file?: Uint8Array): Promise<Database & { f
       }
     },
     file: () => db.export(),
-    close: () => db.close(),
+    closeAsync: async () => db.close(),
   };
 }

@@ -1,10 +1,15 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { retryOpening, takeOverFromOtherTab, useSyncStore } from '../stores/sync';
+import { downloadAgain, retryOpening, takeOverFromOtherTab, useSyncStore } from '../stores/sync';
 import { useLedger } from './ledger';
 
 /** The signed-in member's ledger, or why it is not open and what can be done about that. */
-export const useOpening = () => ({ ...useSyncStore(), retry: retryOpening, takeOver: takeOverFromOtherTab });
+export const useOpening = () => ({
+  ...useSyncStore(),
+  retry: retryOpening,
+  downloadAgain,
+  takeOver: takeOverFromOtherTab,
+});
 
 export const useIsComplete = (): boolean => useStore(useLedger().status, ({ complete }) => complete);
 

@@ -6,7 +6,15 @@ import { signedIn, signIn, signOut, useSessionStore } from '../stores/session';
 import { forgetLedger } from '../stores/sync';
 
 export const useSession = () =>
-  useSessionStore(useShallow(({ status, userId, householdId, notice }) => ({ status, userId, householdId, notice })));
+  useSessionStore(
+    useShallow(({ status, userId, householdId, notice, lostChanges }) => ({
+      status,
+      userId,
+      householdId,
+      notice,
+      lostChanges,
+    })),
+  );
 
 export const useSendSignInLink = () => useMutation({ mutationFn: signInApi.sendLink });
 

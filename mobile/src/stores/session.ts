@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { authorize } from '../services/api/authorize';
 import { send, signInApi } from '../services/api/backend';
 import { type MemberRoutes, memberRoutes } from '../services/api/routes';
+import { lastHousehold } from '../services/storage/last-household';
 import { storedSession } from '../services/storage/stored-session';
 
 export interface Session {
@@ -11,11 +12,13 @@ export interface Session {
   householdId: string | null;
   /** Why the member finds themselves at Sign in or Onboarding, when it was not their own doing. */
   notice: 'expired' | 'removed' | null;
+  /** With `removed`: how many changes had not been sent, and now cannot be. */
+  lostChanges: number;
   /** The routes as this user. It never sends as whoever signs in next. */
   api: MemberRoutes | null;
 }
 
-const NO_ONE = { userId: null, householdId: null, notice: null, api: null };
+const NO_ONE = { userId: null, householdId: null, notice: null, lostChanges: 0, api: null };
 
 export const useSessionStore = create<Session>(() => ({ status: 'loading', ...NO_ONE }));
 const { getState, setState } = useSessionStore;
@@ -44,9 +47,12 @@ export function signedIn(): { userId: string; api: MemberRoutes } {
   return { userId, api };
 }
 
-export async function setHousehold(householdId: string | null, notice: Session['notice'] = null): Promise<void> {
+export async function setHousehold(
+  householdId: string | null,
+  told?: Pick<Session, 'notice' | 'lostChanges'>,
+): Promise<void> {
   const { userId } = signedIn();
-  setState({ householdId, notice });
+  setState({ householdId, notice: null, lostChanges: 0, ...told });
   await storedSession.update(userId, { householdId });
 }
 
@@ -64,18 +70,20 @@ export async function restoreSession(): Promise<void> {
   const session = await storedSession.read().catch(() => null);
   if (!session) return setState({ status: 'signedOut', ...NO_ONE });
   const userId = session.tokens.user_id;
-  setState({ status: 'signedIn', userId, householdId: session.householdId, notice: null, api: apiFor(userId) });
+  setState({ ...NO_ONE, status: 'signedIn', userId, householdId: session.householdId, api: apiFor(userId) });
   if (!session.householdId) await findHousehold();
 }
 
 export async function signIn(tokens: Tokens): Promise<void> {
   const userId = tokens.user_id;
-  await storedSession.write({ tokens, householdId: null });
+  // The household that this phone last held comes first: if they have since been removed, its sync says so and clears it.
+  const known = await lastHousehold.read(userId);
+  await storedSession.write({ tokens, householdId: known });
   const api = apiFor(userId);
-  // The link is spent by now, so a failure here must not lose the session: Onboarding looks again.
-  const householdId = (await api.profile().catch(() => undefined))?.household_id ?? null;
+  // The link is spent by now, so a failure here must not lose the session: the app looks again when it reconnects.
+  const householdId = known ?? (await api.profile().catch(() => undefined))?.household_id ?? null;
   await storedSession.update(userId, { householdId });
-  setState({ status: 'signedIn', userId, householdId, notice: null, api });
+  setState({ ...NO_ONE, status: 'signedIn', userId, householdId, api });
 }
 
 export async function signOut(): Promise<void> {

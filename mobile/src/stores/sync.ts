@@ -7,15 +7,17 @@ import { newId } from '../services/ids';
 import { EntryCache } from '../services/ledger/entry-cache';
 import { type Owner, ownerKey } from '../services/ledger/ledger-store';
 import { type Ledger, openLedger } from '../services/ledger/open-ledger';
-import { inDatabaseTurn, phoneDatabase } from '../services/ledger/phone-database';
+import { deletePhoneDatabase, inDatabaseTurn, phoneDatabase } from '../services/ledger/phone-database';
+import { reopen } from '../services/ledger/reopen';
 import { erase } from '../services/ledger/schema';
 import { tabLock } from '../services/ledger/tab-lock';
 import { queryClient } from '../services/query-client';
 import { discardQueue } from '../services/queue/write-queue';
 import { RateCache } from '../services/rates/rate-cache';
 import { createSerial } from '../services/serial';
+import { lastHousehold } from '../services/storage/last-household';
 import { forgetHouseholdPreferences } from './preferences';
-import { type Session, setHousehold, useSessionStore } from './session';
+import { findHousehold, type Session, setHousehold, useSessionStore } from './session';
 import { useTodayStore } from './today';
 
 export type OpenLedger = Ledger & { api: MemberRoutes; entries: EntryCache; rates: RateCache };
@@ -34,18 +36,28 @@ let stopLedger: (() => void) | undefined;
 const ownerOf = ({ userId, householdId }: Session): Owner | null =>
   userId && householdId ? { userId, householdId } : null;
 
+async function onRemoved({ api, status }: OpenLedger): Promise<void> {
+  if (useSessionStore.getState().api !== api) return;
+  await setHousehold(null, { notice: 'removed', lostChanges: status.getState().unsent.length });
+  await findHousehold();
+}
+
 function run(ledger: OpenLedger): () => void {
-  const { loop, entries, api } = ledger;
+  const { loop, entries, status } = ledger;
   const stops = [
     entries.follow(),
     focusManager.subscribe((focused) => loop.setForeground(focused)),
     onlineManager.subscribe(() => loop.wake()),
+    status.subscribe(({ trouble }, before) => {
+      if (before.trouble && !trouble)
+        void queryClient.invalidateQueries({ queryKey: ['rates'] }, { cancelRefetch: false });
+    }),
     ledger.close,
   ];
   // Home's two months are read while its code is still being drawn for the first time.
   const month = monthOf(useTodayStore.getState().today);
   for (const step of [0, -1]) void queryClient.prefetchQuery(entries.options({ month: addMonths(month, step) }));
-  loop.start(() => void (useSessionStore.getState().api === api && setHousehold(null, 'removed')));
+  loop.start(() => void onRemoved(ledger));
   return () => stops.forEach((stop) => stop());
 }
 
@@ -57,7 +69,7 @@ async function open(): Promise<void> {
   try {
     if (!(await tabLock.claim())) return useSyncStore.setState({ phase: 'other_tab' });
     const rates = new RateCache(AsyncStorage);
-    const [db] = await Promise.all([phoneDatabase(), rates.load()]);
+    const [db] = await Promise.all([phoneDatabase(), rates.load(), lastHousehold.write(owner)]);
     const device = { db, inTurn: inDatabaseTurn, storage: AsyncStorage, api, newId, now: () => Date.now() };
     const opened = await openLedger(owner, { ...device, rates: () => rates.state.getState().book });
     const current = useSessionStore.getState();
@@ -81,7 +93,8 @@ export function forgetLedger(owner: Owner, { keepUnsent }: { keepUnsent: boolean
   forgetHouseholdPreferences();
   inTurn(async () => {
     queryClient.removeQueries({ queryKey: ['entries'] });
-    if (!keepUnsent) await discardQueue(AsyncStorage, ownerKey(owner));
+    if (!keepUnsent)
+      await Promise.all([discardQueue(AsyncStorage, ownerKey(owner)), lastHousehold.forget(owner.userId)]);
     if (!(await tabLock.claim())) return;
     const db = await phoneDatabase();
     await inDatabaseTurn(() => erase(db));
@@ -99,14 +112,23 @@ function onSessionChange(session: Session, before: Session): void {
 
 /** Returns the function that stops following the session and closes the ledger. */
 export function followSession(): () => void {
-  const unsubscribe = useSessionStore.subscribe(onSessionChange);
-  return () => {
-    unsubscribe();
-    close();
+  const lookAgain = (ready: boolean) => {
+    const { userId, householdId } = useSessionStore.getState();
+    if (ready && userId && !householdId) void findHousehold();
   };
+  const stops = [
+    useSessionStore.subscribe(onSessionChange),
+    onlineManager.subscribe(lookAgain),
+    focusManager.subscribe(lookAgain),
+    close,
+  ];
+  return () => stops.forEach((stop) => stop());
 }
 
-export const retryOpening = (): Promise<void> => inTurn(open);
+export const retryOpening = (): Promise<void> => inTurn(() => reopen(open));
+
+/** For a store that is damaged. The queue is kept elsewhere, so nothing is lost. */
+export const downloadAgain = (): Promise<void> => inTurn(() => deletePhoneDatabase().then(open, () => reopen(open)));
 
 export async function takeOverFromOtherTab(): Promise<void> {
   useSyncStore.setState({ phase: 'opening' });

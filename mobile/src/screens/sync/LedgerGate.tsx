@@ -28,7 +28,7 @@ function Opened({ children }: { children: ReactNode }) {
 /** Draws its children once the member's whole ledger is on the phone, and until then says what it is waiting for. */
 export function LedgerGate({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
-  const { phase, ledger, retry, takeOver } = useOpening();
+  const { phase, ledger, retry, downloadAgain, takeOver } = useOpening();
   if (ledger) {
     return (
       <LedgerContext value={ledger}>
@@ -43,6 +43,7 @@ export function LedgerGate({ children }: { children: ReactNode }) {
         title={t('sync.otherTabTitle')}
         message={t('sync.otherTabMessage')}
         testID="other-tab"
+        signOut={false}
       >
         <Button label={t('sync.useHere')} onPress={() => void takeOver()} />
       </Notice>
@@ -57,6 +58,7 @@ export function LedgerGate({ children }: { children: ReactNode }) {
         testID="open-failed"
       >
         <Button label={t('common.retry')} onPress={() => void retry()} />
+        <Button variant="secondary" label={t('sync.downloadAgain')} onPress={() => void downloadAgain()} />
       </Notice>
     );
   }

@@ -10,14 +10,15 @@ interface NoticeProps {
   title: string;
   message: string;
   children?: ReactNode;
+  signOut?: boolean;
   testID: string;
 }
 
-/** Stands in for the whole app while the ledger cannot be shown. Signing out is always a way on. */
-export function Notice({ icon, title, message, children, testID }: NoticeProps) {
+/** Stands in for the whole app while the ledger cannot be shown. */
+export function Notice({ icon, title, message, children, signOut = true, testID }: NoticeProps) {
   const { t } = useTranslation();
-  const signOut = useSignOut();
-  const footer = <Button variant="quiet" label={t('sync.signOut')} onPress={() => signOut.mutate()} />;
+  const signingOut = useSignOut();
+  const footer = signOut && <Button variant="quiet" label={t('sync.signOut')} onPress={() => signingOut.mutate()} />;
   return (
     <Screen testID={testID} footer={footer}>
       <View className="grow items-center justify-center gap-3 px-4 py-8">

@@ -35,7 +35,8 @@ const FIELDS = Object.keys(BLANK) as (keyof Transaction)[];
 const SHARED_FIELDS = new Set<keyof Transaction>(['member_id', 'category_id', 'card_id', 'trip_id']);
 const IS_SHARED = FIELDS.map((field) => SHARED_FIELDS.has(field));
 
-export const CREATED_AT_SQL = `body ->> ${FIELDS.indexOf('created_at')}`;
+/** Where a field lies in a stored entry, for SQLite's `->>`. */
+export const placeOf = (field: keyof Transaction): number => FIELDS.indexOf(field);
 
 export type StoredEntry = unknown[];
 

@@ -1,14 +1,15 @@
 import {
   type EntityRow,
+  foldText,
   isApproximate,
   isLive,
+  Refusal,
   type RowKey,
-  foldText,
   type Timestamp,
   type Transaction,
 } from '@family-ledger/core';
 import { type Database, selectJson, type SqlValue } from './database';
-import { CREATED_AT_SQL, decodeEntries, encodeEntry, type StoredEntry } from './entry-codec';
+import { decodeEntries, encodeEntry, placeOf, type StoredEntry } from './entry-codec';
 import { type EntryQuery, whereOf } from './entry-query';
 import { erase, migrate } from './schema';
 
@@ -35,6 +36,10 @@ export interface Position {
 
 const START = { epoch: null, since: null, complete: false, pulled: 0 };
 const AS_ENTITY_ROW = `'{"entity":"' || entity || '","row":' || body || '}'`;
+
+/** Rows may still be set aside from an earlier restore. SQLite needs the WHERE to parse an upsert of a SELECT. */
+const keepingNewer = (stamp: string | number) =>
+  `WHERE true ON CONFLICT DO UPDATE SET body = excluded.body WHERE excluded.body ->> ${stamp} > body ->> ${stamp}`;
 
 function entryColumns(entry: Transaction) {
   const live = isLive(entry);
@@ -75,15 +80,17 @@ export class LedgerStore {
 
   readEntries(query: EntryQuery): Promise<Transaction[]> {
     const { where, params } = whereOf(query);
-    const newest = query.limit ? `ORDER BY day DESC, ${CREATED_AT_SQL} DESC LIMIT ${query.limit}` : '';
+    const newest = query.limit ? `ORDER BY day DESC, body ->> ${placeOf('created_at')} DESC LIMIT ${query.limit}` : '';
     return this.entries(`SELECT body AS item FROM entries WHERE ${where} ${newest}`, params);
   }
 
-  /** Deleted entries too. */
+  /** The entries with these ids and the shares of these purchases, deleted ones too. */
   async findEntries(ids: string[]): Promise<Transaction[]> {
     if (ids.length === 0) return [];
-    const sql = 'SELECT body AS item FROM entries WHERE id IN (SELECT value FROM json_each(?))';
-    return this.entries(sql, [JSON.stringify(ids)]);
+    const among = 'IN (SELECT value FROM json_each(?1))';
+    return this.entries(`SELECT body AS item FROM entries WHERE id ${among} OR purchase_id ${among}`, [
+      JSON.stringify(ids),
+    ]);
   }
 
   save(rows: EntityRow[], position: Partial<Position>): Promise<void> {
@@ -99,8 +106,8 @@ export class LedgerStore {
   startOver(): Promise<void> {
     return this.move({ ...START, hasSetAside: true }, () =>
       this.db.execAsync(
-        `INSERT OR IGNORE INTO set_aside SELECT entity, id, body FROM records;
-         INSERT OR IGNORE INTO set_aside SELECT 'transaction', id, body FROM entries;
+        `INSERT INTO set_aside SELECT entity, id, body FROM records ${keepingNewer("'updated_at'")};
+         INSERT INTO set_aside SELECT 'transaction', id, body FROM entries ${keepingNewer(placeOf('updated_at'))};
          DELETE FROM records; DELETE FROM entries;`,
       ),
     );
@@ -135,10 +142,14 @@ export class LedgerStore {
 
   private async move(fields: Partial<Position>, write: () => Promise<unknown>): Promise<void> {
     const position = { ...this.position, ...fields };
-    await this.db.withTransactionAsync(async () => {
-      await write();
-      await this.db.runAsync('INSERT OR REPLACE INTO position VALUES (1, ?)', [JSON.stringify(position)]);
-    });
+    try {
+      await this.db.withTransactionAsync(async () => {
+        await write();
+        await this.db.runAsync('INSERT OR REPLACE INTO position VALUES (1, ?)', [JSON.stringify(position)]);
+      });
+    } catch {
+      throw new Refusal('storage_full');
+    }
     this.position = position;
   }
 }

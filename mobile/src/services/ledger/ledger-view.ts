@@ -3,15 +3,14 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Serial } from '../serial';
 import { type EntryPatch, type EntryQuery, matcherOf } from './entry-query';
 import type { LedgerStore, Position } from './ledger-store';
+import { entriesIn, Overlay, spendingIds } from './overlay';
 import { buildTables, keyOf, SMALL_ENTITIES, type Tables } from './tables';
 
 /** Told which entries changed, or 'all' when everything read so far is out of date. */
 export type EntryListener = (patch: EntryPatch | 'all') => void;
 
 const byKey = (items: EntityRow[]) => new Map(items.map((item) => [keyOf(item), item]));
-const rowsOf = (changes: Change[]) => byKey(changes.flatMap((change) => change.rows));
-const entriesIn = (items: Iterable<EntityRow>) =>
-  [...items].flatMap((item) => (item.entity === 'transaction' ? [item.row] : []));
+const asRows = (entries: Transaction[]) => entries.map((row): EntityRow => ({ entity: 'transaction', row }));
 
 /**
  * The ledger as the member sees it: the store, with the queued changes laid over it. The store never holds an unsent
@@ -25,14 +24,16 @@ export class LedgerView {
     private readonly store: LedgerStore,
     private readonly inTurn: Serial,
     private records: Map<string, EntityRow>,
-    private queued: Map<string, EntityRow>,
+    private queued: Overlay,
   ) {
-    this.tables = createStore(() => buildTables(SMALL_ENTITIES, [...records.values(), ...queued.values()]) as Tables);
+    this.tables = createStore(
+      () => buildTables(SMALL_ENTITIES, [...records.values(), ...queued.rows.values()]) as Tables,
+    );
   }
 
   /** `inTurn` orders every use of the store's database. */
   static async open(store: LedgerStore, inTurn: Serial, queued: Change[]): Promise<LedgerView> {
-    return new LedgerView(store, inTurn, byKey(await inTurn(() => store.readRecords())), rowsOf(queued));
+    return new LedgerView(store, inTurn, byKey(await inTurn(() => store.readRecords())), new Overlay(queued));
   }
 
   get position(): Position {
@@ -47,15 +48,18 @@ export class LedgerView {
   /** Newest first. */
   readEntries(query: EntryQuery): Promise<Transaction[]> {
     return this.inTurn(async () => {
-      const stored = await this.store.readEntries({ ...query, limit: query.limit && query.limit + this.queued.size });
-      const shown = this.overlay(stored).map((entry) => this.present(entry));
+      const stored = await this.store.readEntries({
+        ...query,
+        limit: query.limit && query.limit + this.queued.rows.size,
+      });
+      const shown = this.queued.over(stored).map((entry) => this.present(entry));
       return shown.filter(matcherOf(query)).sort(newestFirst).slice(0, query.limit);
     });
   }
 
   /** The current version of each of these rows that exists, deleted or not, by `keyOf`. */
   find(items: EntityRow[]): Promise<Map<string, EntityRow>> {
-    return this.inTurn(async () => new Map([...(await this.findStored(items)), ...this.pick(this.queued, items)]));
+    return this.inTurn(async () => new Map([...(await this.findStored(items)), ...this.pick(this.queued.rows, items)]));
   }
 
   /** Like `find`, but only what the backend has sent. */
@@ -66,12 +70,14 @@ export class LedgerView {
   /** Lays the queue, as it is when the turn comes, over the store. */
   showQueued(changes: () => Change[]): Promise<void> {
     return this.inTurn(async () => {
-      const next = rowsOf(changes());
-      const arrived = [...next].filter(([key, item]) => this.queued.get(key) !== item).map(([, item]) => item);
-      const left = [...this.queued].filter(([key]) => !next.has(key)).map(([, item]) => item);
-      const uncovered = await this.findStored(left);
+      const [before, next] = [this.queued, new Overlay(changes())];
+      const arrived = [...next.rows].filter(([key, item]) => before.rows.get(key) !== item).map(([, item]) => item);
+      const left = [...before.rows].filter(([key]) => !next.rows.has(key)).map(([, item]) => item);
+      const stored = asRows(await this.store.findEntries(spendingIds([...left, ...arrived])));
+      const flipped = stored.filter((item) => before.hides(item) !== next.hides(item));
       this.queued = next;
-      this.publish([...left, ...arrived], entriesIn([...uncovered.values(), ...arrived]));
+      const shown = [...flipped.filter((item) => !next.hides(item)), ...arrived];
+      this.publish([...left, ...flipped, ...arrived], entriesIn(shown));
     });
   }
 
@@ -81,7 +87,7 @@ export class LedgerView {
       await this.store.save(rows, position);
       for (const item of rows) if (item.entity !== 'transaction') this.records.set(keyOf(item), item);
       if (!wasComplete) return this.position.complete ? this.publishAll() : undefined;
-      const visible = rows.filter((item) => !this.queued.has(keyOf(item)));
+      const visible = rows.filter((item) => !this.queued.hides(item));
       this.publish(visible, entriesIn(visible));
     });
   }
@@ -106,18 +112,8 @@ export class LedgerView {
   }
 
   private async findStored(items: EntityRow[]): Promise<Map<string, EntityRow>> {
-    const entries = await this.store.findEntries(entriesIn(items).map(({ id }) => id));
-    return byKey([
-      ...this.pick(this.records, items).values(),
-      ...entries.map((row) => ({ entity: 'transaction' as const, row })),
-    ]);
-  }
-
-  private overlay(stored: Transaction[]): Transaction[] {
-    if (this.queued.size === 0) return stored;
-    const queued = entriesIn(this.queued.values());
-    const covered = new Set(queued.map(({ id }) => id));
-    return stored.filter(({ id }) => !covered.has(id)).concat(queued);
+    const entries = await this.store.findEntries(spendingIds(items));
+    return byKey([...this.pick(this.records, items).values(), ...asRows(entries)]);
   }
 
   /** The backend detaches the entries of a deleted trip. Until it has, they are shown as they will be. */
@@ -128,7 +124,7 @@ export class LedgerView {
 
   private rebuild(entities: typeof SMALL_ENTITIES): void {
     if (entities.length === 0) return;
-    this.tables.setState(buildTables(entities, [...this.records.values(), ...this.queued.values()]));
+    this.tables.setState(buildTables(entities, [...this.records.values(), ...this.queued.rows.values()]));
   }
 
   private publishAll(): void {

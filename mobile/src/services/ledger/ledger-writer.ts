@@ -6,6 +6,7 @@ import {
   type RateBook,
   readRow,
   recurringEntry,
+  Refusal,
   type Timestamp,
   toTimestamp,
   type WritableEntity,
@@ -35,6 +36,11 @@ const versionOf = ({ row }: Written) => `${row.id}/${row.updated_at}`;
 
 const validated = ({ entity, row }: Written) => ({ entity, row: readRow(entity, row) }) as Written;
 
+/** Months that find no room are made in a later round, and must not hold up the queue that would free it. */
+function leaveForLater(error: unknown): void {
+  if (!(error instanceof Refusal)) throw error;
+}
+
 /** Turns a member's edits, and the months that recurring rules owe, into stamped and queued changes. */
 export class LedgerWriter {
   private readonly inTurn = createSerial();
@@ -59,8 +65,7 @@ export class LedgerWriter {
           return { change_id: newId(), rows: rows.map((item) => validated(withFields(item, { updated_at }))) };
         });
       await outbox.add(stamped, this.now());
-      // The edit is safe by now. Months that find no room are made in a later round.
-      if (editsRule) await this.generate().catch(() => undefined);
+      if (editsRule) await this.generate().catch(leaveForLater);
       onSaved();
 
       const earlier = (item: Written) => (before.get(keyOf(item)) as Written | undefined) ?? this.tombstone(item);
@@ -73,7 +78,7 @@ export class LedgerWriter {
   }
 
   generateDue(): Promise<void> {
-    return this.inTurn(() => this.generate());
+    return this.inTurn(() => this.generate().catch(leaveForLater));
   }
 
   now(): Timestamp {

@@ -43,7 +43,17 @@ export async function openLedger(owner: Owner, device: Device) {
   const clock = new BackendClock(now, store.position.clockOffset);
   const outbox = new Outbox(queue, view, status);
   const writer = new LedgerWriter({ view, outbox, clock, rates, newId, onSaved: () => loop.wake() });
-  const engine = new SyncEngine({ api, view, outbox, clock, status, newId, generateDue: () => writer.generateDue() });
+  const generateDue = () => writer.generateDue();
+  const engine = new SyncEngine({
+    householdId: owner.householdId,
+    api,
+    view,
+    outbox,
+    clock,
+    status,
+    newId,
+    generateDue,
+  });
   const loop: SyncLoop = new SyncLoop(engine, status);
   const close = () => {
     closed = true;

@@ -1,5 +1,5 @@
 const FIRST_DELAY_MS = 500;
-const LONGEST_DELAY_MS = 30_000;
+const LONGEST_DELAY_MS = 15_000;
 
 /** How long to wait after that many failures in a row. The jitter keeps phones from returning all at once. */
 export function backoffDelay(failures: number, random: number): number {

@@ -1,4 +1,4 @@
-import type { Change, ChangeResult } from '@family-ledger/core';
+import type { Change, ChangeResult, ErrorCode } from '@family-ledger/core';
 import { errorCode, isAnswer, RequestError } from '../api/request-error';
 import type { SyncRoutes } from '../api/routes';
 
@@ -19,15 +19,25 @@ export function inBatches<Item extends { change: Change }>(items: Item[]): Item[
   return batches;
 }
 
+/** A 403 for one of these is about the member, not the change, which stays queued. */
+const ABOUT_THE_MEMBER: ErrorCode[] = ['no_household', 'awaiting_confirmation'];
+
+/** Why the backend turned down what a request held, or null when it failed for any other reason. */
+function refusalOf(error: unknown): Pick<ChangeResult, 'status' | 'code'> | null {
+  const code = errorCode(error);
+  if (error instanceof RequestError && error.status === 413) return { status: 422, code: 'too_large' };
+  if (isAnswer(error, 403)) return ABOUT_THE_MEMBER.includes(code) ? null : { status: 403, code };
+  return isAnswer(error, 400) || isAnswer(error, 422) ? { status: 422, code } : null;
+}
+
 /** When a whole request is turned down for its content, halves it until the change at fault is refused alone. */
 export async function pushBatch(api: SyncRoutes, changes: Change[]): Promise<ChangeResult[]> {
   try {
     return await api.push(changes);
   } catch (error) {
-    const tooLarge = error instanceof RequestError && error.status === 413;
-    if (!tooLarge && !isAnswer(error, 400)) throw error;
-    const code = tooLarge ? 'too_large' : errorCode(error);
-    if (changes.length === 1) return changes.map(({ change_id }) => ({ change_id, status: 422, code, rows: [] }));
+    const refusal = refusalOf(error);
+    if (!refusal) throw error;
+    if (changes.length === 1) return changes.map(({ change_id }) => ({ change_id, ...refusal, rows: [] }));
     const half = Math.ceil(changes.length / 2);
     return [...(await pushBatch(api, changes.slice(0, half))), ...(await pushBatch(api, changes.slice(half)))];
   }

@@ -1,7 +1,8 @@
-import { type Day, localDay, type Timestamp } from '@family-ledger/core';
+import { type Day, localDay, MAX_DAYS_EARLY, type Timestamp } from '@family-ledger/core';
 
 /** Below this, a difference is the network's delay rather than the clock's. */
 const TOLERANCE_MS = 1000;
+const DAY_MS = 86_400_000;
 
 /** The backend's time as the phone knows it. Edits are stamped with it, so a wrong phone clock decides nothing. */
 export class BackendClock {
@@ -14,9 +15,9 @@ export class BackendClock {
     return this.deviceNow() + this.offset;
   }
 
-  /** The phone's own date. */
+  /** The phone's own date, unless it is so far ahead that months would be generated long before they are due. */
   today(): Day {
-    return localDay(new Date(this.deviceNow()));
+    return localDay(new Date(-this.offset > MAX_DAYS_EARLY * DAY_MS ? this.now() : this.deviceNow()));
   }
 
   /** A slow answer only ever makes the backend look earlier, so a later reading is always believed. */

@@ -1,4 +1,4 @@
-import { type Change, ENTITIES, isWritable } from '@family-ledger/core';
+import { type Change, ENTITIES, isWritable, type RowKey } from '@family-ledger/core';
 import type { SyncRoutes } from '../api/routes';
 import type { LedgerView } from '../ledger/ledger-view';
 import type { Written } from '../ledger/ledger-writer';
@@ -15,10 +15,10 @@ function unitOf(item: Written): string {
 const rankOf = ({ entity }: Written) => ENTITIES.indexOf(entity === 'installment' ? 'transaction' : entity);
 
 /**
- * After a restore, sends what the phone held and the backup lacks or has in an older version. Rows that name something
- * still missing stay set aside for the next launch, by when another member's phone may have sent it.
+ * After a restore, sends what the phone held and the backup lacks or has in an older version. Resolves with the rows
+ * that name something still missing: by the next launch, another member's phone may have sent it.
  */
-export async function resendSetAside(view: LedgerView, api: SyncRoutes, newId: () => string): Promise<void> {
+export async function resendSetAside(view: LedgerView, api: SyncRoutes, newId: () => string): Promise<RowKey[]> {
   const held = (await view.readSetAside()).filter((item): item is Written => isWritable(item.entity));
   const restored = await view.findPulled(held);
   const isNewer = (item: Written) => item.row.updated_at > (restored.get(keyOf(item))?.row.updated_at ?? '');
@@ -41,5 +41,5 @@ export async function resendSetAside(view: LedgerView, api: SyncRoutes, newId: (
     for (const { change_id, code } of results) if (code === 'unknown_reference') unresolved.add(change_id);
   }
   const kept = [...changes.values()].filter(({ change_id }) => unresolved.has(change_id)).flatMap(({ rows }) => rows);
-  await view.keepSetAside(kept.map(({ entity, row }) => ({ entity, id: row.id })));
+  return kept.map(({ entity, row }) => ({ entity, id: row.id }));
 }

@@ -14,6 +14,7 @@ export interface Hold {
 }
 
 interface Parts {
+  householdId: string;
   api: SyncRoutes;
   view: LedgerView;
   outbox: Outbox;
@@ -55,9 +56,12 @@ export class SyncEngine {
   private async catchUp(): Promise<void> {
     const { view, api, newId } = this.parts;
     await this.pull();
-    if (view.position.hasSetAside) {
-      await resendSetAside(view, api, newId);
+    for (let sentTo = null; view.position.hasSetAside && sentTo !== view.position.epoch;) {
+      sentTo = view.position.epoch;
+      const unresolved = await resendSetAside(view, api, newId);
+      // What was sent is let go only once it has come back, from the same backend.
       await this.pull();
+      if (sentTo === view.position.epoch) await view.keepSetAside(unresolved);
     }
     this.caughtUp = true;
   }
@@ -95,8 +99,11 @@ export class SyncEngine {
   }
 
   private async request(since: Timestamp | null, hold?: Hold): Promise<SyncPage> {
-    const page = await this.parts.api.pull(since, hold?.wait ?? 0, hold?.signal);
-    this.parts.clock.observe(page.server_time);
+    const { api, clock, householdId } = this.parts;
+    const page = await api.pull(since, hold?.wait ?? 0, hold?.signal);
+    // On another device, the member has left this household and joined another.
+    if (page.changes.some(({ row }) => row.household_id !== householdId)) throw new Refusal('no_household');
+    clock.observe(page.server_time);
     return page;
   }
 

@@ -5,6 +5,8 @@ export const sync = {
   storageFull: 'This device is out of space',
   refusedCount_one: "{{count}} change wasn't saved",
   refusedCount_other: "{{count}} changes weren't saved",
+  lostOnRemoval_one: "{{count}} change you made hadn't been sent, and wasn't saved.",
+  lostOnRemoval_other: "{{count}} changes you made hadn't been sent, and weren't saved.",
   refusedToast: "A change wasn't saved. You can still see it under Unsent changes.",
 
   firstTitle: 'Bringing in your ledger',
@@ -18,6 +20,7 @@ export const sync = {
   useHere: 'Use it here',
   failedTitle: "The ledger couldn't be opened",
   failedMessage: 'Check that this device has free space and the latest app. Your unsent changes are kept.',
+  downloadAgain: 'Download the ledger again',
   signOut: 'Sign out',
 
   title: 'Unsent changes',

@@ -6,6 +6,7 @@ export const sync: Translation<'sync'> = {
   awaitingOwner: '管理者の確認を待っています',
   storageFull: '端末の空き容量が足りません',
   refusedCount_other: '保存されなかった変更 {{count}}件',
+  lostOnRemoval_other: '未送信だった変更{{count}}件は保存されませんでした。',
   refusedToast: '保存されなかった変更があります。「未送信の変更」で確認できます。',
 
   firstTitle: '家計簿を読み込んでいます',
@@ -19,6 +20,7 @@ export const sync: Translation<'sync'> = {
   useHere: 'このタブで使う',
   failedTitle: '家計簿を開けませんでした',
   failedMessage: '端末の空き容量と、アプリが最新かどうかを確認してください。未送信の変更は残っています。',
+  downloadAgain: '家計簿を取得し直す',
   signOut: 'ログアウト',
 
   title: '未送信の変更',

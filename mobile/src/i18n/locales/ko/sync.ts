@@ -6,7 +6,8 @@ export const sync: Translation<'sync'> = {
   awaitingOwner: '관리자의 확인을 기다리고 있어요',
   storageFull: '기기의 저장 공간이 부족해요',
   refusedCount_other: '저장되지 않은 변경 {{count}}건',
-  refusedToast: '저장되지 않은 변경이 있어요. ‘보내지 못한 변경’에서 볼 수 있어요.',
+  lostOnRemoval_other: '보내지 못했던 변경 {{count}}건은 저장되지 않았어요.',
+  refusedToast: '저장되지 않은 변경이 있어요. ‘보내지 못한 변경 사항’에서 볼 수 있어요.',
 
   firstTitle: '가계부를 가져오고 있어요',
   firstMessage: '이 기기에서 처음 한 번만 해요. 중간에 나가도 이어서 가져와요.',
@@ -18,10 +19,11 @@ export const sync: Translation<'sync'> = {
   otherTabMessage: '가계부는 한 번에 한 탭에서만 쓸 수 있어요. 그 탭에서 저장한 내용은 그대로 있어요.',
   useHere: '여기서 사용하기',
   failedTitle: '가계부를 열지 못했어요',
-  failedMessage: '저장 공간이 남아 있는지, 앱이 최신인지 확인해 주세요. 보내지 못한 변경은 그대로 있어요.',
+  failedMessage: '저장 공간이 남아 있는지, 앱이 최신인지 확인해 주세요. 보내지 못한 변경 사항은 그대로 있어요.',
+  downloadAgain: '가계부 다시 받기',
   signOut: '로그아웃',
 
-  title: '보내지 못한 변경',
+  title: '보내지 못한 변경 사항',
   allSent: '저장한 내용을 모두 보냈어요.',
   nothingWaiting: '보낼 내용은 없어요. 다른 구성원의 변경은 다시 연결되면 보여요.',
   refusedHeading: '저장되지 않음',
@@ -42,7 +44,7 @@ export const sync: Translation<'sync'> = {
     card: '카드',
     trip: '여행',
     recurring_rule: '고정 지출·수입',
-    asset_account: '자산',
+    asset_account: '계좌',
     asset_snapshot: '잔액',
   },
 };

@@ -1,0 +1,118 @@
+import { toTimestamp } from '@family-ledger/core';
+import { NavigationContainer } from '@react-navigation/native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Text } from 'react-native';
+
+import { createFamily, preparePhone, renderSignedIn } from '../../../test/render-signed-in';
+import { OverlayHost } from '../../components';
+import { SyncMark } from '../../components/sync';
+import { DataProvider } from '../../hooks';
+import { phoneDatabase } from '../../services/ledger/phone-database';
+import { useSyncStore } from '../../stores/sync';
+import { LedgerGate, UnsentChangesScreen } from '.';
+
+const ledger = () => useSyncStore.getState().ledger;
+const save = (row) => act(() => ledger().writer.save([[{ entity: 'transaction', row }]]));
+
+async function launch(family, user = family.me) {
+  await preparePhone(family.backend, user);
+  render(
+    <DataProvider>
+      <LedgerGate>
+        <Text>Totals</Text>
+      </LedgerGate>
+    </DataProvider>,
+  );
+}
+
+const unsentChanges = (
+  <NavigationContainer>
+    <OverlayHost>
+      <SyncMark />
+      <UnsentChangesScreen />
+    </OverlayHost>
+  </NavigationContainer>
+);
+
+test('a first sync shows its progress, and no totals until it is whole', async () => {
+  const family = createFamily();
+  for (let count = 0; count < 11; count++) family.putEntry();
+  family.backend.pageSize = 10;
+  const pull = jest.spyOn(family.backend, 'pull');
+  pull.mockImplementationOnce((...args) => {
+    pull.mockImplementation(async () => void (family.backend.offline = true));
+    return Object.getPrototypeOf(family.backend).pull.apply(family.backend, args);
+  });
+  await launch(family);
+  await screen.findByText('Offline');
+  expect(screen.getByText('10 of 30')).toBeTruthy();
+  expect(screen.queryByText('Totals')).toBeNull();
+
+  pull.mockRestore();
+  family.backend.offline = false;
+  fireEvent.press(screen.getByText('Try again'));
+  await screen.findByText('Totals');
+});
+
+test('after a restore a member on a new phone waits for the owner', async () => {
+  const family = createFamily();
+  const confirm = (awaiting_confirmation) =>
+    family.backend.households.editMember(family.ledger, family.partner.id, { awaiting_confirmation });
+  confirm(true);
+  await launch(family, family.partner);
+  await screen.findByText("Waiting for the owner's confirmation");
+  confirm(false);
+  fireEvent.press(screen.getByText('Try again'));
+  await screen.findByText('Totals');
+});
+
+test('a store that will not open can be downloaded again', async () => {
+  await (await phoneDatabase()).execAsync('PRAGMA user_version = 999');
+  await launch(createFamily());
+  fireEvent.press(await screen.findByText('Download the ledger again'));
+  await screen.findByText('Totals');
+});
+
+test('a failed save is marked and listed until it is sent', async () => {
+  const { family } = await renderSignedIn(unsentChanges);
+  family.backend.offline = true;
+  await save(family.buildEntry({ note: 'Lunch' }));
+  await screen.findByText("Couldn't save, will retry");
+  expect(screen.getByTestId('waiting-change')).toHaveTextContent(/Lunch.*₩12,000/);
+
+  family.backend.offline = false;
+  fireEvent.press(screen.getByText('Send now'));
+  await screen.findByText('Everything you saved has been sent.');
+  await waitFor(() => expect(screen.queryByTestId('sync-mark')).toBeNull());
+});
+
+describe('a change that lost to a newer edit', () => {
+  async function lostChange() {
+    const family = createFamily();
+    const entry = family.putEntry({ note: 'Original' });
+    await renderSignedIn(unsentChanges, family);
+    family.backend.offline = true;
+    await save({ ...entry, note: 'Mine' });
+    family.putEntry({ ...entry, note: 'Theirs', updated_at: toTimestamp(Date.now() + 500) });
+    family.backend.offline = false;
+    await act(() => ledger().loop.syncNow());
+    await screen.findByText("1 change wasn't saved");
+    return () => family.ledger.get('transaction', entry.id).note;
+  }
+
+  test('still shows what was typed, and can be saved again', async () => {
+    const storedNote = await lostChange();
+    expect(screen.getByTestId('refused-change')).toHaveTextContent(/Mine.*A newer edit replaced this change/);
+    fireEvent.press(screen.getByText('Use my version'));
+    await screen.findByText('Everything you saved has been sent.');
+    expect(storedNote()).toBe('Mine');
+  });
+
+  test('is discarded only after a question', async () => {
+    const storedNote = await lostChange();
+    fireEvent.press(screen.getByText('Discard'));
+    fireEvent.press(await screen.findByTestId('dialog-confirm'));
+    await screen.findByText('Everything you saved has been sent.');
+    expect(storedNote()).toBe('Theirs');
+  });
+});

@@ -1,0 +1,76 @@
+import { randomUUID } from 'node:crypto';
+import { Backend } from '../../../../e2e/support/backend';
+import { Simulation } from '../../../test/simulation/simulation';
+import { Overlay } from '../ledger/overlay';
+import { WriteQueue } from '../queue/write-queue';
+
+const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1);
+const SEEDS = Number(process.env.SEEDS ?? 12);
+/** Each seed signs in and joins from the same address, and the backend limits that. */
+const SEEDS_PER_BACKEND = 25;
+
+const events = {};
+const count = (event) => (events[event] = (events[event] ?? 0) + 1);
+let backend;
+let served = Infinity;
+
+async function simulate(seed, tamper?, tally = count) {
+  if (served >= SEEDS_PER_BACKEND) {
+    await backend?.stop();
+    [backend, served] = [await Backend.start(), 0];
+  }
+  served++;
+  await new Simulation(backend, seed, tally, tamper).run();
+}
+
+jest.setTimeout(600_000);
+afterEach(() => jest.restoreAllMocks());
+afterAll(async () => {
+  await backend?.stop();
+  if (process.env.SEEDS) console.log(events);
+});
+
+test.each(Array.from({ length: SEEDS }, (_, index) => FIRST_SEED + index))(
+  'seed %i: every phone ends equal to the backend, and each saved change was applied once or reported',
+  (seed) => simulate(seed),
+);
+
+describe('the simulation fails without a safeguard', () => {
+  const withChanges = (alter) => (send) => (request) =>
+    send(request.url === '/changes' ? { ...request, data: { changes: request.data.changes.map(alter) } } : request);
+
+  async function failure(tamper?) {
+    for (let seed = 1; seed <= 40; seed++) await simulate(seed, tamper, () => undefined);
+  }
+
+  test('a queue that is written to disk', async () => {
+    jest.spyOn(WriteQueue.prototype, 'write').mockResolvedValue(undefined);
+    await expect(failure()).rejects.toThrow('A saved change vanished unreported');
+  });
+
+  test('a refusal that is kept for its author', async () => {
+    jest.spyOn(WriteQueue.prototype, 'refuse').mockImplementation(function ({ key }) {
+      return this.remove([key]);
+    });
+    await expect(failure()).rejects.toThrow('A saved change vanished unreported');
+  });
+
+  test('a queue that a pull cannot overwrite', async () => {
+    jest.spyOn(Overlay.prototype, 'over').mockImplementation((stored) => stored);
+    await expect(failure()).rejects.toThrow('An unsent edit is not shown');
+  });
+
+  test('a change id that stays the same when the change is sent again', async () => {
+    const tamper = withChanges((change) => ({ ...change, change_id: randomUUID() }));
+    await expect(failure(tamper)).rejects.toThrow('The backend does not hold the last change applied');
+  });
+
+  test('a stamp that is later than the version edited', async () => {
+    const backdate = ({ entity, row }) => ({
+      entity,
+      row: { ...row, updated_at: new Date(Date.parse(row.updated_at) - 3_600_000) },
+    });
+    const tamper = withChanges((change) => ({ ...change, rows: change.rows.map(backdate) }));
+    await expect(failure(tamper)).rejects.toThrow('lost to that version');
+  });
+});

@@ -1,0 +1,57 @@
+import assert from 'node:assert/strict';
+import { type Change, type ChangeResult, type EntityRow, isLive, type Timestamp } from '@family-ledger/core';
+
+/** What a row belongs to: its purchase, or itself. */
+export const subjectOf = (item: EntityRow): string =>
+  (item.entity === 'transaction' && item.row.installment_id) || item.row.id;
+
+/** What members typed in one subject's rows, without anything that the backend may add. */
+export const typedIn = (rows: EntityRow[]): string[] =>
+  rows
+    .filter(({ entity, row }) => entity !== 'installment' && isLive(row))
+    .map(({ row }) => JSON.stringify(row, ['id', 'name', 'note', 'amount', 'currency', 'occurred_on', 'active']))
+    .sort();
+
+export const newestStamp = (rows: Iterable<EntityRow>): Timestamp =>
+  [...rows].reduce((newest, { row }) => (row.updated_at > newest ? row.updated_at : newest), '');
+
+interface Saved {
+  /** The stamp of the version that the author edited. */
+  seen: Timestamp;
+}
+
+/** Watches every Save and everything that reaches the backend, and works out what the ledger must hold. */
+export class Witness {
+  readonly faults: string[] = [];
+  readonly saved = new Map<string, Saved>();
+  readonly applied = new Set<string>();
+  /** Changes that their author was shown as refused. */
+  readonly reported = new Set<string>();
+  /** For each subject, the change that applied last. A repeat of an applied change counts for nothing. */
+  readonly latest = new Map<string, { change: Change; stamp: Timestamp }>();
+  /** Rules that someone stopped, and so may lack months. */
+  readonly stopped = new Set<string>();
+
+  answered(changes: Change[], results: ChangeResult[]): void {
+    assert.equal(results.length, changes.length);
+    changes.forEach((change, index) => {
+      const { status, code, rows } = results[index];
+      const subject = subjectOf(change.rows[0]);
+      if (change.if_absent || this.applied.has(change.change_id)) return;
+      const stamp = newestStamp(rows.filter((item) => subjectOf(item) === subject));
+      if (status === 200) return this.apply(change, subject, stamp);
+      if (status === 422 && code !== 'unknown_reference') this.faults.push(`A valid edit was refused as ${code}`);
+      if (status === 409 && stamp <= (this.saved.get(change.change_id)?.seen ?? ''))
+        this.faults.push(`An edit of the newest version of ${subject} lost to that version`);
+    });
+  }
+
+  private apply(change: Change, subject: string, stamp: Timestamp): void {
+    if (stamp < (this.latest.get(subject)?.stamp ?? '')) this.faults.push(`An older edit of ${subject} won`);
+    if (stamp > new Date(Date.now() + 1000).toISOString()) this.faults.push(`${subject} is stamped in the future`);
+    this.applied.add(change.change_id);
+    this.latest.set(subject, { change, stamp });
+    const [{ row }] = change.rows;
+    if ('active' in row && (!row.active || !isLive(row))) this.stopped.add(row.id);
+  }
+}
