@@ -52,7 +52,7 @@ function partsOf(query: EntryQuery): EntryQuery[] {
 }
 
 /** The entries that a filter selects. Its text is looked for in notes and category names. */
-export function useEntries(filter: EntryFilter): Entries {
+export function useEntries(filter: EntryFilter & Pick<EntryQuery, 'limit'>): Entries {
   const { entries } = useLedger();
   const categories = useCategories();
   const format = useFormat();

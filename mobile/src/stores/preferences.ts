@@ -79,6 +79,8 @@ export function rememberEntryChoices({ currency, cardId }: { currency: Currency;
   rememberCurrency(currency);
 }
 
+export const rememberCard = (lastCardId: string | null) => update({ lastCardId });
+
 export const rememberTravel = (travel: TravelPlace | null) => update({ travel });
 
 /** Drops what came from using a ledger, and keeps the language and theme. */

@@ -22,6 +22,7 @@ import { useUndoableWrite } from './use-undoable-write';
 export interface DraftStart {
   type?: EntryType;
   currency?: Currency;
+  categoryId?: string | null;
   cardId?: string | null;
   tripId?: string | null;
   segment?: TripSegment | null;
@@ -34,6 +35,7 @@ function useBlankEntry(start: DraftStart) {
     member_id: me.id,
     type: start.type ?? 'expense',
     currency: start.currency ?? home,
+    category_id: start.categoryId ?? null,
     card_id: start.cardId ?? null,
     trip_id: start.tripId ?? null,
     trip_segment: start.segment ?? null,

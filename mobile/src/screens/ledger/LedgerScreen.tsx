@@ -1,5 +1,74 @@
-import { Screen } from '../../components';
+import { addMonths, type Transaction } from '@family-ledger/core';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, FloatingButton, Screen, Text } from '../../components';
+import { EntryList, EntryRow, RateUpdateOffer } from '../../components/entry';
+import { SyncMark } from '../../components/sync';
+import { useFormat } from '../../i18n';
+import { FilterBar } from './FilterBar';
+import { inMonth } from './ledger-filter';
+import { LedgerEmpty } from './LedgerEmpty';
+import { LedgerHeader } from './LedgerHeader';
+import { LedgerTotals } from './LedgerTotals';
+import { SwipeArea } from './SwipeArea';
+import { type LedgerView, useLedgerView } from './use-ledger-view';
+
+const ledgerRow = (entry: Transaction) => <EntryRow entry={entry} testID="ledger-row" />;
+
+/** Part of a search's matches gets no total, which could be taken for that of them all. */
+function AboveList({ view: { entries, shown, filter, setFilter, showAll } }: { view: LedgerView }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <View className="gap-2.5 pt-1.5">
+      <SyncMark className="-my-2 self-start px-1" />
+      {entries && showAll ? (
+        <View className="flex-row items-center gap-2 pl-1">
+          <Text size="support" tone="muted" className="flex-1">
+            {t('ledger.latestMatches', { number: format.number(entries.length) })}
+          </Text>
+          <Button small variant="secondary" label={t('ledger.showAll')} testID="ledger-show-all" onPress={showAll} />
+        </View>
+      ) : (
+        entries && (
+          <LedgerTotals entries={entries} filter={shown} onPending={() => setFilter({ ...filter, pending: true })} />
+        )
+      )}
+      <RateUpdateOffer />
+    </View>
+  );
+}
 
 export function LedgerScreen() {
-  return <Screen>{null}</Screen>;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const view = useLedgerView();
+  const { filter, setFilter, entries, shown } = view;
+  const add = () => navigation.navigate('Entry');
+  const turnMonth = (step: number) => {
+    if (filter.month && filter.text === undefined) setFilter(inMonth(filter, addMonths(filter.month, step)));
+  };
+  return (
+    <Screen
+      scroll={false}
+      header={<LedgerHeader view={view} />}
+      floating={
+        filter.text === undefined && <FloatingButton label={t('common.add')} testID="ledger-add" onPress={add} />
+      }
+    >
+      <FilterBar view={view} />
+      <SwipeArea onSwipe={turnMonth}>
+        <EntryList
+          entries={entries}
+          renderRow={ledgerRow}
+          header={<AboveList view={view} />}
+          empty={<LedgerEmpty view={view} onAdd={add} />}
+          resetKey={JSON.stringify(shown)}
+          testID="ledger-list"
+        />
+      </SwipeArea>
+    </Screen>
+  );
 }

@@ -1,6 +1,4 @@
 export const entry = {
-  addTitle: 'Add an entry',
-  editTitle: 'Edit entry',
   enterAmount: 'Enter an amount',
   checkAmount: 'Check the amount',
   transferHint: 'A transfer counts in no total. Use it for card bills, savings and cash withdrawals.',

@@ -1,8 +1,6 @@
 import type { Translation } from '../../translation';
 
 export const entry: Translation<'entry'> = {
-  addTitle: '記録を追加',
-  editTitle: '記録を編集',
   enterAmount: '金額を入力してください',
   checkAmount: '金額を確認してください',
   transferHint: '振替は合計に含まれません。カードの引き落とし、貯金、現金の引き出しに使います。',

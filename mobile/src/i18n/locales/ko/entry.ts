@@ -1,8 +1,6 @@
 import type { Translation } from '../../translation';
 
 export const entry: Translation<'entry'> = {
-  addTitle: '내역 추가',
-  editTitle: '내역 수정',
   enterAmount: '금액을 입력하세요',
   checkAmount: '금액을 확인하세요',
   transferHint: '이체는 합계에 포함되지 않아요. 카드 대금, 저축, 현금 인출에 쓰세요.',
@@ -11,7 +9,7 @@ export const entry: Translation<'entry'> = {
   trip: '여행',
   noTrip: '여행 없음',
   segment: '여행 항목',
-  segments: { flight: '항공', lodging: '숙박', on_trip: '현지 지출', statement: '카드 청구' },
+  segments: { flight: '항공', lodging: '숙소', on_trip: '현지 지출', statement: '카드 청구' },
   addCard: '카드 추가',
   notePlaceholder: '어떤 내역인가요?',
   recurring: '고정 내역',

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Header, Icon, IconButton, MonthSwitcher, TextField } from '../../components';
+import { inMonth, without } from './ledger-filter';
+import type { LedgerView } from './use-ledger-view';
+
+/** The month switcher, or in its place the search field. */
+export function LedgerHeader({ view: { filter, setFilter, text, setText } }: { view: LedgerView }) {
+  const { t } = useTranslation();
+  if (filter.text !== undefined) {
+    const field = (
+      <View className="-mt-1 flex-1">
+        <TextField
+          autoFocus={text === ''}
+          hideLabel
+          label={t('common.search')}
+          placeholder={t('ledger.searchPlaceholder')}
+          autoCorrect={false}
+          autoCapitalize="none"
+          enterKeyHint="search"
+          maxLength={100}
+          leading={<Icon name="search" size={18} tone="muted" />}
+          testID="ledger-search-text"
+          value={text}
+          onChangeText={setText}
+        />
+      </View>
+    );
+    const close = () => setFilter(without(filter, ['text']));
+    return (
+      <Header
+        left={field}
+        right={
+          <IconButton
+            icon="close"
+            label={t('ledger.closeSearch')}
+            testID="ledger-search-close"
+            className="-mr-2"
+            onPress={close}
+          />
+        }
+      />
+    );
+  }
+  return (
+    <Header
+      title={filter.month ? undefined : t('kit.tabs.Ledger')}
+      left={
+        filter.month && <MonthSwitcher month={filter.month} onChange={(month) => setFilter(inMonth(filter, month))} />
+      }
+      right={
+        <IconButton
+          icon="search"
+          label={t('common.search')}
+          testID="ledger-search"
+          className="-mr-2"
+          onPress={() => setFilter({ ...filter, text: '' })}
+        />
+      }
+    />
+  );
+}

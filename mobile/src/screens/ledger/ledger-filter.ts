@@ -1,0 +1,49 @@
+import { ENTRY_TYPES, type EntryFilter, isDay, isUuid, type Month, NONE } from '@family-ledger/core';
+
+type Field = keyof EntryFilter;
+
+const isMonth = (value: unknown) => isDay(`${String(value)}-01`);
+const isReference = (value: unknown) => value === NONE || isUuid(value);
+
+const VALID: Record<Field, (value: unknown) => boolean> = {
+  month: isMonth,
+  cycle: isMonth,
+  from: isDay,
+  to: isDay,
+  billing_day: (value) => Number.isInteger(value) && Number(value) >= 1 && Number(value) <= 31,
+  type: (value) => ENTRY_TYPES.some((type) => type === value),
+  scope: (value) => value === 'everyday' || value === 'travel',
+  member_id: isUuid,
+  category_id: isReference,
+  card_id: isReference,
+  trip_id: isUuid,
+  pending: (value) => value === true,
+  text: (value) => typeof value === 'string',
+};
+
+export const PERIOD: Field[] = ['month', 'cycle', 'billing_day', 'from', 'to'];
+
+const only = (filter: EntryFilter, keeps: (field: Field) => boolean): EntryFilter =>
+  Object.fromEntries(Object.entries(filter).filter(([field]) => keeps(field as Field)));
+
+export const without = (filter: EntryFilter, fields: Field[]) => only(filter, (field) => !fields.includes(field));
+
+/** Whether anything but the month and the search narrows the list. */
+export const isNarrowed = (filter: EntryFilter) => Object.keys(without(filter, ['month', 'text'])).length > 0;
+
+/** Params may come from a link, so what is not valid is dropped. With nothing left, the Ledger shows this month. */
+export function readFilter(params: EntryFilter | undefined, thisMonth: Month): EntryFilter {
+  const given = params ?? {};
+  const filter = only(given, (field) => Object.hasOwn(VALID, field) && VALID[field](given[field]));
+  if (filter.cycle) return without(filter, ['month']);
+  return Object.keys(without(filter, ['text'])).length > 0 ? filter : { ...filter, month: thisMonth };
+}
+
+/** The same filter over a whole month. */
+export const inMonth = (filter: EntryFilter, month: Month): EntryFilter => ({ ...without(filter, PERIOD), month });
+
+/** What the list shows: a search looks through all time. */
+export function searched(filter: EntryFilter, text: string): EntryFilter {
+  const plain = without(filter, ['text']);
+  return text.trim() ? { ...without(plain, PERIOD), text: text.trim() } : plain;
+}
