@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { buildIfStale } from '../lib/cached-build';
 import { ROOT, runTool } from '../lib/commands';
 import { bundledSettings, runExpo } from '../lib/expo';
+import { listOfflineFiles } from '../lib/offline-files';
 
 const SHARED_INPUTS = ['core/src', 'core/tsconfig.json', 'tsconfig.base.json', 'package-lock.json'];
 // Types are checked by "npm run typecheck". Leaving them out makes a build take seconds.
@@ -35,7 +36,10 @@ const buildWeb = () =>
     inputs: ['mobile', ...SHARED_INPUTS],
     variant: bundledSettings(),
     output: 'mobile/dist',
-    make: async (folder) => void (await runExpo(['export', '--platform', 'web', '--output-dir', folder])),
+    async make(folder) {
+      await runExpo(['export', '--platform', 'web', '--output-dir', folder]);
+      listOfflineFiles(folder);
+    },
   });
 
 /** Tests and benchmarks import core from its own folder, so they need that build too. */

@@ -2,6 +2,7 @@ import { focusManager, QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useEffect } from 'react';
 import { AppState } from 'react-native';
 import { queryClient } from '../services/query-client';
+import { keepOffline } from '../services/storage/keep-offline';
 import { watchConnectivity } from '../services/sync/connectivity';
 import { restoreSession } from '../stores/session';
 import { followSession } from '../stores/sync';
@@ -11,6 +12,7 @@ import { watchToday } from '../stores/today';
 export function DataProvider({ children }: { children: ReactNode }) {
   useEffect(() => {
     watchConnectivity();
+    keepOffline();
     const appState = AppState.addEventListener('change', (state) => focusManager.setFocused(state !== 'background'));
     const stops = [followSession(), watchToday(), () => appState.remove()];
     void restoreSession();
