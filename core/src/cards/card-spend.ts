@@ -17,9 +17,16 @@ export interface CardSpend {
   progress: Progress | null;
 }
 
+export const cycleFilter = ({ id, billing_day }: Card, cycle: Cycle): EntryFilter => ({
+  type: 'expense',
+  card_id: id,
+  cycle: cycle.month,
+  billing_day,
+});
+
 /** `entries` must cover the cycle's `cycleSearchRange`, as far as they lie in it. */
 export function cardSpend(card: Card, cycle: Cycle, entries: readonly Transaction[], home: Currency): CardSpend {
-  const filter: EntryFilter = { type: 'expense', card_id: card.id, cycle: cycle.month, billing_day: card.billing_day };
+  const filter = cycleFilter(card, cycle);
   const spent = flowOf(entries.filter(matcherFor(filter)), home).expense;
   const goal = card.home_currency === home ? toMinor(card.goal, home) : 0n;
   return { card, cycle, filter, spent, goal, progress: progressOf(spent.amount, goal) };
