@@ -1,5 +1,6 @@
 export { Avatar } from './base/Avatar';
 export { CategoryDisc } from './base/CategoryDisc';
+export { CATEGORY_GLYPHS } from './base/glyphs';
 export { Icon, IconTile, type IconName } from './base/Icon';
 export { Figure, Money } from './base/Money';
 export { ProgressBar } from './base/ProgressBar';

@@ -1,5 +1,5 @@
 /** Code points in the Material Community font. Its whole map would add 60 kB to the first load. */
-export const GLYPHS = {
+export const CATEGORY_GLYPHS = {
   'silverware-fork-knife': 0xf0a70,
   bus: 0xf00e7,
   shopping: 0xf049a,
@@ -24,12 +24,16 @@ export const GLYPHS = {
   'cash-refund': 0xf0a9c,
   'cash-plus': 0xf1261,
   shape: 0xf0831,
+};
+
+export const GLYPHS = {
+  ...CATEGORY_GLYPHS,
   'swap-horizontal': 0xf04e1,
   'dots-horizontal': 0xf01d8,
   bed: 0xf02e3,
   'credit-card': 0xf0fef,
 };
 
-export type Glyph = keyof typeof GLYPHS;
+type Glyph = keyof typeof GLYPHS;
 
 export const isGlyph = (name: string): name is Glyph => Object.hasOwn(GLYPHS, name);

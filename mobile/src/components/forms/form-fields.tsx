@@ -1,7 +1,15 @@
 import { parseAmount, type MoneyKind } from '@family-ledger/core';
 import { classValidatorResolver } from '@hookform/resolvers/class-validator';
 import { useEffect, useRef, useState } from 'react';
-import { useController, useForm, type Control, type DefaultValues, type FieldValues, type Path } from 'react-hook-form';
+import {
+  useController,
+  useForm,
+  type Control,
+  type DefaultValues,
+  type FieldValues,
+  type UseControllerProps,
+  type Path,
+} from 'react-hook-form';
 
 import { useFormat } from '../../i18n';
 import { AmountField, type AmountFieldProps } from './AmountField';
@@ -15,16 +23,17 @@ export function useEntityForm<Row extends FieldValues>(model: new () => Row, ini
   });
 }
 
-interface Bound<Row extends FieldValues, Name = Path<Row>> {
+interface Bound<Row extends FieldValues> {
   control: Control<Row>;
-  name: Name;
+  name: Path<Row>;
 }
 
-/** One field's value, setter and translated error, for binding a picker. */
-export function useField<Row extends FieldValues, Name extends Path<Row>>(bound: Bound<Row, Name>) {
+/** One field's value, setter and translated error, for binding a picker. An error of type `text` is already a sentence. */
+export function useField<Row extends FieldValues, Name extends Path<Row>>(bound: UseControllerProps<Row, Name>) {
   const format = useFormat();
   const { field, fieldState } = useController(bound);
-  return { ...field, error: fieldState.error && format.error(fieldState.error.message) };
+  const { error } = fieldState;
+  return { ...field, error: error && (error.type === 'text' ? error.message : format.error(error.message)) };
 }
 
 type Unbound<Props> = Omit<Props, 'value' | 'onChangeText' | 'error' | 'ref'>;

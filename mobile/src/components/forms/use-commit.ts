@@ -5,6 +5,8 @@ import { errorCode, useSave, type Undo, type Written } from '../../hooks';
 import { useFormat } from '../../i18n';
 import { toast } from '../overlays/Toast';
 
+type Write = Written[] | (() => Promise<Undo | void>);
+
 /**
  * Saves rows as one change, or runs another write, and tells how it went in a toast that offers Undo. It answers false
  * when nothing was written: after a failure, and for a second tap while the first is still saving.

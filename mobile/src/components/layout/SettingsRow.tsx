@@ -11,7 +11,7 @@ interface SettingsRowProps {
   leading?: ReactNode;
   /** A second line under the label. */
   detail?: string;
-  value?: string;
+  value?: ReactNode;
   /** In place of the chevron. */
   trailing?: ReactNode;
   /** Makes the whole row a switch. */
@@ -49,11 +49,13 @@ export function SettingsRow(props: SettingsRowProps) {
           </Text>
         ) : null}
       </View>
-      {value ? (
+      {value && typeof value === 'string' ? (
         <Text size="support" tone="muted" className="max-w-[42%] text-right">
           {value}
         </Text>
-      ) : null}
+      ) : (
+        value || null
+      )}
       {checked === undefined ? (trailing ?? chevron) : <Toggle on={checked} />}
     </Frame>
   );

@@ -13,11 +13,11 @@ import { OptionPicker, type PickerProps } from './OptionPicker';
 const folded = (text: string) => text.normalize('NFKC').trim().toLowerCase();
 
 export function CurrencyTile({ currency }: { currency: Currency }) {
-  const format = useFormat();
+  const symbol = useFormat().symbol(currency);
   return (
     <View aria-hidden className="h-9 w-11 items-center justify-center rounded-input bg-accent-wash">
-      <Text bold size="support" tone="accentText" allowFontScaling={false}>
-        {format.symbol(currency)}
+      <Text bold size={symbol.length > 2 ? 'support' : 'title'} tone="accentText" allowFontScaling={false}>
+        {symbol}
       </Text>
     </View>
   );

@@ -1,3 +1,80 @@
-import { Screen } from '../../components';
+import { budgetSummary, monthOf, monthSummary, type BudgetLine, type Month } from '@family-ledger/core';
+import { useNavigation, type RouteProp } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export const BudgetsScreen = () => <Screen>{null}</Screen>;
+import { Header, inDisplayOrder, MonthSwitcher, Pill, RowGroup, Screen, SectionTitle } from '../../components';
+import { useBudgets, useCategories, useHomeCurrency, useMonthEntries, useToday } from '../../hooks';
+import { useFormat } from '../../i18n';
+import { monthParam } from '../../navigation/params';
+import type { TabRoutes } from '../../navigation/routes';
+import { BudgetRow } from './BudgetRow';
+import { BudgetSheet } from './BudgetSheet';
+import { BudgetTotal } from './BudgetTotal';
+
+function useBudgetSummary(month: Month) {
+  const format = useFormat();
+  const today = useToday();
+  const home = useHomeCurrency();
+  const entries = useMonthEntries(month);
+  const categories = useCategories();
+  const budgets = useBudgets();
+  return useMemo(() => {
+    if (!entries) return undefined;
+    const { byCategory } = monthSummary(entries, month, home);
+    return budgetSummary(month, today, { categories: inDisplayOrder(categories, format), budgets, byCategory, home });
+  }, [entries, month, today, categories, budgets, home, format]);
+}
+
+export function BudgetsScreen({ route }: { route: RouteProp<TabRoutes, 'Budgets'> }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const month = monthParam(route.params?.month) ?? monthOf(today);
+  const summary = useBudgetSummary(month);
+  const [editedId, setEditedId] = useState<string>();
+  const edited = summary?.lines.find(({ category }) => category.id === editedId);
+
+  const section = (title: string, lines: BudgetLine[]) =>
+    lines.length > 0 && (
+      <>
+        <SectionTitle title={title} />
+        <RowGroup>
+          {lines.map((line) => (
+            <BudgetRow key={line.category.id} line={line} onPress={() => setEditedId(line.category.id)} />
+          ))}
+        </RowGroup>
+      </>
+    );
+
+  const header = (
+    <Header
+      left={<MonthSwitcher month={month} onChange={(next) => navigation.setParams({ month: next })} />}
+      right={
+        <Pill
+          label={t('budgets.categories.title')}
+          testID="budgets-categories"
+          onPress={() => navigation.navigate('Categories')}
+        />
+      }
+    />
+  );
+  return (
+    <Screen header={header}>
+      {summary && (
+        <>
+          <BudgetTotal summary={summary} />
+          {section(
+            t('budgets.withBudget'),
+            summary.lines.filter((line) => line.allowance),
+          )}
+          {section(
+            t(summary.allowance ? 'budgets.withoutBudget' : 'budgets.categories.title'),
+            summary.lines.filter((line) => !line.allowance),
+          )}
+        </>
+      )}
+      {edited && <BudgetSheet line={edited} month={month} onClose={() => setEditedId(undefined)} />}
+    </Screen>
+  );
+}

@@ -1,3 +1,101 @@
-import { Screen } from '../../components';
+import {
+  addMonths,
+  cardSpend,
+  cycleClosingIn,
+  cycleFilter,
+  cycleOn,
+  type Card as CardRow,
+  type Cycle,
+  type Month,
+} from '@family-ledger/core';
+import { useNavigation, type RouteProp } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-export const CardScreen = () => <Screen>{null}</Screen>;
+import { Card, EmptyState, GoneScreen, Header, IconButton, Screen, Text } from '../../components';
+import { EntryList } from '../../components/entry';
+import { useEntries, useHomeCurrency, useRowsById, useToday } from '../../hooks';
+import { useMayEdit } from '../../hooks/keeper';
+import { useFormat } from '../../i18n';
+import { monthParam } from '../../navigation/params';
+import type { RootRoutes } from '../../navigation/routes';
+import { CycleFigures } from './CycleFigures';
+import { Installments } from './Installments';
+
+function CycleSwitcher({ cycle }: { cycle: Cycle }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const today = useToday();
+  const move = (months: number) => () => navigation.setParams({ cycle: addMonths(cycle.month, months) });
+  const date = format.date(cycle.to);
+  const standing =
+    today > cycle.to
+      ? t('cards.closed', { date })
+      : today < cycle.from
+        ? t('cards.closes', { date })
+        : t('cards.thisCycle');
+  return (
+    <View className="-mx-2 -mt-1 flex-row items-center">
+      <IconButton icon="chevron-back" label={t('cards.previousCycle')} testID="cycle-previous" onPress={move(-1)} />
+      <View aria-live="polite" className="flex-1">
+        <Text bold testID="cycle-dates" className="text-center">
+          {format.dateRange(cycle.from, cycle.to)}
+        </Text>
+        <Text size="caption" tone="muted" className="text-center">
+          {standing}
+        </Text>
+      </View>
+      <IconButton icon="chevron-forward" label={t('cards.nextCycle')} testID="cycle-next" onPress={move(1)} />
+    </View>
+  );
+}
+
+function CardCycle({ card, month }: { card: CardRow; month: Month | undefined }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const home = useHomeCurrency();
+  const editable = useMayEdit()({ entity: 'card', row: card });
+  const cycle = month ? cycleClosingIn(month, card.billing_day) : cycleOn(today, card.billing_day);
+  const entries = useEntries(cycleFilter(card, cycle));
+
+  const edit = editable && (
+    <IconButton
+      icon="create-outline"
+      label={t('cards.edit')}
+      testID="card-edit"
+      className="-mr-2"
+      onPress={() => navigation.navigate('CardForm', { id: card.id })}
+    />
+  );
+  const top = (
+    <View className="gap-2.5">
+      <Card hero className="min-h-[146px] gap-2">
+        <CycleSwitcher cycle={cycle} />
+        {entries && <CycleFigures hero spend={cardSpend(card, cycle, entries, home)} />}
+      </Card>
+      {(card.archived || !editable) && (
+        <Text size="caption" tone="muted" className="px-1 text-center">
+          {t(card.archived ? 'common.archived' : 'errors.keeper_only')}
+        </Text>
+      )}
+      <Installments shares={entries?.filter((entry) => entry.installment_id !== null) ?? []} />
+    </View>
+  );
+  return (
+    <Screen scroll={false} header={<Header back title={card.name} right={edit} />}>
+      <EntryList
+        entries={entries}
+        header={top}
+        empty={<EmptyState icon="receipt-outline" message={t('cards.noEntries')} />}
+        resetKey={cycle.month}
+      />
+    </Screen>
+  );
+}
+
+export function CardScreen({ route: { params } }: { route: RouteProp<RootRoutes, 'Card'> }) {
+  const card = useRowsById('card').get(params.id);
+  return card ? <CardCycle card={card} month={monthParam(params.cycle)} /> : <GoneScreen />;
+}

@@ -1,3 +1,74 @@
-import { Screen } from '../../components';
+import { addMonths, cardSpend, cycleOn, cycleSearchRange, monthOf, type CardSpend } from '@family-ledger/core';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-export const CardsScreen = () => <Screen>{null}</Screen>;
+import {
+  Avatar,
+  Card,
+  EmptyState,
+  FloatingButton,
+  Header,
+  IconTile,
+  Screen,
+  SectionTitle,
+  Text,
+} from '../../components';
+import { useCards, useEntriesBetween, useHomeCurrency, useMembersById, useToday } from '../../hooks';
+import { useFormat } from '../../i18n';
+import { CycleFigures } from './CycleFigures';
+
+function CardTile({ spend }: { spend: CardSpend }) {
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { card, cycle } = spend;
+  const keeper = useMembersById().get(card.owner_id);
+  return (
+    <Card testID="card-tile" className="gap-3" onPress={() => navigation.navigate('Card', { id: card.id })}>
+      <View className="flex-row items-center gap-3">
+        <IconTile name={card.archived ? 'archive-outline' : 'card'} size={40} />
+        <View className="flex-1">
+          <Text bold>{card.name}</Text>
+          <Text size="caption" tone="muted">
+            {format.dateRange(cycle.from, cycle.to)}
+          </Text>
+        </View>
+        <Avatar member={keeper} />
+      </View>
+      <CycleFigures spend={spend} />
+    </Card>
+  );
+}
+
+export function CardsScreen() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const today = useToday();
+  const home = useHomeCurrency();
+  const cards = [...useCards()].sort((a, b) => format.compareNames(a.name, b.name));
+  // A running cycle closes in this month or the next.
+  const month = monthOf(today);
+  const entries = useEntriesBetween(cycleSearchRange(month).from, cycleSearchRange(addMonths(month, 1)).to);
+
+  const tiles = (archived: boolean) =>
+    entries &&
+    cards
+      .filter((card) => card.archived === archived)
+      .map((card) => (
+        <CardTile key={card.id} spend={cardSpend(card, cycleOn(today, card.billing_day), entries, home)} />
+      ));
+  const add = { label: t('cards.add'), testID: 'card-add', onPress: () => navigation.navigate('CardForm') };
+
+  return (
+    <Screen
+      header={<Header back title={t('cards.title')} />}
+      floating={cards.length > 0 && <FloatingButton {...add} />}
+    >
+      {cards.length === 0 && <EmptyState icon="card-outline" message={t('cards.empty')} action={add} />}
+      {tiles(false)}
+      {entries && cards.some((card) => card.archived) && <SectionTitle title={t('common.archived')} />}
+      {tiles(true)}
+    </Screen>
+  );
+}

@@ -1,3 +1,112 @@
-import { Screen } from '../../components';
+import { dueMonths, editedRule, firstDay, monthOf, newRow, RecurringRule } from '@family-ledger/core';
+import type { RouteProp } from '@react-navigation/native';
+import { useState } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
-export const RuleFormScreen = () => <Screen>{null}</Screen>;
+import {
+  Button,
+  confirm,
+  GoneScreen,
+  Header,
+  Screen,
+  Text,
+  useCommit,
+  useDiscardGuard,
+  useEntityForm,
+} from '../../components';
+import { useHomeCurrency, useMe, useMembersById, useNewRow, useRowsById, useSave, useToday } from '../../hooks';
+import { useMayEdit } from '../../hooks/keeper';
+import type { RootRoutes } from '../../navigation/routes';
+import { MoneyFields } from './MoneyFields';
+import { RuleFacts } from './RuleFacts';
+import { ScheduleFields } from './ScheduleFields';
+
+/** Warns of the months that a new rule enters at once, since each would have to be deleted by itself. */
+function BackfillNotice({ control, rule }: { control: Control<RecurringRule>; rule: RecurringRule }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const [day_of_month, start_month, end_month] = useWatch({
+    control,
+    name: ['day_of_month', 'start_month', 'end_month'],
+  });
+  const count = day_of_month ? dueMonths({ ...rule, day_of_month, start_month, end_month }, today).length : 0;
+  return count > 0 && <Notice text={t('recurring.backfill', { count })} />;
+}
+
+function Notice({ text }: { text: string }) {
+  return (
+    <Text size="support" tone="muted" aria-live="polite" testID="rule-notice" className="text-center">
+      {text}
+    </Text>
+  );
+}
+
+function RuleForm({ stored }: { stored: RecurringRule | undefined }) {
+  const { t } = useTranslation();
+  const blank = useNewRow();
+  const me = useMe();
+  const currency = useHomeCurrency();
+  const today = useToday();
+  const write = useSave();
+  const commit = useCommit();
+  const [initial] = useState(
+    () =>
+      stored ??
+      newRow('recurring_rule', { ...blank(), member_id: me.id, currency, start_month: firstDay(monthOf(today)) }),
+  );
+  const rule = stored ?? initial;
+  const keeperLeft = Boolean(useMembersById().get(rule.member_id)?.deleted_at);
+  const { control, handleSubmit, formState } = useEntityForm(RecurringRule, initial);
+  const leave = useDiscardGuard(formState.isDirty);
+
+  const mayStop = (name: string) =>
+    confirm({
+      title: t('recurring.stopTitle', { name }),
+      message: t('recurring.stopMessage'),
+      confirmLabel: t('recurring.stop'),
+      danger: true,
+    });
+  const save = (active: boolean) =>
+    handleSubmit(async (typed) => {
+      const { last_generated, resumed_on } = rule;
+      const edit = { ...typed, name: typed.name.trim(), active, last_generated, resumed_on };
+      if (rule.active && !active && !(await mayStop(edit.name))) return;
+      const row = stored ? editedRule(stored, edit, today) : edit;
+      const message = active === rule.active ? undefined : t(active ? 'recurring.resumed' : 'recurring.stopped');
+      // No Undo: it would take back the rule and leave the entries that it has just made.
+      if (await commit(async () => void (await write([{ entity: 'recurring_rule', row }])), message)) leave();
+    });
+
+  const footer = (
+    <>
+      {stored ? <Notice text={t('recurring.futureOnly')} /> : <BackfillNotice control={control} rule={rule} />}
+      <Button label={t('common.save')} testID="rule-save" onPress={save(rule.active)} />
+    </>
+  );
+  return (
+    <Screen header={<Header back title={t(stored ? 'recurring.edit' : 'recurring.add')} />} footer={footer}>
+      <MoneyFields control={control} />
+      <ScheduleFields control={control} />
+      {stored && !keeperLeft && (
+        <Button
+          variant={rule.active ? 'danger' : 'secondary'}
+          icon={rule.active ? 'pause' : 'play'}
+          label={t(rule.active ? 'recurring.stop' : 'recurring.resume')}
+          testID={rule.active ? 'rule-stop' : 'rule-resume'}
+          className="mt-2"
+          onPress={save(!rule.active)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function RuleFormScreen({ route }: { route: RouteProp<RootRoutes, 'RuleForm'> }) {
+  const id = route.params?.id;
+  const rule = useRowsById('recurring_rule').get(id ?? '');
+  const mayEdit = useMayEdit();
+  if (id && !rule) return <GoneScreen />;
+  if (rule && !mayEdit({ entity: 'recurring_rule', row: rule })) return <RuleFacts rule={rule} />;
+  return <RuleForm key={id} stored={rule} />;
+}

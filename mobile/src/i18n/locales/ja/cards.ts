@@ -1,3 +1,28 @@
 import type { Translation } from '../../translation';
 
-export const cards: Translation<'cards'> = {};
+export const cards: Translation<'cards'> = {
+  title: 'カード',
+  add: 'カードを追加',
+  edit: 'カードを編集',
+  empty: 'カードを追加すると、締め日ごとの利用額がわかります。',
+  namePlaceholder: '生活費カード',
+  billingDay: '締め日',
+  billingDayHint: '支払日ではなく、利用期間の最終日です。',
+  chooseDay: '日にちを選択',
+  goal: '目標額',
+  goalHint: '空欄にすると進捗バーは表示されません。',
+  ofGoal: '目標{{goal}}の{{percent}}',
+  noGoal: '目標なし',
+  previousCycle: '前の利用期間',
+  nextCycle: '次の利用期間',
+  thisCycle: '今回の利用期間',
+  closes: '{{date}}締め予定',
+  closed: '{{date}}締め',
+  noEntries: 'この期間の利用はありません。記録を追加するときに、このカードを選んでください。',
+  installments: '分割払い',
+  shareOf: '{{months}}回中{{number}}回目',
+  share: '{{number}}回目',
+  total: '合計',
+  archiveTitle: '「{{name}}」をアーカイブしますか？',
+  archiveMessage: '記録と分割払いは残ります。ホームに表示されなくなり、新しい記録では選べなくなります。',
+};

@@ -1,3 +1,26 @@
 import type { Translation } from '../../translation';
 
-export const recurring: Translation<'recurring'> = {};
+export const recurring: Translation<'recurring'> = {
+  title: '固定費・定期収入',
+  add: '項目を追加',
+  edit: '項目を編集',
+  empty: '給与、サブスク、公共料金を一度登録すると、毎月自動で記録されます。',
+  namePlaceholder: '家賃',
+  day: '毎月の日にち',
+  monthly: '毎月{{day}}',
+  shortMonths: 'その日がない月は、月末に記録されます。',
+  start: '開始',
+  end: '終了',
+  noEnd: '終了なし',
+  next: '次回{{date}}',
+  stopped: '停止中',
+  ended: '終了済み',
+  inactive: '停止・終了した項目',
+  backfill_other: '保存すると、期日を迎えた記録が{{count}}件追加されます。',
+  futureOnly: '変更はこれからの記録にだけ反映されます。',
+  stop: '停止',
+  stopTitle: '「{{name}}」を停止しますか？',
+  stopMessage: 'これまでの記録は残り、新しい記録は追加されません。あとで再開できます。',
+  resume: '再開',
+  resumed: '今日から再開します',
+};

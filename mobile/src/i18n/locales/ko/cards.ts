@@ -1,3 +1,28 @@
 import type { Translation } from '../../translation';
 
-export const cards: Translation<'cards'> = {};
+export const cards: Translation<'cards'> = {
+  title: '카드',
+  add: '카드 추가',
+  edit: '카드 수정',
+  empty: '카드를 추가하면 마감일에 맞춰 사용 금액을 볼 수 있어요.',
+  namePlaceholder: '생활비 카드',
+  billingDay: '마감일',
+  billingDayHint: '결제일이 아니라 이용 기간이 끝나는 날이에요.',
+  chooseDay: '날짜 선택',
+  goal: '목표 금액',
+  goalHint: '비워 두면 진행 막대를 표시하지 않아요.',
+  ofGoal: '목표 {{goal}} 중 {{percent}}',
+  noGoal: '목표 없음',
+  previousCycle: '이전 이용 기간',
+  nextCycle: '다음 이용 기간',
+  thisCycle: '이번 이용 기간',
+  closes: '{{date}} 마감 예정',
+  closed: '{{date}} 마감',
+  noEntries: '이 기간에는 사용 내역이 없어요. 내역을 추가할 때 이 카드를 골라 보세요.',
+  installments: '할부',
+  shareOf: '{{months}}개월 중 {{number}}회차',
+  share: '{{number}}회차',
+  total: '합계',
+  archiveTitle: '‘{{name}}’ 카드를 보관할까요?',
+  archiveMessage: '내역과 할부는 그대로 남아요. 홈에서 사라지고, 새 내역에서는 고를 수 없어요.',
+};

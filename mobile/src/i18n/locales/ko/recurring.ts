@@ -1,3 +1,26 @@
 import type { Translation } from '../../translation';
 
-export const recurring: Translation<'recurring'> = {};
+export const recurring: Translation<'recurring'> = {
+  title: '고정 지출·수입',
+  add: '고정 항목 추가',
+  edit: '고정 항목 수정',
+  empty: '월급, 구독료, 공과금을 한 번만 등록하면 매달 자동으로 기록돼요.',
+  namePlaceholder: '월세',
+  day: '반복일',
+  monthly: '매월 {{day}}',
+  shortMonths: '그 날짜가 없는 달에는 말일에 기록돼요.',
+  start: '시작',
+  end: '종료',
+  noEnd: '종료 없음',
+  next: '다음 {{date}}',
+  stopped: '중지됨',
+  ended: '종료됨',
+  inactive: '중지·종료된 항목',
+  backfill_other: '저장하면 날짜가 된 내역 {{count}}건이 바로 추가돼요.',
+  futureOnly: '바꾼 내용은 앞으로의 내역에만 적용돼요.',
+  stop: '중지',
+  stopTitle: '{{name}} 항목을 중지할까요?',
+  stopMessage: '지난 내역은 그대로 남고 새 내역은 추가되지 않아요. 나중에 다시 시작할 수 있어요.',
+  resume: '다시 시작',
+  resumed: '오늘부터 다시 시작해요',
+};

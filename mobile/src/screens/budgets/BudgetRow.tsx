@@ -1,0 +1,56 @@
+import type { BudgetLine } from '@family-ledger/core';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CategoryDisc, Money, ProgressBar, Text, Touchable } from '../../components';
+import { NeedsRateMark } from '../../components/sync';
+import { useHomeCurrency } from '../../hooks';
+import { useFormat } from '../../i18n';
+
+export function BudgetRow({
+  line: { category, spent, allowance },
+  onPress,
+}: {
+  line: BudgetLine;
+  onPress: () => void;
+}) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const home = useHomeCurrency();
+  const over = allowance !== null && allowance.remaining < 0n;
+  const tone = over ? 'danger' : 'muted';
+  return (
+    <Touchable testID="budget-row" onPress={onPress} className="flex-row items-center gap-3 px-4 py-3">
+      <CategoryDisc category={category} />
+      <View className={`flex-1 ${allowance ? 'gap-1.5' : ''}`}>
+        <View className="flex-row items-center gap-2">
+          <Text bold numberOfLines={2} className="flex-1">
+            {format.categoryName(category)}
+          </Text>
+          {allowance ? (
+            <Money amount={allowance.remaining} currency={home} tone={over ? 'danger' : 'ink'} testID="budget-left" />
+          ) : (
+            <Money amount={spent.amount} currency={home} tone="muted" bold={false} testID="budget-spent" />
+          )}
+        </View>
+        {allowance && <ProgressBar percent={allowance.progress?.percent ?? 0} over={over} />}
+        <View className="flex-row gap-2">
+          <Text tabular size="caption" tone="muted" className="flex-1">
+            {allowance
+              ? t('budgets.spentOf', {
+                  spent: format.money(spent.amount, home),
+                  budget: format.money(allowance.limit, home),
+                })
+              : t('budgets.noBudget')}
+          </Text>
+          {allowance && (
+            <Text size="caption" tone={tone}>
+              {t(over ? 'budgets.rowOver' : 'budgets.rowLeft')}
+            </Text>
+          )}
+        </View>
+        <NeedsRateMark count={spent.pending} />
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,92 @@
+import { Budget, budgetRow, fromMinor, type BudgetLine, type Month } from '@family-ledger/core';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  Button,
+  CategoryDisc,
+  closeUnlessEdited,
+  FormAmountField,
+  RowGroup,
+  SettingsRow,
+  Sheet,
+  useCommit,
+  useEntityForm,
+} from '../../components';
+import { useHomeCurrency, useNow } from '../../hooks';
+import { useFormat } from '../../i18n';
+
+interface BudgetSheetProps {
+  line: BudgetLine;
+  month: Month;
+  onClose: () => void;
+}
+
+export function BudgetSheet({ line: { category, spent, allowance }, month, onClose }: BudgetSheetProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const home = useHomeCurrency();
+  const now = useNow();
+  const commit = useCommit();
+  const rowFor = (amount: string | null) => ({ ...budgetRow(category, month, amount, home), updated_at: now() });
+  const { control, handleSubmit, formState } = useEntityForm(
+    Budget,
+    rowFor(allowance ? fromMinor(allowance.limit, home) : ''),
+  );
+  const since = { month: format.month(month) };
+
+  async function write(amount: string | null, message?: string) {
+    if (await commit([{ entity: 'budget', row: rowFor(amount) }], message)) onClose();
+  }
+  const save = handleSubmit(({ amount }) => write(amount));
+  const openEntries = closeUnlessEdited(formState.isDirty, () => {
+    onClose();
+    navigation.navigate('Tabs', { screen: 'Ledger', params: { month, type: 'expense', category_id: category.id } });
+  });
+
+  const footer = (
+    <View className="flex-row gap-2.5">
+      {allowance && (
+        <Button
+          variant="danger"
+          label={t('budgets.clear')}
+          testID="budget-clear"
+          className="flex-1 px-2"
+          onPress={() => write(null, t('budgets.cleared', since))}
+        />
+      )}
+      <Button label={t('common.save')} testID="budget-save" className="flex-1" onPress={save} />
+    </View>
+  );
+  return (
+    <Sheet
+      title={format.categoryName(category)}
+      onClose={closeUnlessEdited(formState.isDirty, onClose)}
+      footer={footer}
+    >
+      <RowGroup>
+        <SettingsRow
+          leading={<CategoryDisc category={category} size={32} />}
+          label={format.money(spent.amount, home)}
+          detail={t('budgets.seeEntries', since)}
+          testID="budget-entries"
+          onPress={openEntries}
+        />
+      </RowGroup>
+      <FormAmountField
+        control={control}
+        name="amount"
+        kind="budget"
+        currency={home}
+        label={t('budgets.amount')}
+        hint={t('budgets.carries', since)}
+        testID="budget-amount"
+        autoFocus
+        selectTextOnFocus
+        onSubmitEditing={() => void save()}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,56 @@
+import type { BudgetSummary } from '@family-ledger/core';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card, Divider, IconTile, Money, ProgressBar, Text } from '../../components';
+import { NeedsRateMark } from '../../components/sync';
+import { useHomeCurrency } from '../../hooks';
+import { useFormat } from '../../i18n';
+
+export function BudgetTotal({ summary: { allowance, budgeted, elsewhere } }: { summary: BudgetSummary }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const home = useHomeCurrency();
+  if (!allowance) {
+    return (
+      <Card className="flex-row items-center gap-3">
+        <IconTile name="pie-chart" size={44} />
+        <Text className="flex-1">{t('budgets.intro')}</Text>
+      </Card>
+    );
+  }
+  const { limit, remaining, progress, perDay } = allowance;
+  const over = remaining < 0n;
+  return (
+    <Card hero className="gap-3">
+      <View className="items-center pt-1">
+        <Text size="support" tone="muted">
+          {t(over ? 'budgets.over' : 'budgets.left')}
+        </Text>
+        <Money amount={remaining} currency={home} size="hero" tone={over ? 'danger' : 'ink'} testID="budgets-left" />
+        <NeedsRateMark count={budgeted.pending} />
+      </View>
+      <ProgressBar percent={progress?.percent ?? 0} over={over} height={8} />
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <Text tabular size="support" tone="muted">
+          {t('budgets.spentOf', { spent: format.money(budgeted.amount, home), budget: format.money(limit, home) })}
+        </Text>
+        {perDay !== null && (
+          <Text tabular size="support" tone="muted">
+            {t('budgets.perDay', { amount: format.money(perDay, home) })}
+          </Text>
+        )}
+      </View>
+      <Divider />
+      <View className="flex-row items-center justify-between gap-3">
+        <View className="shrink">
+          <Text size="support" tone="muted">
+            {t('budgets.elsewhere')}
+          </Text>
+          <NeedsRateMark count={elsewhere.pending} />
+        </View>
+        <Money amount={elsewhere.amount} currency={home} size="support" testID="budgets-elsewhere" />
+      </View>
+    </Card>
+  );
+}

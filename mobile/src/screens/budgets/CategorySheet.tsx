@@ -1,0 +1,82 @@
+import { Category, foldText, monthOf } from '@family-ledger/core';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, closeUnlessEdited, confirm, FormTextField, Sheet, useCommit, useEntityForm } from '../../components';
+import { useBudgets, useHomeCurrency, useRowsById, useToday, type Written } from '../../hooks';
+import { useFormat } from '../../i18n';
+import { archivingRows } from './archiving';
+import { CategoryLook } from './CategoryLook';
+
+/** Adds the category if the ledger does not have it yet. */
+export function CategorySheet({ category, onClose }: { category: Category; onClose: () => void }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const categories = useRowsById('category');
+  const budgets = useBudgets();
+  const home = useHomeCurrency();
+  const today = useToday();
+  const commit = useCommit();
+  const stored = categories.get(category.id);
+  const shownName = format.categoryName(category);
+  const { control, handleSubmit, formState, setError } = useEntityForm(Category, { ...category, name: shownName });
+
+  async function write(rows: Written[], message?: string) {
+    if (await commit(rows, message)) onClose();
+  }
+
+  const isTaken = (name: string) =>
+    [...categories.values()].some(
+      (other) =>
+        other.id !== category.id &&
+        other.kind === category.kind &&
+        foldText(format.categoryName(other)) === foldText(name),
+    );
+
+  const save = (archived: boolean) =>
+    handleSubmit(async ({ icon, color, name: typed }) => {
+      const name = typed.trim();
+      const renamed = name !== shownName;
+      if (renamed && isTaken(name)) return setError('name', { type: 'text', message: t('budgets.categories.taken') });
+      const row = { ...(stored ?? category), icon, color, archived, ...(renamed && { name, translation_key: null }) };
+      if (!archived || category.archived) return write([{ entity: 'category', row }]);
+      const agreed = await confirm({
+        title: t('budgets.categories.archiveTitle', { name }),
+        message: t('budgets.categories.archiveMessage'),
+        confirmLabel: t('common.archive'),
+        danger: true,
+      });
+      if (agreed) await write(archivingRows(row, budgets, monthOf(today), home), t('common.archived'));
+    });
+
+  const footer = (
+    <View className="flex-row gap-2.5">
+      {stored && (
+        <Button
+          variant={category.archived ? 'secondary' : 'danger'}
+          label={t(category.archived ? 'common.restore' : 'common.archive')}
+          testID="category-archive"
+          onPress={save(!category.archived)}
+          className="flex-1"
+        />
+      )}
+      <Button label={t('common.save')} testID="category-save" onPress={save(category.archived)} className="flex-1" />
+    </View>
+  );
+  return (
+    <Sheet
+      title={t(stored ? 'budgets.categories.edit' : 'budgets.categories.add')}
+      onClose={closeUnlessEdited(formState.isDirty, onClose)}
+      footer={footer}
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('common.name')}
+        testID="category-name"
+        autoFocus={!stored}
+      />
+      <CategoryLook control={control} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,75 @@
+import { firstDay, monthOf, type RecurringRule } from '@family-ledger/core';
+import type { Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, MonthPicker, NumberPicker, PickerField, useField } from '../../components';
+import { useFormat } from '../../i18n';
+
+const DAYS_IN_EVERY_MONTH = 28;
+
+/** When a rule runs. */
+export function ScheduleFields({ control }: { control: Control<RecurringRule> }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const day = useField({ control, name: 'day_of_month' });
+  const start = useField({ control, name: 'start_month', rules: { deps: 'end_month' } });
+  const end = useField({ control, name: 'end_month' });
+  const first = monthOf(start.value);
+  const last = end.value ? monthOf(end.value) : undefined;
+  const noEnd = (close: () => void) => (
+    <Button
+      variant="secondary"
+      label={t('recurring.noEnd')}
+      testID="rule-no-end"
+      onPress={() => {
+        end.onChange(null);
+        close();
+      }}
+    />
+  );
+  return (
+    <>
+      <PickerField
+        label={t('recurring.day')}
+        value={day.value ? t('recurring.monthly', { day: format.dayOfMonth(day.value) }) : undefined}
+        placeholder={t('cards.chooseDay')}
+        hint={day.value > DAYS_IN_EVERY_MONTH ? t('recurring.shortMonths') : undefined}
+        error={day.error}
+        testID="rule-day"
+        picker={(sheet) => <NumberPicker {...sheet} max={31} value={day.value} onPick={day.onChange} />}
+      />
+      <View className="flex-row gap-2.5">
+        <View className="flex-1">
+          <PickerField
+            label={t('recurring.start')}
+            value={format.month(first)}
+            error={start.error}
+            testID="rule-start"
+            picker={(sheet) => (
+              <MonthPicker {...sheet} near={first} value={first} onPick={(month) => start.onChange(firstDay(month))} />
+            )}
+          />
+        </View>
+        <View className="flex-1">
+          <PickerField
+            label={t('recurring.end')}
+            value={last && format.month(last)}
+            placeholder={t('recurring.noEnd')}
+            error={end.error}
+            testID="rule-end"
+            picker={(sheet) => (
+              <MonthPicker
+                {...sheet}
+                near={first}
+                value={last}
+                onPick={(month) => end.onChange(firstDay(month))}
+                footer={noEnd(sheet.onClose)}
+              />
+            )}
+          />
+        </View>
+      </View>
+    </>
+  );
+}
