@@ -1,0 +1,17 @@
+import { type DynamicModule, Module } from '@nestjs/common';
+import { PlatformModule } from './common/platform.module';
+import type { Settings } from './config/settings';
+import { DatabaseModule } from './database/database.module';
+import { HouseholdsModule } from './households/households.module';
+import { MeModule } from './me/me.module';
+import { SyncModule } from './sync/sync.module';
+
+@Module({})
+export class AppModule {
+  static register(settings: Settings): DynamicModule {
+    return {
+      module: AppModule,
+      imports: [PlatformModule.register(settings), DatabaseModule, HouseholdsModule, MeModule, SyncModule],
+    };
+  }
+}

@@ -1,0 +1,33 @@
+import { join } from 'node:path';
+import { type SQL, sql } from 'drizzle-orm';
+import type { PgDatabase, PgQueryResultHKT, PgTable } from 'drizzle-orm/pg-core';
+
+/** Either database, or a transaction on it. */
+export type Db = PgDatabase<PgQueryResultHKT>;
+
+export const MIGRATIONS = { migrationsFolder: join(__dirname, '../../migrations') };
+
+export const CHANGES_CHANNEL = 'ledger_changes';
+
+/** Told of each committed write with its household's id, and with none when some may have gone unheard. */
+export type ChangeListener = (householdId?: string) => void;
+
+export interface OpenOptions {
+  /** Refuses while any other process has the database open, and keeps others out. */
+  alone?: boolean;
+}
+
+/** An open, migrated database. */
+export interface Connection {
+  db: Db;
+  transaction<T>(work: (tx: Db) => Promise<T>): Promise<T>;
+  close(): Promise<void>;
+}
+
+/** The rows of a raw query. The two drivers differ on `bigint`: one gives a number, the other a string. */
+export const rowsOf = async <Row>(db: Db, query: SQL): Promise<Row[]> =>
+  ((await db.execute(query)) as { rows: Row[] }).rows;
+
+/** Inserts a JSON array of records, keyed by column name. One parameter is far quicker than thousands. */
+export const insertJson = (table: PgTable, records: string): SQL =>
+  sql`insert into ${table} select * from json_populate_recordset(null::${table}, ${records}::text::json)`;

@@ -1,0 +1,43 @@
+import type { Household } from '@family-ledger/core';
+import { Body, Controller, HttpCode, Ip, Patch, Post } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
+import { type Caller, CurrentCaller } from '../auth/caller';
+import { AttemptLimiter, LIMITS } from '../common/attempt-limiter';
+import { HouseholdEditDto, JoinDto, NewHouseholdDto } from './households.dto';
+import { HouseholdsService } from './households.service';
+
+@Controller('households')
+export class HouseholdsController {
+  constructor(
+    private readonly households: HouseholdsService,
+    private readonly limiter: AttemptLimiter,
+  ) {}
+
+  @Post()
+  @ApiOperation({ summary: 'Create a household, with the default categories' })
+  create(@CurrentCaller() caller: Caller, @Body() body: NewHouseholdDto): Promise<Household> {
+    return this.households.create(caller, body);
+  }
+
+  @Post('join')
+  @HttpCode(200)
+  @ApiOperation({ summary: 'Join a household by its invite code' })
+  async join(@CurrentCaller() caller: Caller, @Ip() ip: string, @Body() body: JoinDto): Promise<Household> {
+    await this.limiter.spend(LIMITS.joinByUser, caller.userId);
+    await this.limiter.spend(LIMITS.joinByAddress, ip);
+    return this.households.join(caller, body);
+  }
+
+  @Patch('current')
+  @ApiOperation({ summary: 'Rename the household, or change its home currency (owner only)' })
+  update(@CurrentCaller() caller: Caller, @Body() body: HouseholdEditDto): Promise<Household> {
+    return this.households.update(caller, body);
+  }
+
+  @Post('current/invite-code')
+  @HttpCode(200)
+  @ApiOperation({ summary: 'Replace the invite code (owner only)' })
+  replaceInviteCode(@CurrentCaller() caller: Caller): Promise<Household> {
+    return this.households.replaceInviteCode(caller);
+  }
+}

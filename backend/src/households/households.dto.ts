@@ -1,0 +1,35 @@
+import { Checked, checks, CURRENCIES, type Currency, JoinRequest, MemberName, NewHousehold } from '@family-ledger/core';
+import { applyDecorators } from '@nestjs/common';
+import { ApiProperty } from '@nestjs/swagger';
+import { Transform } from 'class-transformer';
+
+const Name = (required = true) =>
+  applyDecorators(
+    ApiProperty({ type: String, required, description: '1 to 40 characters.' }),
+    Transform(({ value }: { value: unknown }) => (typeof value === 'string' ? value.trim() : value)),
+  );
+
+export class MemberNameDto extends MemberName {
+  @Name() declare display_name: string;
+}
+
+export class NewHouseholdDto extends NewHousehold {
+  @Name() declare name: string;
+  @ApiProperty({ type: String, enum: CURRENCIES }) declare home_currency: Currency;
+  @Name() declare display_name: string;
+}
+
+export class JoinDto extends JoinRequest {
+  @ApiProperty({ description: 'In any case or width, with or without spaces.' }) declare invite_code: string;
+  @Name() declare display_name: string;
+}
+
+export class HouseholdEditDto {
+  @Name(false)
+  @Checked(checks.optional(checks.name))
+  name?: string | null;
+
+  @ApiProperty({ type: String, enum: CURRENCIES, required: false, description: 'Restates the whole ledger.' })
+  @Checked(checks.optional(checks.currency))
+  home_currency?: Currency | null;
+}

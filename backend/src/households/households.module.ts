@@ -1,0 +1,14 @@
+import { Module } from '@nestjs/common';
+import { LedgerModule } from '../ledger/ledger.module';
+import { HouseholdsController } from './households.controller';
+import { HouseholdsService } from './households.service';
+import { InviteCodes } from './invite-codes';
+import { MembersController } from './members.controller';
+import { MembersService } from './members.service';
+
+@Module({
+  imports: [LedgerModule],
+  controllers: [HouseholdsController, MembersController],
+  providers: [HouseholdsService, InviteCodes, MembersService],
+})
+export class HouseholdsModule {}

@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto';
+import {
+  type Currency,
+  DEFAULT_CATEGORIES,
+  type EntityRow,
+  FIGURES,
+  type Household,
+  type JoinRequest,
+  type NewHousehold,
+  newRow,
+  type PricedEntity,
+  type RateBook,
+  restate,
+  toTimestamp,
+} from '@family-ledger/core';
+import { Injectable } from '@nestjs/common';
+import type { Caller } from '../auth/caller';
+import { ApiError } from '../common/api-error';
+import type { Db } from '../database/connection';
+import type { Ledger } from '../ledger/ledger';
+import { MemberLedgers } from '../ledger/member-ledgers';
+import { SystemLedgers } from '../ledger/system-ledgers';
+import { RatesService } from '../rates/rates.service';
+import type { HouseholdEditDto } from './households.dto';
+import { InviteCodes } from './invite-codes';
+import { admit, ownedHousehold } from './membership';
+
+@Injectable()
+export class HouseholdsService {
+  constructor(
+    private readonly ledgers: MemberLedgers,
+    private readonly system: SystemLedgers,
+    private readonly codes: InviteCodes,
+    private readonly rates: RatesService,
+  ) {}
+
+  create(caller: Caller, { name, home_currency, display_name }: NewHousehold): Promise<Household> {
+    return this.withoutHousehold(caller, (tx) =>
+      this.system.create(tx, async (ledger) => {
+        const now = toTimestamp(Date.now());
+        const base = { id: ledger.id, household_id: ledger.id, updated_at: now, deleted_at: null };
+        const row = { ...base, name, home_currency, invite_code: '', owner_id: caller.userId, created_at: now };
+        ledger.put({ entity: 'household', row });
+        await admit(ledger, caller, display_name);
+        for (const category of DEFAULT_CATEGORIES)
+          ledger.put({ entity: 'category', row: newRow('category', { ...base, ...category, id: randomUUID() }) });
+        return this.codes.replace(ledger);
+      }),
+    );
+  }
+
+  async join(caller: Caller, { invite_code, display_name }: JoinRequest): Promise<Household> {
+    const household = await this.withoutHousehold(caller, (tx) =>
+      this.system.writeByInvite(tx, this.codes.hash(invite_code), async (ledger) => {
+        await admit(ledger, caller, display_name);
+        return ledger.household();
+      }),
+    );
+    if (!household) throw new ApiError(404, 'invite_not_found', 'No household has this invite code.');
+    return household;
+  }
+
+  async update(caller: Caller, edit: HouseholdEditDto): Promise<Household> {
+    const rates = await this.rates.book();
+    return this.ledgers.write(caller, async (ledger) => {
+      const before = await ownedHousehold(ledger, caller);
+      const [name, home_currency] = [edit.name ?? before.name, edit.home_currency ?? before.home_currency];
+      const household = ledger.edit('household', before, { name, home_currency });
+      if (home_currency !== before.home_currency) await restateLedger(ledger, home_currency, rates);
+      return household;
+    });
+  }
+
+  replaceInviteCode(caller: Caller): Promise<Household> {
+    return this.ledgers.write(caller, async (ledger) => {
+      await ownedHousehold(ledger, caller);
+      return this.codes.replace(ledger);
+    });
+  }
+
+  private withoutHousehold<T>(caller: Caller, work: (tx: Db) => Promise<T>): Promise<T> {
+    return this.system.forUser(caller, (tx, householdId) => {
+      if (householdId) throw new ApiError(409, 'already_in_household', 'Leave your household first.');
+      return work(tx);
+    });
+  }
+}
+
+async function restateLedger(ledger: Ledger, home: Currency, rates: RateBook): Promise<void> {
+  const today = toTimestamp(Date.now()).slice(0, 10);
+  for (const entity of Object.keys(FIGURES) as PricedEntity[]) {
+    const items = (await ledger.all(entity)).map((row) => ({ entity, row }) as EntityRow);
+    for (const item of restate(items, { home, rates, today })) ledger.put(item);
+  }
+}

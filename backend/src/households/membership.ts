@@ -1,0 +1,72 @@
+import { type Household, isLive, type Member, TONES, toTimestamp } from '@family-ledger/core';
+import { and, eq } from 'drizzle-orm';
+import type { Caller } from '../auth/caller';
+import { ApiError } from '../common/api-error';
+import type { Ledger } from '../ledger/ledger';
+import { memberships } from '../ledger/ledger.schema';
+
+// A member is two rows, which change together here: one that the household reads, and one that grants access.
+
+export const MAX_MEMBERS = 20;
+
+const accessOf = (member: Member) =>
+  and(eq(memberships.householdId, member.household_id), eq(memberships.userId, member.id));
+
+export async function ownedHousehold(ledger: Ledger, { userId }: Caller): Promise<Household> {
+  const household = await ledger.household();
+  if (household.owner_id !== userId) throw new ApiError(403, 'owner_only', "Only the household's owner may do this.");
+  return household;
+}
+
+export const currentMembers = async (ledger: Ledger): Promise<Member[]> => (await ledger.all('member')).filter(isLive);
+
+export async function currentMember(ledger: Ledger, userId: string): Promise<Member> {
+  const member = (await currentMembers(ledger)).find(({ id }) => id === userId);
+  if (!member) throw new ApiError(404, 'not_found', 'The household has no such member.');
+  return member;
+}
+
+export async function admit(ledger: Ledger, { userId }: Caller, display_name: string): Promise<void> {
+  const others = await currentMembers(ledger);
+  if (others.length >= MAX_MEMBERS)
+    throw new ApiError(409, 'household_full', `A household has at most ${MAX_MEMBERS} members.`);
+  const isFree = (tone: string) => others.every(({ color }) => color !== tone);
+  const now = toTimestamp(Date.now());
+  const row: Member = {
+    ...{ id: userId, user_id: userId, household_id: ledger.id, updated_at: now, deleted_at: null, display_name },
+    color: TONES.find(isFree) ?? TONES[others.length % TONES.length] ?? 'gray',
+    role: (await ledger.household()).owner_id === userId ? 'owner' : 'member',
+    joined_at: now,
+    awaiting_confirmation: false,
+  };
+  ledger.put({ entity: 'member', row });
+  await ledger.tables.tx.insert(memberships).values({ userId, householdId: ledger.id });
+}
+
+export async function setConfirmed(ledger: Ledger, member: Member, confirmed: boolean): Promise<Member> {
+  await ledger.tables.tx.update(memberships).set({ confirmed }).where(accessOf(member));
+  return ledger.edit('member', member, { awaiting_confirmation: !confirmed });
+}
+
+/** Their entries stay, and their recurring rules stop. */
+export async function dismiss(ledger: Ledger, member: Member): Promise<void> {
+  ledger.edit('member', member, { deleted_at: toTimestamp(Date.now()), awaiting_confirmation: false });
+  for (const rule of await ledger.all('recurring_rule')) {
+    if (rule.member_id === member.id && rule.active && isLive(rule))
+      ledger.edit('recurring_rule', rule, { active: false });
+  }
+  await ledger.tables.tx.delete(memberships).where(accessOf(member));
+}
+
+export async function checkMayLeave(ledger: Ledger, { userId }: Caller): Promise<void> {
+  if ((await ledger.household()).owner_id === userId && (await currentMembers(ledger)).length > 1)
+    throw new ApiError(409, 'owner_has_members', 'The owner cannot leave while other members remain.');
+}
+
+/** When the owner leaves, who must be the last, the household is deleted for good. */
+export async function leave(ledger: Ledger, caller: Caller): Promise<void> {
+  await checkMayLeave(ledger, caller);
+  const member = await ledger.find('member', caller.userId);
+  if (member?.role === 'owner') await ledger.tables.erase();
+  else if (member && isLive(member)) await dismiss(ledger, member);
+}

@@ -1,0 +1,120 @@
+import type { Entity } from '@family-ledger/core';
+import { sql } from 'drizzle-orm';
+import { bigint, boolean, index, type PgColumn, pgPolicy, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { users } from '../auth/auth.schema';
+
+/** The role that a member's transaction takes. The migrations create it, and the two functions below. */
+export const MEMBER_ROLE = 'ledger_member';
+
+const OWN_HOUSEHOLD = sql`household_id = (select caller_household())`;
+const membersOnly = () => pgPolicy('members_only', { to: MEMBER_ROLE, using: OWN_HOUSEHOLD });
+
+/** One row for each household. Writers lock it, so stamps are committed in the order that they were given out. */
+export const ledgers = pgTable(
+  'ledgers',
+  {
+    householdId: uuid('household_id').primaryKey(),
+    wrappedKey: text('wrapped_key').notNull(),
+    inviteHash: text('invite_hash').unique(),
+    /** The latest sync stamp, in milliseconds since 1970. */
+    stamp: bigint('stamp', { mode: 'number' }).notNull().default(0),
+  },
+  () => [membersOnly()],
+);
+
+const householdId = () =>
+  uuid('household_id')
+    .notNull()
+    .references(() => ledgers.householdId, { onDelete: 'cascade' });
+
+/** Who may open which ledger. Names and former members are in `members`. */
+export const memberships = pgTable(
+  'memberships',
+  {
+    userId: uuid('user_id')
+      .primaryKey()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    householdId: householdId(),
+    /** False from a restore until the owner confirms the member. */
+    confirmed: boolean('confirmed').notNull().default(true),
+  },
+  (table) => [
+    index('memberships_household').on(table.householdId),
+    membersOnly(),
+    pgPolicy('own_row', { to: MEMBER_ROLE, for: 'select', using: sql`user_id = (select caller_id())` }),
+  ],
+);
+
+export const appliedChanges = pgTable(
+  'applied_changes',
+  { householdId: householdId(), id: uuid('id').notNull() },
+  (table) => [primaryKey({ columns: [table.householdId, table.id] }), membersOnly()],
+);
+
+// An id counts only within its household, so no reference can reach another household's row.
+const rowColumns = () => ({
+  householdId: householdId(),
+  id: uuid('id').notNull(),
+  stamp: bigint('stamp', { mode: 'number' }).notNull(),
+  sealed: text('sealed').notNull(),
+});
+
+const rowRules = (name: string, table: Record<'householdId' | 'id' | 'stamp', PgColumn>) => [
+  primaryKey({ columns: [table.householdId, table.id] }),
+  index(`${name}_stamp`).on(table.householdId, table.stamp),
+  membersOnly(),
+];
+
+const entityTable = (name: string) => pgTable(name, rowColumns(), (table) => rowRules(name, table));
+
+export const households = entityTable('households');
+export const categories = entityTable('categories');
+export const budgets = entityTable('budgets');
+export const cards = entityTable('cards');
+export const trips = entityTable('trips');
+export const installments = entityTable('installments');
+export const recurringRules = entityTable('recurring_rules');
+export const assetAccounts = entityTable('asset_accounts');
+export const assetSnapshots = entityTable('asset_snapshots');
+
+export const members = pgTable('members', rowColumns(), (table) => [
+  ...rowRules('members', table),
+  index('members_user').on(table.id),
+]);
+
+/** The three extra columns repeat what entries are looked up by. */
+export const transactions = pgTable(
+  'transactions',
+  {
+    ...rowColumns(),
+    installmentId: uuid('installment_id'),
+    tripId: uuid('trip_id'),
+    pending: boolean('pending').notNull(),
+  },
+  (table) => [
+    ...rowRules('transactions', table),
+    index('transactions_installment')
+      .on(table.householdId, table.installmentId)
+      .where(sql`installment_id is not null`),
+    index('transactions_trip')
+      .on(table.householdId, table.tripId)
+      .where(sql`trip_id is not null`),
+    index('transactions_pending')
+      .on(table.householdId)
+      .where(sql`pending`),
+  ],
+);
+
+export const ENTITY_TABLES = {
+  household: households,
+  member: members,
+  category: categories,
+  budget: budgets,
+  card: cards,
+  trip: trips,
+  installment: installments,
+  recurring_rule: recurringRules,
+  asset_account: assetAccounts,
+  asset_snapshot: assetSnapshots,
+  transaction: transactions,
+} satisfies Record<Entity, unknown>;

@@ -1,0 +1,107 @@
+import {
+  editStamp,
+  type Entity,
+  type EntityRow,
+  groupBy,
+  type Household,
+  type RowKey,
+  type Rows,
+  type StoredLedger,
+  type Transaction,
+} from '@family-ledger/core';
+import { type SQL, sql } from 'drizzle-orm';
+import { isAnyOf, type LedgerTables, type Selection } from './ledger-tables';
+
+type EntryLink = 'installment_id' | 'trip_id';
+
+const keyOf = (entity: string, id: string) => `${entity}/${id}`;
+
+/** One household's rows during one transaction. It reads each row once, and shows its own writes before they are stored. */
+export class Ledger implements StoredLedger {
+  readonly id: string;
+  /** Undefined for a row known not to exist. */
+  private readonly known = new Map<string, EntityRow | undefined>();
+  private readonly unsaved = new Map<string, EntityRow>();
+  private readonly knownLinks = new Set<string>();
+
+  constructor(readonly tables: LedgerTables) {
+    this.id = tables.householdId;
+  }
+
+  /** Fetches these rows, and the shares of the purchases among them, in one statement. */
+  async prefetch(keys: RowKey[]): Promise<void> {
+    const unknown = keys.filter(({ entity, id }) => !this.known.has(keyOf(entity, id)));
+    const selections = [...groupBy(unknown, (key) => key.entity)].flatMap(([entity, group]): Selection[] => {
+      const ids = [...new Set(group.map((key) => key.id))];
+      const byId: Selection = [entity, isAnyOf('id', ids)];
+      return entity === 'installment' ? [byId, this.linked('installment_id', ids)] : [byId];
+    });
+    await this.load(...selections);
+    for (const key of unknown.map(({ entity, id }) => keyOf(entity, id))) this.known.set(key, this.known.get(key));
+  }
+
+  async find<E extends Entity>(entity: E, id: string): Promise<Rows[E] | undefined> {
+    if (!this.known.has(keyOf(entity, id))) await this.prefetch([{ entity, id }]);
+    return this.known.get(keyOf(entity, id))?.row as Rows[E] | undefined;
+  }
+
+  async household(): Promise<Household> {
+    const household = await this.find('household', this.id);
+    if (!household) throw new Error('A ledger has no household row.');
+    return household;
+  }
+
+  /** The stored rows of an entity, tombstones included. */
+  async all<E extends Entity>(entity: E, condition: SQL = sql`true`): Promise<Rows[E][]> {
+    return (await this.load([entity, condition])).map((item) => item.row as Rows[E]);
+  }
+
+  sharesOf(installmentId: string): Promise<Transaction[]> {
+    return this.entriesWith('installment_id', installmentId);
+  }
+
+  entriesOfTrip(tripId: string): Promise<Transaction[]> {
+    return this.entriesWith('trip_id', tripId);
+  }
+
+  /** Writes a row as it is, with its `updated_at` untouched. */
+  put(item: EntityRow): void {
+    const key = keyOf(item.entity, item.row.id);
+    this.known.set(key, item);
+    this.unsaved.set(key, item);
+  }
+
+  /** Writes a row as edited now. */
+  edit<E extends Entity>(entity: E, row: Rows[E], edits: Partial<Rows[E]>): Rows[E] {
+    const edited = { ...row, ...edits, updated_at: editStamp(Date.now(), row.updated_at) };
+    this.put({ entity, row: edited } as EntityRow);
+    return edited;
+  }
+
+  async save(): Promise<void> {
+    await this.tables.store([...this.unsaved.values()]);
+    this.unsaved.clear();
+  }
+
+  private linked(link: EntryLink, ids: string[]): Selection {
+    for (const id of ids) this.knownLinks.add(keyOf(link, id));
+    return ['transaction', isAnyOf(link, ids)];
+  }
+
+  private async entriesWith(link: EntryLink, id: string): Promise<Transaction[]> {
+    if (!this.knownLinks.has(keyOf(link, id))) await this.load(this.linked(link, [id]));
+    const entries: Transaction[] = [];
+    for (const item of this.known.values())
+      if (item?.entity === 'transaction' && item.row[link] === id) entries.push(item.row);
+    return entries;
+  }
+
+  private async load(...selections: Selection[]): Promise<EntityRow[]> {
+    return (await this.tables.select(...selections)).map((stored) => {
+      const key = keyOf(stored.entity, stored.row.id);
+      const item = this.known.get(key) ?? stored;
+      this.known.set(key, item);
+      return item;
+    });
+  }
+}

@@ -1,0 +1,54 @@
+import { Injectable } from '@nestjs/common';
+import { eq, sql } from 'drizzle-orm';
+import type { Caller } from '../auth/caller';
+import { ApiError } from '../common/api-error';
+import type { Db } from '../database/connection';
+import { Database } from '../database/database';
+import { Keyring } from '../database/keyring';
+import { type LedgerHead, type LedgerWork, runOnLedger } from './open-ledger';
+import { ledgers, MEMBER_ROLE, memberships } from './ledger.schema';
+
+export const noHousehold = () => new ApiError(403, 'no_household', 'Create or join a household first.');
+
+/** The way to a ledger for a request. Its transaction runs as the caller, under row-level security. */
+@Injectable()
+export class MemberLedgers {
+  constructor(
+    private readonly database: Database,
+    private readonly keyring: Keyring,
+  ) {}
+
+  read<T>(caller: Caller, work: LedgerWork<T>): Promise<T> {
+    return this.as(caller, async (tx) => runOnLedger(tx, this.keyring, await this.headOf(tx, caller), work));
+  }
+
+  /** Holds the household's lock, and stores what `work` wrote. */
+  write<T>(caller: Caller, work: LedgerWork<T>): Promise<T> {
+    return this.as(caller, async (tx) => {
+      // Membership is read once the lock is held, so a member who was removed while waiting for it is refused.
+      await tx.execute(sql`select from ${ledgers} where household_id = (select caller_household()) for update`);
+      return runOnLedger(tx, this.keyring, await this.headOf(tx, caller), work);
+    });
+  }
+
+  private as<T>({ userId }: Caller, work: (tx: Db) => Promise<T>): Promise<T> {
+    return this.database.transaction(async (tx) => {
+      await tx.execute(
+        sql`select set_config('role', ${MEMBER_ROLE}, true), set_config('ledger.caller', ${userId}, true)`,
+      );
+      return work(tx);
+    });
+  }
+
+  private async headOf(tx: Db, { userId }: Caller): Promise<LedgerHead> {
+    const [found] = await tx
+      .select({ confirmed: memberships.confirmed, head: ledgers })
+      .from(memberships)
+      .leftJoin(ledgers, eq(ledgers.householdId, memberships.householdId))
+      .where(eq(memberships.userId, userId));
+    if (found && !found.confirmed)
+      throw new ApiError(403, 'awaiting_confirmation', 'The ledger was restored. Its owner must confirm you first.');
+    if (!found?.head) throw noHousehold();
+    return found.head;
+  }
+}

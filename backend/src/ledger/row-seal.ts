@@ -1,0 +1,39 @@
+import type { KeyObject } from 'node:crypto';
+import { ENTITIES, type Entity, type EntityRow, isWritable, newRow } from '@family-ledger/core';
+import { seal, unseal } from '../database/sealing';
+
+export interface SealedRow {
+  entity: Entity;
+  id: string;
+  sealed: string;
+}
+
+const BLANKS = Object.fromEntries(
+  ENTITIES.map((entity) => [entity, isWritable(entity) ? newRow(entity, {}) : {}]),
+) as Record<Entity, Record<string, unknown>>;
+
+/** Seals a household's rows, each bound to its table and id. A field that a stored row lacks takes its default. */
+export class RowSeal {
+  constructor(
+    readonly householdId: string,
+    private readonly key: KeyObject,
+  ) {}
+
+  seal({ entity, row }: EntityRow): string {
+    const content: Record<string, unknown> = {};
+    for (const [field, value] of Object.entries(row)) {
+      const implied = field === 'id' || field === 'household_id' || (value === null && BLANKS[entity][field] === null);
+      if (!implied) content[field] = value;
+    }
+    return seal(this.key, JSON.stringify(content), this.placeOf(entity, row.id));
+  }
+
+  open({ entity, id, sealed }: SealedRow): EntityRow {
+    const content = JSON.parse(unseal(this.key, sealed, this.placeOf(entity, id))) as object;
+    return { entity, row: { ...BLANKS[entity], id, household_id: this.householdId, ...content } } as EntityRow;
+  }
+
+  private placeOf(entity: Entity, id: string): string {
+    return `${this.householdId}/${entity}/${id}`;
+  }
+}

@@ -1,0 +1,23 @@
+import { Controller, Delete, Get, Header, HttpCode } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
+import { type Caller, CurrentCaller } from '../auth/caller';
+import { MeService, type Profile } from './me.service';
+
+@Controller('me')
+export class MeController {
+  constructor(private readonly me: MeService) {}
+
+  @Get()
+  @Header('Cache-Control', 'no-store')
+  @ApiOperation({ summary: "The caller's id, address and household" })
+  profile(@CurrentCaller() caller: Caller): Promise<Profile> {
+    return this.me.profile(caller);
+  }
+
+  @Delete()
+  @HttpCode(204)
+  @ApiOperation({ summary: 'Delete the account, and the household of a sole owner' })
+  deleteAccount(@CurrentCaller() caller: Caller): Promise<void> {
+    return this.me.deleteAccount(caller);
+  }
+}

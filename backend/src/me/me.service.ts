@@ -1,0 +1,46 @@
+import { Injectable } from '@nestjs/common';
+import { eq } from 'drizzle-orm';
+import { AccountsService } from '../auth/accounts.service';
+import { users } from '../auth/auth.schema';
+import type { Caller } from '../auth/caller';
+import { checkMayLeave, leave } from '../households/membership';
+import type { Ledger } from '../ledger/ledger';
+import { SystemLedgers } from '../ledger/system-ledgers';
+
+export interface Profile {
+  user_id: string;
+  email: string | null;
+  household_id: string | null;
+}
+
+@Injectable()
+export class MeService {
+  constructor(
+    private readonly accounts: AccountsService,
+    private readonly ledgers: SystemLedgers,
+  ) {}
+
+  async profile({ userId }: Caller): Promise<Profile> {
+    const [email, [standing]] = await Promise.all([this.accounts.emailOf(userId), this.ledgers.standings([userId])]);
+    return { user_id: userId, email, household_id: standing?.householdId ?? null };
+  }
+
+  async deleteAccount(caller: Caller): Promise<void> {
+    // Apple's grant cannot be given back, so a deletion that will be refused is refused first.
+    await this.ledgers.forUser(caller, async (tx, householdId) => {
+      if (householdId) await this.ledgers.write(tx, householdId, (ledger) => checkMayLeave(ledger, caller));
+    });
+    await this.accounts.revokeSignIns(caller.userId);
+    await this.ledgers.forUser(caller, async (tx) => {
+      for (const id of await this.ledgers.householdsKnowing(tx, caller))
+        await this.ledgers.write(tx, id, (ledger) => leaveNameless(ledger, caller));
+      await tx.delete(users).where(eq(users.id, caller.userId));
+    });
+  }
+}
+
+async function leaveNameless(ledger: Ledger, caller: Caller): Promise<void> {
+  await leave(ledger, caller);
+  const member = await ledger.find('member', caller.userId);
+  if (member?.role === 'member') ledger.edit('member', member, { display_name: null });
+}

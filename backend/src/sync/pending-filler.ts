@@ -1,0 +1,38 @@
+import { fillPending, type RateBook } from '@family-ledger/core';
+import { Injectable } from '@nestjs/common';
+import { sql } from 'drizzle-orm';
+import { Log } from '../common/log';
+import { Database } from '../database/database';
+import type { Ledger } from '../ledger/ledger';
+import { SystemLedgers } from '../ledger/system-ledgers';
+import { RatesService } from '../rates/rates.service';
+
+/** A filled entry keeps its `updated_at`, so filling never undoes a member's edit. */
+export async function fillLedger(ledger: Ledger, rates: RateBook): Promise<void> {
+  for (const row of fillPending(await ledger.all('transaction', sql`pending`), rates))
+    ledger.put({ entity: 'transaction', row });
+}
+
+/** Prices the entries that wait for a rate: at start, and whenever rates are loaded. */
+@Injectable()
+export class PendingFiller {
+  constructor(
+    private readonly database: Database,
+    private readonly ledgers: SystemLedgers,
+    private readonly rates: RatesService,
+    private readonly log: Log,
+  ) {
+    rates.onChange(() => this.fillAll());
+  }
+
+  private async fillAll(): Promise<void> {
+    const householdIds = await this.ledgers.householdsWithPending();
+    if (householdIds.length === 0) return;
+    const rates = await this.rates.book();
+    for (const id of householdIds) {
+      await this.database
+        .transaction((tx) => this.ledgers.write(tx, id, (ledger) => fillLedger(ledger, rates)))
+        .catch((error: unknown) => this.log.failure('filling failed', error));
+    }
+  }
+}

@@ -1,0 +1,40 @@
+import { type ChangeResult, isRecord, type SyncPage, type Transaction } from '@family-ledger/core';
+import { Body, Controller, Get, Header, HttpCode, Param, Post, Query } from '@nestjs/common';
+import { ApiBody, ApiOperation } from '@nestjs/swagger';
+import { type Caller, CurrentCaller } from '../auth/caller';
+import { ApiError } from '../common/api-error';
+import { ChangesService } from './changes.service';
+import { ChangesDto, SyncQueryDto } from './sync.dto';
+import { SyncService } from './sync.service';
+
+@Controller()
+export class SyncController {
+  constructor(
+    private readonly sync: SyncService,
+    private readonly changes: ChangesService,
+  ) {}
+
+  @Get('sync')
+  @Header('Cache-Control', 'no-store')
+  @ApiOperation({ summary: "The household's rows that changed after a stamp, deleted ones included" })
+  pull(@CurrentCaller() caller: Caller, @Query() query: SyncQueryDto): Promise<SyncPage> {
+    return this.sync.pull(caller, query);
+  }
+
+  @Post('changes')
+  @HttpCode(200)
+  @ApiOperation({ summary: 'Apply queued changes. Each result has its own status: 200, 403, 409 or 422' })
+  @ApiBody({ type: ChangesDto })
+  async push(@CurrentCaller() caller: Caller, @Body() body: unknown): Promise<{ results: ChangeResult[] }> {
+    if (!isRecord(body) || !Array.isArray(body.changes))
+      throw new ApiError(400, 'bad_request', '`changes` must be an array.');
+    return { results: await this.changes.apply(caller, body.changes) };
+  }
+
+  @Get('transactions/:id')
+  @Header('Cache-Control', 'no-store')
+  @ApiOperation({ summary: "One entry of the caller's household" })
+  entry(@CurrentCaller() caller: Caller, @Param('id') id: string): Promise<Transaction> {
+    return this.sync.entry(caller, id);
+  }
+}
