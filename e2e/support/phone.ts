@@ -62,6 +62,8 @@ export class Phone {
       ...PHONE,
       ...(languages && { locale: languages[0] }),
       baseURL: url,
+      // Routes do not see what a service worker fetches.
+      serviceWorkers: 'block',
       storageState: { cookies: [], origins: [{ origin: url, localStorage }] },
       ...contextOptions,
     });

@@ -1,5 +1,6 @@
-import { createSecretKey, hkdfSync, type KeyObject } from 'node:crypto';
+import type { KeyObject } from 'node:crypto';
 import type { Settings } from '../config/settings';
+import { deriveKey } from '../database/keyring';
 
 export interface AccessClaims {
   sub: string;
@@ -8,5 +9,4 @@ export interface AccessClaims {
 }
 
 /** A key object, because given bytes the JWT library would try to parse them as a public key on every request. */
-export const accessTokenKey = ({ masterKey }: Settings): KeyObject =>
-  createSecretKey(Buffer.from(hkdfSync('sha256', masterKey, '', 'access tokens', 32)));
+export const accessTokenKey = ({ masterKey }: Settings): KeyObject => deriveKey(masterKey, 'access tokens');

@@ -1,4 +1,3 @@
-import { setMaxListeners } from 'node:events';
 import { Injectable, type OnModuleDestroy } from '@nestjs/common';
 
 /** Tells held requests and background work that the server is stopping. */
@@ -6,10 +5,6 @@ import { Injectable, type OnModuleDestroy } from '@nestjs/common';
 export class Shutdown implements OnModuleDestroy {
   private readonly controller = new AbortController();
   readonly signal = this.controller.signal;
-
-  constructor() {
-    setMaxListeners(0, this.signal);
-  }
 
   begin(): void {
     this.controller.abort();

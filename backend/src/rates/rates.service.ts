@@ -52,7 +52,7 @@ export class RatesService implements OnApplicationBootstrap {
 
   /** Stores all the tables or none. A day already known keeps the currencies that its new table lacks. */
   async load(tables: RateTable[]): Promise<void> {
-    await this.database.system.transaction(async (db) => {
+    await this.database.transaction(async (db) => {
       await db.execute(TAKE_TURN);
       await db.delete(rateDays).where(eq(rateDays.starter, true));
       for (let start = 0; start < tables.length; start += DAYS_PER_STATEMENT) {
@@ -71,7 +71,7 @@ export class RatesService implements OnApplicationBootstrap {
   }
 
   private async addStarterTable(): Promise<void> {
-    await this.database.system.transaction(async (db) => {
+    await this.database.transaction(async (db) => {
       await db.execute(TAKE_TURN);
       if ((await db.$count(rateDays)) > 0) return;
       await db

@@ -14,7 +14,7 @@ export function webApp(settings: Settings): RequestHandler {
       index: false,
       redirect: false,
       setHeaders: (response, file) => {
-        response.setHeader('Cache-Control', CONTENT_HASH.test(file) ? 'public,max-age=31536000,immutable' : 'no-cache');
+        response.setHeader('Cache-Control', cachingOf(file));
       },
     }),
     (request, response, next) => {
@@ -28,6 +28,12 @@ export function webApp(settings: Settings): RequestHandler {
     response.setHeader('X-Content-Type-Options', 'nosniff');
     next();
   };
+}
+
+function cachingOf(file: string): string {
+  if (CONTENT_HASH.test(file)) return 'public,max-age=31536000,immutable';
+  // The font's many small files keep their maker's names, which have no hash.
+  return file.endsWith('.woff2') ? 'public,max-age=604800' : 'no-cache';
 }
 
 /** A browser opening one of the app's screens, as opposed to a script or client asking for what is not there. */
