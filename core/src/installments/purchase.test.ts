@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { deletionRows, joinShares, purchaseOf, purchaseRows, revisionRows } from '..';
 import { anyPurchase, CARD } from '../testing/arbitraries';
-import { column, entriesIn, entry, liveEntriesIn, NOW } from '../testing/rows';
+import { card, column, entriesIn, entry, liveEntriesIn, NOW } from '../testing/rows';
+import { later, storedLedger } from '../testing/stored-ledger';
 
 const split = (fields, months) => purchaseRows(entry({ card_id: CARD, ...fields }), months, NOW);
 const purchaseIn = (rows) => purchaseOf(liveEntriesIn(rows), rows[0].row);
@@ -52,3 +53,20 @@ test('deleting future shares keeps today’s, and a later edit of the note keeps
     { home_amount: '33333', note: 'Sofa' },
   ]);
 });
+
+test.each([
+  ['2027-03-20', 1, 302084],
+  ['2027-04-20', 1, 604167],
+  ['2027-04-20', 4, 604167],
+])(
+  'what was paid of a foreign purchase by %s can be saved over %i months at the same cost',
+  async (day, months, cost) => {
+    const ledger = storedLedger({ card: card({ id: CARD }) });
+    const cut = deletionRows(purchaseIn(split({ amount: '100000', currency: 'JPY' }, 3)), NOW, day);
+    const rest = purchaseIn(cut);
+    await ledger.apply({ rows: cut });
+    const edited = { ...rest.entry, note: 'Camera', updated_at: later(1) };
+    await ledger.apply({ rows: purchaseRows(edited, months, NOW, rest) });
+    expect(joinShares(ledger.live())).toMatchObject({ note: 'Camera', home_amount: String(cost) });
+  },
+);

@@ -5,6 +5,9 @@ import { shareId } from '../entities/derived-ids';
 import { type EntityRow, newRow } from '../entities/entities';
 import type { Transaction } from '../entities/transaction';
 import { toMinor } from '../money/money';
+import { priceAt } from '../money/price';
+import { convert, manualRate } from '../money/rates';
+import { isRateFigure } from '../money/typed';
 import { joinShares, type Shares, splitAmount, spreadPrice } from './shares';
 
 /** What a member bought, however it is paid. Forms edit `entry`, and `purchaseRows` turns it back into rows. */
@@ -64,11 +67,21 @@ function splitPurchase(entry: Transaction, months: number, previous?: Purchase):
   return [...installmentRows(installment), ...entryRows(priced)];
 }
 
+/** What is left of a foreign purchase was split off a larger price, so its rate may miss its home amount by a little. */
+function atItsOwnRate(entry: Transaction): Transaction {
+  const { amount, home_amount, home_currency: home, rate } = entry;
+  if (!rate || !isRateFigure(home_amount)) return entry;
+  const exact = convert(toMinor(amount, entry.currency), entry.currency, home, rate) === toMinor(home_amount, home);
+  return exact ? entry : { ...entry, ...priceAt(entry, home, manualRate(amount, home_amount)) };
+}
+
 /**
  * The rows of one change that saves `entry`, paid in `months` shares, in place of `previous`.
  * Rows that the purchase no longer has are deleted at `now`.
  */
-export function purchaseRows(entry: Transaction, months: number, now: Timestamp, previous?: Purchase): PurchaseRow[] {
+export function purchaseRows(given: Transaction, months: number, now: Timestamp, previous?: Purchase): PurchaseRow[] {
+  const recast = previous?.installment && (months === 1 || months !== previous.shares.length);
+  const entry = recast ? atItsOwnRate(given) : given;
   const unsplit = { ...entry, installment_id: null, share_number: null, share_count: null, purchased_on: null };
   const rows = months > 1 ? splitPurchase(entry, months, previous) : entryRows([unsplit]);
   const dropped = [
