@@ -62,7 +62,7 @@ function useRowText({ entry, dated, whole, detail, subAmount }: EntryRowProps) {
     approximate && t('common.approximate'),
     format.memberName(member),
     when,
-    months ?? (total && t('entry.installments.share', { number, total })),
+    months ?? (number && total && t('entry.installments.share', { number, total })),
     entry.recurring_id && t('entry.recurring'),
     upcoming,
     useIsUnsent(entry.id) && t('common.willRetry'),

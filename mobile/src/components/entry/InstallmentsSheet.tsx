@@ -21,7 +21,7 @@ function useSharesText({ entry, months, problem, amountError }: EntryDraft): str
   if (months === 1) return t('entry.installments.paidAtOnce');
   if (amountError) return t('entry.installments.months', { count: months });
   if (problem === 'share_too_small') return format.error(problem);
-  const [first, amount] = splitAmount(entry.amount, entry.currency, months).map((share) =>
+  const [first = '', amount = ''] = splitAmount(entry.amount, entry.currency, months).map((share) =>
     format.money(share, entry.currency),
   );
   return first === amount

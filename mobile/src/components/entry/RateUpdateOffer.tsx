@@ -17,10 +17,10 @@ import { useApproximateEntries, useHomeCurrency, useNow, useRates, useRowsById, 
 import { useFormat } from '../../i18n';
 import { Text } from '../base/Text';
 import { Button } from '../controls/Button';
+import { useCommit } from '../forms/use-commit';
 import { Card } from '../layout/Card';
 import { Sheet } from '../overlays/Sheet';
 import { EntryRow } from './EntryRow';
-import { useUndoableWrite } from './use-undoable-write';
 
 type Update = Repricing & { purchase: Purchase };
 
@@ -48,11 +48,11 @@ function UpdateSheet({ updates, difference, onClose }: UpdateSheetProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const [saveEach, now, home] = [useSaveEach(), useNow(), useHomeCurrency()];
-  const { write } = useUndoableWrite();
+  const commit = useCommit();
   const money = (amount: string | null) => format.money(amount ?? '0', home);
   async function update() {
     const changes = updates.map(({ purchase, after }) => revisionRows(purchase, after, now()));
-    if (await write(() => saveEach(changes), t('entry.update.done'))) onClose();
+    if (await commit(() => saveEach(changes), t('entry.update.done'))) onClose();
   }
   return (
     <Sheet

@@ -3,4 +3,3 @@ export { EntryList } from './EntryList';
 export { EntryRow } from './EntryRow';
 export { RateUpdateOffer } from './RateUpdateOffer';
 export { type DraftStart, type EntryDraft, useEntryDraft } from './use-entry-draft';
-export { useUndoableWrite } from './use-undoable-write';

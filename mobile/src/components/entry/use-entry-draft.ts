@@ -12,11 +12,10 @@ import {
   type TripSegment,
 } from '@family-ledger/core';
 import { useCallback, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useHomeCurrency, useMe, useNewRow, useNow, useRates, useRowsById, useSave, useToday } from '../../hooks';
+import { useHomeCurrency, useMe, useNewRow, useNow, useRates, useRowsById, useToday } from '../../hooks';
+import { useCommit } from '../forms/use-commit';
 import { type Choices, choicesOf, drafted } from './draft';
-import { useUndoableWrite } from './use-undoable-write';
 
 /** What a new entry starts with. */
 export interface DraftStart {
@@ -51,8 +50,7 @@ function useBlankEntry(start: DraftStart) {
  * follows the ledger: a partner's change to another field is not written over.
  */
 export function useEntryDraft(start: DraftStart, previous?: Purchase) {
-  const { t } = useTranslation();
-  const [today, now, saveRows] = [useToday(), useNow(), useSave()];
+  const [today, now, commit] = [useToday(), useNow(), useCommit()];
   const blank = useBlankEntry(start);
   const base = previous?.entry ?? blank;
   const initial = useMemo(() => choicesOf(base, previous?.shares.length ?? 1), [base, previous]);
@@ -77,11 +75,13 @@ export function useEntryDraft(start: DraftStart, previous?: Purchase) {
     [initial],
   );
 
-  const { write, finished } = useUndoableWrite();
+  const [saved, setSaved] = useState(false);
   async function save(): Promise<boolean> {
-    if (problem) return false;
+    if (problem || saved) return false;
     const stamped = previous ? entry : { ...entry, created_at: now() };
-    return write(() => saveRows(purchaseRows(stamped, months, now(), previous)), t('common.saved'));
+    const written = await commit(purchaseRows(stamped, months, now(), previous));
+    if (written) setSaved(true);
+    return written;
   }
 
   const changed = (Object.keys(edits) as (keyof Choices)[]).some((field) => choices[field] !== initial[field]);
@@ -90,8 +90,7 @@ export function useEntryDraft(start: DraftStart, previous?: Purchase) {
     staleRates: rates.stale,
     /** Whether leaving would lose something. On a new entry that is only what was typed. */
     edited: previous ? changed : choices.keyed !== '' || choices.note !== '',
-    /** True from the tap on Save, unless saving fails. */
-    finished,
+    saved,
     ...{ choose, press, save },
   };
 }

@@ -1,5 +1,5 @@
 import type { EntryType, Transaction } from '@family-ledger/core';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -34,8 +34,10 @@ export function EntryForm({ start = {}, open }: { start?: DraftStart; open?: Ope
   const { t } = useTranslation();
   const draft = useEntryDraft(start, open?.purchase);
   const leave = useDiscardGuard(draft.edited);
-  const { remove, deleting } = useDeletePurchase();
-  const meanwhile = draft.finished || deleting ? null : open?.meanwhile;
+  const deletePurchase = useDeletePurchase();
+  // The member's own save or delete is no news while the form slides away.
+  const [deleted, setDeleted] = useState(false);
+  const meanwhile = draft.saved || deleted ? null : open?.meanwhile;
 
   // A category belongs to one type, and the card that was merely remembered to expenses.
   const { choose } = draft;
@@ -57,6 +59,12 @@ export function EntryForm({ start = {}, open }: { start?: DraftStart; open?: Ope
     leave();
   }
 
+  async function remove({ purchase }: OpenPurchase) {
+    if (deleted || !(await deletePurchase(purchase))) return;
+    setDeleted(true);
+    leave();
+  }
+
   const deleteButton = open && meanwhile !== 'deleted' && (
     <IconButton
       icon="trash-outline"
@@ -64,7 +72,7 @@ export function EntryForm({ start = {}, open }: { start?: DraftStart; open?: Ope
       label={t('common.delete')}
       testID="entry-delete"
       className="-mr-2"
-      onPress={async () => (await remove(open.purchase)) && leave()}
+      onPress={() => remove(open)}
     />
   );
   return (

@@ -1,8 +1,7 @@
 import { ENTRY_TYPES, likelySegment, TRIP_SEGMENTS } from '@family-ledger/core';
-import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { type RouteProp, useRoute } from '@react-navigation/native';
 
-import { EmptyState, Header, Screen } from '../../components';
+import { GoneScreen, Header, Screen } from '../../components';
 import { useRowsById, useToday } from '../../hooks';
 import type { RootRoutes } from '../../navigation/routes';
 import { usePreferences } from '../../stores/preferences';
@@ -22,21 +21,9 @@ function NewEntry({ params = {} }: { params: RootRoutes['Entry'] }) {
 }
 
 function SavedEntry({ id }: { id: string }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const open = useOpenPurchase(id);
-  if (open) return <EntryForm open={open} />;
-  return (
-    <Screen header={<Header back />}>
-      {open === null && (
-        <EmptyState
-          icon="trash-outline"
-          message={t('entry.gone')}
-          action={{ label: t('common.back'), onPress: () => navigation.goBack() }}
-        />
-      )}
-    </Screen>
-  );
+  if (open === undefined) return <Screen header={<Header back />}>{null}</Screen>;
+  return open ? <EntryForm open={open} /> : <GoneScreen />;
 }
 
 export function EntryScreen() {

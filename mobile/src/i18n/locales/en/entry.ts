@@ -55,5 +55,4 @@ export const entry = {
   changedMeanwhile: 'This entry just changed. Your edits are kept on top.',
   deletedMeanwhile: 'This entry was just deleted. Saving brings it back.',
   tripGone: 'The trip was deleted. This will be saved without it.',
-  gone: 'This entry has been deleted.',
 } as const;
