@@ -1,6 +1,6 @@
 import type { Day } from '../calendar/days';
 import type { Currency } from '../money/currencies';
-import { Checked, currency, day, flag, money, name, oneOf, uuid } from './checks';
+import { Checked, currency, day, flag, money, name, oneOf, optional, uuid } from './checks';
 import { LedgerRow, NO_CURRENCY } from './ledger-row';
 
 export const ASSET_KINDS = ['cash', 'savings', 'investment', 'real_estate'] as const;
@@ -12,6 +12,11 @@ export class AssetAccount extends LedgerRow {
   @Checked(oneOf(ASSET_KINDS)) kind: AssetKind = 'cash';
   @Checked(currency) currency: Currency = NO_CURRENCY;
   @Checked(flag) archived: boolean = false;
+}
+
+/** What the account form holds: an account, and perhaps its first balance. */
+export class OpeningAccount extends AssetAccount {
+  @Checked(optional(money('balance'))) balance: string | null = null;
 }
 
 /** An account's balance on a day, in the account's currency. */

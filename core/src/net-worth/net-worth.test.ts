@@ -1,4 +1,4 @@
-import { netWorthOver, snapshotRow, totalsByKind } from '..';
+import { isHeld, netWorthChange, netWorthOver, snapshotRow, totalsByKind } from '..';
 import { account, book, column, NO_RATES } from '../testing/rows';
 
 function worth(months, holdings, rates = NO_RATES, today = '2027-03-20') {
@@ -45,4 +45,15 @@ test('with only a later rate the point is approximate, and with none it needs a 
 test('an archived account keeps its history', () => {
   const closed = [{ archived: true }, { '2027-01-10': '5000', '2027-03-20': '0' }];
   expect(column(worth(['2027-02', '2027-03'], [closed]), 'amount')).toEqual([5000n, 0n]);
+});
+
+test('first balances are no gain, and later ones are', () => {
+  const savings = [{}, { '2027-01-10': '1000000', '2027-02-10': '900000' }];
+  const [december, january, february] = worth(['2026-12', '2027-01', '2027-02'], [savings]);
+  expect([netWorthChange(december, january), netWorthChange(january, february)]).toEqual([null, -100000n]);
+});
+
+test('an archived account is listed for as long as it holds something', () => {
+  const closed = [{ archived: true }, { '2027-01-10': '5000', '2027-03-20': '0' }];
+  expect(worth(['2027-02', '2027-03'], [closed]).map(({ holdings }) => isHeld(holdings[0]))).toEqual([true, false]);
 });

@@ -71,6 +71,16 @@ export function netWorthOver(months: Month[], today: Day, assets: Assets): NetWo
   });
 }
 
+/** Null when no balance had been recorded by the earlier month, so that first balances do not pass for a gain. */
+export const netWorthChange = (before: NetWorth, after: NetWorth): Minor | null =>
+  before.holdings.some(({ snapshot }) => snapshot) ? after.amount - before.amount : null;
+
+export const balanceChange = (before: AssetSnapshot, after: AssetSnapshot, currency: Currency): Minor =>
+  toMinor(after.balance, currency) - toMinor(before.balance, currency);
+
+/** False for an archived account that holds nothing, which lists put away. */
+export const isHeld = ({ account, value }: Holding): boolean => !account.archived || value !== 0n;
+
 export interface KindTotal extends Total {
   kind: AssetKind;
   holdings: Holding[];
