@@ -5,6 +5,7 @@ export * from './DataProvider';
 export * from './entries';
 export * from './household';
 export * from './opening';
+export * from './net-worth';
 export * from './rates';
 export * from './session';
 export * from './sync-status';

@@ -1,1 +1,59 @@
-export const home = {} as const;
+export const home = {
+  members: 'Members: {{names}}',
+  spentThisMonth: 'Spent this month',
+  spentIn: 'Spent in {{month}}',
+  toThisMonth: 'Back to this month',
+  firstEntry: 'Add your first entry.',
+  everyday: 'Everyday',
+  travel: 'Travel',
+  net: 'Net',
+  compared: {
+    byDay: {
+      less: '{{amount}} less than by {{when}}',
+      more: '{{amount}} more than by {{when}}',
+      same: 'The same as by {{when}}',
+    },
+    byMonth: {
+      less: '{{amount}} less than in {{when}}',
+      more: '{{amount}} more than in {{when}}',
+      same: 'The same as in {{when}}',
+    },
+  },
+  trip: {
+    day: 'day {{day}} of {{days}}',
+    countdown_one: 'starts tomorrow',
+    countdown_other: 'in {{count}} days',
+    toCheck_one: '{{count}} card entry to check',
+    toCheck_other: '{{count}} card entries to check',
+    invitation: 'Plan a trip and see what it costs',
+  },
+  budget: {
+    left: 'Budget left',
+    start: 'Set a budget',
+    perDay_one: '{{amount}} for today',
+    perDay_other: '{{amount}} a day, {{count}}\u00a0days',
+    used: '{{percent}} used',
+    over: 'Over budget, {{percent}}',
+  },
+  startAssets: 'Add an account',
+  cycle: {
+    title: 'Cards',
+    closes: 'closes {{date}}',
+    spoken: '{{name}}: {{spent}} spent in the cycle that closes {{date}}.',
+    spokenWithGoal: '{{name}}: {{spent}} spent in the cycle that closes {{date}}, {{percent}} of the {{goal}} goal.',
+    why: "Follow each card's cycle against a spending goal.",
+    start: 'Add a card',
+  },
+  whoSpent: 'Who spent',
+  categories: {
+    title: 'Top categories',
+    over: '{{amount}} over budget',
+    near: '{{amount}} of budget left',
+  },
+  toCome: {
+    title: 'Still to come',
+    more_one: '{{count}} more',
+    more_other: '{{count}} more',
+  },
+  latest: 'Latest entries',
+} as const;

@@ -1,3 +1,57 @@
 import type { Translation } from '../../translation';
 
-export const home: Translation<'home'> = {};
+export const home: Translation<'home'> = {
+  members: 'メンバー：{{names}}',
+  spentThisMonth: '今月の支出',
+  spentIn: '{{month}}の支出',
+  toThisMonth: '今月に戻る',
+  firstEntry: '最初の記録を追加しましょう。',
+  everyday: '日常',
+  travel: '旅行',
+  net: '収支',
+  compared: {
+    byDay: {
+      less: '{{when}}時点より{{amount}}少なめ',
+      more: '{{when}}時点より{{amount}}多め',
+      same: '{{when}}時点と同じ',
+    },
+    byMonth: {
+      less: '{{when}}より{{amount}}少なめ',
+      more: '{{when}}より{{amount}}多め',
+      same: '{{when}}と同じ',
+    },
+  },
+  trip: {
+    day: '{{days}}日間の{{day}}日目',
+    countdown_other: '出発まで{{count}}日',
+    toCheck_other: '請求額の未確認{{count}}件',
+    invitation: '旅行を計画して費用をまとめましょう',
+  },
+  budget: {
+    left: '残り予算',
+    start: '予算を決める',
+    perDay_other: '1日{{amount}} あと{{count}}日',
+    used: '{{percent}}使用',
+    over: '予算超過 {{percent}}',
+  },
+  startAssets: '口座を追加',
+  cycle: {
+    title: 'カード',
+    closes: '{{date}}締め',
+    spoken: '{{name}}：{{date}}締めの利用額は{{spent}}です。',
+    spokenWithGoal: '{{name}}：{{date}}締めの利用額は{{spent}}で、目標{{goal}}の{{percent}}です。',
+    why: 'カードごとの利用額を目標と比べられます。',
+    start: 'カードを追加',
+  },
+  whoSpent: 'メンバー別の支出',
+  categories: {
+    title: '支出の多いカテゴリ',
+    over: '予算を{{amount}}超過',
+    near: '予算の残り{{amount}}',
+  },
+  toCome: {
+    title: '今後の予定',
+    more_other: 'ほか{{count}}件',
+  },
+  latest: '最近の記録',
+};

@@ -1,0 +1,2 @@
+export { changeTone, useWorthChange } from './change';
+export { KindTile } from './KindTile';

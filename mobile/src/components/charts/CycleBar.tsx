@@ -1,0 +1,66 @@
+import type { CardSpend, Currency } from '@family-ledger/core';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useFormat } from '../../i18n';
+import { Money } from '../base/Money';
+import { ProgressBar } from '../base/ProgressBar';
+import { Text } from '../base/Text';
+import { Touchable } from '../controls/Touchable';
+import { NeedsRateMark } from '../sync';
+import { useSpokenTotal } from './spoken';
+
+interface CycleBarProps {
+  spend: CardSpend;
+  currency: Currency;
+  onPress?: () => void;
+}
+
+/** A card's spending in one cycle, against its goal if it has one. */
+export function CycleBar({ spend: { card, cycle, spent, goal, progress }, currency, onPress }: CycleBarProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const spoken = useSpokenTotal(currency);
+  const over = progress?.state === 'over';
+  const facts = { name: card.name, spent: spoken(spent), date: format.date(cycle.to) };
+  const percent = progress && format.percent(progress.percent);
+  const Frame = onPress ? Touchable : View;
+  return (
+    <Frame
+      accessible
+      role={onPress ? 'button' : 'group'}
+      aria-label={
+        percent
+          ? t('home.cycle.spokenWithGoal', { ...facts, percent, goal: format.money(goal, currency) })
+          : t('home.cycle.spoken', facts)
+      }
+      onPress={onPress}
+      className="min-h-11 justify-center gap-1.5 py-1.5"
+    >
+      <View className="flex-row items-baseline gap-1.5">
+        <View className="flex-1 flex-row flex-wrap items-baseline gap-x-1.5">
+          <Text size="support" numberOfLines={1} className="max-w-full">
+            {card.name}
+          </Text>
+          <Text size="caption" tone="muted">
+            {t('home.cycle.closes', { date: facts.date })}
+          </Text>
+        </View>
+        <Money
+          amount={spent.amount}
+          currency={currency}
+          size="support"
+          tone={over ? 'danger' : 'ink'}
+          testID="cycle-spent"
+        />
+        {percent && (
+          <Text tabular size="caption" tone={over ? 'danger' : 'muted'} testID="cycle-percent">
+            {percent}
+          </Text>
+        )}
+      </View>
+      {progress && <ProgressBar percent={progress.percent} over={over} />}
+      <NeedsRateMark count={spent.pending} />
+    </Frame>
+  );
+}

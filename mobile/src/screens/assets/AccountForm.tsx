@@ -1,0 +1,68 @@
+import { type AssetAccount, type AssetKind, OpeningAccount, snapshotRow } from '@family-ledger/core';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  FormAmountField,
+  FormTextField,
+  Header,
+  Screen,
+  useCommit,
+  useDiscardGuard,
+  useEntityForm,
+} from '../../components';
+import { useHomeCurrency, useMe, useNewRow, useSnapshots, useToday, type Written } from '../../hooks';
+import { CurrencyField, KindField, OwnerField } from './account-fields';
+
+/** A new account can be given its first balance at once. */
+export function AccountForm({ account, kind }: { account: AssetAccount | undefined; kind: AssetKind }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const commit = useCommit();
+  const newRow = useNewRow();
+  const usual = { kind, owner_id: useMe().id, currency: useHomeCurrency() };
+  const { control, handleSubmit, formState, watch } = useEntityForm(
+    OpeningAccount,
+    account ?? { ...newRow(), ...usual },
+  );
+  const leave = useDiscardGuard(formState.isDirty);
+  const hasHistory = useSnapshots().some(({ account_id }) => account_id === account?.id);
+
+  const save = handleSubmit(async ({ balance, ...fields }) => {
+    const row = { ...fields, archived: account?.archived ?? false };
+    const opening: Written[] =
+      balance === null ? [] : [{ entity: 'asset_snapshot', row: snapshotRow(row, today, balance) }];
+    if (await commit([{ entity: 'asset_account', row }, ...opening])) leave();
+  });
+
+  return (
+    <Screen
+      header={<Header back title={t(account ? 'assets.edit' : 'assets.add')} />}
+      footer={<Button label={t('common.save')} testID="account-save" onPress={save} />}
+    >
+      <FormTextField
+        autoFocus={!account}
+        control={control}
+        name="name"
+        label={t('common.name')}
+        placeholder={t('assets.nameExample')}
+        testID="account-name"
+      />
+      <KindField control={control} />
+      {!account && (
+        <FormAmountField
+          control={control}
+          name="balance"
+          kind="balance"
+          whenEmpty={null}
+          currency={watch('currency')}
+          label={t('assets.openingBalance')}
+          hint={t('assets.loanHint')}
+          testID="account-opening-balance"
+        />
+      )}
+      <CurrencyField control={control} fixed={hasHistory} />
+      <OwnerField control={control} />
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { type AssetAccount, type AssetSnapshot, historiesOf, mayEdit } from '@family-ledger/core';
+import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, GoneScreen, Header, IconButton, Screen, Text } from '../../components';
+import { useHousehold, useMe, useRowsById, useSnapshots } from '../../hooks';
+import type { RootRoutes } from '../../navigation/routes';
+import { AccountCard } from './AccountCard';
+import { ArchiveControls } from './ArchiveControls';
+import { BalanceHistory } from './BalanceHistory';
+import { BalanceSheet } from './BalanceSheet';
+
+function AccountDetail({ account }: { account: AssetAccount }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const snapshots = useSnapshots();
+  const history = useMemo(() => historiesOf(snapshots).get(account.id) ?? [], [snapshots, account.id]);
+  const keeps = mayEdit({ entity: 'asset_account', row: account }, useMe().id, useHousehold());
+  const [sheet, setSheet] = useState<{ snapshot?: AssetSnapshot } | null>(null);
+  const edit = (
+    <IconButton
+      icon="create-outline"
+      label={t('assets.edit')}
+      testID="account-edit"
+      onPress={() => navigation.navigate('AccountForm', { id: account.id })}
+      className="-mr-2"
+    />
+  );
+  return (
+    <Screen
+      header={<Header back title={account.name} right={keeps && edit} />}
+      footer={
+        !account.archived && <Button label={t('assets.update')} testID="account-update" onPress={() => setSheet({})} />
+      }
+    >
+      <AccountCard account={account} />
+      <BalanceHistory account={account} history={history} onPress={(snapshot) => setSheet({ snapshot })} />
+      {keeps ? (
+        <ArchiveControls account={account} history={history} />
+      ) : (
+        <Text size="support" tone="muted" className="px-4 py-2 text-center">
+          {t('assets.keeperOnly')}
+        </Text>
+      )}
+      {sheet && <BalanceSheet {...sheet} account={account} history={history} onClose={() => setSheet(null)} />}
+    </Screen>
+  );
+}
+
+export function AccountScreen() {
+  const { params } = useRoute<RouteProp<RootRoutes, 'Account'>>();
+  const account = useRowsById('asset_account').get(params.id);
+  return account ? <AccountDetail account={account} /> : <GoneScreen />;
+}

@@ -1,0 +1,70 @@
+import { type Month, monthOf } from '@family-ledger/core';
+import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, FloatingButton, Header, Pill, Screen } from '../../components';
+import { useAccounts, useNetWorth, useToday } from '../../hooks';
+import type { TabRoutes } from '../../navigation/routes';
+import { AccountGroups } from './AccountGroups';
+import { viewFor } from './assets-view';
+import { KindFilter } from './KindFilter';
+import { WorthCard } from './WorthCard';
+
+export function AssetsScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const tab = useNavigation<BottomTabNavigationProp<TabRoutes, 'Assets'>>();
+  const { params } = useRoute<RouteProp<TabRoutes, 'Assets'>>();
+  const thisMonth = monthOf(useToday());
+  const all = useAccounts();
+  const { kinds, kind, month: linked, last } = viewFor(params ?? {}, all, thisMonth);
+  const accounts = useMemo(() => all.filter((account) => !kind || account.kind === kind), [all, kind]);
+  const line = useNetWorth(accounts, last);
+
+  // A slide along the chart is not worth a change of address. It holds until the next link is followed.
+  const [touched, setTouched] = useState<{ month: Month; since: typeof params }>();
+  const month = touched && touched.since === params ? touched.month : linked;
+  const point = line.find((each) => each.month === month) ?? line.at(-1);
+  const add = {
+    label: t('assets.add'),
+    testID: 'assets-add',
+    onPress: () => navigation.navigate('AccountForm', { kind }),
+  };
+  const toToday = point?.month !== thisMonth && (
+    <Pill
+      icon="today-outline"
+      label={t('common.today')}
+      testID="assets-today"
+      onPress={() => tab.replaceParams({ kind })}
+    />
+  );
+  const header = <Header title={t('assets.title')} right={toToday} />;
+
+  if (all.length === 0 || !point) {
+    return (
+      <Screen testID="assets" header={<Header title={t('assets.title')} />}>
+        <EmptyState icon="wallet" message={t('assets.empty')} action={add} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen testID="assets" header={header} floating={<FloatingButton {...add} />}>
+      {kinds.length > 1 && (
+        <KindFilter
+          kinds={kinds}
+          kind={kind}
+          onChange={(next) => tab.replaceParams({ kind: next, month: month === thisMonth ? undefined : month })}
+        />
+      )}
+      <WorthCard
+        title={kind ? t(`assets.kinds.${kind}`) : t('assets.netWorth')}
+        line={line}
+        point={point}
+        onChoose={(next) => setTouched({ month: next, since: params })}
+      />
+      <AccountGroups worth={point} />
+    </Screen>
+  );
+}

@@ -1,0 +1,97 @@
+import { type AssetAccount, AssetSnapshot, snapshotRow } from '@family-ledger/core';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  closeUnlessEdited,
+  DatePicker,
+  FormAmountField,
+  PickerField,
+  Sheet,
+  useCommit,
+  useEntityForm,
+  useField,
+} from '../../components';
+import { useNow, useRemove, useToday, type Written } from '../../hooks';
+import { useFormat } from '../../i18n';
+
+interface BalanceSheetProps {
+  account: AssetAccount;
+  history: readonly AssetSnapshot[];
+  /** The balance to correct. Without one, a new balance is recorded. */
+  snapshot?: AssetSnapshot;
+  onClose: () => void;
+}
+
+const written = (row: AssetSnapshot): Written => ({ entity: 'asset_snapshot', row });
+
+export function BalanceSheet({ account, history, snapshot, onClose }: BalanceSheetProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const now = useNow();
+  const commit = useCommit();
+  const remove = useRemove();
+  const { control, handleSubmit, formState } = useEntityForm(
+    AssetSnapshot,
+    snapshot ?? { ...snapshotRow(account, today, ''), updated_at: now() },
+  );
+  const day = useField({ control, name: 'as_of' });
+  const replaced = history.find(({ id, as_of }) => as_of === day.value && id !== snapshot?.id);
+  const [latest] = history;
+  const money = ({ balance }: AssetSnapshot) => format.money(balance, account.currency);
+
+  const save = handleSubmit(async ({ as_of, balance }) => {
+    const row = snapshotRow(account, as_of, balance);
+    // A balance's id comes from its day, so moving it to another day leaves a row to delete.
+    const moved = snapshot && snapshot.id !== row.id ? [{ ...snapshot, deleted_at: now() }] : [];
+    if (await commit([...moved, row].map(written))) onClose();
+  });
+  const discard = async (row: AssetSnapshot) => {
+    if (await commit(() => remove([written(row)]), t('assets.balanceDeleted'))) onClose();
+  };
+
+  return (
+    <Sheet
+      title={t(snapshot ? 'assets.correct' : 'assets.update')}
+      onClose={closeUnlessEdited(formState.isDirty, onClose)}
+      footer={
+        <>
+          <Button label={t('common.save')} testID="balance-save" onPress={save} />
+          {snapshot && (
+            <Button
+              variant="danger"
+              label={t('common.delete')}
+              testID="balance-delete"
+              onPress={() => discard(snapshot)}
+            />
+          )}
+        </>
+      }
+    >
+      <FormAmountField
+        autoFocus={!snapshot}
+        control={control}
+        name="balance"
+        kind="balance"
+        currency={account.currency}
+        label={t('assets.balance')}
+        hint={
+          latest && !snapshot
+            ? t('assets.lastBalance', { amount: money(latest), date: format.date(latest.as_of) })
+            : t('assets.loanHint')
+        }
+        testID="balance-amount"
+        onSubmitEditing={save}
+      />
+      <PickerField
+        label={t('common.date')}
+        value={format.relativeDate(day.value)}
+        hint={replaced && t('assets.replaces', { amount: money(replaced) })}
+        error={day.error}
+        testID="balance-date"
+        picker={(sheet) => <DatePicker {...sheet} today={today} max={today} value={day.value} onPick={day.onChange} />}
+      />
+    </Sheet>
+  );
+}

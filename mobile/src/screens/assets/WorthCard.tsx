@@ -1,0 +1,66 @@
+import { type Month, monthOf, valuationDay } from '@family-ledger/core';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card, Money, Text } from '../../components';
+import { changeTone, useWorthChange } from '../../components/assets';
+import { MonthLine, useSpokenTotal } from '../../components/charts';
+import { NeedsRateMark } from '../../components/sync';
+import { useHomeCurrency, useToday, type WorthPoint } from '../../hooks';
+import { useFormat } from '../../i18n';
+import { MonthFigures } from './MonthFigures';
+
+interface WorthCardProps {
+  title: string;
+  line: readonly WorthPoint[];
+  point: WorthPoint;
+  onChoose: (month: Month) => void;
+}
+
+/** The chosen month's total over the twelve-month line. */
+export function WorthCard({ title, line, point, onChoose }: WorthCardProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const home = useHomeCurrency();
+  const today = useToday();
+  const spoken = useSpokenTotal(home);
+  const changeOf = useWorthChange();
+  const [first = point, last = point] = [line[0], line.at(-1)];
+  const past = point.month < monthOf(today);
+  const reading = (each: WorthPoint) =>
+    [format.month(each.month), spoken(each), each.approximate && t('common.approximate')].filter(Boolean).join(', ');
+  return (
+    <Card hero className="pb-2">
+      <View accessible className="items-center pb-2">
+        <Text size="support" tone="muted" className="text-center">
+          {past ? t('assets.worthOn', { title, date: format.date(valuationDay(point.month, today)) }) : title}
+        </Text>
+        <Money
+          size="hero"
+          amount={point.amount}
+          currency={home}
+          tone={point.amount < 0n ? 'danger' : 'ink'}
+          testID="assets-total"
+        />
+        <Text size="support" tone={changeTone(point.change)} testID="assets-change" className="text-center">
+          {changeOf(point)}
+        </Text>
+      </View>
+      <MonthLine
+        months={line}
+        chosen={point.month}
+        onChoose={onChoose}
+        label={t('assets.chart', { title, first: reading(first), last: reading(last) })}
+        reading={reading(point)}
+        testID="assets-chart"
+      />
+      <MonthFigures line={line} chosen={point.month} onChoose={onChoose} spoken={reading} />
+      <NeedsRateMark count={point.pending} className="justify-center py-1" />
+      {point.approximate && (
+        <Text size="caption" tone="muted" className="py-1 text-center">
+          {t('assets.approximate')}
+        </Text>
+      )}
+    </Card>
+  );
+}

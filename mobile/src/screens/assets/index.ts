@@ -1,0 +1,3 @@
+export { AccountFormScreen } from './AccountFormScreen';
+export { AccountScreen } from './AccountScreen';
+export { AssetsScreen } from './AssetsScreen';

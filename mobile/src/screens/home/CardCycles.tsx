@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Touchable, Text } from '../../components';
+import { CycleBar } from '../../components/charts';
+import { useFormat } from '../../i18n';
+import { Section } from './Section';
+import { HowToStart } from './StatCard';
+import type { Overview } from './use-overview';
+
+export function CardCycles({ overview: { cycles, home } }: { overview: Overview }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  return (
+    <Section title={t('home.cycle.title')} testID="home-cards" onPress={() => navigation.navigate('Cards')}>
+      {[...cycles]
+        .sort((a, b) => format.compareNames(a.card.name, b.card.name))
+        .map((spend) => (
+          <CycleBar
+            key={spend.card.id}
+            spend={spend}
+            currency={home}
+            onPress={() => navigation.navigate('Card', { id: spend.card.id, cycle: spend.cycle.month })}
+          />
+        ))}
+      {cycles.length === 0 && (
+        <Touchable onPress={() => navigation.navigate('CardForm')} className="pb-2">
+          <Text size="support" tone="muted">
+            {t('home.cycle.why')}
+          </Text>
+          <HowToStart label={t('home.cycle.start')} />
+        </Touchable>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,60 @@
+import { addMonths, type Month, monthOf, monthsBetween } from '@family-ledger/core';
+import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { FloatingButton, Header, MonthSwitcher, Screen } from '../../components';
+import { SyncMark } from '../../components/sync';
+import { useToday } from '../../hooks';
+import { BelowTheFold } from './BelowTheFold';
+import { BudgetCard } from './BudgetCard';
+import { CardCycles } from './CardCycles';
+import { MemberStack } from './MemberStack';
+import { MonthCard } from './MonthCard';
+import { NetWorthCard } from './NetWorthCard';
+import { TravelControl } from './TravelControl';
+import { useOverview } from './use-overview';
+
+export function HomeScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const thisMonth = monthOf(useToday());
+  // Null follows the calendar, so the screen turns over by itself at a month's end.
+  const [chosen, setChosen] = useState<Month | null>(null);
+  const overview = useOverview(chosen ?? thisMonth);
+  const settled = useDeferredValue(overview ?? null, null);
+  const shown = overview?.month ?? thisMonth;
+  const step = (next: Month) => {
+    const month = addMonths(chosen ?? thisMonth, monthsBetween(shown, next));
+    setChosen(month === thisMonth ? null : month);
+  };
+
+  return (
+    <Screen
+      testID="home"
+      header={
+        <>
+          <Header left={<MonthSwitcher month={shown} onChange={step} />} right={<MemberStack />} />
+          <SyncMark className="-mt-2 shrink-0 self-start px-4" />
+        </>
+      }
+      floating={
+        <FloatingButton label={t('common.add')} testID="home-add" onPress={() => navigation.navigate('Entry')} />
+      }
+    >
+      {overview && (
+        <>
+          <MonthCard overview={overview} onThisMonth={() => setChosen(null)} />
+          <TravelControl />
+          <View className="flex-row gap-2.5">
+            <BudgetCard overview={overview} />
+            <NetWorthCard month={shown < thisMonth ? shown : thisMonth} />
+          </View>
+          <CardCycles overview={overview} />
+        </>
+      )}
+      {settled && <BelowTheFold overview={settled} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,91 @@
+import { monthOf } from '@family-ledger/core';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card, Divider, IconButton, Money, Text, Touchable } from '../../components';
+import { SplitBar, useSpokenTotal } from '../../components/charts';
+import { NeedsRateMark } from '../../components/sync';
+import { useFormat } from '../../i18n';
+import { useColors } from '../../theme';
+import { MonthFigure } from './MonthFigure';
+import { MonthRemark } from './MonthRemark';
+import { useLinks } from './use-links';
+import type { Overview } from './use-overview';
+
+/** The month's expense, how it splits, and what it leaves of the income. */
+export function MonthCard({ overview, onThisMonth }: { overview: Overview; onThisMonth: () => void }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const colors = useColors();
+  const open = useLinks();
+  const { month, today, home, summary } = overview;
+  const { expense, everyday, travel, income, net } = summary;
+  const spoken = useSpokenTotal(home);
+  const running = month === monthOf(today);
+  const title = running ? t('home.spentThisMonth') : t('home.spentIn', { month: format.monthName(month) });
+  const spent = { month, type: 'expense' } as const;
+  return (
+    <Card hero className="px-5 pb-1 pt-4">
+      <Touchable
+        aria-label={`${title}, ${spoken(expense)}`}
+        onPress={() => open.ledger(spent)}
+        className="items-center"
+      >
+        <Text size="support" tone="muted" className="px-6 text-center">
+          {title}
+        </Text>
+        <Money size="hero" share={0.97} amount={expense.amount} currency={home} testID="home-expense" />
+      </Touchable>
+      {!running && (
+        <IconButton
+          icon="today-outline"
+          tone="accentText"
+          label={t('home.toThisMonth')}
+          testID="home-this-month"
+          onPress={onThisMonth}
+          className="absolute right-1.5 top-0.5"
+        />
+      )}
+      <MonthRemark overview={overview} />
+      <NeedsRateMark
+        count={expense.pending}
+        onPress={() => open.ledger({ ...spent, pending: true })}
+        className="self-center"
+      />
+      <SplitBar
+        parts={[
+          { amount: everyday.amount, color: colors.accent },
+          { amount: travel.amount, color: colors.travel },
+        ]}
+      />
+      <View className="flex-row">
+        <MonthFigure
+          label={t('home.everyday')}
+          dot={colors.accent}
+          total={everyday}
+          filter={{ ...spent, scope: 'everyday' }}
+          testID="home-everyday"
+        />
+        <MonthFigure
+          right
+          label={t('home.travel')}
+          dot={colors.travel}
+          total={travel}
+          filter={{ ...spent, scope: 'travel' }}
+          testID="home-travel"
+        />
+      </View>
+      <Divider />
+      <View className="flex-row">
+        <MonthFigure
+          label={t('common.income')}
+          tone={income.amount > 0n ? 'good' : 'ink'}
+          total={income}
+          filter={{ month, type: 'income' }}
+          testID="home-income"
+        />
+        <MonthFigure right signed label={t('home.net')} total={net} filter={{ month }} testID="home-net" />
+      </View>
+    </Card>
+  );
+}

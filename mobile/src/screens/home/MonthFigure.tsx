@@ -1,0 +1,43 @@
+import type { EntryFilter, Total } from '@family-ledger/core';
+import { View } from 'react-native';
+
+import { Money, Text, type TextTone, Touchable } from '../../components';
+import { useSpokenTotal } from '../../components/charts';
+import { NeedsRateMark } from '../../components/sync';
+import { useHomeCurrency } from '../../hooks';
+import { useLinks } from './use-links';
+
+interface MonthFigureProps {
+  label: string;
+  total: Total;
+  /** Selects the entries that the total adds up. */
+  filter: EntryFilter;
+  testID: string;
+  /** Its colour in the bar above. */
+  dot?: string;
+  tone?: TextTone;
+  signed?: boolean;
+  right?: boolean;
+}
+
+export function MonthFigure({ label, total, filter, dot, right, ...money }: MonthFigureProps) {
+  const home = useHomeCurrency();
+  const spoken = useSpokenTotal(home);
+  const open = useLinks();
+  return (
+    <Touchable
+      aria-label={`${label}, ${spoken(total)}`}
+      onPress={() => open.ledger(filter)}
+      className={`min-h-11 flex-1 py-1.5 ${right ? 'items-end' : 'items-start'}`}
+    >
+      <View className="flex-row items-center gap-1.5">
+        {dot && <View className="h-2 w-2 rounded-full" style={{ backgroundColor: dot }} />}
+        <Text size="caption" tone="muted">
+          {label}
+        </Text>
+      </View>
+      <Money {...money} share={0.47} amount={total.amount} currency={home} />
+      <NeedsRateMark count={total.pending} />
+    </Touchable>
+  );
+}

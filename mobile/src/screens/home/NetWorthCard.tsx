@@ -1,0 +1,50 @@
+import type { Month } from '@family-ledger/core';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Text } from '../../components';
+import { changeTone, useWorthChange } from '../../components/assets';
+import { Sparkline, useSpokenTotal } from '../../components/charts';
+import { NeedsRateMark } from '../../components/sync';
+import { useAccounts, useHomeCurrency, useNetWorth } from '../../hooks';
+import { HowToStart, StatCard } from './StatCard';
+import { useLinks } from './use-links';
+
+export const NetWorthCard = memo(function NetWorthCard({ month }: { month: Month }) {
+  const { t } = useTranslation();
+  const spoken = useSpokenTotal(useHomeCurrency());
+  const changeOf = useWorthChange();
+  const open = useLinks();
+  const line = useNetWorth(useAccounts(), month);
+  const worth = line.at(-1);
+  const title = t('assets.netWorth');
+  const card = { title, testID: 'home-net-worth', onPress: () => open.assets(month) };
+  if (!worth?.holdings.length) {
+    return (
+      <StatCard {...card} unset amount={0n} spoken={`${title}, ${t('home.startAssets')}`}>
+        <HowToStart label={t('home.startAssets')} />
+      </StatCard>
+    );
+  }
+
+  const tone = changeTone(worth.change);
+  const approximate = worth.approximate && t('common.approximate');
+  return (
+    <StatCard
+      {...card}
+      amount={worth.amount}
+      spoken={[title, spoken(worth), approximate, changeOf(worth)].filter(Boolean).join(', ')}
+    >
+      <Sparkline values={line.map(({ amount }) => amount)} tone={tone} />
+      <Text size="caption" tone={tone} testID="home-net-worth-change">
+        {changeOf(worth, 'shortMoney')}
+      </Text>
+      {approximate && (
+        <Text size="caption" tone="muted">
+          {approximate}
+        </Text>
+      )}
+      <NeedsRateMark count={worth.pending} />
+    </StatCard>
+  );
+});
