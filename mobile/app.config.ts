@@ -1,6 +1,11 @@
 import type { ExpoConfig } from 'expo/config';
+import { require as requireTypeScript } from 'tsx/cjs/api';
 
 import app from './package.json';
+
+// Expo compiles this file alone, not what it imports.
+const { PALETTES } = requireTypeScript('./src/theme/tokens.ts', __filename) as typeof import('./src/theme/tokens');
+const picture = (name: string) => `./assets/images/${name}.png`;
 
 const applicationId = process.env.APP_ID ?? 'app.familyledger';
 const regular = './assets/fonts/PretendardJP-Regular.otf';
@@ -23,6 +28,7 @@ export default {
   slug: 'family-ledger',
   scheme: 'familyledger',
   version: app.version,
+  icon: picture('icon'),
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   locales,
@@ -35,6 +41,11 @@ export default {
   android: {
     package: applicationId,
     allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: picture('adaptive-icon'),
+      monochromeImage: picture('monochrome-icon'),
+      backgroundColor: PALETTES.dark.accent,
+    },
     blockedPermissions: [
       'SYSTEM_ALERT_WINDOW',
       'READ_EXTERNAL_STORAGE',
@@ -42,11 +53,20 @@ export default {
       'WRITE_EXTERNAL_STORAGE',
     ].map((name) => `android.permission.${name}`),
   },
-  web: { output: 'single' },
+  web: { output: 'single', favicon: picture('favicon') },
   plugins: [
     'expo-apple-authentication',
     'expo-sqlite',
     '@sentry/react-native/expo',
+    [
+      'expo-splash-screen',
+      {
+        image: picture('splash'),
+        imageWidth: 112,
+        backgroundColor: PALETTES.light.page,
+        dark: { backgroundColor: PALETTES.dark.page },
+      },
+    ],
     ['expo-localization', { supportedLocales: Object.keys(locales) }],
     ['expo-local-authentication', { faceIDPermission }],
     ['expo-secure-store', { faceIDPermission, configureAndroidBackup: false }],

@@ -3,11 +3,17 @@ const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
 
-/** Imports that libraries make for features this app never uses. */
-function isUnused(name, importer, platform) {
-  if (name.startsWith('libphonenumber-js')) return true;
-  return platform === 'web' && name === 'react-native-reanimated' && importer.includes('react-native-gesture-handler');
-}
+/** Imports that are left out of the bundle, because they serve features that this app never uses. */
+const UNUSED = [
+  // class-validator's own checks: core declares every rule through ValidateBy.
+  { from: /class-validator.cjs.decorator.decorators\.js$/, name: /^(?!.*\/ValidateBy$)/ },
+  { from: /react-native-gesture-handler/, name: /^react-native-reanimated$/, on: 'web' },
+  // Only Hermes lacks PluralRules.
+  { from: /./, name: /^intl-pluralrules$/, on: 'web' },
+];
+
+const isUnused = (name, importer, platform) =>
+  UNUSED.some((rule) => (rule.on ?? platform) === platform && rule.from.test(importer) && rule.name.test(name));
 
 config.resolver.assetExts.push('wasm');
 config.resolver.resolveRequest = (context, name, platform) => {

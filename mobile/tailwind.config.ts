@@ -1,3 +1,5 @@
+import plugin from 'tailwindcss/plugin';
+
 import { PALETTES, TYPE_SCALE, variableOf } from './src/theme/tokens';
 
 const colors = Object.keys(PALETTES.dark).map((role) => [variableOf(role).slice(2), `var(${variableOf(role)})`]);
@@ -7,6 +9,12 @@ export default {
   content: ['./App.tsx', './src/**/*.tsx', '!./src/**/*.test.tsx'],
   darkMode: 'class',
   presets: [require('nativewind/preset')],
+  // What a browser shows until the app's script has run.
+  plugins: [
+    plugin(({ addBase }) =>
+      addBase({ body: { backgroundColor: `light-dark(${PALETTES.light.page}, ${PALETTES.dark.page})` } }),
+    ),
+  ],
   theme: {
     colors: { transparent: 'transparent', ...Object.fromEntries(colors) },
     fontSize: Object.fromEntries(sizes),

@@ -4,6 +4,7 @@ import { buildIfStale } from '../lib/cached-build';
 import { ROOT, runTool } from '../lib/commands';
 import { bundledSettings, runExpo } from '../lib/expo';
 import { listOfflineFiles } from '../lib/offline-files';
+import { addPreloads } from '../lib/preloads';
 
 const SHARED_INPUTS = ['core/src', 'core/tsconfig.json', 'tsconfig.base.json', 'package-lock.json'];
 // Types are checked by "npm run typecheck". Leaving them out makes a build take seconds.
@@ -38,6 +39,7 @@ const buildWeb = () =>
     output: 'mobile/dist',
     async make(folder) {
       await runExpo(['export', '--platform', 'web', '--output-dir', folder]);
+      addPreloads(folder);
       listOfflineFiles(folder);
     },
   });

@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { getLinkingURL } from 'expo-linking';
 import { useState } from 'react';
 
+import { usePreloadedCalendar } from '../components';
 import { useTravelToReopen } from '../hooks/travel-place';
 import { AccountFormScreen, AccountScreen } from '../screens/assets';
 import { CategoriesScreen } from '../screens/budgets';
@@ -11,6 +11,7 @@ import { PinScreen } from '../screens/lock';
 import { RuleFormScreen, RulesScreen } from '../screens/recurring';
 import { UnsentChangesScreen } from '../screens/sync';
 import { TravelWorkspace } from '../screens/travel';
+import { openingLink } from '../services/device/links';
 import { Container } from './Container';
 import { linking } from './linking';
 import type { RootRoutes } from './routes';
@@ -26,12 +27,13 @@ const namesAScreen = (url: string | null) => /^(https?:\/\/[^/]+|familyledger:\/
 function useInitialState() {
   const params = useTravelToReopen();
   const [state] = useState(() =>
-    params && !namesAScreen(getLinkingURL()) ? { routes: [{ name: 'Tabs' }, { name: 'Travel', params }] } : undefined,
+    params && !namesAScreen(openingLink()) ? { routes: [{ name: 'Tabs' }, { name: 'Travel', params }] } : undefined,
   );
   return state;
 }
 
 export function LedgerStack() {
+  usePreloadedCalendar();
   return (
     <Container linking={linking} initialState={useInitialState()}>
       <Navigator screenOptions={STACK_OPTIONS}>

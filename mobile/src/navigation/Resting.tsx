@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 
 export interface RestingProps {
   when: boolean;
+  /** Whether it slides in when first opened. */
+  pushed?: boolean;
   children: ReactNode;
 }
 

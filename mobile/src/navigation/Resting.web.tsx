@@ -3,14 +3,17 @@ import { createPortal } from 'react-dom';
 
 import type { RestingProps } from './Resting';
 
+const SLIDE = { transform: ['translateX(28px)', 'none'] };
+const SLIDE_TIMING = { duration: 180, easing: 'cubic-bezier(0.2, 0.9, 0.3, 1)' };
+
 function createPage() {
   const element = document.createElement('div');
   element.className = 'scene';
-  const offsets = new Map<Element, ScrollToOptions>();
+  const offsets = new Map<Element, Pick<Element, 'scrollTop' | 'scrollLeft'>>();
   element.addEventListener(
     'scroll',
     ({ target }) =>
-      target instanceof Element && offsets.set(target, { top: target.scrollTop, left: target.scrollLeft }),
+      target instanceof Element && offsets.set(target, { scrollTop: target.scrollTop, scrollLeft: target.scrollLeft }),
     { capture: true, passive: true },
   );
   return {
@@ -18,7 +21,7 @@ function createPage() {
     /** An element forgets its scroll position outside the document. */
     attachTo(frame: Element) {
       frame.append(element);
-      offsets.forEach((offset, list) => (list.isConnected ? list.scrollTo(offset) : offsets.delete(list)));
+      offsets.forEach((offset, list) => (list.isConnected ? Object.assign(list, offset) : offsets.delete(list)));
       return () => element.remove();
     },
   };
@@ -31,9 +34,12 @@ function Attached({ page, frame }: { page: ReturnType<typeof createPage>; frame:
 }
 
 /** A resting screen keeps its state, but follows no store and is out of the document, so nothing can find it. */
-export function Resting({ when, children }: RestingProps) {
+export function Resting({ when, pushed, children }: RestingProps) {
   const [page] = useState(createPage);
   const [frame, setFrame] = useState<Element | null>(null);
+  useLayoutEffect(() => {
+    if (pushed && !matchMedia('(prefers-reduced-motion)').matches) frame?.animate(SLIDE, SLIDE_TIMING);
+  }, [frame, pushed]);
   return (
     <div ref={setFrame} className="scene">
       {frame && (

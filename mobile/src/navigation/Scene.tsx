@@ -5,12 +5,14 @@ import { Concealed } from '../components';
 import { Resting } from './Resting';
 
 /** Wraps each screen. Behind another one, it shows no sheet and takes no keys. */
-export function Scene({ children }: { children: ReactNode }) {
+export function Scene({ pushed, children }: { pushed?: boolean; children: ReactNode }) {
   const behind = !useIsFocused();
   const locked = useContext(Concealed);
   return (
     <Concealed value={behind || locked}>
-      <Resting when={behind}>{children}</Resting>
+      <Resting when={behind} pushed={pushed}>
+        {children}
+      </Resting>
     </Concealed>
   );
 }

@@ -5,5 +5,5 @@ import { Scene } from './Scene';
 /** Every screen draws its own header. */
 export const STACK_OPTIONS = { headerShown: false, freezeOnBlur: true } as const;
 
-/** A navigator's `screenLayout`. */
-export const sceneLayout = ({ children }: { children: ReactElement }) => <Scene>{children}</Scene>;
+/** A stack's `screenLayout`. */
+export const sceneLayout = ({ children }: { children: ReactElement }) => <Scene pushed>{children}</Scene>;

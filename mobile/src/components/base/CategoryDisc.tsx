@@ -1,12 +1,9 @@
-import createIconSet from '@expo/vector-icons/createIconSet';
-import font from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf';
 import type { Category } from '@family-ledger/core';
 import { View } from 'react-native';
 
 import { TONE_COLORS, useColors } from '../../theme';
-import { GLYPHS, isGlyph } from './glyphs';
-
-const CategoryGlyph = createIconSet(GLYPHS, 'material-community', font);
+import { isGlyph } from './glyphs';
+import { CategoryGlyph } from './icon-fonts';
 
 interface CategoryDiscProps {
   category?: Pick<Category, 'icon' | 'color'>;

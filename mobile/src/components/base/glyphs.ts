@@ -1,4 +1,4 @@
-/** Code points in the Material Community font. Its whole map would add 60 kB to the first load. */
+/** Code points in the Material Community font, of which only these are bundled: after a change, `npm run artwork`. */
 export const CATEGORY_GLYPHS = {
   'silverware-fork-knife': 0xf0a70,
   bus: 0xf00e7,

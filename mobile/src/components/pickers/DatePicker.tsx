@@ -1,5 +1,5 @@
 import { addDays, type Day, type DayRange } from '@family-ledger/core';
-import { lazy, Suspense, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,24 +7,14 @@ import { useFormat } from '../../i18n';
 import { Button } from '../controls/Button';
 import { Pill } from '../controls/Pill';
 import { Sheet } from '../overlays/Sheet';
+import { useCalendarCode } from './calendar-code';
 import type { MonthCalendarProps } from './MonthCalendar';
 import { picking, type PickerProps } from './OptionPicker';
 
-const loadCalendar = () => import('./MonthCalendar');
-const MonthCalendar = lazy(loadCalendar);
-
-/** Fetches the calendar's code ahead of need, so that a browser has it after the connection drops. */
-export const preloadCalendar = (): void => void loadCalendar().catch(() => undefined);
-
 /** As tall as a six-week month, so that the arrows stay under the finger. */
 function CalendarBox(props: MonthCalendarProps) {
-  return (
-    <View className="min-h-[334px]">
-      <Suspense>
-        <MonthCalendar {...props} />
-      </Suspense>
-    </View>
-  );
+  const { MonthCalendar } = useCalendarCode();
+  return <View className="min-h-[334px]">{MonthCalendar && <MonthCalendar {...props} />}</View>;
 }
 
 type DateLimits = Pick<MonthCalendarProps, 'today' | 'max'>;

@@ -53,7 +53,7 @@ function DayCell({ date }: { date?: { dateString: Day } }) {
 
 const NoHeader = () => null;
 
-export default function MonthCalendar(props: MonthCalendarProps) {
+export function MonthCalendar(props: MonthCalendarProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const { card } = useColors();
