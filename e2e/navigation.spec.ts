@@ -1,0 +1,55 @@
+import { expect, test } from './support';
+
+test('a screen behind another is out of the page, and comes back scrolled as it was and up to date', async ({
+  backend,
+  openPhone,
+}) => {
+  const owner = await backend.owner();
+  const { page } = await openPhone(owner, { path: '/budgets' });
+  const other = page.getByTestId('budget-row').last();
+  await other.scrollIntoViewIfNeeded();
+  await expect(page.getByTestId('budget-row').first()).not.toBeInViewport();
+
+  await page.getByTestId('tab-ledger').click();
+  await expect(page.getByTestId('budget-row')).toHaveCount(0);
+  await owner.spend({ amount: '7700', category_id: await owner.categoryId('other') });
+  await expect(page.getByTestId('ledger-row')).toHaveCount(1);
+
+  await page.getByTestId('tab-budgets').click();
+  await expect(other).toBeInViewport();
+  await expect(other).toContainText('₩7,700');
+  await expect(page.getByTestId('ledger-row')).toHaveCount(0);
+});
+
+test('a link opens its screen above Home, and one that names nothing says so', async ({ backend, openPhone }) => {
+  const { page } = await openPhone(await backend.owner(), { path: '/cards/nothing?cycle=soon' });
+  await expect(page.getByText('That no longer exists.')).toBeVisible();
+  await page.getByTestId('header-back').click();
+  await expect(page.getByTestId('home-expense')).toBeVisible();
+
+  await page.goto('/budgets?month=2026-13');
+  await expect(page.getByTestId('budget-row').first()).toBeVisible();
+  await page.goto('/no/such/screen');
+  await expect(page.getByTestId('home-expense')).toBeVisible();
+});
+
+test("the browser's Back asks before it drops typed text", async ({ backend, openPhone }) => {
+  const { page } = await openPhone(await backend.owner(), { path: '/cards' });
+  await page.getByTestId('card-add').click();
+  await page.getByTestId('card-name').fill('Blue');
+  await page.evaluate(() => history.back());
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await expect(page.getByTestId('card-name')).toHaveValue('Blue');
+
+  await page.getByTestId('header-back').click();
+  await page.getByRole('button', { name: 'Discard' }).click();
+  await expect(page).toHaveURL(/\/cards$/);
+});
+
+test('a wide window shows the app and its sheets as a centred column', async ({ backend, openPhone }) => {
+  const { page } = await openPhone(await backend.owner(), { path: '/budgets', viewport: { width: 1280, height: 800 } });
+  await page.getByTestId('budget-row').first().click();
+  expect(await page.locator('[role=tablist]').boundingBox()).toMatchObject({ x: 400, width: 480 });
+  const save = await page.getByTestId('budget-save').boundingBox();
+  expect(save && save.x + save.width / 2).toBe(640);
+});
