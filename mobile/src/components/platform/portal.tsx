@@ -1,8 +1,14 @@
 import { Overlay, OverlayProvider } from '@gluestack-ui/core/overlay/creator';
-import { useEffect, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-
-import { useTopLayer } from '../overlays/layers';
 
 export interface PortalProps {
   label: string;
@@ -10,9 +16,17 @@ export interface PortalProps {
   children: ReactNode;
 }
 
+/** Sets how many portals are open at the nearest host. */
+const OpenCount = createContext<Dispatch<SetStateAction<number>> | null>(null);
+
 /** Not a native Modal: those cannot be stacked freely on iOS, and would sit above the lock screen. */
 export function Portal({ label, onClose, children }: PortalProps) {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(label), [label]);
+  const count = useContext(OpenCount);
+  useEffect(() => void AccessibilityInfo.announceForAccessibility(label), [label]);
+  useEffect(() => {
+    count?.((open) => open + 1);
+    return () => count?.((open) => open - 1);
+  }, [count]);
   return (
     <Overlay isOpen onRequestClose={onClose}>
       {children}
@@ -20,12 +34,20 @@ export function Portal({ label, onClose, children }: PortalProps) {
   );
 }
 
+/** A screen reader does not reach what lies under this host's own portals. */
 export function PortalHost({ children }: { children: ReactNode }) {
+  const [open, setOpen] = useState(0);
   return (
-    <OverlayProvider>
-      <View className="flex-1" importantForAccessibility={useTopLayer() ? 'auto' : 'no-hide-descendants'}>
-        {children}
-      </View>
-    </OverlayProvider>
+    <OpenCount value={setOpen}>
+      <OverlayProvider>
+        <View
+          collapsable={false}
+          className="flex-1"
+          importantForAccessibility={open > 0 ? 'no-hide-descendants' : 'auto'}
+        >
+          {children}
+        </View>
+      </OverlayProvider>
+    </OpenCount>
   );
 }
