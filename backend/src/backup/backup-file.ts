@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { type FileHandle, open, rm } from 'node:fs/promises';
+import { faultCode } from '../common/faults';
+import { OperatorError } from '../common/operator-error';
+import { publish } from '../database/durable-files';
+import { deriveKey } from '../database/keyring';
+import { seal, unseal } from '../database/sealing';
+
+// A backup is a header line, then sealed lines. Each is bound to the header and to its place, and the last is an end
+// mark, so a file that was cut, reordered or mixed with another does not open.
+
+const TITLE = 'Family Ledger backup';
+const FORMAT = 1;
+const END = '';
+
+export interface Chunk {
+  table: string;
+  /** A JSON array of the table's records. */
+  records: string;
+}
+
+const keyOf = (masterKey: Buffer) => deriveKey(masterKey, 'backups');
+
+/** The file appears only once it is whole and on disk. */
+export async function writeChunks(file: string, masterKey: Buffer, chunks: AsyncIterable<Chunk>): Promise<void> {
+  if (existsSync(file)) throw new OperatorError(`${file} exists. Name a new file: a backup never replaces another.`);
+  const [key, id] = [keyOf(masterKey), randomUUID()];
+  const [header, draft] = [`${TITLE} ${FORMAT} ${id}`, `${file}.${id}.partial`];
+  const handle = await openFile(draft, 'wx', `Cannot write ${file}`);
+  try {
+    let place = 0;
+    const append = (text: string) => handle.appendFile(`${seal(key, text, `${header} ${place++}`)}\n`);
+    await handle.appendFile(`${header}\n`);
+    for await (const { table, records } of chunks) await append(`${table} ${records}`);
+    await append(END);
+    await handle.close();
+    publish(draft, file);
+  } finally {
+    await handle.close();
+    await rm(draft, { force: true });
+  }
+}
+
+export async function* readChunks(file: string, masterKey: Buffer): AsyncGenerator<Chunk> {
+  const key = keyOf(masterKey);
+  const handle = await openFile(file, 'r', `Cannot read ${file}`);
+  const damaged = new OperatorError(`${file} is damaged or incomplete.`);
+  const wrongKey = new OperatorError(`${file} was made with another key. Set LEDGER_KEY to that key.`);
+  try {
+    const header = await readHeader(handle, file);
+    let place = 0;
+    for await (const line of handle.readLines({ start: header.length + 1, autoClose: false })) {
+      let text: string;
+      try {
+        text = unseal(key, line, `${header} ${place++}`);
+      } catch {
+        throw place === 1 ? wrongKey : damaged;
+      }
+      if (text === END) return;
+      const gap = text.indexOf(' ');
+      yield { table: text.slice(0, gap), records: text.slice(gap + 1) };
+    }
+    throw damaged;
+  } finally {
+    await handle.close();
+  }
+}
+
+async function readHeader(handle: FileHandle, file: string): Promise<string> {
+  const start = Buffer.alloc(100);
+  if ((await handle.stat()).isFile()) await handle.read(start, 0, start.length, 0);
+  const [header = ''] = start.toString().split('\n');
+  if (!header.startsWith(TITLE)) throw new OperatorError(`${file} is not a ${TITLE}.`);
+  if (!header.startsWith(`${TITLE} ${FORMAT} `)) throw new OperatorError(`${file} needs a newer Family Ledger.`);
+  return header;
+}
+
+const openFile = (file: string, flags: string, failure: string) =>
+  open(file, flags, 0o600).catch((error: unknown) => {
+    throw new OperatorError(`${failure} (${faultCode(error)}).`);
+  });

@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto';
+import { newRow, purchaseRows } from '@family-ledger/core';
+
+// Rows as the smallest request would send them: the backend fills in the rest.
+
+export const DAY = '2025-03-14';
+
+export const now = (offsetMs = 0) => new Date(Date.now() + offsetMs).toISOString();
+
+const item = (entity, defaults, fields = {}) => ({ entity, row: { id: randomUUID(), ...defaults, ...fields } });
+
+export const entry = (user, fields?) =>
+  item(
+    'transaction',
+    { member_id: user.id, type: 'expense', amount: '12000', currency: 'KRW', occurred_on: DAY },
+    fields,
+  );
+
+export const category = (fields?) => item('category', { name: 'Pets', kind: 'expense' }, fields);
+
+export const budget = ({ row }, fields?) =>
+  item('budget', { category_id: row.id, month: '2025-03-01', amount: '300000' }, fields);
+
+export const card = (user, fields?) =>
+  item('card', { owner_id: user.id, name: 'Blue', billing_day: 15, goal: '500000' }, fields);
+
+export const trip = (fields?) =>
+  item('trip', { name: 'Tokyo', start_on: '2025-03-12', end_on: '2025-03-16', local_currency: 'JPY' }, fields);
+
+export const rule = (user, fields?) =>
+  item(
+    'recurring_rule',
+    { member_id: user.id, name: 'Rent', amount: '700000', day_of_month: 25, start_month: '2025-01-01' },
+    fields,
+  );
+
+export const account = (user, fields?) => item('asset_account', { owner_id: user.id, name: 'Savings' }, fields);
+
+export const snapshot = ({ row }, fields?) =>
+  item('asset_snapshot', { account_id: row.id, as_of: DAY, balance: '1000000' }, fields);
+
+/** An installment and its shares, on a stored card. */
+export function purchase(user, { row: { id, household_id, home_currency } }, months, fields = {}) {
+  const whole = { ...entry(user).row, household_id, home_currency, card_id: id, updated_at: now(), created_at: now() };
+  return purchaseRows(newRow('transaction', { ...whole, ...fields }), months, now());
+}
+
+/** Stores at least one row of every entity that members write. */
+export async function furnish(user, fields = {}) {
+  const [pets, blue, savings] = [category(), await user.save(card(user)), account(user)];
+  await user.save(pets, budget(pets), savings, snapshot(savings), trip(), rule(user));
+  await user.save(...purchase(user, blue, 3));
+  return user.save(entry(user, fields));
+}
