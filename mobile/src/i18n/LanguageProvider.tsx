@@ -21,7 +21,7 @@ export function LanguageProvider({ children }: PropsWithChildren) {
   useLayoutEffect(() => {
     if (!loaded) return;
     void i18n.changeLanguage(language);
-    markDocumentLanguage(language);
+    markDocumentLanguage(language, i18n.t('common.appName'));
     useLanguageApplied.setState(true);
   }, [loaded, language]);
 

@@ -1,9 +1,7 @@
 import type { Language } from './languages';
 
-/** `<html lang>` picks the screen reader's voice, the kanji forms and the line-breaking rules. */
-export function markDocumentLanguage(language: Language): void {
-  const root = document.documentElement;
-  root.lang = language;
-  root.style.wordBreak = language === 'ko' ? 'keep-all' : 'normal';
-  root.style.lineBreak = 'strict';
+/** `<html lang>` picks the screen reader's voice, the kanji forms and the line-breaking rules of page.css. */
+export function markDocumentLanguage(language: Language, title: string): void {
+  document.documentElement.lang = language;
+  document.title = title;
 }

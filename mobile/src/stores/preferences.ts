@@ -19,7 +19,6 @@ interface Preferences {
   theme: ThemeChoice;
   /** The most recent first. */
   recentCurrencies: Currency[];
-  lastCurrency: Currency | null;
   lastCardId: string | null;
   /** Null while Travel Mode is closed. */
   travel: TravelPlace | null;
@@ -32,12 +31,11 @@ const textOrNull = (value: unknown) => (typeof value === 'string' ? value : null
 
 /** Keeps each stored field that is valid, and gives the others their defaults. */
 function readPreferences(stored: unknown): Preferences {
-  const { language, theme, recentCurrencies, lastCurrency, lastCardId, travel } = fieldsOf(stored);
+  const { language, theme, recentCurrencies, lastCardId, travel } = fieldsOf(stored);
   return {
     language: isLanguage(language) ? language : null,
     theme: THEME_CHOICES.find((choice) => choice === theme) ?? 'system',
     recentCurrencies: Array.isArray(recentCurrencies) ? recentCurrencies.filter(isCurrency) : [],
-    lastCurrency: isCurrency(lastCurrency) ? lastCurrency : null,
     lastCardId: textOrNull(lastCardId),
     travel: travel ? { tripId: textOrNull(fieldsOf(travel).tripId) } : null,
   };
@@ -74,15 +72,9 @@ export function rememberCurrency(currency: Currency): void {
   update({ recentCurrencies: [currency, ...others].slice(0, RECENT_CURRENCY_LIMIT) });
 }
 
-export function rememberEntryChoices({ currency, cardId }: { currency: Currency; cardId: string | null }): void {
-  update({ lastCurrency: currency, lastCardId: cardId });
-  rememberCurrency(currency);
-}
-
 export const rememberCard = (lastCardId: string | null) => update({ lastCardId });
 
 export const rememberTravel = (travel: TravelPlace | null) => update({ travel });
 
 /** Drops what came from using a ledger, and keeps the language and theme. */
-export const forgetHouseholdPreferences = () =>
-  update({ recentCurrencies: [], lastCurrency: null, lastCardId: null, travel: null });
+export const forgetHouseholdPreferences = () => update({ recentCurrencies: [], lastCardId: null, travel: null });

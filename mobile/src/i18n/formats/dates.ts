@@ -39,6 +39,8 @@ export function dateFormats(language: Language, conventions: Conventions, t: TFu
     calendar: { firstWeekday: conventions.firstWeekday, months, shortMonths, weekdays, shortWeekdays },
     /** "Mar 19", with the year unless it is this one. */
     date,
+    /** Never with the year, for a day that is plainly a near one. */
+    monthDay: (day: string) => style.date({ ...partsOf(day), year: undefined }),
     fullDate: (day: string) => style.date(partsOf(day)),
     /** "Today", "Yesterday" or the date. */
     relativeDate: (day: string) => nearDayName(day) ?? date(day),

@@ -3,6 +3,7 @@ import { AppState, View } from 'react-native';
 
 import { Concealed, IconTile } from '../../components';
 import { useSession } from '../../hooks';
+import { hideFromAppSwitcher } from '../../services/device/app-switcher';
 import { loadLock, noteAppState, unloadLock, useLock } from '../../stores/lock';
 import { LockScreen } from './LockScreen';
 
@@ -36,6 +37,9 @@ function Guarded({ userId, children }: { userId: string | null; children: ReactN
 export function LockGate({ children }: { children: ReactNode }) {
   const { status, userId } = useSession();
   const known = useLock((lock) => lock.userId === userId);
+  const on = useLock((lock) => lock.settings !== null);
+
+  useEffect(() => (on ? hideFromAppSwitcher() : undefined), [on]);
 
   useEffect(() => {
     if (!userId) return;

@@ -14,7 +14,7 @@ const WAYS = ['create', 'join'] as const;
 
 export function OnboardingScreen() {
   const { t } = useTranslation();
-  const { notice } = useSession();
+  const { notice, lostChanges } = useSession();
   const exits = useAccountExits();
   const home_currency = suggestedCurrency(useDeviceLocale().conventions.region, useFormat().language);
   // Both forms live here, so that looking at the other one loses nothing.
@@ -33,8 +33,9 @@ export function OnboardingScreen() {
       <View className="grow gap-2.5 px-2">
         <Heading icon="home" title={t('onboarding.title')} body={t('onboarding.body')} />
         {notice === 'removed' && (
-          <Card tint="accent" role="status">
+          <Card tint="accent" role="status" className="gap-1">
             <Text size="support">{t('onboarding.removed')}</Text>
+            {lostChanges > 0 && <Text size="support">{t('sync.lostOnRemoval', { count: lostChanges })}</Text>}
           </Card>
         )}
         <Segmented

@@ -1,9 +1,8 @@
 import { normalizeInviteCode, type JoinRequest, type NewHousehold } from '@family-ledger/core';
-import { useState } from 'react';
 import type { Control, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, CurrencyPicker, CurrencyTile, FormTextField, SelectField, useField } from '../../components';
+import { Button, CurrencyPicker, CurrencyTile, FormTextField, PickerField, useField } from '../../components';
 import { RequestErrorText } from '../../components/account';
 import { errorCode, useCreateHousehold, useJoinHousehold } from '../../hooks';
 import { useFormat } from '../../i18n';
@@ -12,20 +11,15 @@ function HomeCurrencyField({ control }: { control: Control<NewHousehold> }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { value, onChange } = useField({ control, name: 'home_currency' });
-  const [picking, setPicking] = useState(false);
-  const label = t('settings.homeCurrency.title');
   return (
-    <>
-      <SelectField
-        label={label}
-        hint={t('onboarding.create.currencyHint')}
-        leading={<CurrencyTile currency={value} />}
-        value={`${value} · ${format.currencyName(value)}`}
-        testID="onboarding-currency"
-        onPress={() => setPicking(true)}
-      />
-      {picking && <CurrencyPicker title={label} value={value} onPick={onChange} onClose={() => setPicking(false)} />}
-    </>
+    <PickerField
+      label={t('settings.homeCurrency.title')}
+      hint={t('onboarding.create.currencyHint')}
+      leading={<CurrencyTile currency={value} />}
+      value={`${value} · ${format.currencyName(value)}`}
+      testID="onboarding-currency"
+      picker={(sheet) => <CurrencyPicker {...sheet} value={value} onPick={onChange} />}
+    />
   );
 }
 

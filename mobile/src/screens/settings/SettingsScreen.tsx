@@ -19,7 +19,7 @@ export function SettingsScreen() {
       <DeviceSection />
       <AccountSection />
       <Text size="caption" tone="muted" className="pt-2 text-center">
-        {t('settings.version', { version: Constants.expoConfig?.version })}
+        {t('settings.version', { version: Constants.expoConfig?.version ?? '' })}
       </Text>
     </Screen>
   );

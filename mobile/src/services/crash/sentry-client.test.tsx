@@ -17,6 +17,7 @@ const loopbackFetch = (url, { method, body }) =>
 beforeAll(() => {
   // Sentry starts a repeating clean-up timer when it is loaded.
   jest.spyOn(global, 'setInterval').mockImplementation(() => 0);
+  jest.spyOn(console, 'info').mockImplementation(() => undefined);
   global.fetch = jest.fn(loopbackFetch);
 });
 
@@ -28,10 +29,10 @@ test('without a DSN nothing is sent', async () => {
 });
 
 test('a report says where the app crashed, with no note, amount or id', async () => {
-  const standIn = createServer().listen(0, '127.0.0.1');
+  const standIn = createServer().listen(0, '127.0.0.1').unref();
   await once(standIn, 'listening');
   try {
-    startCrashReports(`http://key@127.0.0.1:${standIn.address().port}/1`);
+    const report = require('./sentry-client').startSentry(`http://key@127.0.0.1:${standIn.address().port}/1`);
     console.info('Saving', ENTRY_ID);
     const error = new TypeError(`Bad entry ${ENTRY_ID}: ₩987,654\n    at surprise party (gift.js:987654:1)`);
     error.stack = [
@@ -39,7 +40,7 @@ test('a report says where the app crashed, with no note, amount or id', async ()
       '    at saveEntry (https://ledger.example/static/index-1a2b.js:10:20)',
       `    at https://ledger.example/entry/${ENTRY_ID}:1:1`,
     ].join('\n');
-    reportCrash(Object.assign(error, { note: 'surprise party' }));
+    report(Object.assign(error, { note: 'surprise party' }));
 
     const [incoming, answer] = await once(standIn, 'request');
     const envelope = await text(incoming);

@@ -1,0 +1,69 @@
+import { addMonths, budgetRow, localDay, monthOf, monthsLater, purchaseRows } from '@family-ledger/core';
+import { NavigationContainer } from '@react-navigation/native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Share } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { createFamily, renderSignedIn, SPEC_RATES } from '../../../test/render-signed-in';
+import { OverlayHost } from '../../components';
+import { SettingsScreen } from './SettingsScreen';
+
+const SLOW = { timeout: 20_000 };
+const press = async (testID) => fireEvent.press(await screen.findByTestId(testID, {}, SLOW));
+
+const openSettings = (family, user = family.me) =>
+  renderSignedIn(
+    <SafeAreaProvider>
+      <NavigationContainer>
+        <OverlayHost>
+          <SettingsScreen />
+        </OverlayHost>
+      </NavigationContainer>
+    </SafeAreaProvider>,
+    family,
+    user,
+  );
+
+test("any member hands the invitation to the phone's share sheet", async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  const family = createFamily();
+  await openSettings(family, family.partner);
+  await press('invite-share');
+  expect(share).toHaveBeenCalledWith({ message: expect.stringContaining(family.household.invite_code) });
+});
+
+test('after a restore the owner confirms a member', async () => {
+  const family = createFamily();
+  family.backend.households.editMember(family.ledger, family.partner.id, { awaiting_confirmation: true });
+  await openSettings(family);
+  await press('member-confirm');
+  await waitFor(() => expect(screen.queryByText(/restored from a backup/)).toBeNull(), SLOW);
+  expect(family.ledger.get('member', family.partner.id).awaiting_confirmation).toBe(false);
+});
+
+test('the preview of a new home currency converts a purchase whole, and changes nothing', async () => {
+  const family = createFamily();
+  const today = localDay(new Date());
+  family.backend.setRates(SPEC_RATES);
+  const card = family.put('card', { name: 'Blue', billing_day: 15, goal: '0' });
+  const purchase = family.buildEntry({ amount: '100015', card_id: card.id, occurred_on: monthsLater(today, -1) });
+  family.ledger.put(...purchaseRows(purchase, 3, purchase.updated_at));
+  family.put('budget', budgetRow(family.category('food'), addMonths(monthOf(today), -2), '290000', 'KRW'));
+  await openSettings(family);
+
+  await press('settings-home-currency');
+  await press('currency-JPY');
+  // ₩100,015 is ¥11,036, split into ¥3,680, ¥3,678 and ¥3,678. The second share alone would give ¥3,679.
+  expect(await screen.findByTestId('restated-thisMonth', {}, SLOW)).toHaveTextContent('¥3,678');
+  expect(screen.getByTestId('restated-budget')).toHaveTextContent('¥32,000');
+  expect(family.ledger.household.home_currency).toBe('KRW');
+});
+
+test('without rates the preview says why the currency cannot change', async () => {
+  const family = createFamily();
+  family.putEntry();
+  await openSettings(family);
+  await press('settings-home-currency');
+  await press('currency-USD');
+  expect(await screen.findByText("The exchange rates for this aren't available yet.", {}, SLOW)).toBeTruthy();
+});
