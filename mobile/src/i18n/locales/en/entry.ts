@@ -29,7 +29,7 @@ export const entry = {
     stale: 'Rates not refreshed',
     later: 'Filled in after the next sync, or tap to set it',
     perUnit: 'Rate for {{amount}}',
-    homeAmount: 'Or what {{amount}} cost',
+    homeAmount: 'Or the amount in {{currency}}',
     useDay: 'Use the rate of {{date}}',
     useCash: "Use the trip's cash rate",
     undoesCheck: 'This amount was checked against a card statement. Changing the rate undoes that check.',
@@ -47,7 +47,8 @@ export const entry = {
   },
   remove: {
     title: 'Delete this installment purchase?',
-    message: 'Installments dated after today: {{future}} of {{total}}.',
+    left_one: '{{count}} of its {{total}} installments is still to come.',
+    left_other: '{{count}} of its {{total}} installments are still to come.',
     all: 'Delete all installments',
     future: 'Delete only future ones',
     done: 'Deleted',

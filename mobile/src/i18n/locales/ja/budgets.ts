@@ -2,7 +2,7 @@ import type { Translation } from '../../translation';
 
 export const budgets: Translation<'budgets'> = {
   left: '残り予算',
-  over: '予算オーバー',
+  over: '予算超過',
   spentOf: '{{spent}} / {{budget}}',
   perDay: '1日あたり{{amount}}',
   elsewhere: '予算外の支出',

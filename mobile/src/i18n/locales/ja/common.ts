@@ -33,7 +33,7 @@ export const common: Translation<'common'> = {
   income: '収入',
   transfer: '振替',
   archive: 'アーカイブ',
-  restore: '元に戻す',
+  restore: 'アーカイブ解除',
   archived: 'アーカイブ済み',
   loading: '読み込み中…',
   saved: '保存しました',

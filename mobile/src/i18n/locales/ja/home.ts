@@ -22,15 +22,15 @@ export const home: Translation<'home'> = {
     },
   },
   trip: {
-    day: '{{days}}日間の{{day}}日目',
+    day: '{{day}}日目／全{{days}}日',
     countdown_other: '出発まで{{count}}日',
-    toCheck_other: '請求額の未確認{{count}}件',
+    toCheck_other: '未確認のカード払い{{count}}件',
     invitation: '旅行を計画して費用をまとめましょう',
   },
   budget: {
     left: '残り予算',
     start: '予算を決める',
-    perDay_other: '1日{{amount}} あと{{count}}日',
+    perDay_other: 'あと{{count}}日、1日{{amount}}',
     used: '{{percent}}使用',
     over: '予算超過 {{percent}}',
   },

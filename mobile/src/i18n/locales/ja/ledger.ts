@@ -17,7 +17,7 @@ export const ledger: Translation<'ledger'> = {
   showAll: 'すべて表示',
   emptyMonth: '{{month}}の記録はありません。',
   emptyFilter: '条件に合う記録はありません。',
-  emptySearch: '「{{text}}」は見つかりません。言葉を減らしてみてください。',
+  emptySearch: '「{{text}}」は見つかりません。キーワードを減らしてお試しください。',
   clearFilters: '絞り込みをすべて解除',
   thisMonth: '今月に戻る',
   addEntry: '記録を追加',

@@ -6,7 +6,7 @@ export const recurring: Translation<'recurring'> = {
   edit: '項目を編集',
   empty: '給与、サブスク、公共料金を一度登録すると、毎月自動で記録されます。',
   namePlaceholder: '家賃',
-  day: '毎月の日にち',
+  day: '記録する日',
   monthly: '毎月{{day}}',
   shortMonths: 'その日がない月は、月末に記録されます。',
   start: '開始',

@@ -11,7 +11,7 @@ export const assets: Translation<'assets'> = {
   firstMonth: '기록을 시작한 달',
   chart: '12개월 동안의 {{title}} 변화예요. 처음은 {{first}}, 마지막은 {{last}}.',
   byMonth: '월별 금액',
-  approximate: '≈ 이 달 말의 환율이 없어 이후 환율로 환산했어요.',
+  approximate: '≈ 이 달의 월말 환율이 없어 이후 환율로 환산했어요.',
   empty: '현금, 예적금, 투자, 부동산을 추가하면 우리 집 순자산을 볼 수 있어요.',
   archivedCount_other: '보관한 계좌 {{count}}개',
   noBalance: '잔액 기록 없음',

@@ -25,7 +25,7 @@ export const budgets: Translation<'budgets'> = {
     taken: '같은 이름의 카테고리가 있어요.',
     icon: '아이콘',
     color: '색상',
-    archiveTitle: '{{name}} 카테고리를 보관할까요?',
+    archiveTitle: '‘{{name}}’ 카테고리를 보관할까요?',
     archiveMessage: '지난 내역은 그대로 남아요. 새 내역에서는 고를 수 없고, 예산은 이번 달부터 없어져요.',
   },
   icons: {

@@ -1,9 +1,9 @@
 import type { Translation } from '../../translation';
 
 export const entry: Translation<'entry'> = {
-  enterAmount: '금액을 입력하세요',
-  checkAmount: '금액을 확인하세요',
-  transferHint: '이체는 합계에 포함되지 않아요. 카드 대금, 저축, 현금 인출에 쓰세요.',
+  enterAmount: '금액을 입력해 주세요',
+  checkAmount: '금액을 확인해 주세요',
+  transferHint: '이체는 합계에 포함되지 않아요. 카드 대금, 저축, 현금 인출을 기록할 때 써요.',
   madeBy: '{{name}} · {{time}}',
   chosen: '{{field}}: {{value}}',
   trip: '여행',
@@ -27,16 +27,16 @@ export const entry: Translation<'entry'> = {
     manual: '직접 입력',
     cash: '환전 환율',
     billed: '청구 금액 기준',
-    stale: '환율 갱신 안 됨',
+    stale: '최신 환율 아님',
     later: '동기화되면 채워져요. 눌러서 직접 입력할 수도 있어요',
     perUnit: '{{amount}}당 환율',
-    homeAmount: '또는 {{amount}}의 환산 금액',
+    homeAmount: '또는 환산 금액 ({{currency}})',
     useDay: '{{date}} 환율 적용',
     useCash: '여행의 환전 환율 적용',
-    undoesCheck: '카드 청구 금액과 대조한 내역이에요. 환율을 바꾸면 대조가 취소돼요.',
+    undoesCheck: '카드 청구 금액을 확인한 내역이에요. 환율을 바꾸면 확인 전으로 돌아가요.',
   },
   update: {
-    offer_other: '추정 금액 {{count}}건에 더 가까운 날짜의 환율이 있어요.',
+    offer_other: '추정 금액 {{count}}건을 더 가까운 날짜의 환율로 바꿀 수 있어요.',
     difference: '차액 {{amount}}',
     review: '확인',
     title: '추정 금액 갱신',
@@ -46,7 +46,7 @@ export const entry: Translation<'entry'> = {
   },
   remove: {
     title: '할부 내역을 삭제할까요?',
-    message: '전체 {{total}}회 중 {{future}}회가 남아 있어요.',
+    left_other: '전체 {{total}}회 중 {{count}}회가 남아 있어요.',
     all: '할부 전체 삭제',
     future: '남은 회차만 삭제',
     done: '삭제했어요',

@@ -23,8 +23,8 @@ export const home: Translation<'home'> = {
   },
   trip: {
     day: '{{days}}일 중 {{day}}일째',
-    countdown_other: '출발 {{count}}일 전',
-    toCheck_other: '청구 확인 전 {{count}}건',
+    countdown_other: '{{count}}일 후 출발',
+    toCheck_other: '확인할 카드 내역 {{count}}건',
     invitation: '여행을 만들고 경비를 모아 보세요',
   },
   budget: {

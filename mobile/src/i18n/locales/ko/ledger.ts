@@ -17,7 +17,7 @@ export const ledger: Translation<'ledger'> = {
   showAll: '모두 보기',
   emptyMonth: '{{month}}에는 내역이 없어요.',
   emptyFilter: '조건에 맞는 내역이 없어요.',
-  emptySearch: '“{{text}}” 검색 결과가 없어요. 검색어를 줄여 보세요.',
+  emptySearch: '‘{{text}}’ 검색 결과가 없어요. 검색어를 줄여 보세요.',
   clearFilters: '필터 모두 해제',
   thisMonth: '이번 달로 이동',
   addEntry: '내역 추가',
