@@ -14,9 +14,10 @@ interface TravelHeaderProps {
 export function TravelHeader({ title, children }: TravelHeaderProps) {
   const { t } = useTranslation();
   const navigation = useTravelNavigation();
+  const root = navigation.getParent();
   const first = title === undefined;
   // With a target, the action still leaves the whole workspace after a screen has asked about unsaved changes.
-  const exit = () => navigation.dispatch({ ...CommonActions.goBack(), target: navigation.getParent()?.getState().key });
+  const exit = () => root?.dispatch({ ...CommonActions.goBack(), target: root.getState().key });
   return (
     <Header
       title={title ?? t('travel.title')}

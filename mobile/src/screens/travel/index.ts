@@ -1,2 +1,1 @@
-export { useTravelToReopen } from '../../hooks/travel-place';
 export { TravelWorkspace } from './TravelWorkspace';

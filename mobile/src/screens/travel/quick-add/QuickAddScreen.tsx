@@ -1,23 +1,21 @@
 import {
   type DefaultCategoryKey,
-  likelyMatches,
   likelySegment,
   type Transaction,
   type Trip,
   TRIP_SEGMENTS,
   type TripSegment,
   tripTakes,
-  wholeEntries,
 } from '@family-ledger/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Pill, Screen, useDiscardGuard } from '../../../components';
 import { EntryComposer, useEntryDraft } from '../../../components/entry';
+import { useMatchOffer } from '../../../components/statement';
 import { useCategories, useMe, useRowsById, useToday, useTripEntries } from '../../../hooks';
-import { rememberEntryChoices, usePreferences } from '../../../stores/preferences';
+import { rememberCard, usePreferences } from '../../../stores/preferences';
 import { type TravelScreenProps, useTravelNavigation } from '../navigation';
-import { MatchSheet } from '../statement/MatchSheet';
 import { TravelHeader } from '../TravelHeader';
 import { useTrip } from '../trip-data';
 import { TripGone } from '../TripGone';
@@ -54,8 +52,7 @@ function QuickAdd({ trip, segment, rows }: QuickAddProps) {
   }));
   const draft = useEntryDraft(start);
   const leave = useDiscardGuard(draft.edited);
-  const [matches, setMatches] = useState<Transaction[]>([]);
-  const { entry, choices } = draft;
+  const { choices } = draft;
   const refund = choices.type === 'income';
 
   function finish() {
@@ -66,14 +63,11 @@ function QuickAdd({ trip, segment, rows }: QuickAddProps) {
 
   async function add() {
     if (!(await draft.save())) return;
-    rememberEntryChoices(choices);
+    if (!refund) rememberCard(choices.cardId);
     finish();
   }
 
-  function addUnlessLogged() {
-    const found = entry.trip_segment === 'statement' ? likelyMatches(entry, wholeEntries(rows)) : [];
-    return found.length > 0 ? setMatches(found) : add();
-  }
+  const offer = useMatchOffer(draft, { onAdd: add, onMatched: finish });
 
   const toggleRefund = () =>
     draft.choose(
@@ -102,17 +96,9 @@ function QuickAdd({ trip, segment, rows }: QuickAddProps) {
       <EntryComposer
         draft={draft}
         pills={isBooking(choices.segment) || draft.months > 1 ? BOOKING_PILLS : PILLS}
-        onSave={addUnlessLogged}
+        onSave={offer.save}
       />
-      {matches.length > 0 && (
-        <MatchSheet
-          charge={entry}
-          matches={matches}
-          onMatched={finish}
-          onAddAnyway={add}
-          onClose={() => setMatches([])}
-        />
-      )}
+      {offer.sheet}
     </Screen>
   );
 }
@@ -122,11 +108,11 @@ export function QuickAddScreen({ route: { params } }: TravelScreenProps<'QuickAd
   // The form outlives its trip: if the partner deletes it meanwhile, the entry is still saved.
   const [trip] = useState(useTrip(params.tripId));
   const rows = useTripEntries(trip?.id);
-  // It also outlives the cached rows, which may be dropped while another screen is in front.
+  // Only the first read is used, so that a later one never unmounts the form.
   const [firstRows, setFirstRows] = useState(rows);
   if (rows && !firstRows) setFirstRows(rows);
   if (!trip) return <TripGone />;
   if (!firstRows) return <Screen header={<TravelHeader title={trip.name} />}>{null}</Screen>;
   const asked = TRIP_SEGMENTS.find((segment) => segment === params.segment && tripTakes(trip, segment, today));
-  return <QuickAdd trip={trip} segment={asked ?? likelySegment(trip, today)} rows={rows ?? firstRows} />;
+  return <QuickAdd trip={trip} segment={asked ?? likelySegment(trip, today)} rows={firstRows} />;
 }

@@ -5,14 +5,11 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FLOATING_CLEARANCE, Pill, RowGroup, SectionTitle, Text } from '../../../components';
-import { EntryRow } from '../../../components/entry';
+import { FLOATING_CLEARANCE, Pill, SectionTitle, Text } from '../../../components';
+import { BilledSheet, differenceText, StatementRow, useStatementChecks } from '../../../components/statement';
 import { useFormat } from '../../../i18n';
 import { Hint } from '../Hint';
 import type { TripParts } from '../trip-data';
-import { BilledSheet } from './BilledSheet';
-import { useStatementChecks } from './checks';
-import { differenceText } from './difference-text';
 
 type Kind = 'charges' | 'unchecked' | 'checked';
 type Item = { kind: Kind; entry: Transaction } | { kind: 'title'; title: string };
@@ -81,23 +78,6 @@ export function StatementList({ summary, header }: TripParts) {
     );
   }
 
-  function row(kind: Kind, entry: Transaction) {
-    const estimate = kind === 'unchecked' && entry.home_amount && format.money(entry.home_amount, entry.home_currency);
-    return (
-      <View testID={`statement-${kind}`}>
-        <RowGroup>
-          <EntryRow
-            whole
-            dated
-            entry={entry}
-            subAmount={estimate ? t('travel.statement.estimate', { amount: estimate }) : undefined}
-            below={actionsOf(kind, entry)}
-          />
-        </RowGroup>
-      </View>
-    );
-  }
-
   return (
     <>
       <FlashList
@@ -109,8 +89,12 @@ export function StatementList({ summary, header }: TripParts) {
         ListHeaderComponent={header}
         ListEmptyComponent={<Hint icon="card-outline" text={t('travel.trip.empty.statement')} />}
         renderItem={({ item }) => (
-          <View className="pb-2">
-            {item.kind === 'title' ? <SectionTitle title={item.title} /> : row(item.kind, item.entry)}
+          <View testID={`statement-${item.kind}`} className="pb-2">
+            {item.kind === 'title' ? (
+              <SectionTitle title={item.title} />
+            ) : (
+              <StatementRow entry={item.entry} below={actionsOf(item.kind, item.entry)} />
+            )}
           </View>
         )}
       />

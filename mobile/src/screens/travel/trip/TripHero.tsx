@@ -18,7 +18,7 @@ export function TripHero({ trip, summary }: Omit<TripParts, 'header'>) {
   const closed = tripStatus(trip, today) === 'closed';
   const facts = tripFacts(summary, closed);
   return (
-    <Card hero tint="travel">
+    <Card hero tint="travel" className="py-3.5">
       <Text size="support" tone="muted" className="text-center">
         {`${format.dateRange(trip.start_on, trip.end_on)} · ${statusText(trip, today, t)}`}
       </Text>
@@ -26,13 +26,13 @@ export function TripHero({ trip, summary }: Omit<TripParts, 'header'>) {
       <NeedsRateMark count={summary.total.pending} className="self-center" />
       {!closed && <BudgetBar allowance={summary.allowance} className="mt-2" />}
       {facts.length > 0 && (
-        <View className={`mt-2 flex-row flex-wrap gap-x-4 gap-y-1 ${facts[1] ? 'justify-between' : 'justify-center'}`}>
+        <View className="mt-2.5 flex-row gap-2">
           {facts.map(({ name, ...figure }) => (
-            <View key={name} accessible className="flex-row items-baseline gap-1">
-              <Text size="support" tone="muted">
+            <View key={name} accessible className="flex-1 items-center justify-end">
+              <Text size="caption" tone="muted" className="text-center">
                 {t(`travel.facts.${name}`)}
               </Text>
-              <Money size="support" share={0.6} currency={home} testID={`trip-${name}`} {...figure} />
+              <Money share={0.94 / facts.length} currency={home} testID={`trip-${name}`} {...figure} />
             </View>
           ))}
         </View>

@@ -3,11 +3,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AmountField, Button, closeUnlessEdited, RowGroup, Sheet, Text } from '../../../components';
-import { EntryRow } from '../../../components/entry';
-import { useFormat } from '../../../i18n';
+import { useFormat } from '../../i18n';
+import { Text } from '../base/Text';
+import { Button } from '../controls/Button';
+import { AmountField } from '../forms/AmountField';
+import { closeUnlessEdited } from '../forms/discard';
+import { Sheet } from '../overlays/Sheet';
 import { useStatementChecks } from './checks';
 import { differenceText } from './difference-text';
+import { StatementRow } from './StatementRow';
 
 interface BilledSheetProps {
   entry: Transaction;
@@ -38,9 +42,7 @@ export function BilledSheet({ entry, onClose, onSaved = onClose }: BilledSheetPr
       onClose={closeUnlessEdited(typed !== '', onClose)}
       footer={<Button label={t('common.save')} testID="billed-save" onPress={save} />}
     >
-      <RowGroup>
-        <EntryRow whole dated entry={entry} onPress={null} />
-      </RowGroup>
+      <StatementRow entry={entry} onPress={null} />
       <AmountField
         autoFocus
         hideLabel

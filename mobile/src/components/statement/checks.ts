@@ -1,10 +1,10 @@
 import { checkedAgainstStatement, type Transaction, withoutStatementCheck } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 
-import { useCommit } from '../../../components';
-import { useRates } from '../../../hooks';
-import { useRevise } from '../../../hooks/revisions';
-import { useFormat } from '../../../i18n';
+import { useRates } from '../../hooks';
+import { useRevise } from '../../hooks/revisions';
+import { useFormat } from '../../i18n';
+import { useCommit } from '../forms/use-commit';
 
 /** Each answers whether it was saved, and offers Undo. */
 export function useStatementChecks() {

@@ -1,7 +1,7 @@
 import { billedDifference, type Transaction } from '@family-ledger/core';
 import type { TFunction } from 'i18next';
 
-import type { Format } from '../../../i18n';
+import type { Format } from '../../i18n';
 
 /** How a checked entry's billed amount compares with its estimate. Undefined for one that never had an estimate. */
 export function differenceText(checked: Transaction, t: TFunction, format: Format): string | undefined {

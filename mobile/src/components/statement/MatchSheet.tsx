@@ -3,10 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, RowGroup, Sheet, Text } from '../../../components';
-import { EntryRow } from '../../../components/entry';
+import { Text } from '../base/Text';
+import { Button } from '../controls/Button';
+import { Sheet } from '../overlays/Sheet';
 import { BilledSheet } from './BilledSheet';
 import { useStatementChecks } from './checks';
+import { StatementRow } from './StatementRow';
 
 const MOST_SHOWN = 3;
 
@@ -51,19 +53,16 @@ export function MatchSheet({ charge, matches, onMatched, onAddAnyway, onClose }:
         {t('travel.statement.matchMessage')}
       </Text>
       {matches.slice(0, MOST_SHOWN).map((entry) => (
-        <RowGroup key={entry.id}>
-          <EntryRow
-            whole
-            dated
-            entry={entry}
-            onPress={match}
-            below={
-              <View className="px-4 pb-3">
-                <Button small label={t('travel.statement.match')} testID="match-accept" onPress={() => match(entry)} />
-              </View>
-            }
-          />
-        </RowGroup>
+        <StatementRow
+          key={entry.id}
+          entry={entry}
+          onPress={match}
+          below={
+            <View className="px-4 pb-3">
+              <Button small label={t('travel.statement.match')} testID="match-accept" onPress={() => match(entry)} />
+            </View>
+          }
+        />
       ))}
     </Sheet>
   );
