@@ -21,6 +21,7 @@ export function CategoryLook({ control }: { control: Control<Category> }) {
   const icons = ICONS.map((value) => ({
     value,
     label: t(`budgets.icons.${value}`),
+    testID: `icon-${value}`,
     picture: <CategoryDisc category={{ icon: value, color: color.value }} size={36} />,
   }));
   const [colorLabel, iconLabel] = [t('budgets.categories.color'), t('budgets.categories.icon')];

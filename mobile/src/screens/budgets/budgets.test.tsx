@@ -1,0 +1,102 @@
+import { addMonths, budgetRow, budgetsIn, localDay, monthOf } from '@family-ledger/core';
+import { screen } from '@testing-library/react-native';
+
+import { createFamily } from '../../../test/family';
+import { eventually, find, findText, press, pressText, shows, typeIn } from '../../../test/gestures';
+import { openApp } from '../../../test/open-app';
+
+const month = monthOf(localDay(new Date()));
+
+function familyWithFoodBudget() {
+  const family = createFamily();
+  const food = family.category('food');
+  const setBudget = (offset, amount) =>
+    family.put('budget', { ...budgetRow(food, addMonths(month, offset), amount, 'KRW'), updated_at: food.updated_at });
+  const budgetIn = (offset) => budgetsIn(family.ledger.rows('budget'), addMonths(month, offset), 'KRW').get(food.id);
+  setBudget(-2, '300000');
+  return { ...family, food, setBudget, budgetIn };
+}
+
+test('the total counts budgeted categories only, with other spending and missing rates beside it', async () => {
+  const family = familyWithFoodBudget();
+  family.putEntry({ amount: '320000', category_id: family.food.id });
+  family.putEntry({ amount: '5000', category_id: family.category('cafe').id });
+  family.putEntry({ amount: '1000', currency: 'JPY' });
+  await openApp('budgets', family);
+  await shows('budgets-left', '−₩20,000');
+  await shows('budgets-elsewhere', '₩5,000');
+  await shows('needs-rate', /\+1 needs a rate/);
+  expect(screen.getAllByText('No budget')).toHaveLength(12);
+});
+
+test('a changed budget carries into later months, and leaves earlier ones alone', async () => {
+  const family = familyWithFoodBudget();
+  await openApp('budgets', family);
+  await pressText('Food');
+  await typeIn('budget-amount', '４００，０００');
+  await press('budget-save');
+  await shows('budget-left', '₩400,000');
+  await press('month-next');
+  await shows('budget-left', '₩400,000');
+  await press('month-previous', 'month-previous');
+  await shows('budget-left', '₩300,000');
+});
+
+test('a budget of 0 or of nothing is refused, and a cleared one can be brought back', async () => {
+  const family = familyWithFoodBudget();
+  await openApp('budgets', family);
+  await pressText('Food');
+  await typeIn('budget-amount', '0');
+  await press('budget-save');
+  await findText('Enter an amount greater than 0.');
+  await typeIn('budget-amount', '');
+  await findText('Fill this in.');
+
+  await press('budget-clear');
+  await eventually(() => expect([family.budgetIn(-1), family.budgetIn(0)]).toEqual([300000n, undefined]));
+  await press('toast-action');
+  await shows('budget-left', '₩300,000');
+});
+
+test('a new category needs a name of its own', async () => {
+  const family = createFamily();
+  await openApp('categories', family);
+  await press('category-add', 'category-save');
+  await findText('Use 1 to 40 characters.');
+  await typeIn('category-name', ' food ');
+  await press('category-save');
+  await findText('A category already has this name.');
+  await typeIn('category-name', ' Pets ');
+  await press('category-save');
+  await eventually(() =>
+    expect(family.ledger.rows('category').at(-1)).toMatchObject({ name: 'Pets', kind: 'expense' }),
+  );
+});
+
+test('a default category stays translated until it is renamed', async () => {
+  const family = createFamily();
+  const { id } = family.category('food');
+  const stored = () => family.ledger.rows('category').find((category) => category.id === id);
+  await openApp('categories', family);
+  await pressText('Food');
+  await press('icon-paw', 'category-save');
+  await eventually(() => expect(stored()).toMatchObject({ icon: 'paw', translation_key: 'food' }));
+
+  await pressText('Food');
+  await typeIn('category-name', 'Eating out');
+  await press('category-save');
+  await eventually(() => expect(stored()).toMatchObject({ name: 'Eating out', translation_key: null }));
+});
+
+test('archiving a category ends its budget from this month, one already set for later included', async () => {
+  const family = familyWithFoodBudget();
+  family.setBudget(2, '500000');
+  await openApp('categories', family);
+  await pressText('Food');
+  await press('category-archive', 'dialog-confirm');
+  await eventually(() => expect([-1, 0, 2].map(family.budgetIn)).toEqual([300000n, undefined, undefined]));
+  expect(family.category('food').archived).toBe(true);
+
+  await pressText('Food');
+  expect(await find('category-archive')).toHaveTextContent('Restore');
+});

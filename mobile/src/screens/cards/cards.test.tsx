@@ -1,0 +1,63 @@
+import { purchaseRows } from '@family-ledger/core';
+import { screen, within } from '@testing-library/react-native';
+
+import { createFamily } from '../../../test/family';
+import { eventually, find, findText, press, shows, typeIn } from '../../../test/gestures';
+import { openApp } from '../../../test/open-app';
+
+test('a new card needs a name and a billing day, and without a goal shows no bar', async () => {
+  const family = createFamily();
+  await openApp('cards', family, family.partner);
+  await press('card-add', 'card-save');
+  await eventually(() => expect(screen.getAllByRole('alert')).toHaveLength(2));
+
+  await typeIn('card-name', ' Blue ');
+  await press('card-billing-day', 'number-31', 'card-save');
+  await shows('card-goal', 'No goal');
+  expect(screen.queryByLabelText('Goal for each cycle')).toBeNull();
+  const card = { name: 'Blue', billing_day: 31, goal: '0', owner_id: family.partner.id };
+  await eventually(() => expect(family.ledger.rows('card')).toMatchObject([card]));
+});
+
+test('progress stops at 999%', async () => {
+  const family = createFamily();
+  const card = family.put('card', { name: 'Blue', billing_day: 15, goal: '1000' });
+  family.putEntry({ amount: '50000', card_id: card.id });
+  await openApp('cards', family);
+  await shows('card-goal', '999% of ₩1,000');
+});
+
+test("a cycle counts one share of a purchase, and opens the purchase's whole schedule", async () => {
+  const family = createFamily();
+  const card = family.put('card', { name: 'Blue', billing_day: 30 });
+  const entry = family.buildEntry({ amount: '100000', card_id: card.id, occurred_on: '2026-01-31' });
+  family.ledger.put(...purchaseRows(entry, 3, entry.updated_at));
+  await openApp(`cards/${card.id}?cycle=2026-02`, family);
+  await shows('card-spent', '₩33,334');
+  await press('cycle-next');
+  await shows('installment-row', /Month 2 of 3/);
+
+  await press('installment-row');
+  await shows('schedule-total', '₩100,000');
+  const amounts = screen.getAllByTestId('schedule-share').map((share) => within(share).getByText(/₩/).props.children);
+  expect(amounts).toEqual(['₩33,334', '₩33,333', '₩33,333']);
+});
+
+test("a member sees another's card, and cannot edit it", async () => {
+  const family = createFamily();
+  const card = family.put('card', { name: 'Blue', billing_day: 15 });
+  await openApp(`cards/${card.id}`, family, family.partner);
+  await findText("Only its own member or the household's owner can change this.");
+  await find('card-spent');
+  expect(screen.queryByTestId('card-edit')).toBeNull();
+});
+
+test("the owner archives a member's card, which stays that member's", async () => {
+  const family = createFamily();
+  const card = family.put('card', { name: 'Blue', billing_day: 15, owner_id: family.partner.id });
+  await openApp(`cards/${card.id}`, family);
+  await press('card-edit', 'card-archive', 'dialog-confirm');
+  await eventually(() =>
+    expect(family.ledger.rows('card')).toMatchObject([{ archived: true, owner_id: family.partner.id }]),
+  );
+});
