@@ -46,7 +46,11 @@ function useDetails({ entry, months, trip }: EntryDraft): Record<PillName, Detai
   const { occurred_on: day, trip_segment: segment, note } = entry;
   return {
     date: { field: t('common.date'), value: format.relativeDate(day), set: day !== today },
-    card: { field: t('common.card'), value: card?.name, icon: 'card-outline', set: card !== undefined },
+    // Abroad, paying in cash is a choice that changes the rate, so it is spelled out.
+    card:
+      trip && !card
+        ? { field: t('common.card'), value: t('kit.noCard'), icon: 'cash-outline', set: false }
+        : { field: t('common.card'), value: card?.name, icon: 'card-outline', set: card !== undefined },
     months: card !== undefined &&
       entry.type === 'expense' && {
         field: t('entry.installments.title'),

@@ -25,7 +25,7 @@ interface EntryRowProps {
   dated?: boolean;
   /** The entry is a whole purchase, not one of its shares. */
   whole?: boolean;
-  /** In place of the time. */
+  /** In place of the time and the upcoming mark. */
   detail?: string;
   /** In place of the home amount. */
   subAmount?: string;
@@ -72,7 +72,7 @@ function useRowText({ entry, dated, whole, detail, subAmount }: EntryRowProps) {
     disc: type === 'transfer' ? TRANSFER_DISC : category,
     title: entry.note || kind,
     facts: [when, months ?? (total && `${number}/${total}`)].filter(Boolean).join(' · '),
-    upcoming,
+    upcoming: detail === undefined && upcoming,
     under: subAmount ?? (pending || (converted && approximate ? `≈ ${converted}` : converted)),
     label: spoken.filter(Boolean).join(', '),
   };
@@ -105,7 +105,7 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps) {
         </Text>
         <View className="flex-row items-center gap-1.5">
           <Avatar member={member} size={18} />
-          <Text size="caption" tone="muted" numberOfLines={1} className="shrink">
+          <Text size="caption" tone="muted" className="shrink">
             {facts}
           </Text>
           {entry.recurring_id !== null && <Icon name="repeat" size={14} tone="muted" />}

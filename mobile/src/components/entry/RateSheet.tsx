@@ -85,7 +85,7 @@ export function RateSheet({ draft, onClose }: { draft: EntryDraft; onClose: () =
       />
       {isRateFigure(entry.amount) && (
         <TextField
-          label={t('entry.rate.homeAmount', { amount: format.money(entry.amount, currency) })}
+          label={t('entry.rate.homeAmount', { currency: home })}
           testID="rate-home-amount"
           {...fieldProps('home', home_amount && format.amount(home_amount, home))}
         />

@@ -19,7 +19,7 @@ export function useDeletePurchase() {
     });
     return choose({
       title: t('entry.remove.title'),
-      message: t('entry.remove.message', { future, total: shares.length }),
+      message: t('entry.remove.left', { count: future, total: shares.length }),
       options: future > 0 ? [option('all'), option('future')] : [option('all')],
     });
   }

@@ -19,7 +19,7 @@ interface StatProps {
 
 function Stat({ label, alone, ...money }: StatProps) {
   return (
-    <View accessible className="gap-0.5">
+    <View accessible className="min-w-[30%] gap-0.5">
       <Text size="caption" tone="muted">
         {label}
       </Text>
@@ -43,18 +43,23 @@ export function LedgerTotals({ entries, filter: { type, pending }, onPending }: 
   if (type === 'transfer') return null;
   return (
     <Card className="py-3">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2">
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
         {type ? (
           <>
             <Stat alone label={t(`common.${type}`)} amount={flow[type].amount} testID={`ledger-${type}`} />
-            <Text size="support" tone="muted">
+            <Text size="support" tone="muted" className="grow text-right">
               {t('ledger.count', { count: entries.length, number: format.number(entries.length) })}
             </Text>
           </>
         ) : (
           <>
             <Stat label={t('common.expense')} amount={flow.expense.amount} testID="ledger-expense" />
-            <Stat label={t('common.income')} amount={flow.income.amount} tone="good" testID="ledger-income" />
+            <Stat
+              label={t('common.income')}
+              amount={flow.income.amount}
+              tone={flow.income.amount > 0n ? 'good' : 'ink'}
+              testID="ledger-income"
+            />
             <Stat signed label={t('ledger.net')} amount={flow.net.amount} testID="ledger-net" />
           </>
         )}
