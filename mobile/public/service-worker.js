@@ -1,5 +1,5 @@
 // Lets the web build start with no connection, as a phone does. The build puts BUILD, its version and files, above.
-/* global BUILD, caches, fetch, self, setTimeout, URL */
+/* global BUILD */
 
 const PAGE = '/index.html';
 /** How long a launch waits for the server's page before it takes the kept one. */

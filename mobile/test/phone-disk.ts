@@ -25,9 +25,9 @@ export class PhoneDisk {
   /** Starts a new run. Once that is killed, everything it tries throws, and its open transaction is rolled back. */
   attach(): { db: Database; storage: KeyValueStorage; step(): void } {
     this.kill();
-    const run = (this.run = { alive: true });
+    this.run = { alive: true };
     this.writesLeft = Infinity;
-    const { items, db } = this;
+    const { items, db, run } = this;
     const step = (writes = 1) => {
       if (run.alive && (this.writesLeft -= writes) < 0) run.alive = false;
       if (!run.alive) throw new Killed();
@@ -60,7 +60,7 @@ export class PhoneDisk {
       },
     };
     const database: Database = {
-      getFirstAsync: reading(db.getFirstAsync),
+      getFirstAsync: async (sql, params) => (step(0), db.getFirstAsync(sql, params)),
       execAsync: async (sql) => (writeTo('database'), db.execAsync(sql)),
       runAsync: async (sql, params) => (writeTo('database'), db.runAsync(sql, params)),
       withTransactionAsync: (task) => db.withTransactionAsync(() => task().then(() => step())),

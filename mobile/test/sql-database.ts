@@ -1,5 +1,5 @@
 import initSqlJs from 'sql.js';
-import type { Database } from '../src/services/ledger/database';
+import type { Database, SqlValue } from '../src/services/ledger/database';
 
 const sqlite = initSqlJs();
 
@@ -11,10 +11,10 @@ export async function openSqlDatabase(
   return {
     execAsync: async (sql) => void db.exec(sql),
     runAsync: async (sql, params) => db.run(sql, params),
-    async getFirstAsync(sql, params) {
+    async getFirstAsync<Row>(sql: string, params: SqlValue[]) {
       const statement = db.prepare(sql, params);
       try {
-        return statement.step() ? statement.getAsObject() : null;
+        return statement.step() ? (statement.getAsObject() as Row) : null;
       } finally {
         statement.free();
       }

@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { type ChangeResult, type EntityRow, RateBook, Refusal } from '@family-ledger/core';
 import type { Backend, Client } from '../../../e2e/support';
 import { createHttp, type Send, sendThrough } from '../../src/services/api/http';
@@ -127,19 +128,30 @@ export class Simulation {
 
   private async edit(device: Device): Promise<void> {
     const { phone, undo } = device;
-    const { writer, view } = phone.ledger;
-    const earlier = new Set(phone.status.unsent);
-    let seen = '';
+    const { writer, view, outbox } = phone.ledger;
     device.undo = undefined;
-    if (undo && this.dice.chance(10)) await undo();
-    else {
+    this.noteRefusals(phone);
+    const lost = phone.status.refused.at(-1);
+    if (undo && this.dice.chance(10)) await this.saving(phone, undo);
+    else if (lost?.refusal === 'newer_edit' && this.dice.chance(15)) {
+      await this.saving(phone, () => writer.save([lost.change.rows]));
+      await outbox.dismiss(lost);
+    } else {
       const rows = await randomEdit(phone, this.dice, ++this.edits);
-      seen = newestStamp((await view.find(rows)).values());
-      device.undo = await writer.save([rows]);
+      // The phone may sync while the form is open.
+      if (!device.busy && this.dice.chance(15)) await this.round(device);
+      const seen = newestStamp([...(await view.find(rows)).values()].filter(({ row }) => row.id === rows[0].row.id));
+      device.undo = await this.saving(phone, () => writer.save([rows]), seen);
     }
+  }
+
+  private async saving<Result>(phone: TestPhone, save: () => Promise<Result>, seen = ''): Promise<Result> {
+    const earlier = new Set(phone.status.unsent);
+    const result = await save();
     const saved = phone.status.unsent.filter((item) => !earlier.has(item));
     for (const { change } of saved) this.witness.saved.set(change.change_id, { seen });
     this.count('saved changes');
+    return result;
   }
 
   private async round(device: Device): Promise<void> {
@@ -161,7 +173,8 @@ export class Simulation {
       Object.assign(phone.disk, { full: null, writesLeft: Infinity });
       phone.skew = 0;
     }
-    for (let active = true; active;) {
+    for (let active = true, laps = 0; active; laps++) {
+      assert.ok(laps < 20, 'The phones never come to rest');
       active = false;
       for (const device of this.devices) {
         await this.revive(device);

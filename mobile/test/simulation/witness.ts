@@ -37,7 +37,9 @@ export class Witness {
     changes.forEach((change, index) => {
       const { status, code, rows } = results[index];
       const subject = subjectOf(change.rows[0]);
-      if (change.if_absent || this.applied.has(change.change_id)) return;
+      const repeated = this.applied.has(change.change_id);
+      if (repeated && status !== 200) this.faults.push('A change that had been applied was judged again');
+      if (change.if_absent || repeated) return;
       const stamp = newestStamp(rows.filter((item) => subjectOf(item) === subject));
       if (status === 200) return this.apply(change, subject, stamp);
       if (status === 422 && code !== 'unknown_reference') this.faults.push(`A valid edit was refused as ${code}`);

@@ -41,7 +41,8 @@ test('its sync goes on from its cursor, and sends the unsent change alone', asyn
   const requests = [];
   const phone = await oldPhone(async (request) => {
     requests.push(request);
-    return { changes: [], results: [], epoch: 'first', server_time: new Date().toISOString() };
+    const results = request.data?.changes.map(({ change_id }) => ({ change_id, status: 200 }));
+    return { changes: [], results, epoch: 'first', server_time: new Date().toISOString() };
   });
   const { since } = phone.ledger.view.position;
   await phone.ledger.engine.round();

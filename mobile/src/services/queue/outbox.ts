@@ -32,15 +32,14 @@ export class Outbox {
     return this.update(() => this.queue.add(changes, savedAt));
   }
 
+  /** `results` are in the order of `sent`. */
   record(sent: QueuedChange[], results: ChangeResult[]): Promise<void> {
-    const resultOf = new Map(results.map((result) => [result.change_id, result]));
     return this.update(async () => {
-      for (const item of sent) {
-        const result = resultOf.get(item.change.change_id);
-        if (!result) continue;
+      for (const [index, item] of sent.entries()) {
+        const result = results[index];
         // No one typed a generated change, so there is no one to tell.
-        if (result.status === 200 || item.change.if_absent) this.accepted.add(item.key);
-        else await this.queue.refuse(item, result.code ?? 'invalid_value');
+        if (result?.status === 200 || item.change.if_absent) this.accepted.add(item.key);
+        else await this.queue.refuse(item, result?.code ?? 'invalid_value');
       }
     });
   }

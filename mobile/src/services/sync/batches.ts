@@ -1,4 +1,4 @@
-import type { Change, ChangeResult, ErrorCode } from '@family-ledger/core';
+import { type Change, type ChangeResult, type ErrorCode, Refusal } from '@family-ledger/core';
 import { errorCode, isAnswer, RequestError } from '../api/request-error';
 import type { SyncRoutes } from '../api/routes';
 
@@ -33,7 +33,11 @@ function refusalOf(error: unknown): Pick<ChangeResult, 'status' | 'code'> | null
 /** When a whole request is turned down for its content, halves it until the change at fault is refused alone. */
 export async function pushBatch(api: SyncRoutes, changes: Change[]): Promise<ChangeResult[]> {
   try {
-    return await api.push(changes);
+    const results = await api.push(changes);
+    // Otherwise the unanswered ones would be sent again at once, without end.
+    if (changes.some(({ change_id }, index) => results[index]?.change_id !== change_id))
+      throw new Refusal('unavailable');
+    return results;
   } catch (error) {
     const refusal = refusalOf(error);
     if (!refusal) throw error;

@@ -1,0 +1,14 @@
+import { expect, type Page } from '@playwright/test';
+import { keyIn } from './entry-form';
+
+/** Opens the entry form from Home or the Ledger, and keys in an amount. */
+export async function keyInExpense(page: Page, amount: string): Promise<void> {
+  await page.getByTestId(/^(home|ledger)-add$/).click();
+  await keyIn(page, amount);
+}
+
+export async function addExpense(page: Page, amount: string): Promise<void> {
+  await keyInExpense(page, amount);
+  await page.getByTestId('entry-save').click();
+  await expect(page.getByTestId('entry-save')).toBeHidden();
+}
