@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
@@ -61,7 +61,10 @@ export function SelectField({ value, placeholder, leading, onPress, testID, ...f
       <Touchable
         aria-label={[field.label, value ?? placeholder].filter(Boolean).join(', ')}
         testID={testID}
-        onPress={onPress}
+        onPress={() => {
+          Keyboard.dismiss();
+          onPress();
+        }}
         className={inputBox(field.error)}
       >
         {leading}
