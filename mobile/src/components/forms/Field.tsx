@@ -68,7 +68,7 @@ export function SelectField({ value, placeholder, leading, onPress, testID, ...f
         className={inputBox(field.error)}
       >
         {leading}
-        <Text tone={value ? 'ink' : 'muted'} className="flex-1 py-2">
+        <Text tone={value ? 'ink' : 'muted'} className="min-w-0 flex-1 py-2">
           {value ?? placeholder}
         </Text>
         <Icon name="chevron-down" size={18} tone="muted" />
