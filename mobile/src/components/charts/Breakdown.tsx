@@ -1,8 +1,9 @@
-import type { Currency, Minor, Total } from '@family-ledger/core';
+import type { Currency, Minor, Tone, Total } from '@family-ledger/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useFormat } from '../../i18n';
+import { TONE_COLORS, useColors } from '../../theme';
 import { Money } from '../base/Money';
 import { Text, type TextTone } from '../base/Text';
 import { Touchable } from '../controls/Touchable';
@@ -15,6 +16,8 @@ export interface BreakdownRow {
   label: string;
   total: Total;
   leading?: ReactNode;
+  /** Of the bar, to match a disc or an avatar. */
+  color?: Tone;
   /** A line under the bar. */
   detail?: string;
   detailTone?: TextTone;
@@ -25,8 +28,9 @@ export interface BreakdownRow {
 
 function Row({ row, share, currency }: { row: BreakdownRow; share: number; currency: Currency }) {
   const format = useFormat();
+  const colors = useColors();
   const spoken = useSpokenTotal(currency);
-  const { label, total, leading, detail, detailTone = 'muted', onPress, testID } = row;
+  const { label, total, leading, color, detail, detailTone = 'muted', onPress, testID } = row;
   const percent = total.amount > 0n ? format.percent(Math.round(share)) : '';
   const Frame = onPress ? Touchable : View;
   return (
@@ -47,7 +51,10 @@ function Row({ row, share, currency }: { row: BreakdownRow; share: number; curre
         </View>
         <View className="min-h-4 flex-row items-center gap-1">
           <View className="h-1 flex-1 rounded-full bg-line">
-            <View className="h-1 rounded-full bg-accent" style={{ width: `${share}%` }} />
+            <View
+              className="h-1 rounded-full"
+              style={{ width: `${share}%`, backgroundColor: color ? TONE_COLORS[color] : colors.accent }}
+            />
           </View>
           <Text tabular size="caption" tone="muted" className="min-w-9 text-right">
             {percent}

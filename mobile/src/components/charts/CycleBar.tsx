@@ -22,7 +22,7 @@ export function CycleBar({ spend: { card, cycle, spent, goal, progress }, curren
   const format = useFormat();
   const spoken = useSpokenTotal(currency);
   const over = progress?.state === 'over';
-  const facts = { name: card.name, spent: spoken(spent), date: format.date(cycle.to) };
+  const facts = { name: card.name, spent: spoken(spent), date: format.monthDay(cycle.to) };
   const percent = progress && format.percent(progress.percent);
   const Frame = onPress ? Touchable : View;
   return (

@@ -23,7 +23,7 @@ export function Sparkline({ values, tone, tall }: { values: readonly Minor[]; to
   return (
     <View aria-hidden className={tall ? 'h-14' : '-mx-1 h-5'}>
       <Svg {...STRETCHED}>
-        <Path {...STROKE} d={lineThrough(values, 10).path} stroke={colors[tone]} strokeWidth={2} />
+        <Path {...STROKE} d={lineThrough(values, tall ? 6 : 18).path} stroke={colors[tone]} strokeWidth={2} />
       </Svg>
     </View>
   );

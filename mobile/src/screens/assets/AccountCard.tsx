@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, Card, Divider, Figure, Money, Text } from '../../components';
+import { Avatar, Card, Divider, Figure, Text } from '../../components';
 import { Sparkline } from '../../components/charts';
 import { UnsentMark } from '../../components/sync';
 import { useHomeCurrency, useMembersById, useNetWorth, useRates, useToday } from '../../hooks';
@@ -19,7 +19,7 @@ function Standing({ holding, values }: { holding: Holding; values: Minor[] }) {
   const { account, snapshot, value } = holding;
   const owner = useMembersById().get(account.owner_id);
   const age = useBalanceAge(holding, today);
-  const converted = useHomeValue(holding);
+  const converted = useHomeValue(holding, Infinity);
   const rate = useRates().book.rateOn(today, account.currency, home);
   const balance = snapshot?.balance ?? '0';
   const kind = t(`assets.kinds.${account.kind}`);
@@ -29,13 +29,9 @@ function Standing({ holding, values }: { holding: Holding; values: Minor[] }) {
         <Text size="support" tone="muted">
           {account.archived ? `${kind} · ${t('common.archived')}` : kind}
         </Text>
-        <Money
-          size="hero"
-          amount={balance}
-          currency={account.currency}
-          tone={balance.startsWith('-') ? 'danger' : 'ink'}
-          testID="account-balance"
-        />
+        <Figure size="hero" tone={balance.startsWith('-') ? 'danger' : 'ink'} testID="account-balance">
+          {format.money(balance, account.currency)}
+        </Figure>
         {converted && (
           <Figure size="title" share={1} tone={value === null ? 'nearText' : 'accentText'} testID="account-home-value">
             {converted}

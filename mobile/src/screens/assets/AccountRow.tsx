@@ -42,12 +42,17 @@ export function AccountRow({ holding, day }: { holding: Holding; day: Day }) {
             tone={!snapshot ? 'muted' : balance.startsWith('-') ? 'danger' : 'ink'}
           />
         </View>
-        <View className="flex-row items-center gap-1.5">
-          <Avatar member={owner} size={18} />
-          {age.stale && <Icon name="alert-circle-outline" size={13} tone="nearText" />}
-          <Text size="caption" tone={age.stale ? 'nearText' : 'muted'} className="flex-1">
-            {facts}
-          </Text>
+        <View className="flex-row flex-wrap items-center justify-end gap-x-2">
+          <View className="max-w-full grow flex-row items-center gap-1">
+            <Avatar member={owner} size={18} />
+            <Text size="caption" tone="muted" numberOfLines={1} className="ml-0.5 min-w-4 max-w-20 shrink-[100]">
+              {format.memberName(owner)}
+            </Text>
+            <Text size="caption" tone={age.stale ? 'nearText' : 'muted'} className="shrink">
+              {`· ${facts}`}
+            </Text>
+            {age.stale && <Icon name="alert-circle-outline" size={13} tone="nearText" />}
+          </View>
           {converted && (
             <Figure bold={false} size="caption" share={0.45} tone={value === null ? 'nearText' : 'muted'}>
               {converted}

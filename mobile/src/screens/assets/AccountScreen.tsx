@@ -1,10 +1,11 @@
-import { type AssetAccount, type AssetSnapshot, historiesOf, mayEdit } from '@family-ledger/core';
+import { type AssetAccount, type AssetSnapshot, historiesOf } from '@family-ledger/core';
 import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, GoneScreen, Header, IconButton, Screen, Text } from '../../components';
-import { useHousehold, useMe, useRowsById, useSnapshots } from '../../hooks';
+import { useRowsById, useSnapshots } from '../../hooks';
+import { useMayEdit } from '../../hooks/keeper';
 import type { RootRoutes } from '../../navigation/routes';
 import { AccountCard } from './AccountCard';
 import { ArchiveControls } from './ArchiveControls';
@@ -16,7 +17,7 @@ function AccountDetail({ account }: { account: AssetAccount }) {
   const navigation = useNavigation();
   const snapshots = useSnapshots();
   const history = useMemo(() => historiesOf(snapshots).get(account.id) ?? [], [snapshots, account.id]);
-  const keeps = mayEdit({ entity: 'asset_account', row: account }, useMe().id, useHousehold());
+  const keeps = useMayEdit()({ entity: 'asset_account', row: account });
   const [sheet, setSheet] = useState<{ snapshot?: AssetSnapshot } | null>(null);
   const edit = (
     <IconButton

@@ -19,7 +19,7 @@ export function MonthFigures({ line, chosen, onChoose, spoken }: MonthFiguresPro
   const format = useFormat();
   const home = useHomeCurrency();
   return (
-    <View role="radiogroup" aria-label={t('assets.byMonth')} className="-mx-2.5 mt-2 flex-row flex-wrap">
+    <View role="radiogroup" aria-label={t('assets.byMonth')} className="-mx-2.5 flex-row flex-wrap">
       {line.map((point) => {
         const selected = point.month === chosen;
         return (
@@ -37,7 +37,7 @@ export function MonthFigures({ line, chosen, onChoose, spoken }: MonthFiguresPro
               </Text>
               {point.pending > 0 && <Icon name="time-outline" size={11} tone="nearText" />}
             </View>
-            <Figure size="caption" share={0.175} testID={`assets-month-${point.month}`}>
+            <Figure size="caption" share={0.17} testID={`assets-month-${point.month}`}>
               {`${point.approximate ? '≈' : ''}${format.shortAmount(point.amount, home)}`}
             </Figure>
           </Touchable>

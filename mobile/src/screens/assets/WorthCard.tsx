@@ -2,7 +2,7 @@ import { type Month, monthOf, valuationDay } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Money, Text } from '../../components';
+import { Card, Divider, Figure, Text } from '../../components';
 import { changeTone, useWorthChange } from '../../components/assets';
 import { MonthLine, useSpokenTotal } from '../../components/charts';
 import { NeedsRateMark } from '../../components/sync';
@@ -30,18 +30,14 @@ export function WorthCard({ title, line, point, onChoose }: WorthCardProps) {
   const reading = (each: WorthPoint) =>
     [format.month(each.month), spoken(each), each.approximate && t('common.approximate')].filter(Boolean).join(', ');
   return (
-    <Card hero className="pb-2">
+    <Card hero className="pb-1.5">
       <View accessible className="items-center pb-2">
         <Text size="support" tone="muted" className="text-center">
           {past ? t('assets.worthOn', { title, date: format.date(valuationDay(point.month, today)) }) : title}
         </Text>
-        <Money
-          size="hero"
-          amount={point.amount}
-          currency={home}
-          tone={point.amount < 0n ? 'danger' : 'ink'}
-          testID="assets-total"
-        />
+        <Figure size="hero" tone={point.amount < 0n ? 'danger' : 'ink'} testID="assets-total">
+          {format.money(point.amount, home)}
+        </Figure>
         <Text size="support" tone={changeTone(point.change)} testID="assets-change" className="text-center">
           {changeOf(point)}
         </Text>
@@ -54,6 +50,7 @@ export function WorthCard({ title, line, point, onChoose }: WorthCardProps) {
         reading={reading(point)}
         testID="assets-chart"
       />
+      <Divider className="mb-1.5 mt-2.5" />
       <MonthFigures line={line} chosen={point.month} onChoose={onChoose} spoken={reading} />
       <NeedsRateMark count={point.pending} className="justify-center py-1" />
       {point.approximate && (

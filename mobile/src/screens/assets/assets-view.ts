@@ -3,11 +3,11 @@ import {
   ASSET_KINDS,
   type AssetAccount,
   type AssetKind,
-  firstDay,
-  isDay,
   type Month,
   monthsBetween,
 } from '@family-ledger/core';
+
+import { monthParam } from '../../navigation/params';
 
 export interface AssetsView {
   /** The kinds that have an account. */
@@ -25,7 +25,8 @@ export function viewFor(
   thisMonth: Month,
 ): AssetsView {
   const kinds = ASSET_KINDS.filter((kind) => accounts.some((account) => account.kind === kind));
-  const month = link.month && isDay(firstDay(link.month)) && link.month < thisMonth ? link.month : thisMonth;
+  const linked = monthParam(link.month) ?? thisMonth;
+  const month = linked < thisMonth ? linked : thisMonth;
   return {
     kinds,
     kind: kinds.length > 1 ? kinds.find((kind) => kind === link.kind) : undefined,

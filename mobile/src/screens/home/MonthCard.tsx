@@ -58,7 +58,7 @@ export function MonthCard({ overview, onThisMonth }: { overview: Overview; onThi
           { amount: travel.amount, color: colors.travel },
         ]}
       />
-      <View className="flex-row">
+      <View className="mt-0.5 flex-row">
         <MonthFigure
           label={t('home.everyday')}
           dot={colors.accent}

@@ -37,7 +37,7 @@ function Difference({ comparison, overview }: { comparison: Comparison; overview
   const tone = ({ less: 'good', more: 'nearText', same: 'muted' } as const)[direction];
   const sentence = t(`home.compared.${partial ? 'byDay' : 'byMonth'}.${direction}`, {
     amount: format.money(abs(difference), overview.home),
-    when: partial ? format.date(until) : format.monthName(monthOf(until)),
+    when: partial ? format.monthDay(until) : format.monthName(monthOf(until)),
   });
   return (
     <>

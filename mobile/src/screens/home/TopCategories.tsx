@@ -26,6 +26,7 @@ export function TopCategories({ overview: { month, home, summary, budget } }: { 
         key: category_id,
         label: format.categoryName(category),
         leading: <CategoryDisc category={category} size={36} />,
+        color: category?.color ?? 'gray',
         total,
         detail: state === 'ok' ? undefined : t(`home.categories.${state}`, { amount }),
         detailTone: state === 'over' ? 'danger' : 'nearText',

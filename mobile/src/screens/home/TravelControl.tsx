@@ -48,9 +48,9 @@ function Control({ status, trip, total, segment }: ControlProps) {
           <Text bold>{title}</Text>
           {total && <Money amount={total.amount} currency={home} share={0.36} testID="home-trip-total" />}
         </View>
-        <View className="min-h-[18px] flex-row flex-wrap gap-x-1">
+        <View className="min-h-[18px] flex-row gap-x-1">
           {trip && (
-            <Text size="support" tone="muted" numberOfLines={1} className="max-w-full">
+            <Text size="support" tone="muted" numberOfLines={1} className="min-w-8 shrink-[100]">
               {trip.name}
             </Text>
           )}

@@ -20,6 +20,7 @@ export function WhoSpent({ overview: { month, home, summary } }: { overview: Ove
     key: id,
     label: format.memberName(byId.get(id)),
     leading: <Avatar member={byId.get(id)} size={36} />,
+    color: byId.get(id)?.color,
     total,
     testID: `home-member-${id}`,
     onPress: () => open.ledger({ month, type: 'expense', member_id: id }),
