@@ -9,3 +9,25 @@ export function createSerial(): Serial {
     return result;
   };
 }
+
+/** Tasks that are waiting at the same time share one turn of `inTurn`, and run together. */
+export function sharingTurns(inTurn: Serial): Serial {
+  let next: { started: Promise<void>; results: Promise<unknown>[] } | undefined;
+  return (task) => {
+    const results = next?.results ?? [];
+    next ??= {
+      results,
+      started: new Promise((start, fail) => {
+        const turn = async () => {
+          next = undefined;
+          start();
+          await Promise.allSettled(results);
+        };
+        inTurn(turn).catch(fail);
+      }),
+    };
+    const result = next.started.then(task);
+    results.push(result);
+    return result;
+  };
+}

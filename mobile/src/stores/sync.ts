@@ -54,9 +54,6 @@ function run(ledger: OpenLedger): () => void {
     }),
     ledger.close,
   ];
-  // Home's two months are read while its code is still being drawn for the first time.
-  const month = monthOf(useTodayStore.getState().today);
-  for (const step of [0, -1]) void queryClient.prefetchQuery(entries.options({ month: addMonths(month, step) }));
   loop.start(() => void onRemoved(ledger));
   return () => stops.forEach((stop) => stop());
 }
@@ -72,9 +69,15 @@ async function open(): Promise<void> {
     const [db] = await Promise.all([phoneDatabase(), rates.load(), lastHousehold.write(owner)]);
     const device = { db, inTurn: inDatabaseTurn, storage: AsyncStorage, api, newId, now: () => Date.now() };
     const opened = await openLedger(owner, { ...device, rates: () => rates.state.getState().book });
+    const entries = new EntryCache(queryClient, opened.view);
+    // With its months at hand, Home is drawn once, figures and all.
+    const month = monthOf(useTodayStore.getState().today);
+    await Promise.all(
+      [-1, 0, 1].map((step) => queryClient.fetchQuery(entries.options({ month: addMonths(month, step) }))),
+    );
     const current = useSessionStore.getState();
     if (current.api !== api || current.householdId !== owner.householdId) return;
-    const ledger = { ...opened, api, rates, entries: new EntryCache(queryClient, opened.view) };
+    const ledger = { ...opened, api, rates, entries };
     stopLedger = run(ledger);
     useSyncStore.setState({ phase: 'open', ledger });
   } catch {

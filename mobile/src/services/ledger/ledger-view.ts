@@ -1,6 +1,6 @@
 import { type Change, type EntityRow, isLive, newestFirst, type RowKey, type Transaction } from '@family-ledger/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Serial } from '../serial';
+import { type Serial, sharingTurns } from '../serial';
 import { type EntryPatch, type EntryQuery, matcherOf } from './entry-query';
 import type { LedgerStore, Position } from './ledger-store';
 import { entriesIn, Overlay, spendingIds } from './overlay';
@@ -18,6 +18,8 @@ const asRows = (entries: Transaction[]) => entries.map((row): EntityRow => ({ en
  */
 export class LedgerView {
   readonly tables: StoreApi<Tables>;
+  /** Each read is several trips to SQLite's thread, and each trip may wait for a screen to be drawn. */
+  private readonly inReadingTurn: Serial;
   private readonly listeners = new Set<EntryListener>();
 
   private constructor(
@@ -26,6 +28,7 @@ export class LedgerView {
     private records: Map<string, EntityRow>,
     private queued: Overlay,
   ) {
+    this.inReadingTurn = sharingTurns(inTurn);
     this.tables = createStore(
       () => buildTables(SMALL_ENTITIES, [...records.values(), ...queued.rows.values()]) as Tables,
     );
@@ -47,7 +50,7 @@ export class LedgerView {
 
   /** Newest first. */
   readEntries(query: EntryQuery): Promise<Transaction[]> {
-    return this.inTurn(async () => {
+    return this.inReadingTurn(async () => {
       const stored = await this.store.readEntries({
         ...query,
         limit: query.limit && query.limit + this.queued.rows.size,
