@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from './support';
+
+const fullWidth = (text: string) => text.replace(/[!-~]/g, (sign) => String.fromCharCode(sign.charCodeAt(0) + 0xfee0));
+const newAddress = () => `${randomUUID()}@example.com`;
+
+test('a wrong address is kept with its error, and a full-width one is accepted', async ({ backend, openPhone }) => {
+  const { page } = await openPhone(backend);
+  const [field, email] = [page.getByTestId('sign-in-email'), newAddress()];
+  await field.fill('mina@');
+  await page.getByTestId('sign-in-send').click();
+  await expect(page.getByRole('alert')).toHaveText('Enter a valid email address.');
+  await expect(field).toHaveValue('mina@');
+
+  await field.fill(fullWidth(email.toUpperCase()));
+  await field.press('Enter');
+  await expect(page.getByTestId('sign-in-sent')).toHaveText(email);
+});
+
+test('opening a link spends nothing, continuing does, and it works once', async ({ backend, openPhone }) => {
+  const path = await backend.signInLink(newAddress());
+  const scanner = await openPhone(backend, { path });
+  await expect(scanner.page.getByText('Open the app')).toBeVisible();
+
+  const { page } = await openPhone(backend, { path });
+  await page.getByTestId('sign-in-continue').click();
+  await expect(page.getByText('Set up your household')).toBeVisible();
+  expect(page.url()).not.toContain('token');
+
+  await scanner.page.getByTestId('sign-in-continue').click();
+  await expect(scanner.page.getByText(/has expired or was already used/)).toBeVisible();
+  await scanner.page.getByText('Get a new link').click();
+  await expect(scanner.page.getByTestId('sign-in-email')).toBeVisible();
+});
+
+test('a link opened in a tab that is already on Sign in leads a member to Home', async ({ backend, openPhone }) => {
+  const owner = await backend.owner();
+  const phone = await openPhone(backend, { path: '/sign-in' });
+  const { page } = phone;
+  await expect(page.getByTestId('sign-in-email')).toBeVisible();
+  await page.goto(await backend.signInLink(owner.email));
+
+  await phone.setOffline(true);
+  await page.getByTestId('sign-in-continue').click();
+  await expect(page.getByRole('alert')).toContainText('needs a connection');
+  await phone.setOffline(false);
+  await page.getByTestId('sign-in-continue').click();
+  await expect(page.getByTestId('home-expense')).toHaveText('₩0');
+});
+
+test("another user's link says that it replaces the session, and shows none of the first ledger", async ({
+  backend,
+  openPhone,
+}) => {
+  const [first, second] = [await backend.owner(), await backend.owner()];
+  await first.spend({ amount: '12000' });
+  const { page } = await openPhone(first);
+  await expect(page.getByTestId('home-expense')).toHaveText('₩12,000');
+
+  await page.goto(await backend.signInLink(second.email));
+  await expect(page.getByText(/already signed in here/)).toBeVisible();
+  await page.getByTestId('sign-in-continue').click();
+  await expect(page.getByTestId('home-expense')).toHaveText('₩0');
+});
+
+test("Onboarding suggests the region's currency, and takes a code in any width", async ({ backend, openPhone }) => {
+  const [owner, newcomer] = [await backend.owner(), await backend.signIn()];
+  const { invite_code } = await owner.household();
+  const { page } = await openPhone(newcomer, { locale: 'en-SG' });
+  await expect(page.getByTestId('onboarding-currency')).toContainText('SGD');
+  await page.getByLabel('Display name').fill('Jun');
+
+  await page.getByText('Join with code').click();
+  await page.getByTestId('onboarding-code').fill('222222');
+  await page.getByTestId('onboarding-submit').click();
+  await expect(page.getByRole('alert')).toContainText('No household has this code');
+
+  await page.getByTestId('onboarding-code').fill(fullWidth([...invite_code.toLowerCase()].join(' ')));
+  await page.getByTestId('onboarding-submit').click();
+  await expect(page.getByTestId('home-expense')).toBeVisible();
+  expect((await owner.rows('member')).map((member) => member.display_name)).toContain('Jun');
+});
