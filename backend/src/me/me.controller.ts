@@ -1,4 +1,4 @@
-import { Controller, Delete, Get, Header, HttpCode } from '@nestjs/common';
+import { Controller, Delete, Get, HttpCode } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import { type Caller, CurrentCaller } from '../auth/caller';
 import { MeService, type Profile } from './me.service';
@@ -8,7 +8,6 @@ export class MeController {
   constructor(private readonly me: MeService) {}
 
   @Get()
-  @Header('Cache-Control', 'no-store')
   @ApiOperation({ summary: "The caller's id, address and household" })
   profile(@CurrentCaller() caller: Caller): Promise<Profile> {
     return this.me.profile(caller);

@@ -1,5 +1,5 @@
 import { type ChangeResult, isRecord, type SyncPage, type Transaction } from '@family-ledger/core';
-import { Body, Controller, Get, Header, HttpCode, Param, Post, Query } from '@nestjs/common';
+import { Body, Controller, Get, HttpCode, Param, Post, Query } from '@nestjs/common';
 import { ApiBody, ApiOperation } from '@nestjs/swagger';
 import { type Caller, CurrentCaller } from '../auth/caller';
 import { ApiError } from '../common/api-error';
@@ -15,7 +15,6 @@ export class SyncController {
   ) {}
 
   @Get('sync')
-  @Header('Cache-Control', 'no-store')
   @ApiOperation({ summary: "The household's rows that changed after a stamp, deleted ones included" })
   pull(@CurrentCaller() caller: Caller, @Query() query: SyncQueryDto): Promise<SyncPage> {
     return this.sync.pull(caller, query);
@@ -32,7 +31,6 @@ export class SyncController {
   }
 
   @Get('transactions/:id')
-  @Header('Cache-Control', 'no-store')
   @ApiOperation({ summary: "One entry of the caller's household" })
   entry(@CurrentCaller() caller: Caller, @Param('id') id: string): Promise<Transaction> {
     return this.sync.entry(caller, id);

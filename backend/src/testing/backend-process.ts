@@ -1,17 +1,9 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createServer } from 'node:net';
 import { join } from 'node:path';
+import { freePort } from '../common/testing/loopback';
 
 const MAIN = join(__dirname, '../../dist/main.js');
-
-async function freePort() {
-  const server = createServer();
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  const { port } = server.address();
-  await once(server.close(), 'close');
-  return port;
-}
 
 /** Runs `work` beside the built backend, in a process of its own, and kills that if `work` has not. */
 export async function withProcess(scratch, work) {

@@ -41,7 +41,7 @@ export class Scratch {
   }
 
   async drop() {
-    if (onPostgres) await administer(`drop database ${this.name} with (force)`);
+    if (onPostgres) await administer(`drop database if exists ${this.name} with (force)`);
     rmSync(this.folder, { recursive: true, force: true });
   }
 }
