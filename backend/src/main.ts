@@ -14,4 +14,7 @@ function fail(error: unknown): never {
 
 // Node's own report would print the error's message, which can hold query parameters.
 process.on('uncaughtException', fail);
-program.parseAsync().catch(fail);
+// The ledger goes on when whatever reads its output has gone away.
+for (const stream of [process.stdout, process.stderr]) stream.on('error', () => undefined);
+const args = process.argv.slice(2);
+program.parseAsync(args.length > 0 ? args : ['serve'], { from: 'user' }).catch(fail);

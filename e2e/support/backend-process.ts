@@ -109,8 +109,9 @@ export class BackendProcess {
     return file;
   }
 
-  async kill(signal: NodeJS.Signals = 'SIGKILL'): Promise<void> {
-    if (this.child?.kill(signal)) await once(this.child, 'close');
+  /** Gives the exit status, which is null when the signal itself ended the process. */
+  async kill(signal: NodeJS.Signals = 'SIGKILL'): Promise<number | null> {
+    return this.child?.kill(signal) ? (await once(this.child, 'close'))[0] : null;
   }
 
   async stop(): Promise<void> {

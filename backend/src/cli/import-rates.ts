@@ -1,21 +1,26 @@
-import { say } from '../common/terminal';
+import type { RateTable } from '@family-ledger/core';
+import { counted, say } from '../common/terminal';
 import type { Settings } from '../config/settings';
-import { DatabaseInUse } from '../database/database-in-use';
-import { handToServer } from '../rates/rates.inbox';
 import { RatesService } from '../rates/rates.service';
 import { readRateFile } from '../rates/read-rates';
-import { withBackend } from './with-backend';
+import { createApp } from '../server/create-app';
+import { hereOrByServer } from './errands';
 
 export async function importRates(settings: Settings, file: string): Promise<void> {
-  const tables = await readRateFile(file);
+  const rates = await readRateFile(file);
+  await hereOrByServer(settings, () => load(settings, rates), { rates });
+  const currencies = new Set(rates.flatMap((table) => Object.keys(table.rates))).size;
+  const [first, last] = [rates[0]?.asOf, rates.at(-1)?.asOf];
+  const days = first === last ? first : `${rates.length} days, ${first} to ${last}`;
+  say(`Loaded rates for ${counted(currencies, 'currency', 'currencies')} against the euro: ${days}.`);
+}
+
+/** Through the whole backend, so that pending amounts are filled in too. */
+async function load(settings: Settings, rates: RateTable[]): Promise<void> {
+  const app = await createApp(settings);
   try {
-    await withBackend(settings, (app) => app.get(RatesService).load(tables));
-  } catch (error) {
-    if (!(error instanceof DatabaseInUse)) throw error;
-    await handToServer(settings, tables);
+    await app.get(RatesService).load(rates);
+  } finally {
+    await app.close();
   }
-  const currencies = new Set(tables.flatMap((table) => Object.keys(table.rates))).size;
-  const [first, last] = [tables[0]?.asOf, tables.at(-1)?.asOf];
-  const days = first === last ? first : `${tables.length} days, ${first} to ${last}`;
-  say(`Loaded rates for ${currencies} ${currencies === 1 ? 'currency' : 'currencies'} against the euro: ${days}.`);
 }

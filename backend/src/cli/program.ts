@@ -19,7 +19,7 @@ export const program = new Command('family-ledger')
   .showHelpAfterError();
 
 program
-  .command('serve', { isDefault: true })
+  .command('serve')
   .description('serve the API and the web app (the default)')
   .action(async () => (await import('./serve.js')).serve(settings()));
 
@@ -38,9 +38,27 @@ program
   .argument('<file>')
   .action(async (file: string) => (await import('./import-rates.js')).importRates(settings(), file));
 
+program
+  .command('backup')
+  .description('write the whole database to a new, encrypted file')
+  .argument('<file>')
+  .action(async (file: string) => (await import('./upkeep.js')).backup(settings(), file));
+
+program
+  .command('restore')
+  .description('load a backup, with every server stopped')
+  .argument('<file>')
+  .option('--replace', 'delete what the database holds now')
+  .action(async (file: string, options) => (await import('./upkeep.js')).restore(settings(), file, options));
+
 const key = program.command('key').description('manage the master key');
 
 key
   .command('new')
   .description('print a fresh key, for LEDGER_KEY')
   .action(() => say(newMasterKey().toString('base64')));
+
+key
+  .command('rotate')
+  .description('change to the key in NEW_LEDGER_KEY, with every server stopped')
+  .action(async () => (await import('./upkeep.js')).rotateKey(settings(), process.env.NEW_LEDGER_KEY));

@@ -7,9 +7,9 @@ import { localUrl } from '../config/load-settings';
 import type { Settings } from '../config/settings';
 import { MailService } from '../mail/mail.service';
 import { RatesFeed } from '../rates/rates.feed';
-import { RatesInbox } from '../rates/rates.inbox';
 import { createApp } from '../server/create-app';
 import { checkPort, drain, listen } from '../server/listen';
+import { takeErrands } from './errands';
 
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
 
@@ -30,10 +30,11 @@ export async function serve(settings: Settings, prepare?: Preparation): Promise<
     if (stop.signal.aborted) return;
     await listen(app.getHttpServer(), settings);
     say([greeting(settings), ...lines].join('\n'));
-    startBackgroundWork(app);
+    checkMailAndRates(app);
+    const errands = takeErrands(app);
     await stopped;
     app.get(Log).info('stopping');
-    await drain(app.getHttpServer());
+    await Promise.all([drain(app.getHttpServer()), errands]);
   } finally {
     await app.close();
   }
@@ -45,8 +46,7 @@ function greeting({ host, port, publicUrl, keyFile }: Settings): string {
   return keyFile ? `${running}\nIts key is in ${keyFile}. Keep a copy: nothing can be read without it.` : running;
 }
 
-function startBackgroundWork(app: NestExpressApplication): void {
-  app.get(RatesInbox).start();
+function checkMailAndRates(app: NestExpressApplication): void {
   Promise.all([app.get(MailService).announce(), app.get(RatesFeed).start()]).catch((error: unknown) =>
     app.get(Log).failure('start-up check failed', error),
   );

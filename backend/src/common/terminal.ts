@@ -2,3 +2,5 @@
 export function say(line: string): void {
   process.stdout.write(`${line}\n`);
 }
+
+export const counted = (count: number, one: string, many: string): string => `${count} ${count === 1 ? one : many}`;

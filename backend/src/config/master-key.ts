@@ -1,5 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { existsSync, linkSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, linkSync, mkdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { OperatorError } from '../common/operator-error';
 
@@ -20,10 +20,23 @@ export function ensureKeyFile(file: string): Buffer {
   return parseMasterKey(readFileSync(file, 'utf8'), `The key file ${file}`);
 }
 
+/** Gives the path at which the old key is kept. */
+export function replaceKeyFile(file: string, key: Buffer): string {
+  const old = `${file}.before-${new Date().toISOString().replace(/[:.]/g, '-')}`;
+  linkSync(file, old);
+  renameSync(writeDraft(file, key), file);
+  return old;
+}
+
+function writeDraft(file: string, key: Buffer): string {
+  const draft = `${file}.${randomUUID()}`;
+  writeFileSync(draft, `${key.toString('base64')}\n`, { mode: 0o600, flush: true });
+  return draft;
+}
+
 function createKeyFile(file: string): void {
   mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
-  const draft = `${file}.${randomUUID()}`;
-  writeFileSync(draft, `${newMasterKey().toString('base64')}\n`, { mode: 0o600, flush: true });
+  const draft = writeDraft(file, newMasterKey());
   try {
     // Unlike a rename, a link never replaces a key that another process has just made.
     linkSync(draft, file);

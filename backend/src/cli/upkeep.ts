@@ -1,0 +1,44 @@
+import { existsSync } from 'node:fs';
+import { resolve } from 'node:path';
+import type { Contents } from '../backup/backed-up-tables';
+import { writeBackup } from '../backup/backup';
+import { restoreBackup } from '../backup/restore';
+import { rotateMasterKey } from '../backup/rotate-key';
+import { OperatorError } from '../common/operator-error';
+import { counted, say } from '../common/terminal';
+import { parseMasterKey, replaceKeyFile } from '../config/master-key';
+import type { Settings } from '../config/settings';
+import { hereOrByServer } from './errands';
+
+const describe = ({ households, entries }: Contents) =>
+  `${counted(households, 'household', 'households')} and ${counted(entries, 'entry', 'entries')}`;
+
+/** Opening a mistyped folder would make an empty database there, and the command would seem to have worked. */
+function requireDatabase({ databaseUrl, dataDir }: Settings): void {
+  if (databaseUrl || existsSync(dataDir)) return;
+  throw new OperatorError(`There is no database in ${dataDir}. Check DATA_DIR or DATABASE_URL.`);
+}
+
+export async function backup(settings: Settings, file: string): Promise<void> {
+  requireDatabase(settings);
+  const backupFile = resolve(file);
+  const contents = await hereOrByServer(settings, () => writeBackup(settings, backupFile), { backupFile });
+  say(`Backed up ${describe(contents)} to ${backupFile}. It opens only with the current master key.`);
+}
+
+export async function restore(settings: Settings, file: string, options: { replace?: boolean }): Promise<void> {
+  say(`Restored ${describe(await restoreBackup(settings, file, options))}.`);
+  say("Everyone must sign in again. Each household's owner then confirms its members in Settings.");
+}
+
+/** The operator supplies the new key, so no crash can leave the database under a key that nobody has. */
+export async function rotateKey(settings: Settings, newKeyText = ''): Promise<void> {
+  requireDatabase(settings);
+  const newKey = parseMasterKey(newKeyText, 'NEW_LEDGER_KEY');
+  if (newKey.equals(settings.masterKey)) throw new OperatorError('NEW_LEDGER_KEY is the key that is already in use.');
+  await rotateMasterKey(settings, newKey);
+  say('The database now opens only with the new key. Earlier backups still need the old one.');
+  const { keyFile } = settings;
+  if (keyFile) say(`The new key is in ${keyFile}, and the old one in ${replaceKeyFile(keyFile, newKey)}.`);
+  else say('Set LEDGER_KEY to the new key before you start the server.');
+}
