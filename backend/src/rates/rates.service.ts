@@ -2,6 +2,7 @@ import { RateBook, type RateTable } from '@family-ledger/core';
 import { Injectable, type OnApplicationBootstrap } from '@nestjs/common';
 import { eq, sql } from 'drizzle-orm';
 import { Settings } from '../config/settings';
+import type { Db } from '../database/connection';
 import { Database } from '../database/database';
 import { rateDays } from './rates.schema';
 import { STARTER_TABLE } from './starter-table';
@@ -11,6 +12,8 @@ const DAYS_PER_STATEMENT = 1000;
 const TAKE_TURN = sql`lock table ${rateDays} in exclusive mode`;
 const NOW = sql`clock_timestamp()`;
 const MERGED = sql`${rateDays.rates} || excluded.rates`;
+
+const dropStarterTable = (db: Db) => db.delete(rateDays).where(eq(rateDays.starter, true));
 
 @Injectable()
 export class RatesService implements OnApplicationBootstrap {
@@ -23,7 +26,7 @@ export class RatesService implements OnApplicationBootstrap {
   ) {}
 
   async onApplicationBootstrap(): Promise<void> {
-    if (!this.settings.production) await this.addStarterTable();
+    await (this.settings.production ? dropStarterTable(this.database.system) : this.addStarterTable());
     await this.announce();
   }
 
@@ -54,7 +57,7 @@ export class RatesService implements OnApplicationBootstrap {
   async load(tables: RateTable[]): Promise<void> {
     await this.database.transaction(async (db) => {
       await db.execute(TAKE_TURN);
-      await db.delete(rateDays).where(eq(rateDays.starter, true));
+      await dropStarterTable(db);
       for (let start = 0; start < tables.length; start += DAYS_PER_STATEMENT) {
         const days = tables.slice(start, start + DAYS_PER_STATEMENT);
         await db

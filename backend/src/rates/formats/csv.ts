@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { type QuotedDay, RateFileError } from './quoted-day';
 
-const HEADER = /^[^\S\n]*"?\s*date\s*"?[^\S\t\n]*([,;\t|])/im;
+const HEADER = /^[^\S\n]*(?:"[^\S\n]*)?date(?:[^\S\n]*")?[^\S\t\n]*([,;\t|])/im;
 
 /** The ECB's CSV: a Date column, then a column per currency. Lines above the header are passed over. */
 export function readCsv(text: string): QuotedDay[] {
@@ -21,10 +21,12 @@ export function readCsv(text: string): QuotedDay[] {
   return rows.flatMap((cells, index): QuotedDay[] => {
     const place = `line ${firstLine + index + 1}`;
     if (filledWidth(cells) === 0 || cells.join() === header.join()) return [];
-    // A row that lost or gained a cell would put rates under the wrong currency.
-    const keepsClosingComma = header.length === width || cells.at(-1) !== '' || cells.length > width;
-    if (cells.length < width || filledWidth(cells) > width || !keepsClosingComma) {
-      throw new RateFileError(`At ${place}: the row does not line up with the header's ${width} columns.`);
+    // A row that lost or gained a cell would put rates under the wrong currency, and one that lacks the header's
+    // closing comma may have been cut off in the middle of a number.
+    if (cells.length < Math.min(header.length, width + 1) || filledWidth(cells) > width) {
+      throw new RateFileError(
+        `At ${place}: the row does not line up with the header's ${width} columns, or does not end as it does.`,
+      );
     }
     const quotes = header.slice(1, width).map((name, column): [string, string] => [name, cells[column + 1] ?? '']);
     return [{ place, date: cells[0] ?? '', quotes: quotes.filter(([, rate]) => !/^(N\/A)?$/i.test(rate)) }];
