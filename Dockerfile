@@ -1,0 +1,23 @@
+FROM node:20-bookworm-slim AS build
+WORKDIR /source
+COPY . .
+ARG EXPO_PUBLIC_SENTRY_DSN
+RUN npm run package -- /package
+# The lockfile's versions, without the app's build tools.
+RUN tar -xzf /package/*.tgz -C /package && npm ci --omit=dev --workspaces=false
+
+FROM node:20-bookworm-slim
+WORKDIR /app
+COPY --from=build /package/package ./
+COPY --from=build /source/node_modules node_modules
+RUN chmod +x backend/dist/main.js && ln -s /app/backend/dist/main.js /usr/local/bin/family-ledger \
+  && install -d -o node -g node /data
+ARG EXPO_PUBLIC_SENTRY_DSN
+ENV NODE_ENV=production HOST=0.0.0.0 PORT=3001 DATA_DIR=/data EXPO_PUBLIC_SENTRY_DSN=$EXPO_PUBLIC_SENTRY_DSN
+USER node
+VOLUME /data
+EXPOSE 3001
+HEALTHCHECK --start-period=30s \
+  CMD ["node", "-e", "fetch(`http://127.0.0.1:${process.env.PORT}/health`).then(({ ok }) => process.exit(ok ? 0 : 1))"]
+ENTRYPOINT ["family-ledger"]
+CMD ["serve"]
