@@ -8,7 +8,6 @@ export type { QueuedChange };
 
 const summarize = ({ trouble, unsent, refused }: SyncStatus) => ({
   trouble,
-  offline: trouble === 'offline',
   /** Changes are waiting, and the last attempt to send them failed. */
   failed: trouble !== null && unsent.length > 0,
   /** Zero while sync works: a change that is merely on its way is not worth a mark, or a redraw. */

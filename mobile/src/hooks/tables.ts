@@ -15,7 +15,6 @@ export const useRules = () => useTable('recurring_rule').rows;
 export const useAccounts = () => useTable('asset_account').rows;
 export const useSnapshots = () => useTable('asset_snapshot').rows;
 export const useTrips = () => useTable('trip').rows;
-export const usePurchases = () => useTable('installment').rows;
 export const useRowsById = <E extends SmallEntity>(entity: E) => useTable(entity).byId;
 
 function required<Row>(row: Row | undefined): Row {

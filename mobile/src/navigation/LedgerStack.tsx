@@ -9,7 +9,7 @@ import { CardFormScreen, CardScreen, CardsScreen } from '../screens/cards';
 import { EntryScreen } from '../screens/entry';
 import { PinScreen } from '../screens/lock';
 import { RuleFormScreen, RulesScreen } from '../screens/recurring';
-import { UnsentChangesScreen } from '../screens/sync';
+import { RefusalToast, UnsentChangesScreen } from '../screens/sync';
 import { TravelWorkspace } from '../screens/travel';
 import { openingLink } from '../services/device/links';
 import { Container } from './Container';
@@ -53,6 +53,7 @@ export function LedgerStack() {
           <Screen name="UnsentChanges" getComponent={() => UnsentChangesScreen} />
         </Group>
       </Navigator>
+      <RefusalToast />
     </Container>
   );
 }

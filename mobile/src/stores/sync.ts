@@ -134,7 +134,6 @@ export const retryOpening = (): Promise<void> => inTurn(() => reopen(open));
 export const downloadAgain = (): Promise<void> => inTurn(() => deletePhoneDatabase().then(open, () => reopen(open)));
 
 export async function takeOverFromOtherTab(): Promise<void> {
-  useSyncStore.setState({ phase: 'opening' });
   await tabLock.takeOver();
   await inTurn(open);
 }

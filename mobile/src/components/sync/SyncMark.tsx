@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSyncStatus } from '../../hooks';
 import { Mark } from './Mark';
 
-const TROUBLE_TEXT = {
+export const TROUBLE_TEXT = {
   offline: 'sync.offline',
   unavailable: 'sync.unavailable',
   awaiting_confirmation: 'sync.awaitingOwner',

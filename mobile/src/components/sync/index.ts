@@ -1,3 +1,3 @@
 export { NeedsRateMark } from './NeedsRateMark';
-export { SyncMark } from './SyncMark';
+export { SyncMark, TROUBLE_TEXT } from './SyncMark';
 export { UnsentMark } from './UnsentMark';

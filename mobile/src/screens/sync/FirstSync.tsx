@@ -3,19 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { Button, EasedWidth, Text } from '../../components';
+import { TROUBLE_TEXT } from '../../components/sync';
 import { useFirstSync } from '../../hooks';
 import { useFormat } from '../../i18n';
 import { useColors } from '../../theme';
 import { Notice } from './Notice';
 
 const LOOKS = {
-  working: { icon: 'cloud-download-outline', title: 'sync.firstTitle', message: 'sync.firstMessage' },
-  offline: { icon: 'cloud-offline-outline', title: 'sync.offline', message: 'sync.firstOffline' },
-  unavailable: { icon: 'cloud-offline-outline', title: 'sync.unavailable', message: 'sync.firstUnavailable' },
-  storage_full: { icon: 'server-outline', title: 'sync.storageFull', message: 'sync.firstStorageFull' },
+  working: { icon: 'cloud-download-outline', message: 'sync.firstMessage' },
+  offline: { icon: 'cloud-offline-outline', message: 'sync.firstOffline' },
+  unavailable: { icon: 'cloud-offline-outline', message: 'sync.firstUnavailable' },
+  storage_full: { icon: 'server-outline', message: 'sync.firstStorageFull' },
   awaiting_confirmation: {
     icon: 'people-outline',
-    title: 'sync.awaitingOwner',
     message: 'errors.awaiting_confirmation',
   },
 } as const;
@@ -45,9 +45,14 @@ export function FirstSync() {
   const { accent } = useColors();
   const { pulled, remaining, trouble, retry } = useFirstSync();
   const retrying = useMutation({ mutationFn: retry });
-  const { icon, title, message } = LOOKS[trouble ?? 'working'];
+  const { icon, message } = LOOKS[trouble ?? 'working'];
   return (
-    <Notice icon={icon} title={t(title)} message={t(message)} testID="first-sync">
+    <Notice
+      icon={icon}
+      title={t(trouble ? TROUBLE_TEXT[trouble] : 'sync.firstTitle')}
+      message={t(message)}
+      testID="first-sync"
+    >
       {remaining ? <Progress done={pulled} total={pulled + remaining} /> : null}
       {!remaining && !trouble && <ActivityIndicator aria-label={t('common.loading')} color={accent} />}
       {trouble && <Button label={t('common.retry')} busy={retrying.isPending} onPress={() => retrying.mutate()} />}

@@ -1,27 +1,15 @@
-import { type ReactNode, useEffect } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, toast } from '../../components';
+import { Button } from '../../components';
 import { useIsComplete, useOpening } from '../../hooks';
-import { LedgerContext, useLedger } from '../../hooks/ledger';
+import { LedgerContext } from '../../hooks/ledger';
 import { FirstSync } from './FirstSync';
 import { Notice } from './Notice';
 
-function useRefusalToast(): void {
-  const { t } = useTranslation();
-  const { status } = useLedger();
-  useEffect(
-    () =>
-      status.subscribe(({ refused }, before) => {
-        if (refused.length > before.refused.length) toast(t('sync.refusedToast'), { kind: 'error' });
-      }),
-    [status, t],
-  );
-}
-
 function Opened({ children }: { children: ReactNode }) {
-  useRefusalToast();
   return useIsComplete() ? children : <FirstSync />;
 }
 
@@ -29,6 +17,7 @@ function Opened({ children }: { children: ReactNode }) {
 export function LedgerGate({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const { phase, ledger, retry, downloadAgain, takeOver } = useOpening();
+  const takingOver = useMutation({ mutationFn: takeOver });
   if (ledger) {
     return (
       <LedgerContext value={ledger}>
@@ -45,7 +34,7 @@ export function LedgerGate({ children }: { children: ReactNode }) {
         testID="other-tab"
         signOut={false}
       >
-        <Button label={t('sync.useHere')} onPress={() => void takeOver()} />
+        <Button label={t('sync.useHere')} busy={takingOver.isPending} onPress={() => takingOver.mutate()} />
       </Notice>
     );
   }

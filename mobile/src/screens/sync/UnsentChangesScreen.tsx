@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, EmptyState, Header, Screen, SectionTitle, Text, toast } from '../../components';
+import { TROUBLE_TEXT } from '../../components/sync';
 import { type QueuedChange, useUnsentChanges } from '../../hooks';
 import { ChangeCard } from './ChangeCard';
 import { RefusalActions } from './RefusalActions';
@@ -45,21 +46,20 @@ export function UnsentChangesScreen() {
     ...section({ key: 'waiting', ...waiting }, unsent),
   ];
   const label = t(unsent.length > 0 ? 'sync.sendNow' : 'common.retry');
+  const footer = trouble && (
+    <>
+      <Text size="support" tone="muted" className="text-center">
+        {t(TROUBLE_TEXT[trouble])}
+      </Text>
+      <Button label={label} busy={sending.isPending} onPress={() => sending.mutate()} />
+    </>
+  );
   return (
-    <Screen
-      scroll={false}
-      testID="unsent-changes"
-      header={<Header back title={t('sync.title')} />}
-      footer={trouble && <Button label={label} busy={sending.isPending} onPress={() => sending.mutate()} />}
-    >
+    <Screen scroll={false} testID="unsent-changes" header={<Header back title={t('sync.title')} />} footer={footer}>
       {items.length === 0 ? (
         <EmptyState
           icon={trouble ? 'cloud-offline-outline' : 'cloud-done-outline'}
-          message={
-            trouble === 'awaiting_confirmation'
-              ? t('errors.awaiting_confirmation')
-              : t(trouble ? 'sync.nothingWaiting' : 'sync.allSent')
-          }
+          message={t(trouble ? 'sync.nothingWaiting' : 'sync.allSent')}
         />
       ) : (
         <FlashList

@@ -1,2 +1,3 @@
 export { LedgerGate } from './LedgerGate';
+export { RefusalToast } from './RefusalToast';
 export { UnsentChangesScreen } from './UnsentChangesScreen';

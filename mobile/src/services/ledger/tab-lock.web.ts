@@ -12,14 +12,15 @@ channel.onmessage = () => held && window.location.reload();
 
 function acquire(options: LockOptions): Promise<boolean> {
   return new Promise((resolve) => {
-    const holdForGood = () => new Promise<never>(() => resolve((held = true)));
+    const holdForGood = (lock: Lock | null) => (lock ? new Promise(() => resolve((held = true))) : resolve(false));
     navigator.locks.request(NAME, options, holdForGood).catch(() => resolve(false));
   });
 }
 
 /** The browser lets one tab at a time have the database open. */
 export const tabLock = {
-  claim: async (): Promise<boolean> => held || acquire({ signal: AbortSignal.timeout(CLAIM_TIMEOUT_MS) }),
+  claim: async (): Promise<boolean> =>
+    held || (await acquire({ ifAvailable: true })) || acquire({ signal: AbortSignal.timeout(CLAIM_TIMEOUT_MS) }),
 
   async takeOver(): Promise<void> {
     const acquired = acquire({});

@@ -7,7 +7,8 @@ export const sync = {
   refusedCount_other: "{{count}} changes weren't saved",
   lostOnRemoval_one: "{{count}} change you made hadn't been sent, and wasn't saved.",
   lostOnRemoval_other: "{{count}} changes you made hadn't been sent, and weren't saved.",
-  refusedToast: "A change wasn't saved. You can still see it under Unsent changes.",
+  refusedToast: "A change wasn't saved.",
+  view: 'View',
 
   firstTitle: 'Bringing in your ledger',
   firstMessage: 'This happens once on this device. If you leave, it picks up where it stopped.',
@@ -15,7 +16,7 @@ export const sync = {
   firstUnavailable: 'The app keeps trying. What has arrived is kept.',
   firstStorageFull: 'Free up some space, and the rest of the ledger will come in.',
   progress: '{{done}} of {{total}}',
-  otherTabTitle: 'Open in another tab',
+  otherTabTitle: 'Already open in another tab',
   otherTabMessage: 'The ledger works in one tab at a time. What you saved there is kept.',
   useHere: 'Use it here',
   failedTitle: "The ledger couldn't be opened",

@@ -7,7 +7,8 @@ export const sync: Translation<'sync'> = {
   storageFull: '端末の空き容量が足りません',
   refusedCount_other: '保存されなかった変更 {{count}}件',
   lostOnRemoval_other: '未送信だった変更{{count}}件は保存されませんでした。',
-  refusedToast: '保存されなかった変更があります。「未送信の変更」で確認できます。',
+  refusedToast: '保存されなかった変更があります。',
+  view: '確認',
 
   firstTitle: '家計簿を読み込んでいます',
   firstMessage: 'この端末で初回のみ行います。途中で閉じても続きから再開します。',

@@ -7,7 +7,8 @@ export const sync: Translation<'sync'> = {
   storageFull: '기기의 저장 공간이 부족해요',
   refusedCount_other: '저장되지 않은 변경 {{count}}건',
   lostOnRemoval_other: '보내지 못했던 변경 {{count}}건은 저장되지 않았어요.',
-  refusedToast: '저장되지 않은 변경이 있어요. ‘보내지 못한 변경 사항’에서 볼 수 있어요.',
+  refusedToast: '저장되지 않은 변경이 있어요.',
+  view: '보기',
 
   firstTitle: '가계부를 가져오고 있어요',
   firstMessage: '이 기기에서 처음 한 번만 해요. 중간에 나가도 이어서 가져와요.',
