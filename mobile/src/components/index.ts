@@ -29,6 +29,7 @@ export { Concealed } from './overlays/layers';
 export { OverlayHost } from './overlays/OverlayHost';
 export { Sheet } from './overlays/Sheet';
 export { toast } from './overlays/Toast';
+export { useFailureToast } from './overlays/use-failure-toast';
 export { usePreloadedCalendar } from './pickers/calendar-code';
 export { CardPicker } from './pickers/CardPicker';
 export { CategoryPicker, inDisplayOrder } from './pickers/CategoryPicker';

@@ -18,7 +18,7 @@ export function Heading({ icon, title, body }: HeadingProps) {
         {title}
       </Text>
       {body ? (
-        <Text tone="muted" className="text-center">
+        <Text tone="muted" className="text-center web:text-balance">
           {body}
         </Text>
       ) : null}

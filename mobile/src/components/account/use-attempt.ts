@@ -1,16 +1,14 @@
-import { errorCode } from '../../hooks';
-import { useFormat } from '../../i18n';
-import { toast } from '../overlays/Toast';
+import { useFailureToast } from '../overlays/use-failure-toast';
 
 /** Waits for an action, and says in a toast why it failed. Answers whether it worked. */
 export function useAttempt(): (action: Promise<unknown>) => Promise<boolean> {
-  const format = useFormat();
+  const explain = useFailureToast();
   return async (action) => {
     try {
       await action;
       return true;
     } catch (error) {
-      toast(format.error(errorCode(error)), { kind: 'error' });
+      explain(error);
       return false;
     }
   };

@@ -1,9 +1,9 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { errorCode, useSave, type Undo, type Written } from '../../hooks';
-import { useFormat } from '../../i18n';
+import { useSave, type Undo, type Written } from '../../hooks';
 import { toast } from '../overlays/Toast';
+import { useFailureToast } from '../overlays/use-failure-toast';
 
 type Write = Written[] | (() => Promise<Undo | void>);
 
@@ -16,10 +16,9 @@ export function useCommit(): (
   message?: string,
 ) => Promise<boolean> {
   const { t } = useTranslation();
-  const format = useFormat();
   const save = useSave();
   const saving = useRef(false);
-  const explain = (error: unknown) => toast(format.error(errorCode(error)), { kind: 'error' });
+  const explain = useFailureToast();
   return async (write, message = t('common.saved')) => {
     if (saving.current) return false;
     saving.current = true;
