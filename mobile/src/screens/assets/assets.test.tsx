@@ -1,0 +1,143 @@
+import { addMonths, firstDay, monthOf, snapshotRow } from '@family-ledger/core';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createFamily } from '../../../test/family';
+import { eventually, find, findText, press, pressText, shows, typeIn } from '../../../test/gestures';
+import { openApp } from '../../../test/open-app';
+import { inDays } from '../../../test/travellers';
+
+const monthsAgo = (count) => addMonths(monthOf(inDays(0)), -count);
+
+function addAccount(family, fields, balances = {}) {
+  const account = family.put('asset_account', { name: 'Deposit', kind: 'savings', ...fields });
+  for (const [day, balance] of Object.entries(balances)) {
+    family.put('asset_snapshot', { ...snapshotRow(account, day, balance), updated_at: account.updated_at });
+  }
+  return account;
+}
+
+const balancesOf = (family) =>
+  Object.fromEntries(
+    family.ledger
+      .rows('asset_snapshot')
+      .filter((row) => row.deleted_at === null)
+      .map((row) => [row.as_of, row.balance]),
+  );
+
+test('a loan is a new account with a negative balance, and bad input is explained and kept', async () => {
+  const family = createFamily();
+  await openApp('assets', family);
+  await press('assets-add', 'account-kind-real_estate');
+  await typeIn('account-opening-balance', '-1234567890123456');
+  await press('account-save');
+  await findText('Use 1 to 40 characters.');
+  await findText('A balance can have up to 15 digits.');
+
+  await typeIn('account-name', 'Mortgage');
+  await typeIn('account-opening-balance', '-500,000,000');
+  await press('account-save');
+  await shows('assets-subtotal-real_estate', '−₩500,000,000');
+  await shows('assets-change', 'First month on record');
+  await eventually(() => expect(balancesOf(family)).toEqual({ [inDays(0)]: '-500000000' }));
+});
+
+test("each kind has a subtotal, and each account its owner and its balance's age", async () => {
+  const family = createFamily();
+  addAccount(family, { name: 'Flat', kind: 'real_estate' }, { [inDays(-12)]: '800000000' });
+  addAccount(family, { name: 'Loan', kind: 'real_estate' }, { [inDays(-1)]: '-500000000' });
+  addAccount(family, { name: 'Wallet', kind: 'cash', owner_id: family.partner.id }, { [inDays(-122)]: '70000' });
+  await openApp('assets', family);
+  await shows('assets-total', '₩300,070,000');
+  await shows('assets-subtotal-real_estate', '₩300,000,000');
+  expect(screen.getAllByTestId('account-row').map((row) => row.props.accessibilityLabel)).toEqual([
+    'Wallet, ₩70,000, Jun, 4 months ago',
+    'Flat, ₩800,000,000, Mina, 12 days ago',
+    'Loan, −₩500,000,000, Mina, Yesterday',
+  ]);
+
+  await press('assets-kind-cash');
+  await shows('assets-total', '₩70,000');
+  expect(screen.getAllByTestId('account-row')).toHaveLength(1);
+});
+
+test('a screen reader steps through the months, and the accounts follow', async () => {
+  const family = createFamily();
+  addAccount(family, {}, { [firstDay(monthsAgo(3))]: '1000000', [firstDay(monthsAgo(0))]: '1500000' });
+  await openApp('assets', family);
+  await shows('assets-change', '+₩500,000 this month');
+
+  fireEvent(await find('assets-chart'), 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
+  await shows('assets-subtotal-savings', '₩1,000,000');
+  await shows('assets-change', 'No change');
+  await press('assets-today');
+  await shows('assets-total', '₩1,500,000');
+});
+
+test('a foreign account with no rate is left out, and says so', async () => {
+  const family = createFamily();
+  addAccount(family, { currency: 'JPY' }, { [inDays(0)]: '10000' });
+  addAccount(family, { name: 'Won' }, { [inDays(0)]: '5000' });
+  await openApp('assets', family);
+  await shows('assets-total', '₩5,000');
+  await findText('Rate needed');
+  expect(screen.getAllByText('+1 needs a rate')).toHaveLength(2);
+});
+
+test('a balance moved to another day leaves no copy, and warns of the one it replaces', async () => {
+  const family = createFamily();
+  const { id } = addAccount(family, {}, { [inDays(-1)]: '100', [inDays(-9)]: '50' });
+  await openApp(`accounts/${id}`, family);
+  await pressText('₩50');
+  await press('balance-date');
+  await pressText('Today');
+  await press('balance-save');
+  await eventually(() => expect(balancesOf(family)).toEqual({ [inDays(-1)]: '100', [inDays(0)]: '50' }));
+
+  await press('account-update');
+  await findText("This replaces that day's balance of ₩50.");
+});
+
+test('archiving offers a closing balance of zero, keeps the history, and can be undone', async () => {
+  const family = createFamily();
+  const { id } = addAccount(family, {}, { [inDays(-40)]: '5000' });
+  await openApp(`accounts/${id}`, family);
+  await press('account-archive', 'archive-close');
+  await eventually(() => expect(balancesOf(family)).toEqual({ [inDays(-40)]: '5000', [inDays(0)]: '0' }));
+  await find('account-restore');
+
+  await press('toast-action');
+  await eventually(() => expect(balancesOf(family)).toEqual({ [inDays(-40)]: '5000' }));
+  expect(family.ledger.rows('asset_account')).toMatchObject([{ archived: false }]);
+});
+
+test('an archived account is put away only once it holds nothing', async () => {
+  const family = createFamily();
+  addAccount(family, { name: 'Kept', archived: true }, { [inDays(0)]: '5000' });
+  addAccount(family, { name: 'Closed', archived: true }, { [inDays(0)]: '0' });
+  await openApp('assets', family);
+  await shows('account-row', /Kept.*Archived/);
+  await press('assets-archived');
+  await findText('Closed');
+});
+
+test("another member's account takes a balance, but no edit", async () => {
+  const family = createFamily();
+  const { id } = addAccount(family, {});
+  await openApp(`accounts/${id}`, family, family.partner);
+  await press('account-update');
+  await typeIn('balance-amount', '0');
+  await press('balance-save');
+  await eventually(() => expect(balancesOf(family)).toEqual({ [inDays(0)]: '0' }));
+  expect(screen.queryByTestId(/^account-(edit|archive|delete)$/)).toBeNull();
+});
+
+test("the household's owner edits anyone's account, but not the currency of its balances", async () => {
+  const family = createFamily();
+  const { id } = addAccount(family, { owner_id: family.partner.id }, { [inDays(0)]: '100' });
+  await openApp(`account-form/${id}`, family);
+  await typeIn('account-name', 'Rainy day');
+  expect(screen.queryByTestId('account-currency')).toBeNull();
+  await press('account-save');
+  const saved = { name: 'Rainy day', owner_id: family.partner.id };
+  await eventually(() => expect(family.ledger.rows('asset_account')).toMatchObject([saved]));
+});
