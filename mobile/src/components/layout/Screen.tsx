@@ -17,10 +17,12 @@ interface ScreenProps {
   floating?: ReactNode;
   /** With false the content fills the screen, without gutters: for a list that scrolls itself, or a fixed layout. */
   scroll?: boolean;
+  /** What is being read stays in place when content above it grows. A browser does this by itself. */
+  anchored?: boolean;
   testID?: string;
 }
 
-export function Screen({ header, children, footer, floating, scroll = true, testID }: ScreenProps) {
+export function Screen({ header, children, footer, floating, scroll = true, anchored, testID }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const padding = { paddingHorizontal: 16, paddingBottom: floating ? FLOATING_CLEARANCE : 16 };
@@ -29,7 +31,11 @@ export function Screen({ header, children, footer, floating, scroll = true, test
       {header}
       <View className="flex-1">
         {scroll ? (
-          <FormScrollView tabIndex={0} contentContainerStyle={{ flexGrow: 1, gap: 10, ...padding }}>
+          <FormScrollView
+            maintainVisibleContentPosition={anchored ? { minIndexForVisible: 0 } : undefined}
+            tabIndex={0}
+            contentContainerStyle={{ flexGrow: 1, gap: 10, ...padding }}
+          >
             {children}
           </FormScrollView>
         ) : (

@@ -17,6 +17,7 @@ interface Question {
 interface Answer {
   label: string;
   danger?: boolean;
+  variant?: 'secondary';
   busy?: boolean;
   testID?: string;
   onPress: () => void;
