@@ -53,3 +53,26 @@ test('a wide window shows the app and its sheets as a centred column', async ({ 
   const save = await page.getByTestId('budget-save').boundingBox();
   expect(save && save.x + save.width / 2).toBe(640);
 });
+
+test('a list that shrank while it was behind another screen comes back whole', async ({ backend, openPhone }) => {
+  const owner = await backend.owner();
+  const first = await owner.spend({ amount: '1000' });
+  await owner.spend({ amount: '2000' });
+  const { page } = await openPhone(owner, { path: '/ledger' });
+  await expect(page.getByTestId('ledger-row')).toHaveCount(2);
+  await page.getByTestId('tab-home').click();
+  await owner.edit('transaction', first, { deleted_at: new Date().toISOString() });
+  await expect(page.getByTestId('home-expense')).toHaveText('₩2,000');
+  await page.getByTestId('tab-ledger').click();
+  await expect(page.getByTestId('ledger-row')).toHaveText([/₩2,000/]);
+});
+
+test('a sheet is put away when its screen is left', async ({ backend, openPhone }) => {
+  const { page } = await openPhone(await backend.owner());
+  await page.getByTestId('tab-budgets').click();
+  await page.getByTestId('budget-row').first().click();
+  await page.goBack();
+  await expect(page.getByTestId('budget-amount')).toHaveCount(0);
+  await page.getByTestId('tab-budgets').click();
+  await expect(page.getByTestId('budget-amount')).toBeVisible();
+});

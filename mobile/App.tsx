@@ -9,15 +9,16 @@ import { LockGate } from './src/screens/lock';
 import { SignInLinkGate } from './src/screens/sign-in';
 import { AppTheme } from './src/theme';
 
+/** The data comes first, so that the database opens while the rest is being set up. */
 export function App() {
   return (
-    <LanguageProvider>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <AppTheme>
-          <NativeProviders>
-            <Column>
-              <CrashBoundary>
-                <DataProvider>
+    <DataProvider>
+      <LanguageProvider>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <AppTheme>
+            <NativeProviders>
+              <Column>
+                <CrashBoundary>
                   <SignInLinkGate>
                     <LockGate>
                       <OverlayHost>
@@ -25,12 +26,12 @@ export function App() {
                       </OverlayHost>
                     </LockGate>
                   </SignInLinkGate>
-                </DataProvider>
-              </CrashBoundary>
-            </Column>
-          </NativeProviders>
-        </AppTheme>
-      </SafeAreaProvider>
-    </LanguageProvider>
+                </CrashBoundary>
+              </Column>
+            </NativeProviders>
+          </AppTheme>
+        </SafeAreaProvider>
+      </LanguageProvider>
+    </DataProvider>
   );
 }

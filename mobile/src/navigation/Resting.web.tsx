@@ -1,5 +1,6 @@
-import { Activity, useLayoutEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
+import { Freeze } from 'react-freeze';
 
 import type { RestingProps } from './Resting';
 
@@ -33,20 +34,27 @@ function Attached({ page, frame }: { page: ReturnType<typeof createPage>; frame:
   return null;
 }
 
-/** A resting screen keeps its state, but follows no store and is out of the document, so nothing can find it. */
+/**
+ * A resting screen is frozen as on a phone, and is out of the document, so nothing can find it. React's Activity will
+ * not do: it stops effects and goes on rendering, which FlashList does not survive.
+ */
 export function Resting({ when, pushed, children }: RestingProps) {
   const [page] = useState(createPage);
   const [frame, setFrame] = useState<Element | null>(null);
+  // The screen draws once more before it freezes, to put its sheets away.
+  const [settled, setSettled] = useState(when);
+  // eslint-disable-next-line react-hooks/set-state-in-effect
+  useLayoutEffect(() => setSettled(when), [when]);
   useLayoutEffect(() => {
     if (pushed && !matchMedia('(prefers-reduced-motion)').matches) frame?.animate(SLIDE, SLIDE_TIMING);
   }, [frame, pushed]);
   return (
     <div ref={setFrame} className="scene">
       {frame && (
-        <Activity mode={when ? 'hidden' : 'visible'}>
+        <Freeze freeze={when && settled}>
           <Attached page={page} frame={frame} />
           {createPortal(children, page.element)}
-        </Activity>
+        </Freeze>
       )}
     </div>
   );
