@@ -6,7 +6,8 @@ import { useLedger } from './ledger';
 
 export type { QueuedChange };
 
-const summarize = ({ trouble, unsent, refused }: SyncStatus) => ({
+const summarize = ({ trouble, unsent, refused, stranded }: SyncStatus) => ({
+  stranded,
   trouble,
   /** Changes are waiting, and the last attempt to send them failed. */
   failed: trouble !== null && unsent.length > 0,
@@ -23,10 +24,10 @@ export const useIsUnsent = (rowId: string): boolean =>
 
 /** The changes themselves, and what can be done about them. */
 export function useUnsentChanges() {
-  const { status, outbox, loop, writer } = useLedger();
+  const { status, outbox, loop, writer, engine, owner } = useLedger();
   const state = useStore(
     status,
-    useShallow(({ unsent, refused, trouble }) => ({ unsent, refused, trouble })),
+    useShallow(({ unsent, refused, stranded, trouble }) => ({ unsent, refused, stranded, trouble })),
   );
   return {
     ...state,
@@ -35,6 +36,10 @@ export function useUnsentChanges() {
     async saveAgain(item: QueuedChange) {
       await writer.save([item.change.rows]);
       await outbox.dismiss(item);
+    },
+    adoptStranded() {
+      engine.adoptStranded(owner.userId);
+      return loop.syncNow();
     },
     /** Resolves with whether the backend could be reached. */
     async sendNow() {

@@ -15,13 +15,15 @@ export const TROUBLE_TEXT = {
 export function SyncMark({ className }: { className?: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { trouble, failed, refusedCount } = useSyncStatus();
+  const { trouble, failed, refusedCount, stranded } = useSyncStatus();
   const shared = { className, testID: 'sync-mark', onPress: () => navigation.navigate('UnsentChanges') };
   if (refusedCount > 0) {
     return (
       <Mark {...shared} icon="alert-circle" tone="danger" label={t('sync.refusedCount', { count: refusedCount })} />
     );
   }
+  if (stranded > 0)
+    return <Mark {...shared} icon="alert-circle" tone="danger" label={t('sync.stranded', { count: stranded })} />;
   if (failed) return <Mark {...shared} icon="cloud-upload-outline" tone="nearText" label={t('common.willRetry')} />;
   return trouble && <Mark {...shared} icon="cloud-offline-outline" tone="muted" label={t(TROUBLE_TEXT[trouble])} />;
 }

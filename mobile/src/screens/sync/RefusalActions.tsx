@@ -2,8 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, confirm, Divider, Icon, Text, toast } from '../../components';
-import { errorCode, type QueuedChange, useUnsentChanges } from '../../hooks';
+import { Button, confirm, Divider, Icon, Text, toast, useFailureToast } from '../../components';
+import { type QueuedChange, useUnsentChanges } from '../../hooks';
 import { useFormat } from '../../i18n';
 
 /** Why a change was turned down, and the ways to be done with it. */
@@ -11,7 +11,7 @@ export function RefusalActions({ item }: { item: QueuedChange }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { dismiss, saveAgain } = useUnsentChanges();
-  const onError = (error: unknown) => toast(format.error(errorCode(error)), { kind: 'error' });
+  const onError = useFailureToast();
   const saving = useMutation({ mutationFn: () => saveAgain(item), onSuccess: () => toast(t('common.saved')), onError });
 
   async function discard() {

@@ -8,6 +8,7 @@ import { TROUBLE_TEXT } from '../../components/sync';
 import { type QueuedChange, useUnsentChanges } from '../../hooks';
 import { ChangeCard } from './ChangeCard';
 import { RefusalActions } from './RefusalActions';
+import { StrandedCard } from './StrandedCard';
 
 interface Heading {
   key: string;
@@ -35,7 +36,7 @@ function renderItem({ item }: { item: Heading | QueuedChange }) {
 
 export function UnsentChangesScreen() {
   const { t } = useTranslation();
-  const { unsent, refused, trouble, sendNow } = useUnsentChanges();
+  const { unsent, refused, stranded, trouble, sendNow } = useUnsentChanges();
   const sending = useMutation({
     mutationFn: sendNow,
     onSuccess: (reached) => reached || toast(t('sync.stillWaiting'), { kind: 'warning' }),
@@ -56,7 +57,7 @@ export function UnsentChangesScreen() {
   );
   return (
     <Screen scroll={false} testID="unsent-changes" header={<Header back title={t('sync.title')} />} footer={footer}>
-      {items.length === 0 ? (
+      {items.length + stranded === 0 ? (
         <EmptyState
           icon={trouble ? 'cloud-offline-outline' : 'cloud-done-outline'}
           message={t(trouble ? 'sync.nothingWaiting' : 'sync.allSent')}
@@ -68,6 +69,7 @@ export function UnsentChangesScreen() {
           keyExtractor={(item) => item.key}
           getItemType={(item) => ('change' in item ? 'change' : 'heading')}
           renderItem={renderItem}
+          ListHeaderComponent={stranded > 0 ? StrandedCard : null}
           contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 8 }}
         />
       )}

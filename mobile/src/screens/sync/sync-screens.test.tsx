@@ -7,6 +7,7 @@ import { createFamily, preparePhone, renderSignedIn } from '../../../test/render
 import { OverlayHost } from '../../components';
 import { SyncMark } from '../../components/sync';
 import { DataProvider } from '../../hooks';
+import { FakeHousehold } from '../../services/fake/fake-household';
 import { phoneDatabase } from '../../services/ledger/phone-database';
 import { useSyncStore } from '../../stores/sync';
 import { LedgerGate, UnsentChangesScreen } from '.';
@@ -115,4 +116,21 @@ describe('a change that lost to a newer edit', () => {
     await screen.findByText('Everything you saved has been sent.');
     expect(storedNote()).toBe('Theirs');
   });
+});
+
+test('entries that a restore left out are marked, and count again once a member takes them', async () => {
+  const family = createFamily();
+  const backup = new FakeHousehold(family.household.id);
+  backup.put(...family.ledger.all().filter(({ row }) => row.id !== family.partner.id));
+  family.putEntry({ member_id: family.partner.id });
+  await renderSignedIn(unsentChanges, family);
+  family.backend.households.all.set(backup.id, backup);
+  family.backend.epoch = 'restored';
+  await act(() => ledger().loop.syncNow());
+
+  expect(await screen.findByTestId('sync-mark')).toHaveTextContent(/1 record isn't in the restored ledger/);
+  fireEvent.press(screen.getByText('Add in my name'));
+  fireEvent.press(await screen.findByTestId('dialog-confirm'));
+  await screen.findByText('Everything you saved has been sent.');
+  expect(backup.rows('transaction')).toMatchObject([{ member_id: family.me.id }]);
 });

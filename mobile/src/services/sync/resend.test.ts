@@ -95,3 +95,24 @@ test('a member who awaits confirmation keeps their copy and their queue', async 
   await expect(phone.sync()).rejects.toMatchObject({ code: 'awaiting_confirmation' });
   expect([await phone.notes(), phone.status.unsent.length]).toEqual([['Waiting'], 1]);
 });
+
+test("rows of a member whom the backup lacks are reported, and can be added in another's name", async () => {
+  const family = createFamily();
+  const backup = family.ledger.all().filter(({ row }) => row.id !== family.partner.id);
+  const jun = { member_id: family.partner.id };
+  const card = family.put('card', { name: "Jun's card", billing_day: 15, owner_id: family.partner.id });
+  family.put('recurring_rule', { ...jun, name: 'Gym', amount: '1', day_of_month: 1, start_month: '2999-01-01' });
+  family.putEntry({ ...jun, note: "Jun's" });
+  family.putEntry({ note: 'On his card', card_id: card.id });
+  const phone = await syncedPhone(family);
+  const storedNotes = restore(family, backup);
+  await (await phone.launch()).sync();
+  expect(phone.status.stranded).toBe(4);
+
+  phone.ledger.engine.adoptStranded(family.me.id);
+  await phone.sync();
+  expect([storedNotes(), phone.status.stranded]).toEqual([["Jun's", 'On his card'], 0]);
+  expect(phone.ledger.view.tables.getState().recurring_rule.rows).toMatchObject([
+    { member_id: family.me.id, active: false },
+  ]);
+});

@@ -1,4 +1,4 @@
-import { type Change, ENTITIES, isWritable, type RowKey } from '@family-ledger/core';
+import { type Change, ENTITIES, isWritable, referencesOf, type RowKey } from '@family-ledger/core';
 import type { SyncRoutes } from '../api/routes';
 import type { LedgerView } from '../ledger/ledger-view';
 import type { Written } from '../ledger/ledger-writer';
@@ -14,11 +14,24 @@ function unitOf(item: Written): string {
 // A purchase goes among the entries, since its shares may name any other row.
 const rankOf = ({ entity }: Written) => ENTITIES.indexOf(entity === 'installment' ? 'transaction' : entity);
 
+/** Puts a row of a member whom the backend does not know in the heir's name. As for any former member, a rule stops. */
+function inherited(item: Written, view: LedgerView, heir: string): Written {
+  const members = view.tables.getState().member.withDeleted;
+  if (referencesOf(item).every(({ entity, id }) => entity !== 'member' || members.has(id))) return item;
+  const named = 'owner_id' in item.row ? { owner_id: heir } : { member_id: heir };
+  return { ...item, row: { ...item.row, ...named, ...('active' in item.row && { active: false }) } } as Written;
+}
+
 /**
  * After a restore, sends what the phone held and the backup lacks or has in an older version. Resolves with the rows
- * that name something still missing: by the next launch, another member's phone may have sent it.
+ * that name a member whom the backend does not know. They wait for that member to join again, or for an `heir`.
  */
-export async function resendSetAside(view: LedgerView, api: SyncRoutes, newId: () => string): Promise<RowKey[]> {
+export async function resendSetAside(
+  view: LedgerView,
+  api: SyncRoutes,
+  newId: () => string,
+  heir?: string,
+): Promise<RowKey[]> {
   const held = (await view.readSetAside()).filter((item): item is Written => isWritable(item.entity));
   const restored = await view.findPulled(held);
   const isNewer = (item: Written) => item.row.updated_at > (restored.get(keyOf(item))?.row.updated_at ?? '');
@@ -29,7 +42,7 @@ export async function resendSetAside(view: LedgerView, api: SyncRoutes, newId: (
     const unit = unitOf(item);
     if (!lacking.has(unit)) continue;
     if (!changes.has(unit)) changes.set(unit, { change_id: newId(), rows: [] });
-    changes.get(unit)?.rows.push(item);
+    changes.get(unit)?.rows.push(heir ? inherited(item, view, heir) : item);
   }
 
   const unresolved = new Set<string>();

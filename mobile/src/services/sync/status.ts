@@ -13,6 +13,8 @@ export interface SyncStatus {
   unsent: QueuedChange[];
   unsentIds: ReadonlySet<string>;
   refused: QueuedChange[];
+  /** Rows that could not be sent again after a restore. */
+  stranded: number;
 }
 
 export type SyncStatusStore = StoreApi<SyncStatus>;
@@ -26,4 +28,5 @@ export const createSyncStatus = ({ complete, pulled }: Position): SyncStatusStor
     unsent: [],
     unsentIds: new Set(),
     refused: [],
+    stranded: 0,
   }));

@@ -27,6 +27,7 @@ interface Parts {
 /** One round of sync at a time: send the queue, then pull to the end. It has no timers; `SyncLoop` repeats it. */
 export class SyncEngine {
   private caughtUp = false;
+  private heir?: string;
 
   constructor(private readonly parts: Parts) {}
 
@@ -52,16 +53,23 @@ export class SyncEngine {
     return sending || received;
   }
 
+  /** Has the next round send the stranded rows in this member's name. */
+  adoptStranded(userId: string): void {
+    this.heir = userId;
+    this.caughtUp = false;
+  }
+
   /** Nothing is sent before the phone knows whether the backend was restored. */
   private async catchUp(): Promise<void> {
-    const { view, api, newId } = this.parts;
+    const { view, api, newId, status } = this.parts;
     await this.pull();
     for (let sentTo = null; view.position.hasSetAside && sentTo !== view.position.epoch;) {
       sentTo = view.position.epoch;
-      const unresolved = await resendSetAside(view, api, newId);
+      const unresolved = await resendSetAside(view, api, newId, this.heir);
       // What was sent is let go only once it has come back, from the same backend.
       await this.pull();
       if (sentTo === view.position.epoch) await view.keepSetAside(unresolved);
+      status.setState({ stranded: unresolved.length });
     }
     this.caughtUp = true;
   }
