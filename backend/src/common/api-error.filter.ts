@@ -5,8 +5,8 @@ import { ApiError } from './api-error';
 import { causesOf, faultCode } from './faults';
 import { Log } from './log';
 
-// Socket errors, and PostgreSQL's classes for a lost connection, exhausted resources and a shutdown.
-const OUTAGE_CODE = /^(ECONN|ETIMEDOUT|EPIPE|EHOST|ENET|ENOTFOUND|EAI_AGAIN|08...$|53...$|57P..$)/;
+// Socket errors, and PostgreSQL's classes for a lost connection, exhausted resources, a closed database and a shutdown.
+const OUTAGE_CODE = /^(ECONN|ETIMEDOUT|EPIPE|EHOST|ENET|ENOTFOUND|EAI_AGAIN|08...$|53...$|55000$|57P..$)/;
 // node-postgres gives these two no code.
 const OUTAGE_MESSAGE = /^(Connection terminated|timeout exceeded when trying to connect)/;
 
