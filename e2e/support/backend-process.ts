@@ -49,6 +49,10 @@ export class BackendProcess {
     };
   }
 
+  get pid(): number | undefined {
+    return this.child?.pid;
+  }
+
   async start(): Promise<void> {
     const { demoEntries, rates = dailyRates() } = this.options;
     const ratesFile = rates === 'starter' ? undefined : this.writeRates(rates);
