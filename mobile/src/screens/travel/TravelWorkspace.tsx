@@ -1,9 +1,7 @@
-import { tripsByStatus } from '@family-ledger/core';
 import { useNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 
-import { useToday, useTrips } from '../../hooks';
 import type { TravelRoutes } from '../../navigation/routes';
 import { sceneLayout, STACK_OPTIONS } from '../../navigation/stack';
 import { rememberTravel } from '../../stores/preferences';
@@ -18,17 +16,12 @@ import { withWayBack } from './way-back';
 const Stack = createNativeStackNavigator<TravelRoutes>();
 
 export function TravelWorkspace() {
-  const [first, second] = tripsByStatus(useTrips(), useToday()).active;
   const navigation = useNavigation();
   // The place is kept only when the app is closed in Travel Mode, not when Travel Mode is left.
   useEffect(() => navigation.addListener('beforeRemove', () => rememberTravel(null)), [navigation]);
   return (
     <TravelTheme>
-      <Stack.Navigator
-        screenOptions={STACK_OPTIONS}
-        screenLayout={sceneLayout}
-        UNSTABLE_router={(router) => withWayBack(router, second ? undefined : first?.id)}
-      >
+      <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={sceneLayout} UNSTABLE_router={withWayBack}>
         <Stack.Screen name="Trips" component={TripsScreen} />
         <Stack.Screen name="Trip" component={TripScreen} />
         <Stack.Screen name="TripForm" component={TripFormScreen} />

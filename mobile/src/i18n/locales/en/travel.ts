@@ -23,6 +23,7 @@ export const travel = {
     start: 'Start',
     end: 'End',
     dates: 'Trip dates',
+    chooseDates: 'Choose the dates.',
     choose: 'Choose',
     length_one: '{{count}} day',
     length_other: '{{count}} days',
@@ -103,6 +104,7 @@ export const travel = {
   },
   attach: {
     title: 'Attach or detach',
+    under: 'Attach to',
     fromLedger: 'From the ledger',
     inTrip: 'In this trip',
     emptyLedger: 'No entries to attach in this month. Try another.',

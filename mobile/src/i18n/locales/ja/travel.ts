@@ -25,6 +25,7 @@ export const travel: Translation<'travel'> = {
     start: '開始日',
     end: '終了日',
     dates: '旅行の日程',
+    chooseDates: '日程を選んでください。',
     choose: '選択',
     length_other: '{{count}}日間',
     currency: '現地通貨',
@@ -97,6 +98,7 @@ export const travel: Translation<'travel'> = {
   },
   attach: {
     title: '記録の紐づけ・解除',
+    under: '紐づけ先',
     fromLedger: '家計簿の記録',
     inTrip: 'この旅行の記録',
     emptyLedger: 'この月には紐づけられる記録がありません。ほかの月をご覧ください。',

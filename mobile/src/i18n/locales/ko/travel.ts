@@ -25,6 +25,7 @@ export const travel: Translation<'travel'> = {
     start: '시작일',
     end: '종료일',
     dates: '여행 기간',
+    chooseDates: '기간을 선택해 주세요.',
     choose: '선택',
     length_other: '{{count}}일간',
     currency: '현지 통화',
@@ -97,6 +98,7 @@ export const travel: Translation<'travel'> = {
   },
   attach: {
     title: '내역 연결·해제',
+    under: '연결할 곳',
     fromLedger: '가계부 내역',
     inTrip: '이 여행의 내역',
     emptyLedger: '이 달에는 연결할 내역이 없어요. 다른 달을 살펴보세요.',

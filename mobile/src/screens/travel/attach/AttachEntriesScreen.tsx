@@ -10,7 +10,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Screen, Segmented, Text, useCommit } from '../../../components';
+import { Button, OptionPicker, PickerField, Screen, Segmented, Text, useCommit } from '../../../components';
 import { useToday } from '../../../hooks';
 import { useRevise } from '../../../hooks/revisions';
 import { type TravelScreenProps, useTravelNavigation } from '../navigation';
@@ -44,19 +44,24 @@ function AttachEntries({ trip, suggested }: { trip: Trip; suggested: TripSegment
     navigation.popTo('Trip', { id: trip.id, ...(attaching && { segment }) }, { merge: true });
   }
 
-  const segmentChoice =
-    open.length > 1 ? (
-      <Segmented
-        label={t('entry.segment')}
-        value={segment}
-        onChange={setWanted}
-        options={open.map((value) => ({ value, label: t(`entry.segments.${value}`), testID: `segment-${value}` }))}
-      />
-    ) : (
-      <Text size="caption" tone="muted" className="text-center">
-        {t('travel.trip.closedNote')}
-      </Text>
-    );
+  const segmentField = (
+    <PickerField
+      hideLabel
+      label={t('entry.segment')}
+      leading={<Text tone="muted">{t('travel.attach.under')}</Text>}
+      value={t(`entry.segments.${segment}`)}
+      hint={open.length > 1 ? undefined : t('travel.trip.closedNote')}
+      testID="attach-segment"
+      picker={(sheet) => (
+        <OptionPicker
+          {...sheet}
+          options={open.map((value) => ({ value, label: t(`entry.segments.${value}`), testID: `segment-${value}` }))}
+          value={segment}
+          onPick={setWanted}
+        />
+      )}
+    />
+  );
 
   return (
     <Screen
@@ -64,7 +69,7 @@ function AttachEntries({ trip, suggested }: { trip: Trip; suggested: TripSegment
       header={<TravelHeader title={t('travel.attach.title')} />}
       footer={
         <>
-          {mode === 'attach' && segmentChoice}
+          {mode === 'attach' && segmentField}
           <Button
             label={count > 0 ? t(`travel.attach.${mode}`, { count }) : t('travel.attach.choose')}
             disabled={count === 0}

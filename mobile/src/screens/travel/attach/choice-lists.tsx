@@ -14,6 +14,9 @@ const checkboxes = (selection: Selection, whole = false) =>
     return <EntryRow whole={whole} entry={entry} selected={selection.has(entry)} onPress={selection.toggle} />;
   };
 
+/** A purchase in installments is offered once, in the month it was bought. */
+const isAttachable = (entry: Transaction) => entry.type !== 'transfer' && (entry.share_number ?? 1) === 1;
+
 /** The entries that belong to no trip: one month's, or those of any month that a search finds. */
 export function LedgerChoices({ selection }: { selection: Selection }) {
   const { t } = useTranslation();
@@ -21,7 +24,7 @@ export function LedgerChoices({ selection }: { selection: Selection }) {
   const [typed, setTyped] = useState('');
   const text = useDeferredValue(typed.trim());
   const found = useEntries({ scope: 'everyday', ...(text ? { text } : { month }) });
-  const entries = useMemo(() => found?.filter((entry) => entry.type !== 'transfer'), [found]);
+  const entries = useMemo(() => found?.filter(isAttachable), [found]);
   return (
     <>
       <View className="px-4 pt-1">

@@ -4,7 +4,7 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { DatePicker, Field, RangePicker, SelectField, useField } from '../../../components';
+import { DatePicker, RangePicker, SelectField, useField } from '../../../components';
 import { useToday } from '../../../hooks';
 import { useFormat } from '../../../i18n';
 
@@ -21,30 +21,31 @@ export function TripDates({ control }: { control: Control<Trip> }) {
   const dates = start.value && end.value ? { start_on: start.value, end_on: end.value } : undefined;
   const problem = dates && fieldErrors(Trip, dates).end_on;
   const valid = dates && !problem ? dates : undefined;
-  const error = problem ? format.error(problem) : !dates && start.error ? format.error('date_invalid') : undefined;
-
-  const dayField = (label: string, day: string, picker: 'range' | 'end', testID: string) => (
-    <View className="flex-1">
-      <SelectField
-        label={label}
-        value={day ? format.date(day) : undefined}
-        placeholder={t('travel.form.choose')}
-        testID={testID}
-        onPress={() => setOpen(picker)}
-      />
-    </View>
-  );
 
   return (
-    <Field
-      hideLabel
-      label={t('travel.form.dates')}
-      error={error}
-      hint={valid && t('travel.form.length', { count: tripLength(valid) })}
-    >
+    <>
       <View className="flex-row gap-2.5">
-        {dayField(t('travel.form.start'), start.value, 'range', 'trip-start')}
-        {dayField(t('travel.form.end'), end.value, dates ? 'end' : 'range', 'trip-end')}
+        <View className="flex-1">
+          <SelectField
+            label={t('travel.form.start')}
+            value={dates && format.date(dates.start_on)}
+            placeholder={t('travel.form.choose')}
+            error={start.error && t('travel.form.chooseDates')}
+            testID="trip-start"
+            onPress={() => setOpen('range')}
+          />
+        </View>
+        <View className="flex-1">
+          <SelectField
+            label={t('travel.form.end')}
+            value={dates && format.date(dates.end_on)}
+            placeholder={t('travel.form.choose')}
+            hint={valid && t('travel.form.length', { count: tripLength(valid) })}
+            error={problem && format.error(problem)}
+            testID="trip-end"
+            onPress={() => setOpen(dates ? 'end' : 'range')}
+          />
+        </View>
       </View>
       {open === 'range' && (
         <RangePicker
@@ -67,6 +68,6 @@ export function TripDates({ control }: { control: Control<Trip> }) {
           onClose={close}
         />
       )}
-    </Field>
+    </>
   );
 }

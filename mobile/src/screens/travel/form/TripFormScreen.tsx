@@ -73,7 +73,7 @@ function TripForm({ initial }: { initial: Partial<Trip> & Pick<Trip, 'id' | 'hom
       <CurrencyField
         label={t('travel.form.currency')}
         value={currency.value || undefined}
-        error={currency.error}
+        error={currency.error && t('errors.currency_unsupported')}
         onPick={currency.onChange}
       />
       <FormAmountField

@@ -11,6 +11,9 @@ import { useFormat } from '../../../i18n';
 import { Hint } from '../Hint';
 import type { TripParts } from '../trip-data';
 
+/** About one card: more beyond the screen's edge only slows the switch to this view. */
+const DRAW_DISTANCE = 110;
+
 type Kind = 'charges' | 'unchecked' | 'checked';
 type Item = { kind: Kind; entry: Transaction } | { kind: 'title'; title: string };
 
@@ -82,6 +85,7 @@ export function StatementList({ summary, header }: TripParts) {
     <>
       <FlashList
         data={items}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={(item) => (item.kind === 'title' ? item.title : `${item.kind}/${item.entry.id}`)}
         getItemType={({ kind }) => kind}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -1,0 +1,53 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { eventually, find, press, shows, typeIn } from '../../../../test/gestures';
+import { CLOSED, createTravellers, inDays, openTrip } from '../../../../test/travellers';
+
+const AT_HOME = { trip_id: null, trip_segment: null, currency: 'KRW' };
+const choose = async (name) =>
+  fireEvent.press((await screen.findAllByRole('checkbox', { name }, { timeout: 15_000 }))[0]);
+
+test('several entries are attached at once, and one share brings its whole purchase', async () => {
+  const family = createTravellers();
+  family.spend('900000', { ...AT_HOME, note: 'Air tickets', card_id: family.card.id, occurred_on: inDays(-70) }, 3);
+  family.spend('40000', { ...AT_HOME, note: 'Seat upgrade', occurred_on: inDays(0) });
+  family.spend('7000', { ...AT_HOME, note: 'Milk', occurred_on: inDays(0) });
+  await openTrip(family);
+
+  await press('trip-attach');
+  await choose(/Seat upgrade/);
+  await typeIn('attach-search', 'tickets');
+  await choose(/Air tickets/);
+  await press('attach-segment', 'segment-flight');
+  await shows('attach-apply', 'Attach 2 entries');
+  await press('attach-apply');
+
+  await shows('trip-total-flight', '₩940,000');
+  await eventually(() => expect(family.stored().filter((entry) => entry.trip_segment === 'flight')).toHaveLength(4));
+});
+
+test('a detached entry stays in the ledger, and Undo brings it back to the trip', async () => {
+  const family = createTravellers();
+  family.spend('1600', { note: 'Ramen' });
+  family.spend('3200', { note: 'Sushi' });
+  await openTrip(family);
+
+  await press('trip-attach', 'attach-mode-detach');
+  await choose(/Ramen/);
+  await press('attach-apply');
+  await shows('trip-total', '₩29,000');
+  await eventually(() => expect(family.stored().find(({ note }) => note === 'Ramen')).toMatchObject({ trip_id: null }));
+
+  await press('toast-action');
+  await shows('trip-total', '₩43,500');
+});
+
+test('a closed trip offers no segment but Card statements, and says why', async () => {
+  const family = createTravellers(CLOSED);
+  await openTrip(family, '/attach?segment=flight');
+  await shows('attach-segment', /Card statements/);
+  expect(screen.getByText(/only under Card statements/)).toBeVisible();
+  await press('attach-segment');
+  await find('segment-statement');
+  expect(screen.queryByTestId('segment-flight')).toBeNull();
+});

@@ -1,0 +1,64 @@
+import { toTimestamp } from '@family-ledger/core';
+import { screen } from '@testing-library/react-native';
+
+import { eventually, keyIn, press, shows } from '../../../../test/gestures';
+import { createTravellers, openTrip } from '../../../../test/travellers';
+
+test('an expense takes two taps and its digits, and Undo takes it back', async () => {
+  const family = createTravellers();
+  await openTrip(family);
+  await press('trip-quick-add');
+  await keyIn('1000');
+  await shows('entry-home-amount', '₩9,063');
+  await press('entry-save');
+  await shows('trip-total-on_trip', '₩9,063');
+  await press('toast-action');
+  await shows('trip-total', '₩0');
+});
+
+test('it starts with the currency and card of the member’s own last expense', async () => {
+  const family = createTravellers();
+  const ago = (minutes) => toTimestamp(Date.now() - minutes * 60_000);
+  family.spend('500', { created_at: ago(30) });
+  family.spend('12', { created_at: ago(20), currency: 'USD', card_id: family.card.id });
+  family.spend('900', { created_at: ago(10), member_id: family.partner.id });
+  await openTrip(family);
+  await press('trip-quick-add');
+  await shows('entry-currency', /USD/);
+  await shows('entry-card', /Miles/);
+  expect(screen.getByTestId('key-point')).toBeVisible();
+});
+
+test('a refund is income in the Refund category, and lowers the total', async () => {
+  const family = createTravellers();
+  family.spend('16000');
+  await openTrip(family);
+  await press('trip-quick-add', 'entry-refund');
+  await keyIn('1600');
+  await press('entry-save');
+  await shows('trip-total', '₩130,500');
+  await eventually(() =>
+    expect(family.stored().at(-1)).toMatchObject({ type: 'income', category_id: family.category('refund').id }),
+  );
+});
+
+test('an entry saved under another segment is shown there', async () => {
+  await openTrip(createTravellers());
+  await press('trip-quick-add', 'entry-segment', 'segment-lodging');
+  await keyIn('16000');
+  await press('entry-save');
+  await shows('entry-row', /₩145,000/);
+  expect(screen.getByTestId('trip-tab-lodging')).toBeSelected();
+});
+
+test.each([
+  ['a division by zero', ['8', 'divide', '0'], "Can't divide by 0."],
+  ['an amount over the cap', [...'1000000000'], 'The amount can be at most 999,999,999.99.'],
+])('%s gets a message in place, and can be corrected', async (_, keys, message) => {
+  await openTrip(createTravellers());
+  await press('trip-quick-add', ...keys.map((key) => `key-${key}`));
+  expect(screen.getByText(message)).toBeVisible();
+  expect(screen.getByTestId('entry-save')).toBeDisabled();
+  await press('key-backspace');
+  expect(screen.getByTestId('entry-save')).toBeEnabled();
+});

@@ -1,0 +1,81 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Share } from 'react-native';
+
+import { eventually, find, keyIn, press, shows, typeIn } from '../../../../test/gestures';
+import { CLOSED, createTravellers, inDays, openTrip } from '../../../../test/travellers';
+
+test('a flight in installments counts in full, a refund lowers the total, and the budget is spread over the days left', async () => {
+  const family = createTravellers({ budget: '1000000' });
+  family.spend(
+    '600000',
+    { currency: 'KRW', trip_segment: 'flight', card_id: family.card.id, occurred_on: inDays(-5) },
+    3,
+  );
+  family.spend('16000');
+  family.spend('1600', { type: 'income', occurred_on: inDays(-1) });
+  await openTrip(family);
+
+  await shows('trip-total', '₩730,500');
+  await shows('trip-total-flight', '₩600,000');
+  await shows('trip-total-on_trip', '₩130,500');
+  await shows('trip-left', '₩269,500');
+  await shows('trip-perDay', '₩89,833');
+  await shows('trip-daily-average', '₩43,500');
+
+  await press('trip-tab-flight');
+  await shows('entry-row', /3 months.*₩600,000/);
+});
+
+test('a trip over its budget says by how much, and allows nothing per day', async () => {
+  const family = createTravellers({ budget: '100000' });
+  family.spend('16000');
+  await openTrip(family);
+  await shows('trip-over', '₩45,000');
+  expect(screen.queryByTestId('trip-perDay')).toBeNull();
+});
+
+test('a closed trip opens as a recap that can be shared, and takes only charges', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  const family = createTravellers({ ...CLOSED, budget: '200000' });
+  family.spend('16000', { category_id: family.category('food').id });
+  family.spend('30000', { currency: 'KRW', trip_segment: 'lodging', member_id: family.partner.id });
+  await openTrip(family);
+
+  await find('trip-daily-average');
+  await press('trip-share');
+  expect(share.mock.calls[0][0].message.split('\n\n').slice(1)).toEqual([
+    'Total: ₩175,000\nUnder budget: ₩25,000\nDaily average: ₩29,000',
+    'Flights: ₩0\nLodging: ₩30,000\nOn-trip: ₩145,000\nCard statements: ₩0',
+    'By category\nFood: ₩145,000\nUncategorized: ₩30,000',
+    'By member\nMina: ₩145,000\nJun: ₩30,000',
+    'By currency\nJapanese yen: ¥16,000 → ₩145,000\nSouth Korean won: ₩30,000',
+  ]);
+
+  await press('trip-tab-on_trip');
+  expect(screen.getByText(/takes new entries only under Card statements/)).toBeVisible();
+  await press('trip-quick-add');
+  await shows('entry-segment', 'Card statements');
+});
+
+test('a cash rate refuses zero, then prices new cash entries and leaves card entries alone', async () => {
+  const family = createTravellers();
+  await openTrip(family);
+  await press('trip-cash-rate');
+  await typeIn('cash-paid', '500,000');
+  await typeIn('cash-received', '0');
+  await press('cash-save');
+  expect(screen.getByText('Enter an amount greater than 0.')).toBeVisible();
+  expect(screen.getByTestId('cash-paid')).toHaveDisplayValue('500,000');
+
+  await typeIn('cash-received', '55000');
+  await shows('cash-quote', '¥100 = ₩909.09');
+  await press('cash-save');
+  await eventually(() => expect(screen.queryByTestId('cash-save')).toBeNull());
+
+  await press('trip-quick-add');
+  await keyIn('1100');
+  await shows('entry-home-amount', '₩10,000');
+  await press('entry-card');
+  fireEvent.press(await screen.findByRole('radio', { name: 'Miles' }));
+  await shows('entry-home-amount', '₩9,969');
+});
