@@ -66,15 +66,6 @@ export function BudgetSheet({ line: { category, spent, allowance }, month, onClo
       onClose={closeUnlessEdited(formState.isDirty, onClose)}
       footer={footer}
     >
-      <RowGroup>
-        <SettingsRow
-          leading={<CategoryDisc category={category} size={32} />}
-          label={format.money(spent.amount, home)}
-          detail={t('budgets.seeEntries', since)}
-          testID="budget-entries"
-          onPress={openEntries}
-        />
-      </RowGroup>
       <FormAmountField
         control={control}
         name="amount"
@@ -87,6 +78,15 @@ export function BudgetSheet({ line: { category, spent, allowance }, month, onClo
         selectTextOnFocus
         onSubmitEditing={() => void save()}
       />
+      <RowGroup>
+        <SettingsRow
+          leading={<CategoryDisc category={category} size={32} />}
+          label={format.money(spent.amount, home)}
+          detail={t('budgets.seeEntries', since)}
+          testID="budget-entries"
+          onPress={openEntries}
+        />
+      </RowGroup>
     </Sheet>
   );
 }

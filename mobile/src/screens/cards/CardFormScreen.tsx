@@ -25,19 +25,21 @@ import { useHomeCurrency, useMe, useNewRow, useRowsById, useToday } from '../../
 import { useMayEdit } from '../../hooks/keeper';
 import { useFormat } from '../../i18n';
 import type { RootRoutes } from '../../navigation/routes';
+import { useCycleDates } from './cycle-dates';
 
 function BillingDayField({ control }: { control: Control<Card> }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const datesOf = useCycleDates();
   const today = useToday();
   const { value: day, onChange, error } = useField({ control, name: 'billing_day' });
   const cycleLine = (label: string, later: number) => {
-    const { from, to } = cycleClosingIn(addMonths(cycleOn(today, day).month, later), day);
+    const cycle = cycleClosingIn(addMonths(cycleOn(today, day).month, later), day);
     return (
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text size="support">{label}</Text>
         <Text bold size="support">
-          {format.dateRange(from, to)}
+          {datesOf(cycle)}
         </Text>
       </View>
     );

@@ -19,12 +19,14 @@ import { useMayEdit } from '../../hooks/keeper';
 import { useFormat } from '../../i18n';
 import { monthParam } from '../../navigation/params';
 import type { RootRoutes } from '../../navigation/routes';
+import { useCycleDates } from './cycle-dates';
 import { CycleFigures } from './CycleFigures';
 import { Installments } from './Installments';
 
 function CycleSwitcher({ cycle }: { cycle: Cycle }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const datesOf = useCycleDates();
   const navigation = useNavigation();
   const today = useToday();
   const move = (months: number) => () => navigation.setParams({ cycle: addMonths(cycle.month, months) });
@@ -40,7 +42,7 @@ function CycleSwitcher({ cycle }: { cycle: Cycle }) {
       <IconButton icon="chevron-back" label={t('cards.previousCycle')} testID="cycle-previous" onPress={move(-1)} />
       <View aria-live="polite" className="flex-1">
         <Text bold testID="cycle-dates" className="text-center">
-          {format.dateRange(cycle.from, cycle.to)}
+          {datesOf(cycle)}
         </Text>
         <Text size="caption" tone="muted" className="text-center">
           {standing}

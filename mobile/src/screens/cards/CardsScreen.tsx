@@ -16,10 +16,11 @@ import {
 } from '../../components';
 import { useCards, useEntriesBetween, useHomeCurrency, useMembersById, useToday } from '../../hooks';
 import { useFormat } from '../../i18n';
+import { useCycleDates } from './cycle-dates';
 import { CycleFigures } from './CycleFigures';
 
 function CardTile({ spend }: { spend: CardSpend }) {
-  const format = useFormat();
+  const datesOf = useCycleDates();
   const navigation = useNavigation();
   const { card, cycle } = spend;
   const keeper = useMembersById().get(card.owner_id);
@@ -30,7 +31,7 @@ function CardTile({ spend }: { spend: CardSpend }) {
         <View className="flex-1">
           <Text bold>{card.name}</Text>
           <Text size="caption" tone="muted">
-            {format.dateRange(cycle.from, cycle.to)}
+            {datesOf(cycle)}
           </Text>
         </View>
         <Avatar member={keeper} />

@@ -81,6 +81,12 @@ function RuleForm({ stored }: { stored: RecurringRule | undefined }) {
   const footer = (
     <>
       {stored ? <Notice text={t('recurring.futureOnly')} /> : <BackfillNotice control={control} rule={rule} />}
+      {/* On a small phone the field at fault may be scrolled out of view. */}
+      {Object.keys(formState.errors).length > 0 && (
+        <Text size="support" tone="danger" className="text-center">
+          {t('recurring.invalid')}
+        </Text>
+      )}
       <Button label={t('common.save')} testID="rule-save" onPress={save(rule.active)} />
     </>
   );

@@ -13,6 +13,7 @@ export const cards = {
   noGoal: 'No goal',
   previousCycle: 'Previous cycle',
   nextCycle: 'Next cycle',
+  dates: '{{from}} – {{to}}',
   thisCycle: 'This cycle',
   closes: 'Closes {{date}}',
   closed: 'Closed {{date}}',

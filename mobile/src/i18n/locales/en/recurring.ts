@@ -16,6 +16,7 @@ export const recurring = {
   inactive: 'Stopped or ended',
   backfill_one: 'Saving adds {{count}} entry that is already due.',
   backfill_other: 'Saving adds {{count}} entries that are already due.',
+  invalid: 'Correct the marked fields to save.',
   futureOnly: 'Changes apply to future entries only.',
   stop: 'Stop',
   stopTitle: 'Stop {{name}}?',

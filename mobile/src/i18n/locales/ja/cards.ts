@@ -15,6 +15,7 @@ export const cards: Translation<'cards'> = {
   noGoal: '目標なし',
   previousCycle: '前の利用期間',
   nextCycle: '次の利用期間',
+  dates: '{{from}}〜{{to}}',
   thisCycle: '今回の利用期間',
   closes: '{{date}}締め予定',
   closed: '{{date}}締め',

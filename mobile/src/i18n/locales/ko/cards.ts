@@ -15,6 +15,7 @@ export const cards: Translation<'cards'> = {
   noGoal: '목표 없음',
   previousCycle: '이전 이용 기간',
   nextCycle: '다음 이용 기간',
+  dates: '{{from}}~{{to}}',
   thisCycle: '이번 이용 기간',
   closes: '{{date}} 마감 예정',
   closed: '{{date}} 마감',
