@@ -41,21 +41,23 @@ export function SettingsRow(props: SettingsRowProps) {
       className="min-h-[58px] flex-row items-center gap-3 px-4 py-2"
     >
       {icon ? <IconTile name={icon} danger={danger} /> : leading}
-      <View className="flex-1">
-        <Text tone={danger ? 'danger' : 'ink'}>{label}</Text>
-        {detail ? (
-          <Text size="caption" tone="muted">
-            {detail}
+      {/* A value that does not fit beside the label goes under it. */}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+        <View className="max-w-full">
+          <Text tone={danger ? 'danger' : 'ink'}>{label}</Text>
+          {detail ? (
+            <Text size="caption" tone="muted">
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+        {value && typeof value === 'string' ? (
+          <Text size="support" tone="muted" className="max-w-full">
+            {value}
           </Text>
         ) : null}
       </View>
-      {value && typeof value === 'string' ? (
-        <Text size="support" tone="muted" className="max-w-[42%] text-right">
-          {value}
-        </Text>
-      ) : (
-        value || null
-      )}
+      {typeof value !== 'string' && value}
       {checked === undefined ? (trailing ?? chevron) : <Toggle on={checked} />}
     </Frame>
   );
