@@ -24,7 +24,7 @@ import { useRates } from './rates';
 import { useBudgets, useHomeCurrency } from './tables';
 import { useToday } from './today';
 
-export type KeyFigures = Record<'thisMonth' | 'lastMonth' | 'budget', Minor>;
+type KeyFigures = Record<'thisMonth' | 'lastMonth' | 'budget', Minor>;
 
 interface RestatingPreview {
   /** Each is undefined while its entries or rates are being read. */

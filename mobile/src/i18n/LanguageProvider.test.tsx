@@ -99,6 +99,11 @@ test("dates follow a change of the device's region, clock and first weekday", as
   expect(screen.getByTestId('first-weekday')).toHaveTextContent('1');
 });
 
+test("a per-app language wins over the device's, and keeps the device's region", async () => {
+  await launch(['en', 'ja-GB']);
+  expect(screen.getByText('5 Mar 2027')).toBeTruthy();
+});
+
 test('an override applies at once, outlasts a device change and a restart, and can be taken back', async () => {
   await launch(['en-US']);
   await act(async () => chooseLanguage('ko'));

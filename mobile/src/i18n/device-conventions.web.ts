@@ -6,7 +6,7 @@ import type { Conventions } from './formats/conventions';
 type WeekAwareLocale = Intl.Locale & { getWeekInfo?: () => { firstDay: number } };
 
 /** A browser exposes no clock or week setting, so these are the customs of its first locale. */
-export function conventionsOf({ languageTag }: Locale): Conventions {
+export function conventionsOf([{ languageTag }]: readonly [Locale, ...Locale[]]): Conventions {
   const locale: WeekAwareLocale = new Intl.Locale(languageTag).maximize();
   return {
     region: locale.region ?? null,

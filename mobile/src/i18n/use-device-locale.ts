@@ -11,7 +11,7 @@ export function useDeviceLocale() {
   return useMemo(
     () => ({
       language: detectLanguage(locales.map((locale) => locale.languageTag)),
-      conventions: conventionsOf(locales[0], calendar),
+      conventions: conventionsOf(locales, calendar),
     }),
     [locales, calendar],
   );

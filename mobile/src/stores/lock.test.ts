@@ -137,6 +137,13 @@ test("one user's lock is not another's, and erasing it clears the PIN", async ()
   expect(isLocked()).toBe(false);
 });
 
+test('a lock that is read after its user has gone does not shut Sign in', async () => {
+  const loading = loadLock('mina');
+  unloadLock();
+  await loading;
+  expect(useLock.getState()).toMatchObject({ userId: null, locked: false });
+});
+
 test('a lock that cannot be read stays shut', async () => {
   jest.spyOn(secureStorage, 'get').mockRejectedValue(new Error('keychain unavailable'));
   await restart();

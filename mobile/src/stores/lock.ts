@@ -4,8 +4,8 @@ import { create } from 'zustand';
 import { readLockSettings, writeLockSettings, type LockSettings } from '../services/lock/lock-settings';
 import { hashPin, matchesPin } from '../services/lock/pin-hash';
 
-export const LOCK_AFTER_MS = 60_000;
-export const LOCKOUT_MS = 60_000;
+const LOCK_AFTER_MS = 60_000;
+const LOCKOUT_MS = 60_000;
 export const TRIES_BEFORE_LOCKOUT = 5;
 
 interface LockState {
@@ -30,19 +30,22 @@ async function store(settings: LockSettings | null): Promise<void> {
   useLock.setState({ settings });
 }
 
-/** Reads a user's lock at launch or sign-in, and starts locked if it is on. */
+let awaitedUser: string | null = null;
+
+/** Reads a user's lock at launch or sign-in, and starts locked if it is on or cannot be read. */
 export async function loadLock(userId: string): Promise<void> {
-  try {
-    const settings = await readLockSettings(userId);
-    // A clock that has been put back must not stretch a lockout.
-    if (settings) settings.lockedOutUntil = Math.min(settings.lockedOutUntil, Date.now() + LOCKOUT_MS);
-    useLock.setState({ ...NO_LOCK, userId, settings, locked: settings !== null });
-  } catch {
-    useLock.setState({ ...NO_LOCK, userId, locked: true });
-  }
+  awaitedUser = userId;
+  const settings = await readLockSettings(userId).catch(() => undefined);
+  if (awaitedUser !== userId) return;
+  // A clock that has been put back must not stretch a lockout.
+  if (settings) settings.lockedOutUntil = Math.min(settings.lockedOutUntil, Date.now() + LOCKOUT_MS);
+  useLock.setState({ ...NO_LOCK, userId, settings: settings ?? null, locked: settings !== null });
 }
 
-export const unloadLock = (): void => useLock.setState(NO_LOCK);
+export function unloadLock(): void {
+  awaitedUser = null;
+  useLock.setState(NO_LOCK);
+}
 
 /** Removes the lock of a user who has signed out to replace a forgotten PIN, or has deleted their account. */
 export const eraseLock = (userId: string): Promise<void> => writeLockSettings(userId, null);

@@ -11,7 +11,6 @@ export interface DateStyle {
   months: readonly string[];
   shortMonths: readonly string[];
   /** From Sunday. */
-  weekdays: readonly string[];
   shortWeekdays: readonly string[];
   date(parts: DateParts): string;
   range(start: Required<DateParts>, end: Required<DateParts>, withYear: boolean): string;
@@ -29,7 +28,6 @@ const joined = (parts: (string | number | undefined)[], gap: string) => parts.fi
 const ENGLISH_MONTHS = 'January February March April May June July August September October November December'.split(
   ' ',
 );
-const ENGLISH_WEEKDAYS = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
 const abbreviate = (name: string) => name.slice(0, 3);
 
 function ordinal(day: number): string {
@@ -46,8 +44,7 @@ function english(monthFirst: boolean): DateStyle {
   return {
     months: ENGLISH_MONTHS,
     shortMonths,
-    weekdays: ENGLISH_WEEKDAYS,
-    shortWeekdays: ENGLISH_WEEKDAYS.map(abbreviate),
+    shortWeekdays: 'Sun Mon Tue Wed Thu Fri Sat'.split(' '),
     date,
     range(start, end, withYear) {
       if (start.year !== end.year) return `${date(start)} – ${date(end)}`;
@@ -69,7 +66,6 @@ interface Counters {
   year: string;
   month: string;
   day: string;
-  weekday: string;
   weekdays: string;
   gap: string;
   until: string;
@@ -81,14 +77,12 @@ interface Counters {
 function counted(counters: Counters): DateStyle {
   const { gap } = counters;
   const months = ENGLISH_MONTHS.map((_, index) => `${index + 1}${counters.month}`);
-  const shortWeekdays = [...counters.weekdays];
   const date = ({ year, month, day }: DateParts) =>
     joined([year && `${year}${counters.year}`, month && months[month - 1], `${day}${counters.day}`], gap);
   return {
     months,
     shortMonths: months,
-    weekdays: shortWeekdays.map((name) => `${name}${counters.weekday}`),
-    shortWeekdays,
+    shortWeekdays: [...counters.weekdays],
     date,
     range(start, end, withYear) {
       if (start.year !== end.year) return `${date(start)}${counters.until}${date(end)}`;
@@ -115,7 +109,6 @@ export const DATE_STYLES: Record<Language, (region: string | null) => DateStyle>
       year: '년',
       month: '월',
       day: '일',
-      weekday: '요일',
       weekdays: '일월화수목금토',
       gap: ' ',
       until: '~',
@@ -127,7 +120,6 @@ export const DATE_STYLES: Record<Language, (region: string | null) => DateStyle>
       year: '年',
       month: '月',
       day: '日',
-      weekday: '曜日',
       weekdays: '日月火水木金土',
       gap: '',
       until: '〜',

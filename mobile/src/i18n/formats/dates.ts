@@ -18,7 +18,7 @@ const twoDigits = (value: number) => String(value).padStart(2, '0');
 
 export function dateFormats(language: Language, conventions: Conventions, t: TFunction) {
   const style = DATE_STYLES[language](conventions.region);
-  const { months, shortMonths, weekdays, shortWeekdays } = style;
+  const { months, shortMonths, shortWeekdays } = style;
   const nearDayNames = [t('common.today'), t('common.yesterday')];
 
   const isThisYear = ({ year }: WholeDate) => year === new Date().getFullYear();
@@ -36,7 +36,7 @@ export function dateFormats(language: Language, conventions: Conventions, t: TFu
   }
 
   return {
-    calendar: { firstWeekday: conventions.firstWeekday, months, shortMonths, weekdays, shortWeekdays },
+    calendar: { firstWeekday: conventions.firstWeekday, shortWeekdays },
     /** "Mar 19", with the year unless it is this one. */
     date,
     /** Never with the year, for a day that is plainly a near one. */
@@ -55,7 +55,6 @@ export function dateFormats(language: Language, conventions: Conventions, t: TFu
       const start = partsOf(first);
       return style.range(start, partsOf(last), !isThisYear(start));
     },
-    weekday,
     /** "25th", for a day that comes every month. */
     dayOfMonth: style.dayOfMonth,
     /** The day alone, for a chart's axis. */

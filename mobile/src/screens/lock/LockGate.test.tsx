@@ -1,9 +1,10 @@
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { authenticateAsync, isEnrolledAsync } from 'expo-local-authentication';
 import { preventScreenCaptureAsync } from 'expo-screen-capture';
 import { Platform, Text } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { eventually, findText } from '../../../test/gestures';
 import { createFamily, preparePhone } from '../../../test/render-signed-in';
 import { DataProvider } from '../../hooks';
 import { writeLockSettings } from '../../services/lock/lock-settings';
@@ -14,7 +15,6 @@ import { LockGate } from './LockGate';
 jest.mock('expo-local-authentication', () => ({ isEnrolledAsync: jest.fn(), authenticateAsync: jest.fn() }));
 jest.mock('expo-screen-capture', () => ({ preventScreenCaptureAsync: jest.fn(), allowScreenCaptureAsync: jest.fn() }));
 
-const SLOW = { timeout: 20_000 };
 const ledger = () => screen.queryByText('The ledger');
 
 async function launch({ enrolled = true, biometrics = true, answer = async () => ({ success: false }) } = {}) {
@@ -36,15 +36,15 @@ async function launch({ enrolled = true, biometrics = true, answer = async () =>
 }
 
 async function openWithPin() {
-  await screen.findByText('Enter your PIN', {}, SLOW);
+  await findText('Enter your PIN');
   expect(ledger()).toBeNull();
   for (const digit of '1234') fireEvent.press(screen.getByTestId(`pin-${digit}`));
-  await screen.findByText('The ledger', {}, SLOW);
+  await findText('The ledger');
 }
 
 test("biometrics are tried first, and never fall back to the phone's own passcode", async () => {
   await launch({ answer: async () => ({ success: true }) });
-  await screen.findByText('The ledger', {}, SLOW);
+  await findText('The ledger');
   expect(authenticateAsync).toHaveBeenCalledWith(expect.objectContaining({ disableDeviceFallback: true }));
 });
 
@@ -53,7 +53,7 @@ test.each([
   ['failing', () => Promise.reject(new Error('sensor'))],
 ])('%s biometrics leave the PIN, and do not prompt again by themselves', async (_, answer) => {
   await launch({ answer });
-  await waitFor(() => expect(authenticateAsync).toHaveBeenCalled(), SLOW);
+  await eventually(() => expect(authenticateAsync).toHaveBeenCalled());
   act(() => noteAppState('inactive'));
   act(() => noteAppState('active'));
   await openWithPin();

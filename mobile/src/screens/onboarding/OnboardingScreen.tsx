@@ -30,7 +30,7 @@ export function OnboardingScreen() {
 
   return (
     <Screen header={<LanguageSwitch />} testID="onboarding">
-      <View className="grow gap-2.5 px-2">
+      <View className="grow gap-2.5 px-2 pt-5">
         <Heading icon="home" title={t('onboarding.title')} body={t('onboarding.body')} />
         {notice === 'removed' && (
           <Card tint="accent" role="status" className="gap-1">

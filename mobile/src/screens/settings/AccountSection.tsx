@@ -60,7 +60,7 @@ export function AccountSection() {
         />
         <SettingsRow
           danger
-          icon="exit-outline"
+          icon="walk-outline"
           label={t('settings.leave.action')}
           testID="settings-leave"
           onPress={() => void exits.leave()}

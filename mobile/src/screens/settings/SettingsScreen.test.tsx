@@ -1,33 +1,15 @@
 import { addMonths, budgetRow, localDay, monthOf, monthsLater, purchaseRows } from '@family-ledger/core';
-import { NavigationContainer } from '@react-navigation/native';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { createFamily, renderSignedIn, SPEC_RATES } from '../../../test/render-signed-in';
-import { OverlayHost } from '../../components';
-import { SettingsScreen } from './SettingsScreen';
-
-const SLOW = { timeout: 20_000 };
-const press = async (testID) => fireEvent.press(await screen.findByTestId(testID, {}, SLOW));
-
-const openSettings = (family, user = family.me) =>
-  renderSignedIn(
-    <SafeAreaProvider>
-      <NavigationContainer>
-        <OverlayHost>
-          <SettingsScreen />
-        </OverlayHost>
-      </NavigationContainer>
-    </SafeAreaProvider>,
-    family,
-    user,
-  );
+import { eventually, findText, press, shows } from '../../../test/gestures';
+import { openApp } from '../../../test/open-app';
+import { createFamily, SPEC_RATES } from '../../../test/render-signed-in';
 
 test("any member hands the invitation to the phone's share sheet", async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   const family = createFamily();
-  await openSettings(family, family.partner);
+  await openApp('settings', family, family.partner);
   await press('invite-share');
   expect(share).toHaveBeenCalledWith({ message: expect.stringContaining(family.household.invite_code) });
 });
@@ -35,9 +17,9 @@ test("any member hands the invitation to the phone's share sheet", async () => {
 test('after a restore the owner confirms a member', async () => {
   const family = createFamily();
   family.backend.households.editMember(family.ledger, family.partner.id, { awaiting_confirmation: true });
-  await openSettings(family);
+  await openApp('settings', family);
   await press('member-confirm');
-  await waitFor(() => expect(screen.queryByText(/restored from a backup/)).toBeNull(), SLOW);
+  await eventually(() => expect(screen.queryByText(/restored from a backup/)).toBeNull());
   expect(family.ledger.get('member', family.partner.id).awaiting_confirmation).toBe(false);
 });
 
@@ -49,12 +31,12 @@ test('the preview of a new home currency converts a purchase whole, and changes 
   const purchase = family.buildEntry({ amount: '100015', card_id: card.id, occurred_on: monthsLater(today, -1) });
   family.ledger.put(...purchaseRows(purchase, 3, purchase.updated_at));
   family.put('budget', budgetRow(family.category('food'), addMonths(monthOf(today), -2), '290000', 'KRW'));
-  await openSettings(family);
+  await openApp('settings', family);
 
   await press('settings-home-currency');
   await press('currency-JPY');
   // ₩100,015 is ¥11,036, split into ¥3,680, ¥3,678 and ¥3,678. The second share alone would give ¥3,679.
-  expect(await screen.findByTestId('restated-thisMonth', {}, SLOW)).toHaveTextContent('¥3,678');
+  await shows('restated-thisMonth', '¥3,678');
   expect(screen.getByTestId('restated-budget')).toHaveTextContent('¥32,000');
   expect(family.ledger.household.home_currency).toBe('KRW');
 });
@@ -62,8 +44,8 @@ test('the preview of a new home currency converts a purchase whole, and changes 
 test('without rates the preview says why the currency cannot change', async () => {
   const family = createFamily();
   family.putEntry();
-  await openSettings(family);
+  await openApp('settings', family);
   await press('settings-home-currency');
   await press('currency-USD');
-  expect(await screen.findByText("The exchange rates for this aren't available yet.", {}, SLOW)).toBeTruthy();
+  expect(await findText("The exchange rates for this aren't available yet.")).toBeTruthy();
 });

@@ -1,10 +1,10 @@
-import type { Card, Category, Member, Transaction, Trip } from '@family-ledger/core';
+import { newestFirst, type Card, type Category, type Member, type Transaction, type Trip } from '@family-ledger/core';
 import type { TFunction } from 'i18next';
 import { unparse } from 'papaparse';
 
 import type { Format } from '../../i18n';
 
-export interface Names {
+interface Names {
   members: ReadonlyMap<string, Member>;
   categories: ReadonlyMap<string, Category>;
   cards: ReadonlyMap<string, Card>;
@@ -16,8 +16,6 @@ const BYTE_ORDER_MARK = '\ufeff';
 
 /** Japanese Excel also starts a formula at the full-width signs. */
 const FORMULA_START = /^(\s*[=+\-@＝＋－＠]|[\t\r])/;
-
-const orderOf = (entry: Transaction) => `${entry.occurred_on}${entry.created_at}`;
 
 /** One row per entry, oldest first. Dates and figures are left plain, so that a spreadsheet can sort and sum them. */
 export function ledgerCsv(entries: readonly Transaction[], names: Names, t: TFunction, f: Format): string {
@@ -39,7 +37,7 @@ export function ledgerCsv(entries: readonly Transaction[], names: Names, t: TFun
     [t('settings.export.shareCount'), (entry) => entry.share_count],
     [t('settings.export.trip'), ({ trip_id: id }) => id && names.trips.get(id)?.name],
   ];
-  const oldestFirst = [...entries].sort((a, b) => (orderOf(a) < orderOf(b) ? -1 : 1));
+  const oldestFirst = [...entries].sort(newestFirst).reverse();
   const rows = oldestFirst.map((entry) => columns.map(([, cell]) => cell(entry)));
   return BYTE_ORDER_MARK + unparse([columns.map(([heading]) => heading), ...rows], { escapeFormulae: FORMULA_START });
 }

@@ -76,7 +76,7 @@ export function SignInScreen() {
               onPress={() => void submit()}
             />
             <AppleButton />
-            <Text size="support" tone="muted" className="text-center">
+            <Text size="support" tone="muted" className="text-center web:text-balance">
               {t('signIn.noPassword')}
             </Text>
           </>

@@ -1,10 +1,11 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { isAvailableAsync, signInAsync } from 'expo-apple-authentication';
 import { addEventListener, getLinkingURL } from 'expo-linking';
 import { Text } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { eventually, find, findText } from '../../../test/gestures';
 import { createFamily, preparePhone } from '../../../test/render-signed-in';
 import { OverlayHost } from '../../components';
 import { DataProvider, useSession } from '../../hooks';
@@ -24,7 +25,6 @@ jest.mock('expo-apple-authentication', () => ({
   signInAsync: jest.fn(),
 }));
 
-const SLOW = { timeout: 20_000 };
 let family;
 
 function Root() {
@@ -52,16 +52,16 @@ async function launch({ link = null, user = undefined, apple = false } = {}) {
 }
 
 const linkFor = ({ email }) => appLinkFor(family.backend.accounts.links.get(email));
-const signedInAs = ({ id }) => screen.findByText(id, {}, SLOW);
+const signedInAs = ({ id }) => findText(id);
 
 beforeEach(() => (family = createFamily()));
 afterEach(() => jest.restoreAllMocks());
 
 test('the link asked for signs in when it is opened while the app runs', async () => {
   await launch();
-  fireEvent.changeText(await screen.findByTestId('sign-in-email', {}, SLOW), ' Mina@Example.com ');
+  fireEvent.changeText(await find('sign-in-email'), ' Mina@Example.com ');
   fireEvent.press(screen.getByTestId('sign-in-send'));
-  await screen.findByText('Check your email', {}, SLOW);
+  await findText('Check your email');
   expect(screen.queryByTestId('sign-in-apple')).toBeNull();
 
   act(() => addEventListener.mock.lastCall[1]({ url: linkFor(family.me) }));
@@ -70,14 +70,14 @@ test('the link asked for signs in when it is opened while the app runs', async (
 
 test('a spent link that starts the app says so, and leads to a new one', async () => {
   await launch({ link: appLinkFor('spent') });
-  fireEvent.press(await screen.findByText('Get a new link', {}, SLOW));
+  fireEvent.press(await findText('Get a new link'));
   expect(screen.getByTestId('sign-in-email')).toBeTruthy();
 });
 
 test("a link never replaces someone's session unasked", async () => {
   family.backend.accounts.mailLink(family.partner.email);
   await launch({ link: linkFor(family.partner), user: family.me });
-  fireEvent.press(await screen.findByText('Cancel', {}, SLOW));
+  fireEvent.press(await findText('Cancel'));
   await signedInAs(family.me);
   expect(family.backend.accounts.links.has(family.partner.email)).toBe(true);
 });
@@ -85,7 +85,7 @@ test("a link never replaces someone's session unasked", async () => {
 describe('Apple', () => {
   async function pressApple() {
     await launch({ apple: true });
-    fireEvent.press(await screen.findByTestId('sign-in-apple', {}, SLOW));
+    fireEvent.press(await find('sign-in-apple'));
   }
 
   test('sends its token and code with the nonce that Apple was given', async () => {
@@ -105,6 +105,6 @@ describe('Apple', () => {
 
     signInAsync.mockRejectedValue({ code: 'ERR_REQUEST_FAILED' });
     fireEvent.press(screen.getByTestId('sign-in-apple'));
-    await waitFor(() => expect(screen.getByTestId('toast')).toHaveTextContent(/Apple couldn't confirm this/), SLOW);
+    await eventually(() => expect(screen.getByTestId('toast')).toHaveTextContent(/Apple couldn't confirm this/));
   });
 });

@@ -5,7 +5,7 @@ export const onboarding = {
   create: {
     title: 'Create household',
     name: 'Household name',
-    nameExample: 'Our home',
+    nameExample: 'e.g. Our home',
     currencyHint: 'Totals and budgets are shown in this currency.',
     submit: 'Start the ledger',
   },

@@ -28,7 +28,7 @@ export const settings = {
   },
   invite: {
     title: 'Invite code',
-    hint: 'Anyone with this code can join and see the whole ledger.',
+    hint: 'Anyone with it can join and see everything.',
     copy: 'Copy',
     share: 'Share',
     copied: 'Invite code copied.',

@@ -2,12 +2,12 @@ import type { Translation } from '../../translation';
 
 export const onboarding: Translation<'onboarding'> = {
   title: '家計簿をはじめる',
-  body: '新しく作成するか、家族が使っている家計簿に参加します。',
+  body: '新しく作成するか、家族が使っている家計簿に参加しましょう。',
   removed: '以前の家計簿のメンバーではなくなりました。',
   create: {
     title: '家計簿を作成',
     name: '家計簿の名前',
-    nameExample: 'わが家',
+    nameExample: '例：わが家',
     currencyHint: '合計と予算はこの通貨で表示されます。',
     submit: 'はじめる',
   },

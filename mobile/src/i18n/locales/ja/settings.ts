@@ -8,7 +8,7 @@ export const settings: Translation<'settings'> = {
     device: 'この端末',
     account: 'アカウント',
   },
-  householdName: '家計簿の名前',
+  householdName: '家計簿名',
   displayName: '表示名',
   links: {
     cards: 'カード',
@@ -68,7 +68,7 @@ export const settings: Translation<'settings'> = {
   theme: {
     title: 'テーマ',
     choices: {
-      system: '端末の設定に合わせる',
+      system: '端末と同じ',
       light: 'ライト',
       dark: 'ダーク',
     },

@@ -2,12 +2,12 @@ import type { Translation } from '../../translation';
 
 export const onboarding: Translation<'onboarding'> = {
   title: '가계부 시작하기',
-  body: '새 가계부를 만들거나, 가족이 쓰고 있는 가계부에 참여하세요.',
+  body: '새 가계부를 만들거나, 가족이 쓰고 있는 가계부에 참여해 보세요.',
   removed: '이제 이전 가계부의 구성원이 아니에요.',
   create: {
     title: '가계부 만들기',
     name: '가계부 이름',
-    nameExample: '우리 집',
+    nameExample: '예: 우리 집',
     currencyHint: '합계와 예산을 이 통화로 보여 줘요.',
     submit: '시작하기',
   },

@@ -29,7 +29,7 @@ export const settings: Translation<'settings'> = {
   },
   invite: {
     title: '초대 코드',
-    hint: '이 코드가 있으면 누구나 참여해 가계부 전체를 볼 수 있어요.',
+    hint: '코드를 아는 사람은 누구나 참여할 수 있어요.',
     copy: '복사',
     share: '공유',
     copied: '초대 코드를 복사했어요.',
