@@ -25,6 +25,16 @@ test.each([{ deleted_at: NOW }, { amount: '1', home_amount: '1' }])(
   },
 );
 
+test('months that a wrong clock made, and its member deleted or edited, cost the rule none of its own', async () => {
+  const ledger = storedLedger({ recurring_rule: rent });
+  for (const name of ['2027-08', '2027-09', '2027-10']) await generate(ledger, name);
+  await ledger.save('transaction', { ...month('2027-09'), deleted_at: NOW });
+  await ledger.save('transaction', { ...month('2027-10'), note: 'Edited' });
+  expect(ledger.live()).toMatchObject([{ note: 'Edited' }]);
+  expect(ledger.get('transaction', month('2027-09').id)).toBeUndefined();
+  expect(ledger.get('recurring_rule', rent.id).last_generated).toBeNull();
+});
+
 describe('a phone with an outdated rule', () => {
   const changed = '2027-02-20T00:00:00.000Z';
   async function amounts(given) {

@@ -1,12 +1,17 @@
 import { addDays, firstDay, monthOf } from '../calendar/days';
 import { isLive } from '../entities/ledger-row';
+import type { Transaction } from '../entities/transaction';
 import { dueDay, isUngenerated, MAX_DAYS_EARLY, recurringEntry } from '../recurring/months';
 import type { MergeDraft } from './merge-draft';
 
+/** Only a phone whose clock is wrong generates such a month. */
+const isFarFromDue = (entry: Transaction, draft: MergeDraft) =>
+  entry.occurred_on > addDays(draft.today, MAX_DAYS_EARLY);
+
 /**
  * A phone that was offline generates from the rule as it last saw it. For days after the rule was edited or stopped,
- * or after its member left, the stored rule decides. Returns the rules that did. A month that is far from due came
- * from a wrong clock, and is left for later.
+ * or after its member left, the stored rule decides. Returns the rules that did. A month that is far from due is
+ * left for later.
  */
 export async function regenerateOutdated(draft: MergeDraft): Promise<string[]> {
   const decided: string[] = [];
@@ -14,7 +19,7 @@ export async function regenerateOutdated(draft: MergeDraft): Promise<string[]> {
     const rule =
       entry.recurring_id && isLive(entry) && (await draft.context.find('recurring_rule', entry.recurring_id));
     if (!rule) continue;
-    if (entry.occurred_on > addDays(draft.today, MAX_DAYS_EARLY)) {
+    if (isFarFromDue(entry, draft)) {
       draft.remove('transaction', entry.id);
       continue;
     }
@@ -45,6 +50,11 @@ export async function settleRules(draft: MergeDraft): Promise<void> {
   for (const entry of draft.rowsOf('transaction')) {
     // A member who moves an existing entry to a later month must not make the rule skip that month.
     if (entry.recurring_id === null || (await draft.context.find('transaction', entry.id))) continue;
+    if (isFarFromDue(entry, draft)) {
+      // Nor must one who tidies up after a wrong clock.
+      if (!isLive(entry)) draft.remove('transaction', entry.id);
+      continue;
+    }
     const rule = await draft.find('recurring_rule', entry.recurring_id);
     const month = monthOf(entry.occurred_on);
     if (rule && isUngenerated(rule, month)) draft.put('recurring_rule', { ...rule, last_generated: firstDay(month) });

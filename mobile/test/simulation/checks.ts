@@ -71,6 +71,7 @@ export function checkRecurring({ stopped }: Witness, ledger: EntityRow[]): void 
       ({ note, occurred_on }) => occurred_on > addDays(today, MAX_DAYS_EARLY + 1) && note === rule.name,
     );
     assert.deepEqual(early, [], 'A recurring month was made long before it was due');
+    assert.ok((rule.last_generated ?? '') <= addDays(today, MAX_DAYS_EARLY + 1), 'A rule will skip months');
     const missing = dueMonths({ ...rule, last_generated: null }, today).filter((month) => !months.includes(month));
     if (!stopped.has(rule.id)) assert.deepEqual(missing, [], 'A recurring month is missing');
   }
