@@ -124,3 +124,21 @@ test('approximate amounts are updated together, and only when asked', async ({ s
   await expect(page.getByTestId('ledger-expense')).toHaveText('₩27,188');
   await expect(page.getByTestId('rates-offer')).toHaveCount(0);
 });
+
+test('a statement charge that is already logged is matched, not counted twice', async ({ backend, openPhone }) => {
+  const owner = await backend.owner();
+  const card = await owner.add('card', { name: 'Blue', billing_day: 15 });
+  const trip = await owner.add('trip', {
+    name: 'Tokyo',
+    start_on: '2026-11-01',
+    end_on: '2026-11-05',
+    local_currency: 'JPY',
+  });
+  await owner.spend({ ...YEN, amount: '10000', card_id: card.id, trip_id: trip.id, trip_segment: 'on_trip' });
+  const { page } = await openPhone(owner, { ...ON_LEDGER, path: '/entry' });
+  await keyIn(page, '92400');
+  await pickOption(page, 'entry-trip', 'Tokyo');
+  await pickOption(page, 'entry-card', 'Blue');
+  await tap(page, 'entry-save', 'match-accept');
+  await expect.poll(() => owner.rows('transaction')).toMatchObject([{ home_amount: '92400', statement_checked: true }]);
+});

@@ -141,3 +141,15 @@ test('a partner’s entry shows at the top, and moves nothing for a member who h
   await tap(page, 'header-back');
   await expect.poll(top).toBeCloseTo(before, -0.5);
 });
+
+test('this month starts at today, with later entries counted and one tap away', async ({ backend, openPhone }) => {
+  const owner = await backend.owner();
+  for (const day of [20, 25, 26, 27])
+    await owner.spend({ amount: '1000', note: `Day ${day}`, occurred_on: `2026-11-${day}` });
+  const { page } = await openPhone(owner, ON_LEDGER);
+  await expectRows(page, 'Day 20');
+  await expect(page.getByTestId('ledger-expense')).toHaveText('₩4,000');
+  await expect(page.getByTestId('ledger-upcoming')).toHaveText(/3 upcoming.*₩3,000/);
+  await tap(page, 'ledger-upcoming');
+  await expectRows(page, 'Day 27', 'Day 26', 'Day 25', 'Day 20');
+});

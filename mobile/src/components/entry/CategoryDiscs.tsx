@@ -45,7 +45,7 @@ function Disc({ look, label, chosen, ...touch }: DiscProps) {
       className={`w-1/5 items-center gap-0.5 rounded-tile border py-1 ${chosenLook(chosen ?? false)}`}
     >
       <CategoryDisc category={look} size={size} />
-      <Text bold={chosen} size="tiny" numberOfLines={1} className="max-w-full">
+      <Text bold={chosen} size="tiny" numberOfLines={2} className="max-w-full text-center">
         {label}
       </Text>
     </Touchable>

@@ -11,6 +11,9 @@ import { useRoominess } from './use-roominess';
 
 export type PillName = 'date' | 'card' | 'months' | 'trip' | 'segment' | 'note';
 
+/** These hold what members wrote, which can be long. */
+const OWN_WORDS: PillName[] = ['card', 'trip', 'note'];
+
 interface Detail {
   field: string;
   /** What has been chosen. Without it the pill shows the field's name. */
@@ -24,7 +27,7 @@ const DetailPill = memo(function DetailPill(props: Detail & { name: PillName; on
   const { t } = useTranslation();
   const { name, field, value, icon, set, onOpen } = props;
   return (
-    <View className="max-w-[132px]">
+    <View className={OWN_WORDS.includes(name) ? 'max-w-[132px]' : 'max-w-full'}>
       <Pill
         label={value ?? field}
         aria-label={value ? t('entry.chosen', { field, value }) : field}

@@ -24,6 +24,8 @@ interface EntryListProps {
 }
 
 const CONTENT = { paddingHorizontal: 16, paddingBottom: FLOATING_CLEARANCE };
+/** Half of FlashList's default: rows beyond the screen's edge slow every opening and month switch. */
+const DRAW_DISTANCE = 125;
 const keyOf = (item: DayItem) => item.key;
 const kindOf = (item: DayItem) => item.kind;
 const plainRow = (entry: Transaction) => <EntryRow entry={entry} />;
@@ -63,6 +65,7 @@ export function EntryList(props: EntryListProps) {
       ref={list}
       testID={testID}
       data={items}
+      drawDistance={DRAW_DISTANCE}
       renderItem={renderItem}
       keyExtractor={keyOf}
       getItemType={kindOf}

@@ -46,9 +46,10 @@ function useRowText({ entry, dated, whole, detail, subAmount }: EntryRowProps) {
 
   const kind = type === 'transfer' ? t('common.transfer') : format.categoryName(category);
   const time = format.time(entry.created_at);
-  const when = detail ?? (dated ? `${format.relativeDate(entry.occurred_on)} ${time}` : time);
+  const when = detail !== undefined ? [detail] : dated ? [format.relativeDate(entry.occurred_on), time] : [time];
   const months = total && whole ? t('entry.installments.months', { count: total }) : null;
   const upcoming = entry.occurred_on > useToday() && t('common.upcoming');
+  const unsent = useIsUnsent(entry.id);
   const approximate = isApproximate(entry);
   const signed = type === 'income';
   const converted =
@@ -61,17 +62,18 @@ function useRowText({ entry, dated, whole, detail, subAmount }: EntryRowProps) {
     subAmount ?? (pending || converted),
     approximate && t('common.approximate'),
     format.memberName(member),
-    when,
+    ...when,
     months ?? (number && total && t('entry.installments.share', { number, total })),
     entry.recurring_id && t('entry.recurring'),
     upcoming,
-    useIsUnsent(entry.id) && t('common.willRetry'),
+    unsent && t('common.willRetry'),
   ];
   return {
     member,
+    unsent,
     disc: type === 'transfer' ? TRANSFER_DISC : category,
     title: entry.note || kind,
-    facts: [when, months ?? (total && `${number}/${total}`)].filter(Boolean).join(' · '),
+    facts: total ? [...when, `· ${months ?? `${number}/${total}`}`] : when,
     upcoming: detail === undefined && upcoming,
     under: subAmount ?? (pending || (converted && approximate ? `≈ ${converted}` : converted)),
     label: spoken.filter(Boolean).join(', '),
@@ -81,7 +83,7 @@ function useRowText({ entry, dated, whole, detail, subAmount }: EntryRowProps) {
 export const EntryRow = memo(function EntryRow(props: EntryRowProps) {
   const { entry, onPress, selected, trailing, below, testID = 'entry-row' } = props;
   const navigation = useContext(NavigationContext);
-  const { member, disc, title, facts, upcoming, under, label } = useRowText(props);
+  const { member, unsent, disc, title, facts, upcoming, under, label } = useRowText(props);
   const row = (
     <Touchable
       {...(selected !== undefined && { role: 'checkbox', 'aria-checked': selected })}
@@ -103,19 +105,23 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps) {
         <Text bold numberOfLines={1}>
           {title}
         </Text>
-        <View className="flex-row items-center gap-1.5">
+        <View className="flex-row gap-1.5">
           <Avatar member={member} size={18} />
-          <Text size="caption" tone="muted" className="shrink">
-            {facts}
-          </Text>
-          {entry.recurring_id !== null && <Icon name="repeat" size={14} tone="muted" />}
-          {upcoming && (
-            <Text bold size="caption" tone="accentText">
-              {upcoming}
-            </Text>
-          )}
+          <View className="flex-1 flex-row flex-wrap content-center items-center gap-x-1">
+            {facts.map((fact, place) => (
+              <Text key={place} size="caption" tone="muted" className="max-w-full">
+                {fact}
+              </Text>
+            ))}
+            {entry.recurring_id !== null && <Icon name="repeat" size={14} tone="muted" />}
+            {upcoming && (
+              <Text bold size="caption" tone="accentText">
+                {upcoming}
+              </Text>
+            )}
+          </View>
         </View>
-        <UnsentMark rowId={entry.id} />
+        {unsent && <UnsentMark rowId={entry.id} />}
       </View>
       <View className="items-end gap-0.5">
         <Money

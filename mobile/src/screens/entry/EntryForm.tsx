@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Avatar, Header, IconButton, Screen, Text, useDiscardGuard } from '../../components';
 import { type DraftStart, EntryComposer, useEntryDraft } from '../../components/entry';
+import { useMatchOffer } from '../../components/statement';
 import { useMembersById } from '../../hooks';
 import { useFormat } from '../../i18n';
 import { rememberCard } from '../../stores/preferences';
@@ -59,6 +60,8 @@ export function EntryForm({ start = {}, open }: { start?: DraftStart; open?: Ope
     leave();
   }
 
+  const match = useMatchOffer(draft, { onAdd: save, onMatched: leave });
+
   async function remove({ purchase }: OpenPurchase) {
     if (deleted || !(await deletePurchase(purchase))) return;
     setDeleted(true);
@@ -88,7 +91,13 @@ export function EntryForm({ start = {}, open }: { start?: DraftStart; open?: Ope
       }
     >
       {saved && <MadeBy entry={saved} />}
-      <EntryComposer draft={draft} pills={PILLS} onSave={save} notice={meanwhile ? t(NOTICES[meanwhile]) : undefined} />
+      <EntryComposer
+        draft={draft}
+        pills={PILLS}
+        onSave={match.save}
+        notice={meanwhile ? t(NOTICES[meanwhile]) : undefined}
+      />
+      {match.sheet}
     </Screen>
   );
 }

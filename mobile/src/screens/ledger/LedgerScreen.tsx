@@ -1,5 +1,6 @@
 import { addMonths, type Transaction } from '@family-ledger/core';
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,12 +14,14 @@ import { LedgerEmpty } from './LedgerEmpty';
 import { LedgerHeader } from './LedgerHeader';
 import { LedgerTotals } from './LedgerTotals';
 import { SwipeArea } from './SwipeArea';
+import { UpcomingFold, useUpcomingFold } from './UpcomingFold';
 import { type LedgerView, useLedgerView } from './use-ledger-view';
 
 const ledgerRow = (entry: Transaction) => <EntryRow entry={entry} testID="ledger-row" />;
 
 /** Part of a search's matches gets no total, which could be taken for that of them all. */
-function AboveList({ view: { entries, shown, filter, setFilter, showAll } }: { view: LedgerView }) {
+function AboveList({ view, children }: { view: LedgerView; children: ReactNode }) {
+  const { entries, shown, filter, setFilter, showAll } = view;
   const { t } = useTranslation();
   const format = useFormat();
   return (
@@ -37,6 +40,7 @@ function AboveList({ view: { entries, shown, filter, setFilter, showAll } }: { v
         )
       )}
       <RateUpdateOffer />
+      {children}
     </View>
   );
 }
@@ -45,7 +49,8 @@ export function LedgerScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const view = useLedgerView();
-  const { filter, setFilter, entries, shown } = view;
+  const { filter, setFilter, shown } = view;
+  const { listed, fold } = useUpcomingFold(view);
   const add = () => navigation.navigate('Entry');
   const turnMonth = (step: number) => {
     if (filter.month && filter.text === undefined) setFilter(inMonth(filter, addMonths(filter.month, step)));
@@ -61,10 +66,10 @@ export function LedgerScreen() {
       <FilterBar view={view} />
       <SwipeArea onSwipe={turnMonth}>
         <EntryList
-          entries={entries}
+          entries={listed}
           renderRow={ledgerRow}
-          header={<AboveList view={view} />}
-          empty={<LedgerEmpty view={view} onAdd={add} />}
+          header={<AboveList view={view}>{fold && <UpcomingFold {...fold} />}</AboveList>}
+          empty={fold ? undefined : <LedgerEmpty view={view} onAdd={add} />}
           resetKey={JSON.stringify(shown)}
           testID="ledger-list"
         />

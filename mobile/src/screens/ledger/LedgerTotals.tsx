@@ -1,32 +1,20 @@
-import { type EntryFilter, flowOf, type Minor, type Transaction } from '@family-ledger/core';
+import { type EntryFilter, flowOf, type Transaction } from '@family-ledger/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Money, Text, type TextTone } from '../../components';
+import { Card, Figure, Text } from '../../components';
+import { emsOf } from '../../components/base/fit-figure';
 import { NeedsRateMark } from '../../components/sync';
 import { useHomeCurrency } from '../../hooks';
 import { useFormat } from '../../i18n';
 
-interface StatProps {
-  label: string;
-  amount: Minor;
-  alone?: boolean;
-  signed?: boolean;
-  tone?: TextTone;
-  testID: string;
-}
-
-function Stat({ label, alone, ...money }: StatProps) {
-  return (
-    <View accessible className="min-w-[30%] gap-0.5">
-      <Text size="caption" tone="muted">
-        {label}
-      </Text>
-      <Money {...money} currency={useHomeCurrency()} size={alone ? 'figure' : 'row'} share={alone ? 0.75 : 0.48} />
-    </View>
-  );
-}
+const LABELS = { expense: 'common.expense', income: 'common.income', net: 'ledger.net' } as const;
+/** A column is at least as wide as its label. */
+const LEAST_EMS = 4;
+/** Figures that are wider than this in all go onto a second line, since they would be too small to read on one. */
+const MOST_EMS_IN_A_LINE = 26;
+const SHARE_BESIDE_GAPS = 0.9;
 
 interface LedgerTotalsProps {
   entries: readonly Transaction[];
@@ -34,34 +22,41 @@ interface LedgerTotalsProps {
   onPending: () => void;
 }
 
-/** What the listed entries add up to. With one type chosen that is one figure, the same as the one that opened the list. */
+/** What the listed entries add up to, always to the last unit. With a type chosen, that type's total alone. */
 export function LedgerTotals({ entries, filter: { type, pending }, onPending }: LedgerTotalsProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const home = useHomeCurrency();
   const flow = useMemo(() => flowOf(entries, home), [entries, home]);
   if (type === 'transfer') return null;
+
+  const figures = (type ? [type] : (['expense', 'income', 'net'] as const)).map((part) => {
+    const text = format.money(flow[part].amount, home, { signed: part === 'net' });
+    return { part, text, ems: Math.max(LEAST_EMS, emsOf(text)) };
+  });
+  const lineEms = figures.reduce((sum, { ems }) => sum + ems, 0);
   return (
     <Card className="py-3">
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
-        {type ? (
-          <>
-            <Stat alone label={t(`common.${type}`)} amount={flow[type].amount} testID={`ledger-${type}`} />
-            <Text size="support" tone="muted" className="grow text-right">
-              {t('ledger.count', { count: entries.length, number: format.number(entries.length) })}
+        {figures.map(({ part, text, ems }) => (
+          <View key={part} accessible className="grow gap-0.5">
+            <Text size="caption" tone="muted">
+              {t(LABELS[part])}
             </Text>
-          </>
-        ) : (
-          <>
-            <Stat label={t('common.expense')} amount={flow.expense.amount} testID="ledger-expense" />
-            <Stat
-              label={t('common.income')}
-              amount={flow.income.amount}
-              tone={flow.income.amount > 0n ? 'good' : 'ink'}
-              testID="ledger-income"
-            />
-            <Stat signed label={t('ledger.net')} amount={flow.net.amount} testID="ledger-net" />
-          </>
+            <Figure
+              size={type ? 'figure' : 'row'}
+              share={lineEms > MOST_EMS_IN_A_LINE ? 1 : (SHARE_BESIDE_GAPS * ems) / lineEms}
+              tone={part === 'income' && flow.income.amount > 0n ? 'good' : 'ink'}
+              testID={`ledger-${part}`}
+            >
+              {text}
+            </Figure>
+          </View>
+        ))}
+        {type && (
+          <Text size="support" tone="muted">
+            {t('ledger.count', { count: entries.length, number: format.number(entries.length) })}
+          </Text>
         )}
       </View>
       <NeedsRateMark count={flow.net.pending} {...(!pending && { onPress: onPending, className: '-mb-3' })} />

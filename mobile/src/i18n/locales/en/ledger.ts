@@ -12,6 +12,8 @@ export const ledger = {
   net: 'Net',
   count_one: '{{number}} entry',
   count_other: '{{number}} entries',
+  upcoming_one: '{{count}} upcoming',
+  upcoming_other: '{{count}} upcoming',
   latestMatches: 'Showing the latest {{number}} matches',
   showAll: 'Show all',
   emptyMonth: 'Nothing recorded in {{month}}.',

@@ -13,6 +13,7 @@ export const ledger: Translation<'ledger'> = {
   deletedFilter: '削除済み',
   net: '収支',
   count_other: '{{number}}件',
+  upcoming_other: '予定{{count}}件',
   latestMatches: '最新の{{number}}件を表示中',
   showAll: 'すべて表示',
   emptyMonth: '{{month}}の記録はありません。',

@@ -13,6 +13,7 @@ export const ledger: Translation<'ledger'> = {
   deletedFilter: '삭제됨',
   net: '수지',
   count_other: '{{number}}건',
+  upcoming_other: '예정 {{count}}건',
   latestMatches: '최근 {{number}}건만 표시 중',
   showAll: '모두 보기',
   emptyMonth: '{{month}}에는 내역이 없어요.',

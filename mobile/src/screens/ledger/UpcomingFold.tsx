@@ -1,0 +1,54 @@
+import { flowOf, monthOf, type Transaction } from '@family-ledger/core';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Icon, Money, Text, Touchable } from '../../components';
+import { useHomeCurrency, useToday } from '../../hooks';
+import { isNarrowed } from './ledger-filter';
+import type { LedgerView } from './use-ledger-view';
+
+/** Fewer than this leave today's entries in view by themselves. */
+const LEAST_FOLDED = 3;
+
+interface Fold {
+  upcoming: Transaction[];
+  open: boolean;
+  toggle: () => void;
+}
+
+/** This month's list starts at today: what is dated later waits behind one line. A filter or a search hides nothing. */
+export function useUpcomingFold({ entries, shown }: LedgerView): { listed: LedgerView['entries']; fold?: Fold } {
+  const today = useToday();
+  const [open, setOpen] = useState(false);
+  return useMemo(() => {
+    const folds = shown.month === monthOf(today) && !isNarrowed(shown);
+    const upcoming = (folds && entries?.filter((entry) => entry.occurred_on > today)) || [];
+    if (upcoming.length < LEAST_FOLDED) return { listed: entries };
+    return {
+      listed: open ? entries : entries?.slice(upcoming.length),
+      fold: { upcoming, open, toggle: () => setOpen(!open) },
+    };
+  }, [entries, shown, today, open]);
+}
+
+export function UpcomingFold({ upcoming, open, toggle }: Fold) {
+  const { t } = useTranslation();
+  const home = useHomeCurrency();
+  const { expense } = flowOf(upcoming, home);
+  return (
+    <Touchable
+      aria-expanded={open}
+      testID="ledger-upcoming"
+      onPress={toggle}
+      className="-mb-3 -mt-1 min-h-11 flex-row items-center gap-1 px-1"
+    >
+      <Text bold size="support" tone="accentText" className="shrink">
+        {t('ledger.upcoming', { count: upcoming.length })}
+      </Text>
+      <Icon name={open ? 'chevron-up' : 'chevron-down'} size={14} tone="accentText" />
+      {expense.amount > 0n && expense.pending === 0 && (
+        <Money bold={false} size="support" tone="muted" amount={expense.amount} currency={home} className="ml-auto" />
+      )}
+    </Touchable>
+  );
+}
