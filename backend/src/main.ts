@@ -3,8 +3,13 @@ import { program } from './cli/program';
 import { describeFault } from './common/faults';
 import { OperatorError } from './common/operator-error';
 
-// npm runs a script in the package's folder, but a relative path is meant from where the command was typed.
-if (process.env.npm_package_name === 'family-ledger' && process.env.INIT_CWD) process.chdir(process.env.INIT_CWD);
+function adaptToNpmScript(typedIn: string): void {
+  // npm runs a script in the package's folder, but a relative path is meant from where the command was typed.
+  process.chdir(typedIn);
+  // npm passes SIGTERM only to the shell in between, which ends without passing it on.
+  const shell = process.ppid;
+  setInterval(() => process.ppid === shell || process.kill(process.pid, 'SIGTERM'), 250).unref();
+}
 
 function fail(error: unknown): never {
   const fault = JSON.stringify(describeFault(error), null, 2);
@@ -16,5 +21,7 @@ function fail(error: unknown): never {
 process.on('uncaughtException', fail);
 // The ledger goes on when whatever reads its output has gone away.
 for (const stream of [process.stdout, process.stderr]) stream.on('error', () => undefined);
+if (process.env.npm_package_name === 'family-ledger') adaptToNpmScript(process.env.INIT_CWD ?? '.');
+
 const args = process.argv.slice(2);
 program.parseAsync(args.length > 0 ? args : ['serve'], { from: 'user' }).catch(fail);

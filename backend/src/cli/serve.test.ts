@@ -1,3 +1,4 @@
+import { spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync, readdirSync } from 'node:fs';
@@ -6,7 +7,7 @@ import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
 import { freePort, serveOnLoopback } from '../common/testing/loopback';
 import { useScratch } from '../testing/scratch';
-import { command, refusal, useServers } from './testing/processes';
+import { command, MAIN, refusal, useServers } from './testing/processes';
 
 const serve = useServers();
 const newScratch = useScratch();
@@ -72,6 +73,16 @@ test('on SIGTERM, answers a held poll and a write in progress, and keeps the wri
 
   await server.resume();
   expect(await owner.rows('transaction')).toMatchObject([{ id: row.id }]);
+});
+
+test('stops with the npm script that started it', async () => {
+  const env = { ...(await newScratch()).env, PORT: await freePort(), npm_package_name: 'family-ledger' };
+  const shell = spawn('/bin/sh', ['-c', '"$0" "$1" serve; exit', process.execPath, MAIN], { env });
+  await once(shell.stdout, 'data');
+  shell.kill('SIGTERM');
+  // The output closes only when the server, which shares it, has ended too.
+  await once(shell, 'close');
+  await expect(fetch(`http://127.0.0.1:${env.PORT}/health`)).rejects.toThrow();
 });
 
 test('the demo has two members who can sign in, and leaves nothing behind', async () => {

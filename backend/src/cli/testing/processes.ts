@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import { join } from 'node:path';
 import { Backend } from '../../../../e2e/support/backend';
 
-const MAIN = join(__dirname, '../../../dist/main.js');
+export const MAIN = join(__dirname, '../../../dist/main.js');
 
 /** Runs the built command to its end, with only these settings. */
 export const command = (env, ...args) =>
