@@ -17,10 +17,12 @@ function acquire(options: LockOptions): Promise<boolean> {
   });
 }
 
+export const claimIfFree = (): Promise<boolean> => acquire({ ifAvailable: true });
+
 /** The browser lets one tab at a time have the database open. */
 export const tabLock = {
   claim: async (): Promise<boolean> =>
-    held || (await acquire({ ifAvailable: true })) || acquire({ signal: AbortSignal.timeout(CLAIM_TIMEOUT_MS) }),
+    held || (await claimIfFree()) || acquire({ signal: AbortSignal.timeout(CLAIM_TIMEOUT_MS) }),
 
   async takeOver(): Promise<void> {
     const acquired = acquire({});

@@ -1,0 +1,16 @@
+import { storedSession } from '../storage/stored-session';
+import { phoneDatabase } from './phone-database';
+import { claimIfFree } from './tab-lock.web';
+
+/** A worker's thread starts only once the page has been idle for a moment. */
+const WORKER_START_MS = 8;
+
+async function warmUp(): Promise<void> {
+  if (!(await storedSession.read())?.householdId || !(await claimIfFree())) return;
+  // Opening the ledger asks again, and reports a failure.
+  phoneDatabase().catch(() => undefined);
+  await new Promise((resolve) => setTimeout(resolve, WORKER_START_MS));
+}
+
+/** Starts SQLite's worker first, so that it loads while the app's code is being run. */
+export const afterWarmUp = (start: () => void): void => void warmUp().then(start, start);
