@@ -40,10 +40,7 @@ test("a month's end turns Home over, unless another month was being read", async
   await expect(reading.getByTestId('month-title')).toHaveText('December 2026');
 });
 
-test("a partner's entry updates the figures in place, and the scroll position holds", async ({
-  backend,
-  openPhone,
-}) => {
+test("the scroll position holds through a partner's entry, and through an edit", async ({ backend, openPhone }) => {
   const { owner, partner } = await backend.couple();
   for (const key of ['food', 'cafe', 'health', 'bills', 'gifts'] as const) {
     await partner.spend({ amount: '1000', category_id: await owner.categoryId(key) });
@@ -61,6 +58,15 @@ test("a partner's entry updates the figures in place, and the scroll position ho
   await expect(figure).toHaveText('₩7,000');
   expect(await drawn?.evaluate((element) => element.isConnected)).toBe(true);
   expect(await figure.boundingBox()).toEqual(place);
+
+  const row = page.getByTestId('home-latest-row').first();
+  await row.scrollIntoViewIfNeeded();
+  const rowPlace = await row.boundingBox();
+  await row.click();
+  await page.getByTestId('key-0').click();
+  await page.getByTestId('entry-save').click();
+  await expect(figure).not.toHaveText('₩7,000');
+  expect(await row.boundingBox()).toEqual(rowPlace);
 });
 
 test('offline, an entry counts at once under a small mark', async ({ backend, openPhone }) => {

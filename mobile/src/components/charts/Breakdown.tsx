@@ -43,8 +43,8 @@ function Row({ row, share, currency }: { row: BreakdownRow; share: number; curre
     >
       {leading}
       <View className="flex-1">
-        <View className="flex-row items-center gap-2">
-          <Text numberOfLines={1} className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-end gap-x-2">
+          <Text numberOfLines={1} className="max-w-full grow">
             {label}
           </Text>
           <Money amount={total.amount} currency={currency} testID={testID} />

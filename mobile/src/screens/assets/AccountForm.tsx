@@ -26,10 +26,10 @@ export function AccountForm({ account, kind }: { account: AssetAccount | undefin
     account ?? { ...newRow(), ...usual },
   );
   const leave = useDiscardGuard(formState.isDirty);
-  const hasHistory = useSnapshots().some(({ account_id }) => account_id === account?.id);
+  const fixed = useSnapshots().some(({ account_id }) => account_id === account?.id) ? account?.currency : undefined;
 
   const save = handleSubmit(async ({ balance, ...fields }) => {
-    const row = { ...fields, archived: account?.archived ?? false };
+    const row = { ...fields, currency: fixed ?? fields.currency, archived: account?.archived ?? false };
     const opening: Written[] =
       balance === null ? [] : [{ entity: 'asset_snapshot', row: snapshotRow(row, today, balance) }];
     if (await commit([{ entity: 'asset_account', row }, ...opening])) leave();
@@ -61,7 +61,7 @@ export function AccountForm({ account, kind }: { account: AssetAccount | undefin
           testID="account-opening-balance"
         />
       )}
-      <CurrencyField control={control} fixed={hasHistory} />
+      <CurrencyField control={control} fixed={fixed} />
       <OwnerField control={control} />
     </Screen>
   );

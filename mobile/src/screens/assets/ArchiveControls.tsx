@@ -22,7 +22,7 @@ export function ArchiveControls({ account, history: [latest] }: ArchiveControlsP
   const remove = useRemove();
   const setTo = (archived: boolean): Written => ({ entity: 'asset_account', row: { ...account, archived } });
 
-  async function archive({ balance }: AssetSnapshot) {
+  async function archive({ balance, as_of }: AssetSnapshot) {
     const closes =
       toMinor(balance, account.currency) !== 0n &&
       (await choose({
@@ -30,11 +30,13 @@ export function ArchiveControls({ account, history: [latest] }: ArchiveControlsP
         message: t('assets.archive.message', { amount: format.money(balance, account.currency) }),
         options: [
           { label: t('assets.archive.close'), value: true, testID: 'archive-close' },
-          { label: t('assets.archive.keep'), value: false, testID: 'archive-keep' },
+          { label: t('assets.archive.keep'), value: false, variant: 'secondary', testID: 'archive-keep' },
         ],
       }));
     if (closes === null) return;
-    const closing: Written[] = closes ? [{ entity: 'asset_snapshot', row: snapshotRow(account, today, '0') }] : [];
+    // A member in a later time zone may already have recorded tomorrow's balance.
+    const zero = snapshotRow(account, as_of > today ? as_of : today, '0');
+    const closing: Written[] = closes ? [{ entity: 'asset_snapshot', row: zero }] : [];
     await commit([setTo(true), ...closing], t('assets.archive.done'));
   }
 

@@ -37,7 +37,12 @@ export function MonthFigures({ line, chosen, onChoose, spoken }: MonthFiguresPro
               </Text>
               {point.pending > 0 && <Icon name="time-outline" size={11} tone="nearText" />}
             </View>
-            <Figure size="caption" share={0.17} testID={`assets-month-${point.month}`}>
+            <Figure
+              size="caption"
+              tone={point.holdings.some(({ snapshot }) => snapshot) ? 'ink' : 'muted'}
+              share={0.17}
+              testID={`assets-month-${point.month}`}
+            >
               {`${point.approximate ? '≈' : ''}${format.shortAmount(point.amount, home)}`}
             </Figure>
           </Touchable>

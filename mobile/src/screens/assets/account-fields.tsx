@@ -1,4 +1,4 @@
-import { ASSET_KINDS, type OpeningAccount } from '@family-ledger/core';
+import { ASSET_KINDS, type Currency, type OpeningAccount } from '@family-ledger/core';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -34,12 +34,12 @@ export function KindField({ control }: Bound) {
 }
 
 /** Balances are bare numbers, so the currency is `fixed` once there are any. */
-export function CurrencyField({ control, fixed }: Bound & { fixed: boolean }) {
+export function CurrencyField({ control, fixed }: Bound & { fixed: Currency | undefined }) {
   const { t } = useTranslation();
   const format = useFormat();
   const home = useHomeCurrency();
   const { value, onChange } = useField({ control, name: 'currency' });
-  const name = `${value} · ${format.currencyName(value)}`;
+  const name = `${fixed ?? value} · ${format.currencyName(fixed ?? value)}`;
   if (fixed) {
     return (
       <Field label={t('common.currency')} hint={t('assets.currencyFixed')}>

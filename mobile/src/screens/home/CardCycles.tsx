@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Touchable, Text } from '../../components';
-import { CycleBar } from '../../components/charts';
+import { Text, Touchable } from '../../components';
 import { useFormat } from '../../i18n';
+import { CycleBar } from './CycleBar';
 import { Section } from './Section';
 import { HowToStart } from './StatCard';
 import type { Overview } from './use-overview';

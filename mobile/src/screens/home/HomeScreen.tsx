@@ -23,7 +23,7 @@ export function HomeScreen() {
   // Null follows the calendar, so the screen turns over by itself at a month's end.
   const [chosen, setChosen] = useState<Month | null>(null);
   const overview = useOverview(chosen ?? thisMonth);
-  const settled = useDeferredValue(overview ?? null, null);
+  const settled = useDeferredValue(overview);
   const shown = overview?.month ?? thisMonth;
   const step = (next: Month) => {
     const month = addMonths(chosen ?? thisMonth, monthsBetween(shown, next));
@@ -32,6 +32,7 @@ export function HomeScreen() {
 
   return (
     <Screen
+      anchored
       testID="home"
       header={
         <>

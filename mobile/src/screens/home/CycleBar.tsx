@@ -2,18 +2,15 @@ import type { CardSpend, Currency } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Money, ProgressBar, Text, Touchable } from '../../components';
+import { useSpokenTotal } from '../../components/charts';
+import { NeedsRateMark } from '../../components/sync';
 import { useFormat } from '../../i18n';
-import { Money } from '../base/Money';
-import { ProgressBar } from '../base/ProgressBar';
-import { Text } from '../base/Text';
-import { Touchable } from '../controls/Touchable';
-import { NeedsRateMark } from '../sync';
-import { useSpokenTotal } from './spoken';
 
 interface CycleBarProps {
   spend: CardSpend;
   currency: Currency;
-  onPress?: () => void;
+  onPress: () => void;
 }
 
 /** A card's spending in one cycle, against its goal if it has one. */
@@ -24,11 +21,8 @@ export function CycleBar({ spend: { card, cycle, spent, goal, progress }, curren
   const over = progress?.state === 'over';
   const facts = { name: card.name, spent: spoken(spent), date: format.monthDay(cycle.to) };
   const percent = progress && format.percent(progress.percent);
-  const Frame = onPress ? Touchable : View;
   return (
-    <Frame
-      accessible
-      role={onPress ? 'button' : 'group'}
+    <Touchable
       aria-label={
         percent
           ? t('home.cycle.spokenWithGoal', { ...facts, percent, goal: format.money(goal, currency) })
@@ -61,6 +55,6 @@ export function CycleBar({ spend: { card, cycle, spent, goal, progress }, curren
       </View>
       {progress && <ProgressBar percent={progress.percent} over={over} />}
       <NeedsRateMark count={spent.pending} />
-    </Frame>
+    </Touchable>
   );
 }
