@@ -11,6 +11,7 @@ export { Keypad } from './controls/Keypad';
 export { MonthSwitcher } from './controls/MonthSwitcher';
 export { Pill } from './controls/Pill';
 export { Segmented } from './controls/Segmented';
+export { Stepper } from './controls/Stepper';
 export { Touchable } from './controls/Touchable';
 export { AmountField } from './forms/AmountField';
 export { closeUnlessEdited, useDiscardGuard } from './forms/discard';

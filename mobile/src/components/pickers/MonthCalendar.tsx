@@ -7,7 +7,7 @@ import Calendar from 'react-native-calendars/src/calendar';
 import { useFormat } from '../../i18n';
 import { useColors } from '../../theme';
 import { Text } from '../base/Text';
-import { IconButton } from '../controls/Button';
+import { Stepper } from '../controls/Stepper';
 import { Touchable } from '../controls/Touchable';
 
 export interface MonthCalendarProps {
@@ -61,24 +61,15 @@ export function MonthCalendar(props: MonthCalendarProps) {
   const { firstWeekday, shortWeekdays } = format.calendar;
   return (
     <CalendarState value={props}>
-      <View className="flex-row items-center justify-between">
-        <IconButton
-          icon="chevron-back"
-          label={t('kit.previousMonth')}
-          testID="calendar-previous"
-          onPress={() => setMonth(addMonths(month, -1))}
-        />
-        <Text bold aria-live="polite">
-          {format.month(month)}
-        </Text>
-        <IconButton
-          icon="chevron-forward"
-          label={t('kit.nextMonth')}
-          testID="calendar-next"
-          disabled={props.max !== undefined && month >= monthOf(props.max)}
-          onPress={() => setMonth(addMonths(month, 1))}
-        />
-      </View>
+      <Stepper
+        name="calendar"
+        previousLabel={t('kit.previousMonth')}
+        nextLabel={t('kit.nextMonth')}
+        atEnd={props.max !== undefined && month >= monthOf(props.max)}
+        onStep={(step) => setMonth(addMonths(month, step))}
+      >
+        <Text bold>{format.month(month)}</Text>
+      </Stepper>
       <View aria-hidden className="flex-row py-1">
         {shortWeekdays.map((_, column) => (
           <Text key={column} size="caption" tone="muted" className="flex-1 text-center">

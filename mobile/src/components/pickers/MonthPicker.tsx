@@ -1,11 +1,10 @@
 import { addMonths, type Month } from '@family-ledger/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useFormat } from '../../i18n';
 import { Text } from '../base/Text';
-import { IconButton } from '../controls/Button';
+import { Stepper } from '../controls/Stepper';
 import { GridPicker } from './GridPicker';
 import type { PickerProps } from './OptionPicker';
 
@@ -26,17 +25,14 @@ export function MonthPicker({ near, ...picker }: MonthPickerProps) {
     testID: `month-${month}`,
   }));
   const years = (
-    <View className="flex-row items-center justify-between">
-      <IconButton
-        icon="chevron-back"
-        label={t('kit.previousYear')}
-        onPress={() => setJanuary(addMonths(january, -12))}
-      />
-      <Text bold aria-live="polite">
-        {t('kit.year', { year: january.slice(0, 4) })}
-      </Text>
-      <IconButton icon="chevron-forward" label={t('kit.nextYear')} onPress={() => setJanuary(addMonths(january, 12))} />
-    </View>
+    <Stepper
+      name="year"
+      previousLabel={t('kit.previousYear')}
+      nextLabel={t('kit.nextYear')}
+      onStep={(step) => setJanuary(addMonths(january, step * 12))}
+    >
+      <Text bold>{t('kit.year', { year: january.slice(0, 4) })}</Text>
+    </Stepper>
   );
   return <GridPicker {...picker} top={years} cells={cells} columns={4} />;
 }

@@ -12,7 +12,7 @@ import { useNavigation, type RouteProp } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, EmptyState, GoneScreen, Header, IconButton, Screen, Text } from '../../components';
+import { Card, EmptyState, GoneScreen, Header, IconButton, Screen, Stepper, Text } from '../../components';
 import { EntryList } from '../../components/entry';
 import { useEntries, useHomeCurrency, useRowsById, useToday } from '../../hooks';
 import { useMayEdit } from '../../hooks/keeper';
@@ -29,7 +29,6 @@ function CycleSwitcher({ cycle }: { cycle: Cycle }) {
   const datesOf = useCycleDates();
   const navigation = useNavigation();
   const today = useToday();
-  const move = (months: number) => () => navigation.setParams({ cycle: addMonths(cycle.month, months) });
   const date = format.date(cycle.to);
   const standing =
     today > cycle.to
@@ -38,18 +37,20 @@ function CycleSwitcher({ cycle }: { cycle: Cycle }) {
         ? t('cards.closes', { date })
         : t('cards.thisCycle');
   return (
-    <View className="-mx-2 -mt-1 flex-row items-center">
-      <IconButton icon="chevron-back" label={t('cards.previousCycle')} testID="cycle-previous" onPress={move(-1)} />
-      <View aria-live="polite" className="flex-1">
-        <Text bold testID="cycle-dates" className="text-center">
-          {datesOf(cycle)}
-        </Text>
-        <Text size="caption" tone="muted" className="text-center">
-          {standing}
-        </Text>
-      </View>
-      <IconButton icon="chevron-forward" label={t('cards.nextCycle')} testID="cycle-next" onPress={move(1)} />
-    </View>
+    <Stepper
+      name="cycle"
+      previousLabel={t('cards.previousCycle')}
+      nextLabel={t('cards.nextCycle')}
+      onStep={(step) => navigation.setParams({ cycle: addMonths(cycle.month, step) })}
+      className="-mx-2 -mt-1"
+    >
+      <Text bold className="text-center">
+        {datesOf(cycle)}
+      </Text>
+      <Text size="caption" tone="muted" className="text-center">
+        {standing}
+      </Text>
+    </Stepper>
   );
 }
 

@@ -1,5 +1,5 @@
 import { addMonths, firstDay, localDay, monthOf } from '@family-ledger/core';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createFamily } from '../../../test/family';
 import { eventually, findText, press, pressText, shows, typeIn } from '../../../test/gestures';
@@ -13,8 +13,7 @@ const amountsOf = (family) => family.ledger.rows('transaction').map((entry) => e
 test('a new rule says what is wrong beside each field, and warns of the entry that it makes at once', async () => {
   const family = createFamily();
   await openApp('recurring', family);
-  await press('rule-add', 'rule-end');
-  fireEvent.press(screen.getByLabelText('Previous year'));
+  await press('rule-add', 'rule-end', 'year-previous');
   await press(`month-${addMonths(monthOf(today), -12)}`, 'rule-save');
   await findText("The end can't be before the start.");
   expect(screen.getAllByRole('alert')).toHaveLength(4);
