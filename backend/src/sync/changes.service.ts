@@ -79,7 +79,7 @@ async function mergeAll(ledger: Ledger, { userId }: Caller, changes: unknown[], 
     if (changeId === '') return { status: 422, code: 'invalid_value', rows: [] };
     if (applied.has(changeId)) return { status: 200, rows: await currentRows(rowsWrittenBy(change), ledger) };
     const { writes, ...outcome } = await mergeChange(change, context);
-    if (outcome.status === 200) applied.add(changeId);
+    if (writes.length > 0) applied.add(changeId);
     for (const item of writes) ledger.put(item);
     return outcome;
   };

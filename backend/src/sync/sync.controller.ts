@@ -1,6 +1,7 @@
 import { type ChangeResult, isRecord, type SyncPage, type Transaction } from '@family-ledger/core';
-import { Body, Controller, Get, HttpCode, Param, Post, Query } from '@nestjs/common';
+import { Body, Controller, Get, HttpCode, Param, Post, Query, Req } from '@nestjs/common';
 import { ApiBody, ApiOperation } from '@nestjs/swagger';
+import type { Request } from 'express';
 import { type Caller, CurrentCaller } from '../auth/caller';
 import { ApiError } from '../common/api-error';
 import { ChangesService } from './changes.service';
@@ -16,8 +17,8 @@ export class SyncController {
 
   @Get('sync')
   @ApiOperation({ summary: "The household's rows that changed after a stamp, deleted ones included" })
-  pull(@CurrentCaller() caller: Caller, @Query() query: SyncQueryDto): Promise<SyncPage> {
-    return this.sync.pull(caller, query);
+  pull(@CurrentCaller() caller: Caller, @Query() query: SyncQueryDto, @Req() { socket }: Request): Promise<SyncPage> {
+    return this.sync.pull(caller, query, () => socket.destroyed);
   }
 
   @Post('changes')

@@ -41,13 +41,15 @@ export class SyncService implements OnModuleInit {
     this.epoch = stored?.epoch ?? '';
   }
 
-  async pull(caller: Caller, query: SyncQueryDto): Promise<SyncPage> {
+  /** A phone gives up its held poll to push a change, and nothing is then read for that poll. */
+  async pull(caller: Caller, query: SyncQueryDto, isGivenUp = () => false): Promise<SyncPage> {
     const since = query.since ? Date.parse(query.since) : 0;
     const wait = Math.min(Number(query.wait ?? 0), MAX_SYNC_WAIT_MS);
     const hasNews = wait === 0 || (await this.polls.hold(caller, since, wait));
-    const page = hasNews
-      ? await this.ledgers.read(caller, (ledger) => readPage(ledger, since))
-      : { changes: [], next_since: toTimestamp(since), has_more: false };
+    const page =
+      hasNews && !isGivenUp()
+        ? await this.ledgers.read(caller, (ledger) => readPage(ledger, since))
+        : { changes: [], next_since: toTimestamp(since), has_more: false };
     return { ...page, server_time: toTimestamp(Date.now()), epoch: this.epoch };
   }
 
