@@ -1,3 +1,4 @@
+import nativewind from 'nativewind/preset';
 import plugin from 'tailwindcss/plugin';
 
 import { PALETTES, TYPE_SCALE, variableOf } from './src/theme/tokens';
@@ -8,7 +9,7 @@ const sizes = Object.entries(TYPE_SCALE).map(([name, [size, line]]) => [name, [`
 export default {
   content: ['./App.tsx', './src/**/*.tsx', '!./src/**/*.test.tsx'],
   darkMode: 'class',
-  presets: [require('nativewind/preset')],
+  presets: [nativewind],
   // What a browser shows until the app's script has run.
   plugins: [
     plugin(({ addBase }) =>

@@ -43,7 +43,6 @@ export function Resting({ when, pushed, children }: RestingProps) {
   const [frame, setFrame] = useState<Element | null>(null);
   // The screen draws once more before it freezes, to put its sheets away.
   const [settled, setSettled] = useState(when);
-  // eslint-disable-next-line react-hooks/set-state-in-effect
   useLayoutEffect(() => setSettled(when), [when]);
   useLayoutEffect(() => {
     if (pushed && !matchMedia('(prefers-reduced-motion)').matches) frame?.animate(SLIDE, SLIDE_TIMING);

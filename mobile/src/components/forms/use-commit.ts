@@ -5,16 +5,13 @@ import { useSave, type Undo, type Written } from '../../hooks';
 import { toast } from '../overlays/Toast';
 import { useFailureToast } from '../overlays/use-failure-toast';
 
-type Write = Written[] | (() => Promise<Undo | void>);
+type Write = Written[] | (() => Promise<Undo | undefined>);
 
 /**
  * Saves rows as one change, or runs another write, and tells how it went in a toast that offers Undo. It answers false
  * when nothing was written: after a failure, and for a second tap while the first is still saving.
  */
-export function useCommit(): (
-  write: Written[] | (() => Promise<Undo | undefined>),
-  message?: string,
-) => Promise<boolean> {
+export function useCommit(): (write: Write, message?: string) => Promise<boolean> {
   const { t } = useTranslation();
   const save = useSave();
   const saving = useRef(false);
