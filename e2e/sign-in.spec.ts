@@ -17,6 +17,14 @@ test('a wrong address is kept with its error, and a full-width one is accepted',
   await expect(page.getByTestId('sign-in-sent')).toHaveText(email);
 });
 
+test('the mail is asked for in the language on screen', async ({ backend, openPhone }) => {
+  const { page } = await openPhone(backend, { locale: 'ja-JP', preferences: { language: 'ko' } });
+  await page.getByTestId('sign-in-email').fill(newAddress());
+  const asked = page.waitForRequest('**/auth/magic-link');
+  await page.getByTestId('sign-in-send').click();
+  expect((await asked).postDataJSON()).toMatchObject({ language: 'ko' });
+});
+
 test('opening a link spends nothing, continuing does, and it works once', async ({ backend, openPhone }) => {
   const path = await backend.signInLink(newAddress());
   const scanner = await openPhone(backend, { path });

@@ -17,7 +17,7 @@ export const recurring: Translation<'recurring'> = {
   ended: '終了済み',
   inactive: '停止・終了した項目',
   backfill_other: '保存すると、期日を迎えた記録が{{count}}件追加されます。',
-  invalid: 'エラーの項目を直すと保存できます。',
+  invalid: 'エラーの項目を修正してください。',
   futureOnly: '変更はこれからの記録にだけ反映されます。',
   stop: '停止',
   stopTitle: '「{{name}}」を停止しますか？',
