@@ -60,7 +60,7 @@ export function checkAppliedOnce({ saved, applied, reported, latest, faults }: W
   }
 }
 
-export function checkRecurring({ stopped }: Witness, ledger: EntityRow[]): void {
+export function checkRecurring({ stopped, latest }: Witness, ledger: EntityRow[]): void {
   const today = localDay(new Date());
   for (const { entity, row: rule } of ledger) {
     if (entity !== 'recurring_rule') continue;
@@ -68,7 +68,7 @@ export function checkRecurring({ stopped }: Witness, ledger: EntityRow[]): void 
     const months = entries.map(({ occurred_on }) => monthOf(occurred_on));
     assert.equal(new Set(months).size, months.length, 'A recurring month was made twice');
     const early = entries.filter(
-      ({ note, occurred_on }) => occurred_on > addDays(today, MAX_DAYS_EARLY + 1) && note === rule.name,
+      ({ id, occurred_on }) => occurred_on > addDays(today, MAX_DAYS_EARLY + 1) && !latest.has(id),
     );
     assert.deepEqual(early, [], 'A recurring month was made long before it was due');
     assert.ok((rule.last_generated ?? '') <= addDays(today, MAX_DAYS_EARLY + 1), 'A rule will skip months');
