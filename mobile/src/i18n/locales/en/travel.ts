@@ -94,7 +94,7 @@ export const travel = {
     billedTitle: 'Billed amount',
     billedAbout: 'It replaces the estimate, so the purchase is counted once.',
     billedWhole: 'Enter the total of all the installments.',
-    uncheck: 'Mark as not checked',
+    uncheck: 'Uncheck',
     checkedToast: 'Checked at {{amount}}',
     uncheckedToast: 'Back to the estimate',
     matchTitle: 'Is this one already logged?',

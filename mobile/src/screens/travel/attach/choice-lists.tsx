@@ -42,7 +42,13 @@ export function LedgerChoices({ selection }: { selection: Selection }) {
         entries={entries}
         resetKey={text || month}
         renderRow={checkboxes(selection)}
-        header={text ? undefined : <MonthSwitcher month={month} onChange={setMonth} />}
+        header={
+          text ? undefined : (
+            <View className="-mb-2 flex-row">
+              <MonthSwitcher month={month} onChange={setMonth} />
+            </View>
+          )
+        }
         empty={
           <EmptyState
             icon="search-outline"

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { eventually, find, keyIn, press, shows, typeIn } from '../../../../test/gestures';
+import { eventually, find, keyIn, press, pressText, shows, typeIn } from '../../../../test/gestures';
+import { openApp } from '../../../../test/open-app';
 import { CLOSED, createTravellers, openTrip } from '../../../../test/travellers';
 
 /** A closed trip with ¥10,000 on the card, logged as ₩90,625, and ¥1,600 in cash. */
@@ -86,4 +87,15 @@ test('a charge that is declined as a match, and a fee, are new entries', async (
   await keyIn('4500');
   await press('entry-save');
   await shows('trip-total-statement', '₩96,900');
+});
+
+test('the ordinary entry form offers the match too', async () => {
+  const family = createTravellers(CLOSED);
+  family.spend('10000', { card_id: family.card.id });
+  await openApp(`entry?tripId=${family.trip.id}&segment=statement`, family);
+  await press('entry-currency', 'currency-KRW', 'entry-card');
+  await pressText('Miles');
+  await keyIn('92400');
+  await press('entry-save', 'match-accept');
+  await eventually(() => expect(family.stored()).toMatchObject([{ home_amount: '92400', trip_segment: 'on_trip' }]));
 });

@@ -49,20 +49,23 @@ export function Overview({ trip, summary, header, onCheck }: TripParts & { onChe
       )}
       <SpendingByDay summary={summary} />
       {byMember.length === 0 ? (
-        <Hint icon="pie-chart-outline" text={t(closed ? 'travel.trip.closedNote' : 'travel.trip.noTotals')} />
+        <Hint
+          icon={closed ? 'lock-closed-outline' : 'pie-chart-outline'}
+          text={t(closed ? 'travel.trip.closedNote' : 'travel.trip.noTotals')}
+        />
       ) : (
         <>
           {section(
             t('travel.trip.byCategory'),
             byCategory.map(({ id, label, total, category }) => ({
-              ...{ key: id ?? NONE, label, total, testID: 'trip-category-total' },
+              ...{ key: id ?? NONE, label, total, testID: 'trip-category-total', color: category?.color ?? 'gray' },
               leading: <CategoryDisc category={category} size={36} />,
             })),
           )}
           {section(
             t('travel.trip.byMember'),
             byMember.map(({ id, label, total, member }) => ({
-              ...{ key: id, label, total, testID: 'trip-member-total' },
+              ...{ key: id, label, total, testID: 'trip-member-total', color: member?.color },
               leading: <Avatar member={member} size={36} />,
             })),
           )}
