@@ -102,7 +102,7 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps) {
       )}
       <CategoryDisc category={disc} />
       <View className="flex-1 gap-0.5">
-        <Text bold numberOfLines={1}>
+        <Text bold numberOfLines={entry.note ? 1 : 2}>
           {title}
         </Text>
         <View className="flex-row gap-1.5">
@@ -125,6 +125,7 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps) {
       </View>
       <View className="items-end gap-0.5">
         <Money
+          share={0.35}
           amount={entry.amount}
           currency={entry.currency}
           signed={entry.type === 'income'}
