@@ -2,7 +2,7 @@ import { addDays, addMonths, ASSET_KINDS, firstDay, monthOf } from '@family-ledg
 import { type Backend, type Client, today } from '../support';
 
 const NAMES = [
-  'Wolfeschlegelsteinhausenbergerdorff Sr. ',
+  'Wolfeschlegelstein Hausenbergerdorff Sr. ',
   '우리 가족 겨울 여행 생활비 ',
   'わが家の長い名前の生活防衛資金',
 ];

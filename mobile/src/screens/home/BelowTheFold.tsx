@@ -1,5 +1,5 @@
 import { monthOf } from '@family-ledger/core';
-import { memo } from 'react';
+import { memo, startTransition, useEffect, useState } from 'react';
 
 import { AssetKinds } from './AssetKinds';
 import { LatestEntries } from './LatestEntries';
@@ -8,8 +8,8 @@ import { TopCategories } from './TopCategories';
 import type { Overview } from './use-overview';
 import { WhoSpent } from './WhoSpent';
 
-/** Drawn after the figures above it, so that those never wait for it. A part with nothing to say is left out. */
-export const BelowTheFold = memo(function BelowTheFold({ overview }: { overview: Overview }) {
+/** A part with nothing to say is left out. */
+const Digests = memo(function Digests({ overview }: { overview: Overview }) {
   const { month, today, summary } = overview;
   const thisMonth = monthOf(today);
   return (
@@ -26,3 +26,13 @@ export const BelowTheFold = memo(function BelowTheFold({ overview }: { overview:
     </>
   );
 });
+
+/**
+ * Drawn after the figures above it, so that those never wait for it. `useDeferredValue` would not hold it back on the
+ * return from a saved entry, since it defers nothing in a screen that is being revealed.
+ */
+export function BelowTheFold({ overview }: { overview: Overview }) {
+  const [drawn, setDrawn] = useState<Overview>();
+  useEffect(() => startTransition(() => setDrawn(overview)), [overview]);
+  return drawn && <Digests overview={drawn} />;
+}

@@ -1,6 +1,6 @@
 import { addMonths, type Month, monthOf, monthsBetween } from '@family-ledger/core';
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -23,7 +23,6 @@ export function HomeScreen() {
   // Null follows the calendar, so the screen turns over by itself at a month's end.
   const [chosen, setChosen] = useState<Month | null>(null);
   const overview = useOverview(chosen ?? thisMonth);
-  const settled = useDeferredValue(overview);
   const shown = overview?.month ?? thisMonth;
   const step = (next: Month) => {
     const month = addMonths(chosen ?? thisMonth, monthsBetween(shown, next));
@@ -53,9 +52,9 @@ export function HomeScreen() {
             <NetWorthCard month={shown < thisMonth ? shown : thisMonth} />
           </View>
           <CardCycles overview={overview} />
+          <BelowTheFold overview={overview} />
         </>
       )}
-      {settled && <BelowTheFold overview={settled} />}
     </Screen>
   );
 }
