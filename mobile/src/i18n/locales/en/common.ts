@@ -45,5 +45,5 @@ export const common = {
   upcoming: 'Upcoming',
   formerMember: 'Former member',
   formerMemberNamed: '{{name}} (former member)',
-  uncategorized: 'Uncategorized',
+  uncategorized: 'No category',
 } as const;

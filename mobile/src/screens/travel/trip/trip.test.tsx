@@ -46,7 +46,7 @@ test('a closed trip opens as a recap that can be shared, and takes only charges'
   expect(share.mock.calls[0][0].message.split('\n\n').slice(1)).toEqual([
     'Total: ₩175,000\nUnder budget: ₩25,000\nDaily average: ₩29,000',
     'Flights: ₩0\nLodging: ₩30,000\nOn-trip: ₩145,000\nCard statements: ₩0',
-    'By category\nFood: ₩145,000\nUncategorized: ₩30,000',
+    'By category\nFood: ₩145,000\nNo category: ₩30,000',
     'By member\nMina: ₩145,000\nJun: ₩30,000',
     'By currency\nJapanese yen: ¥16,000 → ₩145,000\nSouth Korean won: ₩30,000',
   ]);
