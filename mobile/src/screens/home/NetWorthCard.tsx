@@ -21,8 +21,8 @@ export const NetWorthCard = memo(function NetWorthCard({ month }: { month: Month
   const card = { title, testID: 'home-net-worth', onPress: () => open.assets(month) };
   if (!worth?.holdings.length) {
     return (
-      <StatCard {...card} unset amount={0n} spoken={`${title}, ${t('home.startAssets')}`}>
-        <HowToStart label={t('home.startAssets')} />
+      <StatCard {...card} unset amount={0n} spoken={`${title}, ${t('assets.add')}`}>
+        <HowToStart label={t('assets.add')} />
       </StatCard>
     );
   }

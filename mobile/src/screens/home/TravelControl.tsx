@@ -50,11 +50,11 @@ function Control({ status, trip, total, segment }: ControlProps) {
         </View>
         <View className="min-h-[18px] flex-row gap-x-1">
           {trip && (
-            <Text size="support" tone="muted" numberOfLines={1} className="min-w-8 shrink-[100]">
+            <Text size="support" tone="muted" numberOfLines={1} className="shrink">
               {trip.name}
             </Text>
           )}
-          <Text size="support" tone="muted" className="shrink">
+          <Text size="support" tone="muted" className={trip ? 'max-w-[80%] shrink-0' : 'shrink'}>
             {trip ? `· ${status}` : status}
           </Text>
         </View>

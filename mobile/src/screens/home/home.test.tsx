@@ -19,7 +19,7 @@ test('a new household shows zeros, and each part says how to start', async () =>
   for (const figure of ['expense', 'everyday', 'travel', 'income', 'net', 'budget-left', 'net-worth']) {
     await shows(`home-${figure}`, '₩0');
   }
-  for (const start of [/Plan a trip/, 'Set a budget', 'Add an account', 'Add a card']) await findText(start);
+  for (const start of [/Plan a trip/, 'Set a budget', 'Add account', 'Add a card']) await findText(start);
 });
 
 test('a quiet month is not taken for a new household', async () => {

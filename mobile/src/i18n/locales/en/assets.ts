@@ -42,7 +42,7 @@ export const assets = {
     message:
       'Its {{amount}} stays in your net worth unless you close it at zero from today. Past months keep their figures.',
     close: 'Close at zero and archive',
-    keep: 'Keep the balance and archive',
+    keep: 'Archive with its balance',
     done: 'Account archived',
   },
 } as const;

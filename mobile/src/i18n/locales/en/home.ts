@@ -25,7 +25,7 @@ export const home = {
     countdown_other: 'in {{count}} days',
     toCheck_one: '{{count}} card entry to check',
     toCheck_other: '{{count}} card entries to check',
-    invitation: 'Plan a trip and see what it costs',
+    invitation: 'Plan a trip, track its cost',
   },
   budget: {
     left: 'Budget left',
@@ -35,7 +35,6 @@ export const home = {
     used: '{{percent}} used',
     over: 'Over budget, {{percent}}',
   },
-  startAssets: 'Add an account',
   cycle: {
     title: 'Cards',
     closes: 'closes {{date}}',

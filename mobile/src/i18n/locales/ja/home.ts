@@ -34,7 +34,6 @@ export const home: Translation<'home'> = {
     used: '{{percent}}使用',
     over: '予算超過 {{percent}}',
   },
-  startAssets: '口座を追加',
   cycle: {
     title: 'カード',
     closes: '{{date}}締め',

@@ -34,7 +34,6 @@ export const home: Translation<'home'> = {
     used: '{{percent}} 사용',
     over: '예산 초과, {{percent}}',
   },
-  startAssets: '계좌 추가하기',
   cycle: {
     title: '카드',
     closes: '{{date}} 마감',
