@@ -5,6 +5,7 @@ import { JwtService } from '@nestjs/jwt';
 import { and, eq, gt, or, sql } from 'drizzle-orm';
 import { ApiError } from '../common/api-error';
 import { Secrets } from '../common/secrets';
+import { batchedLookup } from '../database/batched-lookup';
 import { Database } from '../database/database';
 import type { AccessClaims } from './access-token-key';
 import { sessions } from './auth.schema';
@@ -13,7 +14,8 @@ const IDLE_EXPIRY = sql`now() + interval '180 days'`;
 
 @Injectable()
 export class SessionsService {
-  private findSession?: ReturnType<SessionsService['prepareFindSession']>;
+  readonly isOpen = batchedLookup((ids) => this.openAmong(ids));
+  private findSessions?: ReturnType<SessionsService['prepareFindSessions']>;
 
   constructor(
     private readonly database: Database,
@@ -50,17 +52,17 @@ export class SessionsService {
   }
 
   /** Runs on every signed-in request, so its statement is prepared once. */
-  async isOpen(id: string): Promise<boolean> {
-    this.findSession ??= this.prepareFindSession();
-    return (await this.findSession.execute({ id })).length > 0;
+  private async openAmong(ids: string[]): Promise<string[]> {
+    this.findSessions ??= this.prepareFindSessions();
+    return (await this.findSessions.execute({ ids })).map(({ id }) => id);
   }
 
-  private prepareFindSession() {
+  private prepareFindSessions() {
     return this.database.system
       .select({ id: sessions.id })
       .from(sessions)
-      .where(eq(sessions.id, sql.placeholder('id')))
-      .prepare('find_session');
+      .where(sql`${sessions.id} = any(${sql.placeholder('ids')}::uuid[])`)
+      .prepare('find_sessions');
   }
 
   private heldBy(token: string) {
