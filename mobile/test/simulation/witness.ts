@@ -15,6 +15,12 @@ export const typedIn = (rows: EntityRow[]): string[] =>
 export const newestStamp = (rows: Iterable<EntityRow>): Timestamp =>
   [...rows].reduce((newest, { row }) => (row.updated_at > newest ? row.updated_at : newest), '');
 
+const outline = (rows: EntityRow[]) =>
+  JSON.stringify(
+    rows.map(({ row }) => row),
+    ['note', 'amount', 'total', 'months', 'share_number', 'deleted_at'],
+  );
+
 interface Saved {
   /** The stamp of the version that the author edited. */
   seen: Timestamp;
@@ -42,7 +48,8 @@ export class Witness {
       if (change.if_absent || repeated) return;
       const stamp = newestStamp(rows.filter((item) => subjectOf(item) === subject));
       if (status === 200) return this.apply(change, subject, stamp);
-      if (status === 422 && code !== 'unknown_reference') this.faults.push(`A valid edit was refused as ${code}`);
+      if (status === 422 && code !== 'unknown_reference')
+        this.faults.push(`A valid edit was refused as ${code}: ${outline(change.rows)} against ${outline(rows)}`);
       if (status === 409 && stamp <= (this.saved.get(change.change_id)?.seen ?? ''))
         this.faults.push(`An edit of the newest version of ${subject} lost to that version`);
     });

@@ -60,14 +60,28 @@ export class LedgerView {
     });
   }
 
-  /** The current version of each of these rows that exists, deleted or not, by `keyOf`. */
+  /** The current version of each of these rows that exists, deleted or not, and the rest of their purchases, by `keyOf`. */
   find(items: EntityRow[]): Promise<Map<string, EntityRow>> {
-    return this.inTurn(async () => new Map([...(await this.findStored(items)), ...this.pick(this.queued.rows, items)]));
+    return this.inTurn(async () => {
+      const ids = new Set(spendingIds(items));
+      const stored = await this.store.findEntries([...ids]);
+      const entries = this.queued
+        .over(stored)
+        .filter(({ id, installment_id }) => ids.has(id) || ids.has(installment_id ?? ''));
+      const keys = [...items.map(keyOf), ...[...ids].map((id) => `installment/${id}`)];
+      return byKey([
+        ...keys.flatMap((key) => this.queued.rows.get(key) ?? this.records.get(key) ?? []),
+        ...asRows(entries),
+      ]);
+    });
   }
 
-  /** Like `find`, but only what the backend has sent. */
+  /** These rows as the backend has sent them, by `keyOf`. */
   findPulled(items: EntityRow[]): Promise<Map<string, EntityRow>> {
-    return this.inTurn(() => this.findStored(items));
+    return this.inTurn(async () => {
+      const entries = await this.store.findEntries(spendingIds(items));
+      return byKey([...items.flatMap((item) => this.records.get(keyOf(item)) ?? []), ...asRows(entries)]);
+    });
   }
 
   /** Lays the queue, as it is when the turn comes, over the store. */
@@ -108,15 +122,6 @@ export class LedgerView {
 
   keepSetAside(kept: RowKey[]): Promise<void> {
     return this.inTurn(() => this.store.keepSetAside(kept));
-  }
-
-  private pick(from: Map<string, EntityRow>, items: EntityRow[]): Map<string, EntityRow> {
-    return byKey(items.flatMap((item) => from.get(keyOf(item)) ?? []));
-  }
-
-  private async findStored(items: EntityRow[]): Promise<Map<string, EntityRow>> {
-    const entries = await this.store.findEntries(spendingIds(items));
-    return byKey([...this.pick(this.records, items).values(), ...asRows(entries)]);
   }
 
   /** The backend detaches the entries of a deleted trip. Until it has, they are shown as they will be. */

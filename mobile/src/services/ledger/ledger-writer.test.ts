@@ -1,4 +1,13 @@
-import { addMonths, budgetId, firstDay, isLive, localDay, monthOf, toTimestamp } from '@family-ledger/core';
+import {
+  addMonths,
+  budgetId,
+  firstDay,
+  isLive,
+  localDay,
+  monthOf,
+  purchaseRows,
+  toTimestamp,
+} from '@family-ledger/core';
 import { createFamily } from '../../../test/family';
 import { newPhone, syncedPhone } from '../../../test/test-phone';
 
@@ -106,4 +115,33 @@ test('an invalid row saves none of the changes that came with it', async () => {
   const changes = ['100', '0'].map((amount) => [{ entity: 'transaction', row: family.buildEntry({ amount }) }]);
   await expect(phone.ledger.writer.save(changes)).rejects.toMatchObject({ code: 'amount_not_positive' });
   expect([await phone.entries(), phone.disk.items.size]).toEqual([[], 0]);
+});
+
+describe("Undo, after a partner's split into 6 arrived while the form was open,", () => {
+  async function undoLastOf(splits) {
+    const family = createFamily();
+    const entry = family.buildEntry({
+      amount: '60000',
+      card_id: family.put('card', { name: 'Visa', billing_day: 15 }).id,
+    });
+    family.ledger.put(...purchaseRows(entry, 6, entry.updated_at));
+    const phone = await syncedPhone(family);
+    let undo;
+    for (const months of splits) undo = await phone.ledger.writer.save([purchaseRows(entry, months, entry.updated_at)]);
+    await undo();
+    const shown = (await phone.entries()).map(({ amount }) => amount);
+    await phone.sync();
+    expect([stored(family).map(([, amount]) => amount), phone.status.refused]).toEqual([shown, []]);
+    expect(family.ledger.rows('installment').filter(isLive)).toHaveLength(shown.length > 1 ? 1 : 0);
+    return shown;
+  }
+
+  test.each([1, 2])('of an edit paid in %i brings back all six shares', async (months) => {
+    expect(await undoLastOf([months])).toEqual(Array(6).fill('10000'));
+  });
+
+  test("of a second edit brings back the first, with none of the partner's shares", async () => {
+    expect(await undoLastOf([2, 4])).toEqual(['30000', '30000']);
+    expect(await undoLastOf([1, 4])).toEqual(['60000']);
+  });
 });

@@ -3,6 +3,7 @@ import {
   dueMonths,
   editStamp,
   type EntityRow,
+  isLive,
   type RateBook,
   readRow,
   recurringEntry,
@@ -15,6 +16,7 @@ import type { Outbox } from '../queue/outbox';
 import { createSerial } from '../serial';
 import type { BackendClock } from '../sync/clock';
 import type { LedgerView } from './ledger-view';
+import { entriesIn } from './overlay';
 import { keyOf } from './tables';
 
 export type Written = EntityRow<WritableEntity>;
@@ -68,8 +70,7 @@ export class LedgerWriter {
       if (editsRule) await this.generate().catch(leaveForLater);
       onSaved();
 
-      const earlier = (item: Written) => (before.get(keyOf(item)) as Written | undefined) ?? this.tombstone(item);
-      return async () => void (await this.save(stamped.map(({ rows }) => rows.map(earlier)).reverse()));
+      return async () => void (await this.save(stamped.map(({ rows }) => this.undoing(rows, before)).reverse()));
     });
   }
 
@@ -83,6 +84,26 @@ export class LedgerWriter {
 
   now(): Timestamp {
     return toTimestamp(this.parts.clock.now());
+  }
+
+  /** A partner may have split the purchase further while the form was open, and Undo brings back all of that. */
+  private undoing(rows: Written[], before: Map<string, EntityRow>): Written[] {
+    const earlier = rows.map((item) => (before.get(keyOf(item)) as Written | undefined) ?? this.tombstone(item));
+    const named = new Set(earlier.map(keyOf));
+    const purchases = new Set(
+      entriesIn(earlier)
+        .filter(isLive)
+        .map(({ installment_id }) => installment_id),
+    );
+    const belongs = ({ entity, row }: EntityRow) =>
+      entity === 'transaction'
+        ? row.installment_id !== null && purchases.has(row.installment_id)
+        : entity === 'installment' && purchases.has(row.id);
+    const rest = [...before.values()].filter((item) => belongs(item) && isLive(item.row) && !named.has(keyOf(item)));
+    const settled = earlier.map((item) =>
+      item.entity === 'installment' && !belongs(item) ? this.tombstone(item) : item,
+    );
+    return [...settled, ...(rest as Written[])];
   }
 
   private tombstone(item: Written): Written {
