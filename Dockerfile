@@ -3,13 +3,14 @@ WORKDIR /source
 COPY . .
 ARG EXPO_PUBLIC_SENTRY_DSN
 RUN npm run package -- /package
-# The lockfile's versions, without the app's build tools.
-RUN tar -xzf /package/*.tgz -C /package && npm ci --omit=dev --workspaces=false
+# The backend's dependencies at the lockfile's versions, without the app's build tools.
+WORKDIR /package/package
+RUN tar -xzf ../*.tgz --strip-components 1 && cp /source/package-lock.json /source/.npmrc . \
+  && npm pkg delete workspaces devDependencies && npm install --omit=dev --no-audit --no-fund
 
 FROM node:20-bookworm-slim
 WORKDIR /app
 COPY --from=build /package/package ./
-COPY --from=build /source/node_modules node_modules
 RUN chmod +x backend/dist/main.js && ln -s /app/backend/dist/main.js /usr/local/bin/family-ledger \
   && install -d -o node -g node /data
 ARG EXPO_PUBLIC_SENTRY_DSN
