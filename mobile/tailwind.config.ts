@@ -17,7 +17,8 @@ export default {
     ),
   ],
   theme: {
-    colors: { transparent: 'transparent', ...Object.fromEntries(colors) },
+    // Tailwind's reset gives placeholders gray-400 on the web, whatever the input asks for.
+    colors: { transparent: 'transparent', gray: { 400: `var(${variableOf('muted')})` }, ...Object.fromEntries(colors) },
     fontSize: Object.fromEntries(sizes),
     extend: {
       borderRadius: { sheet: '24px', card: '20px', tile: '14px', input: '12px' },

@@ -48,7 +48,7 @@ export function TextField({ label, hideLabel, hint, error, value, leading, trail
             setFocused(false);
             input.onBlur?.(event);
           }}
-          className={`min-w-0 flex-1 py-3 text-ink web:placeholder:text-muted ${input.multiline ? 'min-h-24' : 'min-h-12'}`}
+          className={`min-w-0 flex-1 py-3 text-ink ${input.multiline ? 'min-h-24' : 'min-h-12'}`}
           // Below 16, Safari zooms the page on focus.
           style={[{ fontFamily: FONT_FAMILY, fontSize: 16 }, input.multiline && { verticalAlign: 'top' }, input.style]}
         />
