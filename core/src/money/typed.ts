@@ -38,6 +38,8 @@ function readWithUnits(text: string): Parsed<string> {
     const digits = UNIT_DIGITS[parts[at + 1] ?? ''] ?? 0;
     if (error) return { error };
     if (digits >= previous || !isDecimal(value)) return { error: 'amount_invalid' };
+    // In speech "8억 5천" and "8억 5000" leave out the 만.
+    if (previous === UNIT_DIGITS.억 && digits < 4) return { error: 'amount_ambiguous' };
     total = plus(total, times(fraction(value), { n: powerOfTen(digits), d: 1n }));
     previous = digits;
   }
