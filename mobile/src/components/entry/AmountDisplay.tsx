@@ -93,7 +93,14 @@ export function AmountDisplay({ draft, onCurrency, onRate }: AmountDisplayProps)
     <View className="grow items-center justify-center">
       {roomy && currencyPill}
       <View className="h-[18px] max-w-full flex-row justify-end overflow-hidden">
-        <Text tabular size="support" tone="muted" numberOfLines={1} ellipsizeMode="head" className="web:shrink-0">
+        <Text
+          tabular
+          size="support"
+          tone="muted"
+          numberOfLines={1}
+          ellipsizeMode="head"
+          className="web:max-w-none web:shrink-0"
+        >
           {worked ? working(keyed, currency, format) : ''}
         </Text>
       </View>

@@ -14,7 +14,7 @@ export function DraftNotice({ draft, message }: { draft: EntryDraft; message?: s
   const { entry, choices, previous, suggested } = draft;
 
   const moved = previous && choices.day !== previous.entry.occurred_on;
-  if (moved && entry.rate?.as_of && suggested?.as_of && !sameRate(suggested, entry.rate)) {
+  if (!message && moved && entry.rate?.as_of && suggested?.as_of && !sameRate(suggested, entry.rate)) {
     return (
       <Pill
         selected
