@@ -1,5 +1,4 @@
 import { latestEntryDay } from '@family-ledger/core';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useCards, useToday } from '../../hooks';
@@ -24,10 +23,16 @@ const OWN_SHEETS = {
   segment: SegmentPicker,
 };
 
+interface DraftSheetProps {
+  name: SheetName;
+  draft: EntryDraft;
+  onAddCard: () => void;
+  onClose: () => void;
+}
+
 /** The sheet that sets one of a draft's choices. */
-export function DraftSheet({ name, draft, onClose }: { name: SheetName; draft: EntryDraft; onClose: () => void }) {
+export function DraftSheet({ name, draft, onAddCard, onClose }: DraftSheetProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const [today, cards] = [useToday(), useCards()];
   const { choices, choose, trip, entry } = draft;
 
@@ -49,7 +54,7 @@ export function DraftSheet({ name, draft, onClose }: { name: SheetName; draft: E
   if (name === 'card') {
     const addCard = () => {
       onClose();
-      navigation.navigate('CardForm');
+      onAddCard();
     };
     return (
       <CardPicker

@@ -11,6 +11,7 @@ import { CategoryDiscs } from './CategoryDiscs';
 import { DetailPills, type PillName } from './DetailPills';
 import { DraftNotice } from './DraftNotice';
 import { DraftSheet, type SheetName } from './DraftSheet';
+import { useAddCard } from './use-add-card';
 import type { EntryDraft } from './use-entry-draft';
 import { useRoominess } from './use-roominess';
 
@@ -34,6 +35,7 @@ export function EntryComposer({ draft, pills, onSave, notice }: EntryComposerPro
   const { t } = useTranslation();
   const roominess = useRoominess();
   const [sheet, setSheet] = useState<SheetName | null>(null);
+  const addCard = useAddCard(draft);
   const { entry, problem } = draft;
 
   // The keypad keeps its props from key to key, so that it is not drawn again.
@@ -69,7 +71,7 @@ export function EntryComposer({ draft, pills, onSave, notice }: EntryComposerPro
         <Keypad currency={entry.currency} onKey={draft.press} onSubmit={submit} />
         <Button label={useSaveLabel(draft)} disabled={problem !== null} testID="entry-save" onPress={submit} />
       </View>
-      {sheet && <DraftSheet name={sheet} draft={draft} onClose={() => setSheet(null)} />}
+      {sheet && <DraftSheet name={sheet} draft={draft} onAddCard={addCard} onClose={() => setSheet(null)} />}
     </View>
   );
 }

@@ -96,3 +96,16 @@ test('a link to an entry that is gone says so', async () => {
   await openApp('entry/unknown', createFamily());
   expect(await findText('That no longer exists.')).toBeTruthy();
 });
+
+test('a card that is added from the form is the one that pays', async () => {
+  const family = createFamily();
+  await openApp('entry', family);
+  await keyIn('5');
+  await press('entry-card');
+  await pressText('Add a card');
+  await typeIn('card-name', 'Green');
+  await press('card-billing-day', 'number-15', 'card-save');
+  await shows('entry-card', /Green/);
+  await press('entry-save');
+  await stored(family, [{ amount: '5', card_id: family.ledger.rows('card')[0].id }]);
+});

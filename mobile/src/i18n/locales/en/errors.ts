@@ -4,7 +4,7 @@ export const errors = {
   required: 'Fill this in.',
   invalid_value: "This value isn't valid.",
   amount_invalid: 'Enter the amount as a number.',
-  amount_ambiguous: 'This could be read two ways. Type it without thousands separators.',
+  amount_ambiguous: 'This could be read two ways. Type it in plain digits, with no separators.',
   amount_not_positive: 'Enter an amount greater than 0.',
   amount_too_large: 'The amount can be at most 999,999,999.99.',
   amount_too_precise: 'That is more decimals than this currency has.',

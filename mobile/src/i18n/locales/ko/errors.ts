@@ -4,7 +4,7 @@ export const errors: Translation<'errors'> = {
   required: '입력해 주세요.',
   invalid_value: '올바른 값이 아니에요.',
   amount_invalid: '금액을 숫자로 입력해 주세요.',
-  amount_ambiguous: '두 가지로 읽힐 수 있어요. 천 단위 구분 없이 입력해 주세요.',
+  amount_ambiguous: '두 가지로 읽힐 수 있어요. 구분 기호나 단위 없이 숫자로 입력해 주세요.',
   amount_not_positive: '0보다 큰 금액을 입력해 주세요.',
   amount_too_large: '금액은 999,999,999.99까지 입력할 수 있어요.',
   amount_too_precise: '이 통화에서 쓸 수 없는 소수 자릿수예요.',
