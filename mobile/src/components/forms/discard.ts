@@ -1,8 +1,9 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { i18n } from '../../i18n';
 import { confirm } from '../overlays/Dialog';
+import { dismissConfirmation } from '../overlays/Toast';
 
 export const confirmDiscard = (): Promise<boolean> =>
   confirm({
@@ -21,6 +22,7 @@ export const closeUnlessEdited = (edited: boolean, close: () => void) => async (
 export function useDiscardGuard(edited: boolean): () => void {
   const navigation = useNavigation();
   const finished = useRef(false);
+  useEffect(dismissConfirmation, []);
   usePreventRemove(edited, async ({ data }) => {
     if (finished.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });

@@ -1,4 +1,4 @@
-import { useContext, useId, type ReactNode } from 'react';
+import { useContext, useEffect, useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PaletteScope, useColors } from '../../theme';
@@ -6,7 +6,7 @@ import { AboveKeyboard } from '../platform/keyboard';
 import { Appear } from '../platform/motion';
 import { Portal } from '../platform/portal';
 import { Concealed, LayerId, useOpenLayer } from './layers';
-import { ToastHost } from './Toast';
+import { dismissConfirmation, ToastHost } from './Toast';
 
 interface LayerProps {
   label: string;
@@ -18,9 +18,9 @@ interface LayerProps {
 function OpenLayer({ label, onClose, placement, children }: LayerProps) {
   const id = useId();
   useOpenLayer(id);
+  useEffect(dismissConfirmation, []);
   return (
     <Portal label={label} onClose={onClose}>
-      {' '}
       <LayerId value={id}>
         <PaletteScope palette={useColors()} accessibilityViewIsModal onAccessibilityEscape={onClose}>
           <Appear motion="fade" style={StyleSheet.absoluteFill}>

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,13 +9,16 @@ import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
 import { Touchable } from '../controls/Touchable';
 import { Appear } from '../platform/motion';
-import { useTopLayer } from './layers';
+import { LayerId, useTopLayer } from './layers';
 
 const LOOKS = {
   success: { wash: 'bg-good-wash', icon: 'checkmark-circle', tone: 'good' },
   warning: { wash: 'bg-near-wash', icon: 'cloud-offline', tone: 'nearText' },
   error: { wash: 'bg-danger-wash', icon: 'alert-circle', tone: 'danger' },
 } as const;
+
+/** Clears the tab bar and the floating button. */
+const ABOVE_CONTROLS = 136;
 
 interface ToastOptions {
   kind?: keyof typeof LOOKS;
@@ -26,6 +29,11 @@ interface ToastOptions {
 const useToast = create<{ shown: (ToastOptions & { message: string }) | null }>(() => ({ shown: null }));
 const dismiss = () => useToast.setState({ shown: null });
 
+/** Once the member has moved on to another form or sheet, an Undo would seem to be about that one. */
+export function dismissConfirmation(): void {
+  if (useToast.getState().shown?.undo) dismiss();
+}
+
 /** Replaces the toast on screen. Works outside React too. */
 export function toast(message: string, options: ToastOptions = {}): void {
   useToast.setState({ shown: { message, ...options } });
@@ -35,7 +43,8 @@ export function toast(message: string, options: ToastOptions = {}): void {
 /** Shows the toast over whichever layer is on top. Only its button takes taps, so it blocks nothing beneath. */
 export function ToastHost() {
   const { t } = useTranslation();
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const inLayer = useContext(LayerId) !== undefined;
   const shown = useToast((state) => state.shown);
   const onTop = useTopLayer();
   useEffect(() => {
@@ -47,9 +56,12 @@ export function ToastHost() {
 
   const { wash, icon, tone } = LOOKS[shown.kind ?? 'success'];
   const action = shown.undo ? { label: t('common.undo'), onPress: shown.undo } : shown.action;
+  // A confirmation keeps off the totals that it has just changed. A failure keeps off the keyboard.
+  const low = !shown.kind && !inLayer;
+  const place = low ? { bottom: bottom + ABOVE_CONTROLS } : { top: top + 56 };
   return (
-    <View pointerEvents="box-none" className="absolute inset-x-0 items-center px-4" style={{ top: top + 56 }}>
-      <Appear key={shown.message} motion="drop" pointerEvents="box-none" style={{ maxWidth: '100%' }}>
+    <View pointerEvents="box-none" className="absolute inset-x-0 items-center px-4" style={place}>
+      <Appear key={shown.message} motion={low ? 'fade' : 'drop'} pointerEvents="box-none" style={{ maxWidth: '100%' }}>
         <View pointerEvents="box-none" role="status" testID="toast" className="max-w-[448px] flex-row items-center">
           <View
             pointerEvents="none"

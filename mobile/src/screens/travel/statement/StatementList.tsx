@@ -1,7 +1,7 @@
 import type { Transaction, TripSummary } from '@family-ledger/core';
 import { FlashList } from '@shopify/flash-list';
 import type { TFunction } from 'i18next';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,6 +13,8 @@ import type { TripParts } from '../trip-data';
 
 /** About one card: more beyond the screen's edge only slows the switch to this view. */
 const DRAW_DISTANCE = 110;
+
+const DOUBLE_TAP_MS = 400;
 
 type Kind = 'charges' | 'unchecked' | 'checked';
 type Item = { kind: Kind; entry: Transaction } | { kind: 'title'; title: string };
@@ -36,10 +38,25 @@ function itemsOf({ entries, unchecked, checked }: TripSummary, t: TFunction): It
   ];
 }
 
+/** A checked row leaves at once, and the second half of a double tap would land on the one that takes its place. */
+function usePauseAfterTap() {
+  const [paused, setPaused] = useState(false);
+  useEffect(() => {
+    const timer = paused ? setTimeout(() => setPaused(false), DOUBLE_TAP_MS) : undefined;
+    return () => clearTimeout(timer);
+  }, [paused]);
+  const pausing = (action: () => unknown) => () => {
+    setPaused(true);
+    action();
+  };
+  return { paused, pausing };
+}
+
 export function StatementList({ summary, header }: TripParts) {
   const { t } = useTranslation();
   const format = useFormat();
   const { check, uncheck } = useStatementChecks();
+  const { paused, pausing } = usePauseAfterTap();
   const [billing, setBilling] = useState<Transaction | null>(null);
   const items = useMemo(() => itemsOf(summary, t), [summary, t]);
 
@@ -57,7 +74,7 @@ export function StatementList({ summary, header }: TripParts) {
               icon="arrow-undo-outline"
               label={t('travel.statement.uncheck')}
               testID="statement-uncheck"
-              onPress={() => uncheck(entry)}
+              onPress={pausing(() => uncheck(entry))}
             />
           </>
         ) : (
@@ -67,7 +84,7 @@ export function StatementList({ summary, header }: TripParts) {
                 icon="checkmark"
                 label={t('travel.statement.same')}
                 testID="statement-same"
-                onPress={() => check(entry, estimate)}
+                onPress={pausing(() => check(entry, estimate))}
               />
             )}
             <Pill
@@ -82,7 +99,7 @@ export function StatementList({ summary, header }: TripParts) {
   }
 
   return (
-    <>
+    <View className="flex-1" pointerEvents={paused ? 'none' : 'auto'}>
       <FlashList
         data={items}
         drawDistance={DRAW_DISTANCE}
@@ -103,6 +120,6 @@ export function StatementList({ summary, header }: TripParts) {
         )}
       />
       {billing && <BilledSheet entry={billing} onClose={() => setBilling(null)} />}
-    </>
+    </View>
   );
 }
