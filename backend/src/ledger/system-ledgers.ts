@@ -7,7 +7,6 @@ import { ApiError } from '../common/api-error';
 import type { Db } from '../database/connection';
 import { Database } from '../database/database';
 import { Keyring } from '../database/keyring';
-import { isAnyOf } from './ledger-tables';
 import { ledgers, members, memberships, transactions } from './ledger.schema';
 import { type LedgerWork, runOnLedger } from './open-ledger';
 
@@ -17,6 +16,8 @@ import { type LedgerWork, runOnLedger } from './open-ledger';
  */
 @Injectable()
 export class SystemLedgers {
+  private findStandings?: ReturnType<SystemLedgers['prepareFindStandings']>;
+
   constructor(
     private readonly database: Database,
     private readonly keyring: Keyring,
@@ -62,14 +63,20 @@ export class SystemLedgers {
     return rows.map(({ id }) => id);
   }
 
-  /** For each of these users who has a household: which, and its latest stamp. */
+  /** For each of these users who has a household: which, and its latest stamp. Every held poll asks, so it is prepared. */
   standings(userIds: string[]) {
+    this.findStandings ??= this.prepareFindStandings();
+    return this.findStandings.execute({ userIds });
+  }
+
+  private prepareFindStandings() {
     const { userId, householdId, confirmed } = memberships;
     return this.database.system
       .select({ userId, householdId, confirmed, stamp: ledgers.stamp })
       .from(memberships)
       .innerJoin(ledgers, eq(ledgers.householdId, householdId))
-      .where(isAnyOf('user_id', userIds));
+      .where(sql`${userId} = any(${sql.placeholder('userIds')}::uuid[])`)
+      .prepare('find_standings');
   }
 
   private async writeWhere<T>(tx: Db, condition: SQL, work: LedgerWork<T>): Promise<T | undefined> {
