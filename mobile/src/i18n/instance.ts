@@ -1,13 +1,11 @@
 import 'intl-pluralrules';
 
-import { createInstance, type ParseKeys } from 'i18next';
+import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { en } from './locales/en';
 import { ja } from './locales/ja';
 import { ko } from './locales/ko';
-
-export type TextKey = ParseKeys;
 
 export const i18n = createInstance();
 
