@@ -3,7 +3,7 @@ import type { Translation } from '../../translation';
 export const budgets: Translation<'budgets'> = {
   left: '남은 예산',
   over: '예산 초과',
-  spentOf: '{{budget}} 중 {{spent}}',
+  spentOf: '{{budget}} 중 {{spent}} 사용',
   perDay: '하루 {{amount}}',
   elsewhere: '예산 외 지출',
   intro: '카테고리를 눌러 한 달 예산을 정해 보세요.',
