@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { type Backend, expect, test } from './support';
+import { type Backend, expect, test, today } from './support';
 import { pickOption, tap } from './support/entry-form';
 
 const ON_LEDGER = { path: '/ledger', now: '2026-11-20T12:00:00+09:00' };
@@ -152,4 +152,31 @@ test('this month starts at today, with later entries counted and one tap away', 
   await expect(page.getByTestId('ledger-upcoming')).toHaveText(/3 upcoming.*₩3,000/);
   await tap(page, 'ledger-upcoming');
   await expectRows(page, 'Day 27', 'Day 26', 'Day 25', 'Day 20');
+});
+
+test('a list that shrinks while its rows are being measured raises no error', async ({ backend, openPhone }) => {
+  const { owner } = await backend.couple();
+  const occurred_on = today();
+  await owner.spend({ amount: '1000', occurred_on, note: 'Stays' });
+  await owner.spend({ amount: '700', occurred_on, note: 'Mistake' });
+  const theirs = await owner.spend({ amount: '500', occurred_on, note: 'Twice' });
+  // The phone fails its test on any uncaught error.
+  const { page } = await openPhone(owner, { path: '/ledger' });
+  await rows(page).filter({ hasText: 'Mistake' }).click();
+  await tap(page, 'entry-delete');
+  await expectRows(page, 'Twice', 'Stays');
+
+  // react-native-web reports a size from a timer. Held back, it comes after the row has gone, as on a busy page.
+  const held = await page.evaluateHandle(() => {
+    const [wait, reports] = [window.setTimeout, [] as (() => void)[]];
+    const setTimeout = (run: () => void, ms?: number) =>
+      String(run).includes('isConnected') ? reports.push(run) : wait(run, ms);
+    Object.assign(window, { setTimeout });
+    return reports;
+  });
+  await page.setViewportSize({ width: 360, height: 844 });
+  await expect.poll(() => held.evaluate((reports) => reports.length)).toBeGreaterThanOrEqual(3);
+  await owner.edit('transaction', theirs, { deleted_at: new Date().toISOString() });
+  await expectRows(page, 'Stays');
+  await held.evaluate((reports) => reports.forEach((report) => report()));
 });

@@ -23,6 +23,7 @@ export { Card, Divider, RowGroup, SectionTitle } from './layout/Card';
 export { Column } from './layout/Column';
 export { EmptyState } from './layout/EmptyState';
 export { GoneScreen } from './layout/GoneScreen';
+export { List } from './layout/List';
 export { Header, Screen } from './layout/Screen';
 export { SettingsRow } from './layout/SettingsRow';
 export { choose, confirm, Dialog } from './overlays/Dialog';

@@ -1,9 +1,10 @@
 import type { Transaction } from '@family-ledger/core';
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { FLOATING_CLEARANCE } from '../controls/Button';
+import { List } from '../layout/List';
 import { type DayItem, dayItems } from './day-items';
 import { DayHeading } from './DayHeading';
 import { EntryRow } from './EntryRow';
@@ -48,7 +49,8 @@ export function EntryList(props: EntryListProps) {
   const renderItem = useCallback<ListRenderItem<DayItem>>(
     ({ item }) => {
       if (item.kind === 'day') return <DayHeading day={item.day} entries={item.entries} lessRefunds={lessRefunds} />;
-      const top = item.first ? 'rounded-t-card border-t' : 'rounded-t-none border-t-0';
+      // FlashList places a row to within a pixel, so each reaches under the one above to leave no seam.
+      const top = item.first ? 'mt-0 rounded-t-card border-t pt-0' : '-mt-0.5 rounded-t-none border-t-0 pt-0.5';
       const bottom = item.last ? 'rounded-b-card border-b' : 'rounded-b-none border-b-0';
       return (
         <View className={`border-x border-line bg-card ${top} ${bottom}`}>
@@ -61,7 +63,7 @@ export function EntryList(props: EntryListProps) {
   );
 
   return (
-    <FlashList
+    <List
       ref={list}
       testID={testID}
       data={items}

@@ -8,7 +8,6 @@ import {
   revisionRows,
   sumOf,
 } from '@family-ledger/core';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,6 +18,7 @@ import { Text } from '../base/Text';
 import { Button } from '../controls/Button';
 import { useCommit } from '../forms/use-commit';
 import { Card } from '../layout/Card';
+import { List } from '../layout/List';
 import { Sheet } from '../overlays/Sheet';
 import { EntryRow } from './EntryRow';
 
@@ -65,7 +65,7 @@ function UpdateSheet({ updates, difference, onClose }: UpdateSheetProps) {
       }
       onClose={onClose}
     >
-      <FlashList
+      <List
         data={updates}
         keyExtractor={({ after }) => after.id}
         contentContainerStyle={{ paddingHorizontal: 6 }}

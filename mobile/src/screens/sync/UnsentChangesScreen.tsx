@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, EmptyState, Header, Screen, SectionTitle, Text, toast } from '../../components';
+import { Button, EmptyState, Header, List, Screen, SectionTitle, Text, toast } from '../../components';
 import { TROUBLE_TEXT } from '../../components/sync';
 import { type QueuedChange, useUnsentChanges } from '../../hooks';
 import { ChangeCard } from './ChangeCard';
@@ -63,7 +62,7 @@ export function UnsentChangesScreen() {
           message={t(trouble ? 'sync.nothingWaiting' : 'sync.allSent')}
         />
       ) : (
-        <FlashList
+        <List
           data={items}
           tabIndex={0}
           keyExtractor={(item) => item.key}

@@ -1,10 +1,9 @@
 import { type Trip, tripsByStatus, type TripStatus } from '@family-ledger/core';
-import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { EmptyState, FLOATING_CLEARANCE, FloatingButton, Screen, SectionTitle } from '../../../components';
+import { EmptyState, FLOATING_CLEARANCE, FloatingButton, List, Screen, SectionTitle } from '../../../components';
 import { useToday, useTrips } from '../../../hooks';
 import { type TravelScreenProps, useRememberedPlace } from '../navigation';
 import { TravelHeader } from '../TravelHeader';
@@ -18,7 +17,7 @@ function TripList({ trips }: { trips: readonly Trip[] }) {
   const { t } = useTranslation();
   const { active, planned, closed } = tripsByStatus(trips, useToday());
   return (
-    <FlashList<Item>
+    <List<Item>
       data={[...active, ...titled('planned', planned), ...titled('closed', closed)]}
       keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
       getItemType={(item) => typeof item}

@@ -1,11 +1,10 @@
 import type { Transaction, TripSummary } from '@family-ledger/core';
-import { FlashList } from '@shopify/flash-list';
 import type { TFunction } from 'i18next';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FLOATING_CLEARANCE, Pill, SectionTitle, Text } from '../../../components';
+import { FLOATING_CLEARANCE, List, Pill, SectionTitle, Text } from '../../../components';
 import { BilledSheet, differenceText, StatementRow, useStatementChecks } from '../../../components/statement';
 import { useFormat } from '../../../i18n';
 import { Hint } from '../Hint';
@@ -100,7 +99,7 @@ export function StatementList({ summary, header }: TripParts) {
 
   return (
     <View className="flex-1" pointerEvents={paused ? 'none' : 'auto'}>
-      <FlashList
+      <List
         data={items}
         drawDistance={DRAW_DISTANCE}
         keyExtractor={(item) => (item.kind === 'title' ? item.title : `${item.kind}/${item.entry.id}`)}
