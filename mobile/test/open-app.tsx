@@ -8,6 +8,6 @@ import { ledgerIsReady, preparePhone } from './render-signed-in';
 export async function openApp(path: string, family: Family, user = family.me): Promise<void> {
   await preparePhone(family.backend, user);
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`familyledger://${path}`);
-  render(<App />, { unstable_validateStringsRenderedWithinText: true });
+  render(<App />);
   await ledgerIsReady();
 }

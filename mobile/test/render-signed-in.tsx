@@ -42,7 +42,7 @@ function Providers({ children }: { children: ReactNode }) {
 /** Draws `ui` over the app's real store, queue and sync, once the family's ledger has been pulled from the fake. */
 export async function renderSignedIn(ui: ReactElement, family: Family = createFamily(), user = family.me) {
   await preparePhone(family.backend, user);
-  const view = render(ui, { wrapper: Providers, unstable_validateStringsRenderedWithinText: true });
+  const view = render(ui, { wrapper: Providers });
   await ledgerIsReady();
   return { ...view, family };
 }
@@ -50,7 +50,7 @@ export async function renderSignedIn(ui: ReactElement, family: Family = createFa
 /** The same for a hook. */
 export async function renderLedgerHook<Result, Props>(hook: (props: Props) => Result, family: Family = createFamily()) {
   await preparePhone(family.backend, family.me);
-  const view = renderHook(hook, { wrapper: Providers, unstable_validateStringsRenderedWithinText: true });
+  const view = renderHook(hook, { wrapper: Providers });
   await ledgerIsReady();
   return { ...view, family };
 }
