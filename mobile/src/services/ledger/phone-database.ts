@@ -6,7 +6,7 @@ const FILE = 'ledger.db';
 
 /** In a browser each file access is slow, so pages are large, the id index stays cached, and the file is locked once. */
 const TUNING =
-  'PRAGMA page_size = 16384; PRAGMA cache_size = -8000; PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = TRUNCATE';
+  'PRAGMA page_size = 65536; PRAGMA cache_size = -16000; PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = TRUNCATE';
 
 let opened: SQLiteDatabase | undefined;
 

@@ -4,6 +4,7 @@ import type { LedgerView } from '../ledger/ledger-view';
 import type { Outbox } from '../queue/outbox';
 import { inBatches, pushBatch } from './batches';
 import type { BackendClock } from './clock';
+import { joinedWithNext } from './join-pages';
 import { resendSetAside } from './resend';
 import type { SyncStatusStore } from './status';
 
@@ -94,7 +95,7 @@ export class SyncEngine {
         page = await this.request(null);
       }
       // The next page travels while this one is written.
-      const next: Promise<SyncPage> | undefined = page.has_more ? this.request(page.next_since) : undefined;
+      const next: Promise<SyncPage> | undefined = page.has_more ? this.requestAfter(page) : undefined;
       next?.catch(() => undefined);
       received ||= page.changes.length > 0;
       await this.save(page);
@@ -104,6 +105,11 @@ export class SyncEngine {
       }
       page = await next;
     }
+  }
+
+  private async requestAfter({ next_since }: SyncPage): Promise<SyncPage> {
+    const page = await this.request(next_since);
+    return this.parts.view.position.complete ? page : joinedWithNext(page, (since) => this.request(since));
   }
 
   private async request(since: Timestamp | null, hold?: Hold): Promise<SyncPage> {
