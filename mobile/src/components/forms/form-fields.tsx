@@ -13,14 +13,32 @@ import {
 
 import { useFormat } from '../../i18n';
 import { AmountField, type AmountFieldProps } from './AmountField';
+import { type Linked, withOwnEdits } from './own-edits';
 import { TextField, type TextFieldProps } from './TextField';
 
+interface Editing<Row> {
+  /** The row as the ledger has it now, if it does. A submit gets the member's own edits laid over it. */
+  current?: Partial<Row>;
+  linked?: readonly Linked<Row>[];
+}
+
 /** A form over one of core's classes, checked by the same rules as the backend. Error messages are core's codes. */
-export function useEntityForm<Row extends FieldValues>(model: new () => Row, initial: Partial<Row> = {}) {
-  return useForm<Row>({
-    defaultValues: { ...new model(), ...initial } as DefaultValues<Row>,
+export function useEntityForm<Row extends FieldValues>(
+  model: new () => Row,
+  initial: Partial<Row> = {},
+  { current, linked }: Editing<NoInfer<Row>> = {},
+) {
+  const [opened] = useState<Row>(() => ({ ...new model(), ...initial }));
+  const form = useForm<Row>({
+    defaultValues: opened as DefaultValues<Row>,
     resolver: classValidatorResolver(model, {}, { mode: 'sync', raw: true }),
   });
+  const handleSubmit: typeof form.handleSubmit = (submit, onInvalid) =>
+    form.handleSubmit(
+      (typed, event) => submit(current ? withOwnEdits({ opened, typed, current }, linked) : typed, event),
+      onInvalid,
+    );
+  return { ...form, handleSubmit };
 }
 
 interface Bound<Row extends FieldValues> {

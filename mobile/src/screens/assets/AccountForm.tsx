@@ -24,12 +24,13 @@ export function AccountForm({ account, kind }: { account: AssetAccount | undefin
   const { control, handleSubmit, formState, watch } = useEntityForm(
     OpeningAccount,
     account ?? { ...newRow(), ...usual },
+    { current: account },
   );
   const leave = useDiscardGuard(formState.isDirty);
   const fixed = useSnapshots().some(({ account_id }) => account_id === account?.id) ? account?.currency : undefined;
 
   const save = handleSubmit(async ({ balance, ...fields }) => {
-    const row = { ...fields, currency: fixed ?? fields.currency, archived: account?.archived ?? false };
+    const row = { ...fields, currency: fixed ?? fields.currency };
     const opening: Written[] =
       balance === null ? [] : [{ entity: 'asset_snapshot', row: snapshotRow(row, today, balance) }];
     if (await commit([{ entity: 'asset_account', row }, ...opening])) leave();

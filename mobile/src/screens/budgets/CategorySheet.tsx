@@ -9,7 +9,7 @@ import { archivingRows } from './archiving';
 import { CategoryLook } from './CategoryLook';
 
 /** Adds the category if the ledger does not have it yet. */
-export function CategorySheet({ category, onClose }: { category: Category; onClose: () => void }) {
+export function CategorySheet({ category: opened, onClose }: { category: Category; onClose: () => void }) {
   const { t } = useTranslation();
   const format = useFormat();
   const categories = useRowsById('category');
@@ -17,9 +17,11 @@ export function CategorySheet({ category, onClose }: { category: Category; onClo
   const home = useHomeCurrency();
   const today = useToday();
   const commit = useCommit();
-  const stored = categories.get(category.id);
+  const stored = categories.get(opened.id);
+  const category = stored ?? opened;
   const shownName = format.categoryName(category);
-  const { control, handleSubmit, formState, setError } = useEntityForm(Category, { ...category, name: shownName });
+  const shown = { ...category, name: shownName };
+  const { control, handleSubmit, formState, setError } = useEntityForm(Category, shown, { current: shown });
 
   async function write(rows: Written[], message?: string) {
     if (await commit(rows, message)) onClose();
@@ -38,7 +40,7 @@ export function CategorySheet({ category, onClose }: { category: Category; onClo
       const name = typed.trim();
       const renamed = name !== shownName;
       if (renamed && isTaken(name)) return setError('name', { type: 'text', message: t('budgets.categories.taken') });
-      const row = { ...(stored ?? category), icon, color, archived, ...(renamed && { name, translation_key: null }) };
+      const row = { ...category, icon, color, archived, ...(renamed && { name, translation_key: null }) };
       if (!archived || category.archived) return write([{ entity: 'category', row }]);
       const agreed = await confirm({
         title: t('budgets.categories.archiveTitle', { name }),

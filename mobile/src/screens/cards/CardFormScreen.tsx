@@ -72,7 +72,10 @@ function CardForm({ card }: { card: Card | undefined }) {
   const home = useHomeCurrency();
   const commit = useCommit();
   const [initial] = useState(() => card ?? { ...blank(), owner_id: me.id, home_currency: home });
-  const { control, handleSubmit, formState } = useEntityForm(Card, initial);
+  const { control, handleSubmit, formState } = useEntityForm(Card, initial, {
+    current: card,
+    linked: [['home_currency', 'goal']],
+  });
   const leave = useDiscardGuard(formState.isDirty);
   const isArchived = card?.archived ?? false;
 

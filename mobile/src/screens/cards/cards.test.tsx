@@ -61,3 +61,15 @@ test("the owner archives a member's card, which stays that member's", async () =
     expect(family.ledger.rows('card')).toMatchObject([{ archived: true, owner_id: family.partner.id }]),
   );
 });
+
+test('a goal set from the other side while the form is open survives a new name', async () => {
+  const family = createFamily();
+  const card = family.put('card', { name: 'Blue', billing_day: 15, goal: '500000' });
+  await openApp(`cards/${card.id}`, family);
+  await press('card-edit');
+  await typeIn('card-name', 'Navy');
+  family.put('card', { ...card, goal: '1000000', archived: true, updated_at: new Date().toISOString() });
+  await shows('card-archive', /Restore/);
+  await press('card-save');
+  await eventually(() => expect(family.ledger.rows('card')).toMatchObject([{ name: 'Navy', goal: '1000000' }]));
+});

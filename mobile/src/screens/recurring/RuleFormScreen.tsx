@@ -57,7 +57,14 @@ function RuleForm({ stored }: { stored: RecurringRule | undefined }) {
   );
   const rule = stored ?? initial;
   const keeperLeft = Boolean(useMembersById().get(rule.member_id)?.deleted_at);
-  const { control, handleSubmit, formState } = useEntityForm(RecurringRule, initial);
+  const { control, handleSubmit, formState } = useEntityForm(RecurringRule, initial, {
+    current: stored,
+    linked: [
+      ['currency', 'amount'],
+      ['type', 'category_id', 'card_id'],
+      ['start_month', 'end_month'],
+    ],
+  });
   const leave = useDiscardGuard(formState.isDirty);
 
   const mayStop = (name: string) =>
@@ -69,8 +76,7 @@ function RuleForm({ stored }: { stored: RecurringRule | undefined }) {
     });
   const save = (active: boolean) =>
     handleSubmit(async (typed) => {
-      const { last_generated, resumed_on } = rule;
-      const edit = { ...typed, name: typed.name.trim(), active, last_generated, resumed_on };
+      const edit = { ...typed, name: typed.name.trim(), active };
       if (rule.active && !active && !(await mayStop(edit.name))) return;
       const row = stored ? editedRule(stored, edit, today) : edit;
       const message = active === rule.active ? undefined : t(active ? 'recurring.resumed' : 'recurring.stopped');

@@ -31,14 +31,18 @@ function TripForm({ initial }: { initial: Partial<Trip> & Pick<Trip, 'id' | 'hom
   const remove = useRemove();
   const commit = useCommit();
   const trip = useTrip(initial.id);
-  const { control, handleSubmit, formState } = useEntityForm(Trip, initial);
+  const { control, handleSubmit, formState } = useEntityForm(Trip, initial, {
+    current: trip,
+    linked: [
+      ['home_currency', 'budget', 'cash_rate'],
+      ['start_on', 'end_on'],
+    ],
+  });
   const currency = useField({ control, name: 'local_currency' });
   const leave = useDiscardGuard(formState.isDirty);
 
   const submit = handleSubmit(async (values) => {
-    // The partner may have set the cash rate while this form was open.
-    const { cash_rate } = trip?.home_currency === values.home_currency ? trip : values;
-    const write = () => save([{ entity: 'trip', row: { ...values, cash_rate } }]);
+    const write = () => save([{ entity: 'trip', row: values }]);
     if (!(await commit(trip ? write : withoutUndo(write)))) return;
     leave();
     if (!initial.name) navigation.navigate('Trip', { id: values.id });
