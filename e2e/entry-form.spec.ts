@@ -30,7 +30,7 @@ test('bad input is explained, disables Save and loses nothing', async ({ backend
   for (const [typed, message] of [
     ['5/0', "Can't divide by 0."],
     ['5-9', 'Enter an amount greater than 0.'],
-    ['1000000000', 'The amount can be at most 999,999,999.99.'],
+    ['1000000000', 'The amount must be under 1,000,000,000.'],
   ] as const) {
     await page.keyboard.press('Delete');
     await page.keyboard.type(typed);
@@ -61,6 +61,8 @@ test('a rate is overridden by the rate or by the home amount', async ({ backend,
   await page.getByTestId('rate-figure').fill('0');
   await tap(page, 'rate-done');
   await expect(page.getByRole('alert')).toHaveText('Enter a rate greater than 0.');
+  await page.getByTestId('rate-figure').fill('1,050');
+  await expect(page.getByTestId('rate-home-amount')).toHaveValue('10,500');
   await page.getByTestId('rate-figure').fill('９２０');
   await expect(page.getByTestId('rate-home-amount')).toHaveValue('9,200');
   await tap(page, 'rate-done');

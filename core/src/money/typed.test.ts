@@ -76,3 +76,12 @@ test('a rate is above zero, and is never guessed', () => {
     'amount_ambiguous',
   ]);
 });
+
+test('the known rate decides between the two readings of "1,450", when it is near one of them', () => {
+  expect([1502.83, 1.38, 45, 0].map((known) => parseRate('1,450', known))).toEqual([
+    { value: '1450' },
+    { value: '1.450' },
+    { error: 'amount_ambiguous' },
+    { error: 'amount_ambiguous' },
+  ]);
+});

@@ -72,9 +72,18 @@ export function parseAmount(typed: string, currency: Currency, kind: MoneyKind =
 
 export const isRateFigure = (value: unknown): value is string => isDecimal(value) && fraction(value).n > 0n;
 
-/** A rate may have three decimals, so here it is "1,450" that could be read two ways. */
-export function parseRate(typed: string): Parsed<string> {
-  const { value, error } = readNumber(tidy(typed).replace(CURRENCY_SIGNS, ''), ',');
-  if (error === 'amount_ambiguous') return { error };
+const isNear = (figure: string, known: number) => Number(figure) > known / 10 && Number(figure) < known * 10;
+
+/**
+ * A rate may have three decimals, so here it is "1,450" that could be read two ways. The readings are a thousandfold
+ * apart, so one within tenfold of the `known` figure is the one that was meant.
+ */
+export function parseRate(typed: string, known?: number): Parsed<string> {
+  const text = tidy(typed).replace(CURRENCY_SIGNS, '');
+  const { value, error } = readNumber(text, ',');
+  if (error === 'amount_ambiguous') {
+    const meant = known && [text.replace(',', ''), text.replace(',', '.')].find((figure) => isNear(figure, known));
+    return meant ? { value: meant } : { error };
+  }
   return isRateFigure(value) ? { value } : { error: 'rate_invalid' };
 }

@@ -26,8 +26,10 @@ interface Typed {
   text: string;
 }
 
-function readTyped({ field, text }: Typed, unit: string, { amount, home_currency }: Transaction): Parsed<Rate> {
-  const { value, error } = field === 'rate' ? parseRate(text) : parseAmount(text, home_currency, 'budget');
+function readTyped({ field, text }: Typed, unit: string, entry: Transaction): Parsed<Rate> {
+  const { amount, home_currency, rate_to_home } = entry;
+  const known = rate_to_home === null ? undefined : Number(rate_to_home) * Number(unit);
+  const { value, error } = field === 'rate' ? parseRate(text, known) : parseAmount(text, home_currency, 'budget');
   return error ? { error } : { value: manualRate(field === 'rate' ? unit : amount, value) };
 }
 

@@ -6,7 +6,7 @@ export const errors = {
   amount_invalid: 'Enter the amount as a number.',
   amount_ambiguous: 'This could be read two ways. Type it in plain digits, with no separators.',
   amount_not_positive: 'Enter an amount greater than 0.',
-  amount_too_large: 'The amount can be at most 999,999,999.99.',
+  amount_too_large: 'The amount must be under 1,000,000,000.',
   amount_too_precise: 'That is more decimals than this currency has.',
   balance_too_large: 'A balance can have up to 15 digits.',
   home_amount_too_large: 'That is too large in the home currency.',

@@ -6,7 +6,7 @@ export const errors: Translation<'errors'> = {
   amount_invalid: '金額を数字で入力してください。',
   amount_ambiguous: '2通りに読めます。桁区切りや単位を付けずに入力してください。',
   amount_not_positive: '0より大きい金額を入力してください。',
-  amount_too_large: '金額は999,999,999.99まで入力できます。',
+  amount_too_large: '金額は10億未満で入力してください。',
   amount_too_precise: 'この通貨では使えない小数の桁数です。',
   balance_too_large: '残高は15桁まで入力できます。',
   home_amount_too_large: '基本通貨で記録できる金額を超えています。',
