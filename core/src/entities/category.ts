@@ -20,7 +20,7 @@ export const DEFAULT_CATEGORIES = [
   { translation_key: 'health', name: 'Health', kind: 'expense', icon: 'heart-pulse', color: 'pink' },
   { translation_key: 'education', name: 'Education', kind: 'expense', icon: 'school', color: 'blue' },
   { translation_key: 'gifts', name: 'Gifts', kind: 'expense', icon: 'gift', color: 'pink' },
-  { translation_key: 'travel', name: 'Travel', kind: 'expense', icon: 'airplane', color: 'teal' },
+  { translation_key: 'travel', name: 'Flights & stays', kind: 'expense', icon: 'airplane', color: 'teal' },
   { translation_key: 'other', name: 'Other', kind: 'expense', icon: 'shape', color: 'gray' },
   { translation_key: 'salary', name: 'Salary', kind: 'income', icon: 'briefcase', color: 'green' },
   { translation_key: 'refund', name: 'Refund', kind: 'income', icon: 'cash-refund', color: 'teal' },

@@ -68,7 +68,8 @@ export const CategoryDiscs = memo(function CategoryDiscs({ kind, value, onTrip, 
   const [picking, setPicking] = useState(false);
 
   const usesOf = (category: Category) => uses?.get(category.id)?.length ?? 0;
-  const offered = categories.filter((category) => category.kind === kind && !category.archived);
+  const likely = (category: Category) => !(onTrip && category.translation_key === 'salary');
+  const offered = categories.filter((category) => category.kind === kind && !category.archived && likely(category));
   const usual = inDisplayOrder(offered, format)
     .sort((a, b) => usesOf(b) - usesOf(a))
     .slice(0, SHOWN);

@@ -45,6 +45,9 @@ function useRowText({ entry, dated, whole, detail, subAmount }: EntryRowProps) {
   const { type, share_number: number, share_count: total, home_amount, home_currency } = entry;
 
   const kind = type === 'transfer' ? t('common.transfer') : format.categoryName(category);
+  const { trip_segment: segment } = entry;
+  const booking =
+    type === 'expense' && (segment === 'flight' || segment === 'lodging') && t(`entry.segments.${segment}`);
   const time = format.time(entry.created_at);
   const when = detail !== undefined ? [detail] : dated ? [format.relativeDate(entry.occurred_on), time] : [time];
   const months = total && whole ? t('entry.installments.months', { count: total }) : null;
@@ -56,7 +59,7 @@ function useRowText({ entry, dated, whole, detail, subAmount }: EntryRowProps) {
     entry.currency === home_currency ? null : home_amount && format.money(home_amount, home_currency, { signed });
   const pending = home_amount === null && t('common.rateNeeded');
   const spoken = [
-    entry.note,
+    entry.note || booking,
     kind,
     format.money(entry.amount, entry.currency, { signed }),
     subAmount ?? (pending || converted),
@@ -72,7 +75,7 @@ function useRowText({ entry, dated, whole, detail, subAmount }: EntryRowProps) {
     member,
     unsent,
     disc: type === 'transfer' ? TRANSFER_DISC : category,
-    title: entry.note || kind,
+    title: entry.note || booking || kind,
     facts: total ? [...when, `· ${months ?? `${number}/${total}`}`] : when,
     upcoming: detail === undefined && upcoming,
     under: subAmount ?? (pending || (converted && approximate ? `≈ ${converted}` : converted)),

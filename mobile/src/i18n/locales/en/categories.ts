@@ -11,7 +11,7 @@ export const categories = {
     health: 'Health',
     education: 'Education',
     gifts: 'Gifts',
-    travel: 'Travel',
+    travel: 'Flights & stays',
     other: 'Other',
     salary: 'Salary',
     refund: 'Refund',

@@ -13,7 +13,7 @@ export const categories: Translation<'categories'> = {
     health: '医療・健康',
     education: '教育費',
     gifts: '交際費',
-    travel: '旅行',
+    travel: '航空券・宿泊',
     other: 'その他',
     salary: '給与',
     refund: '返金',

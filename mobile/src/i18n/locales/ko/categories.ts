@@ -13,10 +13,10 @@ export const categories: Translation<'categories'> = {
     health: '의료·건강',
     education: '교육',
     gifts: '경조사·선물',
-    travel: '여행',
+    travel: '항공·숙박',
     other: '기타',
     salary: '급여',
-    refund: '환급',
+    refund: '환불',
     other_income: '기타 수입',
   },
 };

@@ -1,7 +1,8 @@
-import { toTimestamp } from '@family-ledger/core';
+import { monthOf, toTimestamp } from '@family-ledger/core';
 import { screen } from '@testing-library/react-native';
 
 import { eventually, keyIn, press, shows } from '../../../../test/gestures';
+import { openApp } from '../../../../test/open-app';
 import { createTravellers, openTrip } from '../../../../test/travellers';
 
 test('an expense takes two taps and its digits, and Undo takes it back', async () => {
@@ -35,6 +36,7 @@ test('a refund is income in the Refund category, and lowers the total', async ()
   await openTrip(family);
   await press('trip-quick-add', 'entry-refund');
   await keyIn('1600');
+  expect(screen.queryByTestId('category-salary')).toBeNull();
   await press('entry-save');
   await shows('trip-total', '₩130,500');
   await eventually(() =>
@@ -53,7 +55,7 @@ test('an entry saved under another segment is shown there', async () => {
 
 test.each([
   ['a division by zero', ['8', 'divide', '0'], "Can't divide by 0."],
-  ['an amount over the cap', [...'1000000000'], 'The amount can be at most 999,999,999.99.'],
+  ['an amount over the cap', [...'1000000000'], 'The amount must be under 1,000,000,000.'],
 ])('%s gets a message in place, and can be corrected', async (_, keys, message) => {
   await openTrip(createTravellers());
   await press('trip-quick-add', ...keys.map((key) => `key-${key}`));
@@ -61,4 +63,11 @@ test.each([
   expect(screen.getByTestId('entry-save')).toBeDisabled();
   await press('key-backspace');
   expect(screen.getByTestId('entry-save')).toBeEnabled();
+});
+
+test('a stay without a note is titled by its segment', async () => {
+  const family = createTravellers();
+  family.spend('30000', { trip_segment: 'lodging', category_id: family.category('travel').id });
+  await openApp(`ledger?month=${monthOf(family.trip.start_on)}`, family);
+  await shows('ledger-row', /Lodging/);
 });
