@@ -41,7 +41,7 @@ export function BudgetRow({
                   spent: format.money(spent.amount, home),
                   budget: format.money(allowance.limit, home),
                 })
-              : t('budgets.noBudget')}
+              : t(category.archived ? 'common.archived' : 'budgets.noBudget')}
           </Text>
           {allowance && (
             <Text size="caption" tone={tone}>

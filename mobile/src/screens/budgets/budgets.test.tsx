@@ -100,3 +100,11 @@ test('archiving a category ends its budget from this month, one already set for 
   await pressText('Food');
   expect(await find('category-archive')).toHaveTextContent('Restore');
 });
+
+test('an archived category that is listed for its spending is marked', async () => {
+  const family = createFamily();
+  const cafe = family.put('category', { ...family.category('cafe'), archived: true });
+  family.putEntry({ amount: '5000', category_id: cafe.id });
+  await openApp('budgets', family);
+  await findText('Archived');
+});

@@ -31,6 +31,8 @@ export function MoneyFields({ control }: { control: Control<RecurringRule> }) {
   const cardId = useField({ control, name: 'card_id' });
   const [pickingCurrency, setPickingCurrency] = useState(false);
   const category = categories.find(({ id }) => id === categoryId.value);
+  const card = cards.find(({ id }) => id === cardId.value);
+  const archivedHint = (row?: { archived: boolean }) => (row?.archived ? t('common.archived') : undefined);
   const kind = type.value === 'transfer' ? undefined : type.value;
 
   function chooseType(next: EntryType) {
@@ -85,6 +87,7 @@ export function MoneyFields({ control }: { control: Control<RecurringRule> }) {
           value={category && format.categoryName(category)}
           placeholder={t('common.none')}
           leading={category && <CategoryDisc category={category} size={26} />}
+          hint={archivedHint(category)}
           testID="rule-category"
           picker={(sheet) => (
             <CategoryPicker
@@ -100,7 +103,8 @@ export function MoneyFields({ control }: { control: Control<RecurringRule> }) {
       {type.value !== 'income' && (
         <PickerField
           label={t('common.card')}
-          value={cards.find(({ id }) => id === cardId.value)?.name}
+          value={card?.name}
+          hint={archivedHint(card)}
           placeholder={t('common.none')}
           testID="rule-card"
           picker={(sheet) => (

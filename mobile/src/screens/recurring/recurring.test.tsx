@@ -74,3 +74,12 @@ test("a member reads another's rule, and cannot change it", async () => {
   await findText("Only its own member or the household's owner can change this.");
   expect(screen.queryByTestId('rule-save')).toBeNull();
 });
+
+test("a rule's archived card is marked in its form", async () => {
+  const family = createFamily();
+  const card = family.put('card', { name: 'Blue', billing_day: 15, archived: true });
+  family.put('recurring_rule', { ...RENT, card_id: card.id });
+  await openApp('recurring', family);
+  await pressText('Rent');
+  await findText('Archived');
+});

@@ -22,9 +22,9 @@ function useExits() {
     async leave() {
       if (mustStay) return void explainStaying(t('settings.leave.action'));
       const agreed = await confirm({
-        title: t('settings.leave.title'),
+        title: t(alone ? 'settings.leave.soleTitle' : 'settings.leave.title'),
         message: withUnsent(t(alone ? 'settings.leave.soleBody' : 'settings.leave.body')),
-        confirmLabel: t('settings.leave.confirm'),
+        confirmLabel: t(alone ? 'settings.leave.soleConfirm' : 'settings.leave.confirm'),
         danger: true,
       });
       if (agreed) await attempt(leaving.mutateAsync());

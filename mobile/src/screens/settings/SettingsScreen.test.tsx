@@ -49,3 +49,12 @@ test('without rates the preview says why the currency cannot change', async () =
   await press('currency-USD');
   expect(await findText("The exchange rates for this aren't available yet.")).toBeTruthy();
 });
+
+test("a sole owner's Leave says on its title and its button that it deletes the household", async () => {
+  const family = createFamily();
+  family.backend.households.editMember(family.ledger, family.partner.id, { deleted_at: new Date().toISOString() });
+  await openApp('settings', family);
+  await press('settings-leave');
+  await findText('Leave and delete this household?');
+  await shows('dialog-confirm', 'Delete household');
+});

@@ -90,6 +90,8 @@ export const settings = {
     body: 'You lose access to the ledger. Your entries stay in it, and your recurring rules stop.',
     soleBody: 'You are its only member, so the household and its whole ledger are deleted for good.',
     confirm: 'Leave',
+    soleTitle: 'Leave and delete this household?',
+    soleConfirm: 'Delete household',
   },
   deleteAccount: {
     action: 'Delete account',

@@ -90,6 +90,8 @@ export const settings: Translation<'settings'> = {
     body: '家計簿を見られなくなります。あなたの記録は残り、固定費・定期収入は停止します。',
     soleBody: 'メンバーはあなただけのため、家計簿とすべての記録が完全に削除されます。',
     confirm: '退出',
+    soleTitle: '退出して家計簿を削除しますか？',
+    soleConfirm: '家計簿を削除',
   },
   deleteAccount: {
     action: 'アカウントを削除',

@@ -90,6 +90,8 @@ export const settings: Translation<'settings'> = {
     body: '더 이상 가계부를 볼 수 없어요. 내가 기록한 내역은 남고, 내 고정 지출·수입은 멈춰요.',
     soleBody: '혼자 쓰는 가계부라서, 나가면 모든 내역과 함께 영구 삭제돼요.',
     confirm: '나가기',
+    soleTitle: '나가면서 가계부를 삭제할까요?',
+    soleConfirm: '가계부 삭제',
   },
   deleteAccount: {
     action: '계정 삭제',
