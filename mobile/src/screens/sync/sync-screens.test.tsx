@@ -104,6 +104,7 @@ describe('a change that lost to a newer edit', () => {
   test('still shows what was typed, and can be saved again', async () => {
     const storedNote = await lostChange();
     expect(screen.getByTestId('refused-change')).toHaveTextContent(/Mine.*A newer edit replaced this change/);
+    await screen.findByText(/^In the ledger now: ₩[\d,]+ · Theirs$/);
     fireEvent.press(screen.getByText('Use my version'));
     await screen.findByText('Everything you saved has been sent.');
     expect(storedNote()).toBe('Mine');

@@ -33,6 +33,7 @@ export const sync = {
   waitingMessage: 'These are safe on this device and already count in your totals.',
   sendNow: 'Send now',
   stillWaiting: 'Still no answer. The app keeps trying.',
+  inLedger: 'In the ledger now: {{version}}',
   keepMine: 'Use my version',
   discardTitle: 'Discard this change?',
   discardMessage: 'What you typed will be gone. The ledger stays as it is.',

@@ -32,6 +32,7 @@ export const sync: Translation<'sync'> = {
   waitingMessage: 'この端末に保管されていて、合計にも反映されています。',
   sendNow: '今すぐ送信',
   stillWaiting: 'まだ応答がありません。再試行を続けます。',
+  inLedger: '現在の家計簿の内容：{{version}}',
   keepMine: '自分の内容で保存',
   discardTitle: 'この変更を破棄しますか？',
   discardMessage: '入力した内容は消えます。家計簿は変わりません。',

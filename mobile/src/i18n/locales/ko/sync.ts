@@ -32,6 +32,7 @@ export const sync: Translation<'sync'> = {
   waitingMessage: '이 기기에 안전하게 보관되어 있고, 합계에도 반영되어 있어요.',
   sendNow: '지금 보내기',
   stillWaiting: '아직 응답이 없어요. 계속 시도할게요.',
+  inLedger: '지금 가계부에 있는 내용: {{version}}',
   keepMine: '내가 쓴 내용으로 저장',
   discardTitle: '이 변경 사항을 버릴까요?',
   discardMessage: '입력한 내용이 사라져요. 가계부는 바뀌지 않아요.',

@@ -1,4 +1,4 @@
-import { tripStatus } from '@family-ledger/core';
+import { isApproximate, tripStatus } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -23,6 +23,11 @@ export function TripHero({ trip, summary }: Omit<TripParts, 'header'>) {
         {`${format.dateRange(trip.start_on, trip.end_on)} · ${statusText(trip, today, t)}`}
       </Text>
       <Money size="hero" amount={summary.total.amount} currency={home} testID="trip-total" className="text-center" />
+      {summary.entries.some(isApproximate) && (
+        <Text size="caption" tone="muted" testID="trip-approximate" className="text-center">
+          {`≈ ${t('common.approximate')}`}
+        </Text>
+      )}
       <NeedsRateMark count={summary.total.pending} className="self-center" />
       {!closed && <BudgetBar allowance={summary.allowance} className="mt-2" />}
       {facts.length > 0 && (

@@ -79,3 +79,14 @@ test('a cash rate refuses zero, then prices new cash entries and leaves card ent
   fireEvent.press(await screen.findByRole('radio', { name: 'Miles' }));
   await shows('entry-home-amount', '₩9,969');
 });
+
+test.each([
+  ['is marked', -30, 1],
+  ['is not marked', -2, 0],
+])('the total %s as approximate with an entry %i days from today', async (_, days, marks) => {
+  const family = createTravellers();
+  family.spend('1000', { occurred_on: inDays(days) });
+  await openTrip(family);
+  await shows('trip-total', '₩9,063');
+  expect(screen.queryAllByTestId('trip-approximate')).toHaveLength(marks);
+});
