@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,8 +14,18 @@ const ICONS = {
   Settings: 'settings',
 } as const;
 
-function Tab({ name, active, onPress }: { name: keyof TabRoutes; active: boolean; onPress: () => void }) {
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  route: BottomTabBarProps['state']['routes'][number];
+  active: boolean;
+}
+
+const Tab = memo(function Tab({ route, active, navigation }: TabProps) {
   const { t } = useTranslation();
+  const name = route.name as keyof TabRoutes;
+  const onPress = () => {
+    const { defaultPrevented } = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (!active && !defaultPrevented) navigation.navigate(route.name, route.params);
+  };
   const tone = active ? 'accentText' : 'muted';
   return (
     <Touchable
@@ -31,21 +42,13 @@ function Tab({ name, active, onPress }: { name: keyof TabRoutes; active: boolean
       <View className={`mt-px h-1 w-1 rounded-full ${active ? 'bg-accent-text' : 'bg-transparent'}`} />
     </Touchable>
   );
-}
+});
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View role="tablist" className="flex-row border-t border-line bg-card" style={{ paddingBottom: insets.bottom }}>
-      {state.routes.map(({ key, name, params }, index) => (
-        <Tab
-          key={key}
-          name={name as keyof TabRoutes}
-          active={index === state.index}
-          onPress={() => {
-            const { defaultPrevented } = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-            if (index !== state.index && !defaultPrevented) navigation.navigate(name, params);
-          }}
-        />
+      {state.routes.map((route, index) => (
+        <Tab key={route.key} route={route} active={index === state.index} navigation={navigation} />
       ))}
     </View>
   );

@@ -1,6 +1,6 @@
 import { addMonths, type Month, monthOf, monthsBetween } from '@family-ledger/core';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,7 +14,23 @@ import { MemberStack } from './MemberStack';
 import { MonthCard } from './MonthCard';
 import { NetWorthCard } from './NetWorthCard';
 import { TravelControl } from './TravelControl';
-import { useOverview } from './use-overview';
+import { type Overview, useOverview } from './use-overview';
+
+const Figures = memo(function Figures({ overview, onThisMonth }: { overview: Overview; onThisMonth: () => void }) {
+  const thisMonth = monthOf(overview.today);
+  return (
+    <>
+      <MonthCard overview={overview} onThisMonth={onThisMonth} />
+      <TravelControl />
+      <View className="flex-row gap-2.5">
+        <BudgetCard overview={overview} />
+        <NetWorthCard month={overview.month < thisMonth ? overview.month : thisMonth} />
+      </View>
+      <CardCycles overview={overview} />
+      <BelowTheFold overview={overview} />
+    </>
+  );
+});
 
 export function HomeScreen() {
   const { t } = useTranslation();
@@ -22,6 +38,7 @@ export function HomeScreen() {
   const thisMonth = monthOf(useToday());
   // Null follows the calendar, so the screen turns over by itself at a month's end.
   const [chosen, setChosen] = useState<Month | null>(null);
+  const toThisMonth = useCallback(() => setChosen(null), []);
   const overview = useOverview(chosen ?? thisMonth);
   const shown = overview?.month ?? thisMonth;
   const step = (next: Month) => {
@@ -43,18 +60,7 @@ export function HomeScreen() {
         <FloatingButton label={t('common.add')} testID="home-add" onPress={() => navigation.navigate('Entry')} />
       }
     >
-      {overview && (
-        <>
-          <MonthCard overview={overview} onThisMonth={() => setChosen(null)} />
-          <TravelControl />
-          <View className="flex-row gap-2.5">
-            <BudgetCard overview={overview} />
-            <NetWorthCard month={shown < thisMonth ? shown : thisMonth} />
-          </View>
-          <CardCycles overview={overview} />
-          <BelowTheFold overview={overview} />
-        </>
-      )}
+      {overview && <Figures overview={overview} onThisMonth={toThisMonth} />}
     </Screen>
   );
 }
