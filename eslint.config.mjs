@@ -63,6 +63,10 @@ export default defineConfig(
       'no-restricted-syntax': [
         'error',
         ...LITERAL_TEXT.map((selector) => ({ selector, message: 'Text comes from the locale files.' })),
+        {
+          selector: 'JSXElement[openingElement.name.name!="Text"] > JSXExpressionContainer > Literal[value=" "]',
+          message: 'A phone refuses a string outside Text, although a browser takes it.',
+        },
         { selector: 'Literal[value=/#[0-9a-f]{6}\\b|rgba?\\(/i]', message: 'Colours come from the theme.' },
       ],
     },
