@@ -47,6 +47,7 @@ test('filters by member, category and card combine, and each is removed alone', 
   await tap(page, 'remove-category_id');
   await expectRows(page, 'Latte');
 
+  await expect(page).not.toHaveURL(/category_id/);
   await page.reload();
   await expectRows(page, 'Latte');
   await tap(page, 'month-previous');

@@ -1,4 +1,5 @@
 import { expect, test, type Phone } from './support';
+import { saveEntry } from './support/entry-form';
 import { choosePin, tapPin, turnLockOn } from './support/pin';
 import { everShown, recordText } from './support/shown-text';
 
@@ -73,7 +74,7 @@ test('a forgotten PIN is cleared by signing in again, and the unsent entry arriv
   await page.getByTestId('tab-home').click();
   await page.getByTestId('home-add').click();
   await page.getByTestId('key-7').click();
-  await page.getByTestId('entry-save').click();
+  await saveEntry(page);
   await expect(page.getByTestId('home-expense')).toHaveText('₩7');
 
   await page.reload();

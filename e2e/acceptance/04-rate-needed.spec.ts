@@ -1,5 +1,5 @@
 import { expect, test } from '../support';
-import { tap } from '../support/entry-form';
+import { saveEntry, tap } from '../support/entry-form';
 import { addTrip, fillQuickAdd } from '../support/travel';
 
 test('check 4: offline with no rates, a trip expense saves, shows "Rate needed" and fills in after reconnecting', async ({
@@ -15,7 +15,7 @@ test('check 4: offline with no rates, a trip expense saves, shows "Rate needed" 
 
   await fillQuickAdd(page, '1000');
   await expect(page.getByTestId('entry-home-amount')).toHaveText('Rate needed');
-  await tap(page, 'entry-save');
+  await saveEntry(page);
   const row = page.getByTestId('entry-row');
   await expect(row).toContainText('Rate needed');
   await expect(page.getByTestId('needs-rate').first()).toContainText('+1 needs a rate');

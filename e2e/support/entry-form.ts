@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 const KEY_NAMES: Record<string, string> = { '+': 'plus', '-': 'minus', '*': 'times', '/': 'divide', '.': 'point' };
 
@@ -22,4 +22,11 @@ export async function writeNote(page: Page, note: string): Promise<void> {
   await tap(page, 'entry-note');
   await page.getByTestId('note-text').fill(note);
   await tap(page, 'note-done');
+}
+
+/** The address follows the screen a moment later, and a reload before that would open the form again. */
+export async function saveEntry(page: Page): Promise<void> {
+  await tap(page, 'entry-save');
+  await expect(page.getByTestId('entry-save')).toBeHidden();
+  await expect(page).not.toHaveURL(/\/(entry|add)\b/);
 }

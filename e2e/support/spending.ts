@@ -1,5 +1,5 @@
-import { expect, type Page } from '@playwright/test';
-import { keyIn } from './entry-form';
+import type { Page } from '@playwright/test';
+import { keyIn, saveEntry } from './entry-form';
 
 /** Opens the entry form from Home or the Ledger, and keys in an amount. */
 export async function keyInExpense(page: Page, amount: string): Promise<void> {
@@ -9,6 +9,5 @@ export async function keyInExpense(page: Page, amount: string): Promise<void> {
 
 export async function addExpense(page: Page, amount: string): Promise<void> {
   await keyInExpense(page, amount);
-  await page.getByTestId('entry-save').click();
-  await expect(page.getByTestId('entry-save')).toBeHidden();
+  await saveEntry(page);
 }

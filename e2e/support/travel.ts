@@ -2,7 +2,7 @@ import { addDays, type Currency, type DefaultCategoryKey, type Trip } from '@fam
 import { expect, type Page } from '@playwright/test';
 import { today } from './browser';
 import type { Client } from './client';
-import { keyIn, pickCurrency, pickOption, tap } from './entry-form';
+import { keyIn, pickCurrency, pickOption, saveEntry, tap } from './entry-form';
 
 /** By default Tokyo, on the third of its five days. */
 export const addTrip = (member: Client, fields: Partial<Trip> = {}): Promise<Trip> =>
@@ -40,6 +40,6 @@ export async function fillQuickAdd(page: Page, keys: string, entry: QuickEntry =
 
 export async function quickAdd(page: Page, keys: string, entry?: QuickEntry): Promise<void> {
   await fillQuickAdd(page, keys, entry);
-  await tap(page, 'entry-save');
+  await saveEntry(page);
   await expect(page.getByTestId('trip-total')).toBeVisible();
 }
