@@ -19,10 +19,14 @@ export interface PhoneOptions extends BrowserContextOptions {
 const API_PATH = /^\/(auth|changes|households|me|rates|sync|transactions)(\/|$)/;
 const isAppFile = (url: URL) => !API_PATH.test(url.pathname);
 const serveAppFile = (route: Route) =>
-  route.fetch().then(
-    (response) => route.fulfill({ response }),
-    () => route.abort(),
-  );
+  route
+    .fetch()
+    .then(
+      (response) => route.fulfill({ response }),
+      () => route.abort(),
+    )
+    // Going back online takes over the requests that are still under way.
+    .catch(() => undefined);
 
 /** The app in a browser context of its own. */
 export class Phone {
