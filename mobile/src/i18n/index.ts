@@ -1,5 +1,5 @@
 export type { Format } from './formats';
-export { i18n, type TextKey } from './instance';
+export { i18n } from './instance';
 export { LanguageProvider } from './LanguageProvider';
 export { LANGUAGE_NAMES, LANGUAGES, type Language } from './languages';
 export { useDeviceLocale } from './use-device-locale';
