@@ -44,9 +44,9 @@ test('budgets, goals, trips and purchases are restated, and switching back resto
   expect(await ledgerRows(owner)).toEqual(before);
 });
 
-test('a write queued in the old home currency is restated on arrival', async () => {
+test.each(['KRW', undefined])('a write queued with home currency %p is restated on arrival', async (home_currency) => {
   const { owner, partner } = await backend.couple();
-  const queued = entry(partner, { home_currency: 'KRW', home_amount: '12000', updated_at: now() });
+  const queued = entry(partner, { home_currency, home_amount: '12000', updated_at: now(-1) });
   await switchTo(owner, 'JPY');
   expect((await partner.save(queued)).row).toMatchObject({
     amount: '12000',

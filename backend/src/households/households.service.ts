@@ -4,6 +4,7 @@ import {
   DEFAULT_CATEGORIES,
   type EntityRow,
   FIGURES,
+  homeCurrencyEdit,
   type Household,
   type JoinRequest,
   type NewHousehold,
@@ -65,7 +66,8 @@ export class HouseholdsService {
     return this.ledgers.write(caller, async (ledger) => {
       const before = await ownedHousehold(ledger, caller);
       const [name, home_currency] = [edit.name ?? before.name, edit.home_currency ?? before.home_currency];
-      const household = ledger.edit('household', before, { name, home_currency });
+      const currencies = homeCurrencyEdit(before, home_currency, toTimestamp(Date.now()));
+      const household = ledger.edit('household', before, { name, ...currencies });
       if (home_currency !== before.home_currency) await restateLedger(ledger, home_currency, rates);
       return household;
     });

@@ -9,6 +9,17 @@ export interface Household extends LedgerRow {
   invite_code: string;
   owner_id: string;
   created_at: Timestamp;
+  /** Its last few home currencies, oldest first. Absent until the first change. */
+  earlier_currencies?: { currency: Currency; until: Timestamp }[];
+}
+
+const REMEMBERED_CURRENCIES = 20;
+
+/** The fields that give a household this home currency from `now` on. */
+export function homeCurrencyEdit(household: Household, home_currency: Currency, now: Timestamp): Partial<Household> {
+  if (home_currency === household.home_currency) return {};
+  const earlier = [...(household.earlier_currencies ?? []), { currency: household.home_currency, until: now }];
+  return { home_currency, earlier_currencies: earlier.slice(-REMEMBERED_CURRENCIES) };
 }
 
 /** `id` is the user's id. A former member is a tombstone, with no name once their account is deleted. */

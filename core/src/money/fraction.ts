@@ -16,6 +16,13 @@ export function fraction(decimal: string): Fraction {
   return { n: BigInt(whole + part), d: powerOfTen(part.length) };
 }
 
+/** Whether two decimal strings are one number, however many zeros they end in. */
+export function isSameDecimal(a: unknown, b: unknown): boolean {
+  if (!isDecimal(a) || !isDecimal(b)) return false;
+  const [first, second] = [fraction(a), fraction(b)];
+  return first.n * second.d === second.n * first.d;
+}
+
 export const plus = (a: Fraction, b: Fraction): Fraction => ({ n: a.n * b.d + b.n * a.d, d: a.d * b.d });
 
 export const times = (a: Fraction, b: Fraction): Fraction => ({ n: a.n * b.n, d: a.d * b.d });

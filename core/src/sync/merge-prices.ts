@@ -4,19 +4,19 @@ import type { Transaction } from '../entities/transaction';
 import { fitsLedger, isPending } from '../entries/pricing';
 import { Refusal } from '../errors';
 import { groupShares, joinShares, purchaseDay, type Shares, spreadPrice } from '../installments/shares';
-import { abs } from '../money/fraction';
+import { abs, isSameDecimal } from '../money/fraction';
 import { toMinor } from '../money/money';
 import { priceAt } from '../money/price';
-import { convert, manualRate, type RateBook, unitRate } from '../money/rates';
+import { convert, manualRate, type Rate, type RateBook, unitRate } from '../money/rates';
 import { isRateFigure } from '../money/typed';
 import { figuresOf, isPriced, type PricedEntity, restateLimits, restateShares } from '../restating/restate';
 import type { MergeDraft } from './merge-draft';
 
-// With sorted keys, so that the order in which a sender wrote a nested object does not matter.
+// With sorted keys and no closing zeros, so that the way in which a sender wrote the same figures does not matter.
 const FIGURE_KEYS =
   'amount as_of budget cash_rate currency estimate from goal home_amount home_currency rate rate_to_home source to';
 const spell = (entity: PricedEntity, row: EntityRow<PricedEntity>['row']) =>
-  JSON.stringify(figuresOf(entity, row), FIGURE_KEYS.split(' '));
+  JSON.stringify(figuresOf(entity, row), FIGURE_KEYS.split(' ')).replace(/\.0+"|(\.\d*?)0+"/g, '$1"');
 
 /** Makes a priced entry's exact rate agree with its home amount, for a sender that gave only the rounded rate. */
 function withExactRate(whole: Transaction, homeAmount: string): Transaction {
@@ -32,18 +32,28 @@ function withExactRate(whole: Transaction, homeAmount: string): Transaction {
   return { ...whole, rate, rate_to_home: shown ?? unitRate(rate) };
 }
 
-function priceShares(shares: Shares, rates: RateBook): Transaction[] {
+/** The rate for an entry that came with no home amount. Its `rate` may be left over from the version that was edited. */
+function rateToPrice(whole: Transaction, before: Transaction | undefined, rates: RateBook): Rate | null {
+  const { currency, home_currency: home, rate, rate_to_home: shown } = whole;
+  const leftOver = (figure: string) =>
+    before && before.currency !== currency && isSameDecimal(figure, before.rate_to_home);
+  if (isRateFigure(shown) && !leftOver(shown))
+    return rate && isSameDecimal(unitRate(rate), shown) ? rate : manualRate('1', shown);
+  if (rate && !leftOver(unitRate(rate))) return rate;
+  const kept = before?.currency === currency && before.home_currency === home ? before.rate : null;
+  return kept && kept.source !== 'table' ? kept : rates.rateOn(purchaseDay(whole), currency, home);
+}
+
+function priceShares(shares: Shares, before: Transaction | undefined, rates: RateBook): Transaction[] {
   const whole = joinShares(shares);
-  const { currency, home_currency: home, rate_to_home: shown, share_count } = whole;
+  const { currency, home_currency: home, share_count } = whole;
   if (currency !== home && whole.home_amount !== null) {
     // Some of a purchase's shares were split off its price, so they do not convert exactly by themselves.
     if (whole.rate && shares.length < (share_count ?? 1)) return shares;
     const { rate, rate_to_home } = withExactRate(whole, whole.home_amount);
     return shares.map((share) => ({ ...share, rate, rate_to_home }));
   }
-  const rate =
-    whole.rate ?? (isRateFigure(shown) ? manualRate('1', shown) : rates.rateOn(purchaseDay(whole), currency, home));
-  return spreadPrice({ ...whole, ...priceAt(whole, home, rate) }, shares);
+  return spreadPrice({ ...whole, ...priceAt(whole, home, rateToPrice(whole, before, rates)) }, shares);
 }
 
 /** The stored shares when the sender left their price alone, or still takes them for pending. */
@@ -72,14 +82,16 @@ async function storedPrices(draft: MergeDraft, shares: Shares): Promise<Transact
   return untouched ? stored : null;
 }
 
+async function withStoredPrices(draft: MergeDraft, sent: Shares): Promise<Transaction[] | undefined> {
+  return (await storedPrices(draft, sent))?.map((row, index) => {
+    const { as_set, statement_checked } = row;
+    return { ...sent[index], ...figuresOf('transaction', row), as_set, statement_checked } as Transaction;
+  });
+}
+
 async function settleShares(draft: MergeDraft, sent: Shares): Promise<void> {
-  const stored = await storedPrices(draft, sent);
-  const priced = stored
-    ? stored.map((row, index) => {
-        const { as_set, statement_checked } = row;
-        return { ...sent[index], ...figuresOf('transaction', row), as_set, statement_checked };
-      })
-    : priceShares(sent, draft.context.rates);
+  const before = await draft.context.find('transaction', sent[0].id);
+  const priced = (await withStoredPrices(draft, sent)) ?? priceShares(sent, before, draft.context.rates);
   if (!fitsLedger(joinShares(priced as Shares))) throw new Refusal('home_amount_too_large');
   for (const share of restateShares(priced as Shares, draft.restatement)) draft.put('transaction', share);
 }
@@ -87,6 +99,9 @@ async function settleShares(draft: MergeDraft, sent: Shares): Promise<void> {
 /** Leaves every live row priced in the household's home currency, or pending when no rate is known. */
 export async function settlePrices(draft: MergeDraft): Promise<void> {
   for (const shares of groupShares(draft.rowsOf('transaction').filter(isLive))) await settleShares(draft, shares);
+  // A delete can be undone, so one that still says "pending" erases no price either.
+  for (const deleted of draft.rowsOf('transaction').filter((entry) => !isLive(entry) && isPending(entry)))
+    for (const priced of (await withStoredPrices(draft, [deleted])) ?? []) draft.put('transaction', priced);
   for (const item of draft.all()) {
     if (!isPriced(item) || item.entity === 'transaction' || !isLive(item.row)) continue;
     const { entity, row } = item;

@@ -20,14 +20,17 @@ async function settlePurchase(draft: MergeDraft, purchase: Installment): Promise
   const sent = draft.rowsOf('transaction').filter((entry) => entry.installment_id === purchase.id && isLive(entry));
   const stored = await draft.context.sharesOf(purchase.id);
   const unsent = stored.filter((share) => isLive(share) && !draft.has('transaction', share.id));
-  const replaced = !isLive(purchase) ? [...sent, ...unsent] : sent.length > 0 ? unsent : [];
+  // Shares that come without their purchase replace no others, and must fit in with them.
+  const whole = draft.has('installment', purchase.id);
+  if (!whole && !isLive(purchase)) throw new Refusal('shares_mismatch');
+  const replaced = !isLive(purchase) ? [...sent, ...unsent] : whole && sent.length > 0 ? unsent : [];
   const { updated_at } = purchase;
   for (const share of replaced)
     draft.put('transaction', { ...share, updated_at, deleted_at: purchase.deleted_at ?? updated_at });
 
-  const shares = (sent.length > 0 ? sent : unsent).sort(ascending((share) => share.occurred_on));
-  const [first] = shares;
-  if (!isLive(purchase) || !first) return;
+  const shares = [...sent, ...unsent].filter((share) => !replaced.includes(share));
+  const [first] = shares.sort(ascending((share) => share.occurred_on));
+  if (!first) return;
   checkShares(purchase, shares, first);
   for (const share of sent) {
     const share_number = monthsBetween(first.occurred_on, share.occurred_on) + 1;
@@ -46,5 +49,12 @@ export async function settlePurchases(draft: MergeDraft): Promise<void> {
     const split = wasSplit && !draft.has('installment', entry.id) && (await draft.find('installment', entry.id));
     if (split) draft.put('installment', { ...split, updated_at: entry.updated_at, deleted_at: entry.updated_at });
   }
-  for (const purchase of draft.rowsOf('installment')) await settlePurchase(draft, purchase);
+  const parents = draft
+    .rowsOf('transaction')
+    .filter(isLive)
+    .flatMap((entry) => entry.installment_id ?? []);
+  for (const id of new Set([...draft.rowsOf('installment').map((purchase) => purchase.id), ...parents])) {
+    const purchase = await draft.find('installment', id);
+    if (purchase) await settlePurchase(draft, purchase);
+  }
 }

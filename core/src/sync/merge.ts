@@ -73,6 +73,15 @@ async function settleTrips(draft: MergeDraft): Promise<void> {
   }
 }
 
+/** A default category is translated for each reader only until it is renamed. */
+async function settleCategories(draft: MergeDraft): Promise<void> {
+  for (const category of draft.rowsOf('category')) {
+    const stored = await draft.context.find('category', category.id);
+    if (stored?.translation_key && stored.name !== category.name)
+      draft.put('category', { ...category, translation_key: null });
+  }
+}
+
 /** The stored versions of those rows that exist. */
 export async function currentRows(keys: RowKey[], ledger: Pick<MergeContext, 'find'>): Promise<EntityRow[]> {
   const rows = new Map<string, EntityRow>();
@@ -87,7 +96,7 @@ export async function currentRows(keys: RowKey[], ledger: Pick<MergeContext, 'fi
 export async function mergeChange(input: unknown, context: MergeContext): Promise<MergeOutcome> {
   const named = rowsWrittenBy(input);
   try {
-    const { rows, if_absent } = readChange(input, context);
+    const { rows, if_absent } = await readChange(input, context);
     const existing = if_absent ? await currentRows(named, context) : [];
     if (existing.length > 0) return { status: 200, writes: [], rows: existing };
 
@@ -100,6 +109,7 @@ export async function mergeChange(input: unknown, context: MergeContext): Promis
     await settlePrices(draft);
     await settleTrips(draft);
     await settleRules(draft);
+    await settleCategories(draft);
 
     const writes = draft.all();
     const told = [

@@ -1,5 +1,6 @@
 import { isRecord, isUuid } from '../entities/checks';
 import {
+  type Entity,
   type EntityRow,
   isEntity,
   isWritable,
@@ -10,6 +11,7 @@ import {
 import { readRow } from '../entities/validate';
 import { Refusal } from '../errors';
 import type { MergeContext } from './context';
+import { impliedFields } from './implied-fields';
 import { keyOf } from './merge-draft';
 import { type Change, MAX_ROWS_PER_CHANGE } from './protocol';
 
@@ -33,8 +35,19 @@ export const rowsNamedBy = (input: unknown): RowKey[] => [
   ...wellFormed(itemsOf(input).flatMap(({ entity, row }) => (isWritable(entity) ? referencesOf({ entity, row }) : []))),
 ];
 
+async function readItem(entity: Entity, sent: Record<string, unknown>, context: MergeContext) {
+  if (!isWritable(entity)) throw new Refusal('read_only');
+  if (isUuid(sent.household_id) && sent.household_id.toLowerCase() !== context.household.id)
+    throw new Refusal('forbidden');
+  const itemOf = (row: object) => ({ entity, row }) as EntityRow<WritableEntity>;
+  const stored = isUuid(sent.id) ? await context.find(entity, sent.id.toLowerCase()) : undefined;
+  const read = readRow(entity, sent, impliedFields(entity, sent, stored && itemOf(stored), context));
+  // Only the backend says what a row's figures were in an earlier home currency.
+  return itemOf('as_set' in read ? { ...read, as_set: null } : read);
+}
+
 /** Validates an untrusted change and fills in what it may leave out. Throws a Refusal. */
-export function readChange(input: unknown, { household, now }: MergeContext): Omit<Change, 'change_id'> {
+export async function readChange(input: unknown, context: MergeContext): Promise<Omit<Change, 'change_id'>> {
   if (!isRecord(input) || !Array.isArray(input.rows)) throw new Refusal('invalid_value');
   if (input.rows.length > MAX_ROWS_PER_CHANGE) throw new Refusal('too_large');
   const items = itemsOf(input);
@@ -42,15 +55,8 @@ export function readChange(input: unknown, { household, now }: MergeContext): Om
   if (items.length === 0 || items.length < input.rows.length || typeof ifAbsent !== 'boolean')
     throw new Refusal('invalid_value');
 
-  const { id: household_id, home_currency } = household;
-  const implied = { household_id, home_currency, updated_at: now, created_at: now };
-  const rows = items.map(({ entity, row }) => {
-    if (!isWritable(entity)) throw new Refusal('read_only');
-    if (isUuid(row.household_id) && row.household_id.toLowerCase() !== household_id) throw new Refusal('forbidden');
-    const read = readRow(entity, row, entity === 'transaction' ? implied : { ...implied, currency: home_currency });
-    // Only the backend says what a row's figures were in an earlier home currency.
-    return { entity, row: 'as_set' in read ? { ...read, as_set: null } : read } as EntityRow<WritableEntity>;
-  });
+  const rows: EntityRow<WritableEntity>[] = [];
+  for (const { entity, row } of items) rows.push(await readItem(entity, row, context));
   if (new Set(rows.map(({ entity, row }) => keyOf(entity, row.id))).size < rows.length)
     throw new Refusal('invalid_value');
   return { rows, if_absent: ifAbsent };
