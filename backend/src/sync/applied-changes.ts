@@ -4,8 +4,13 @@ import { rowsOf } from '../database/connection';
 import { isAnyOf, type LedgerTables } from '../ledger/ledger-tables';
 import { appliedChanges } from '../ledger/ledger.schema';
 
-/** A change's id may be any text, so what is kept is a hash of it, the size of a UUID. */
-const fingerprint = (changeId: string) => createHash('sha256').update(changeId).digest('hex').slice(0, 32);
+type Fingerprint = (changeId: string) => string;
+
+/** A change's id may be any text, and counts for its sender alone. What is kept is a hash the size of a UUID. */
+const fingerprintFor =
+  (userId: string): Fingerprint =>
+  (changeId) =>
+    createHash('sha256').update(`${userId}/${changeId}`).digest('hex').slice(0, 32);
 
 /** Which of a request's changes have been applied, so that one sent twice is applied once. */
 export class AppliedChanges {
@@ -13,24 +18,26 @@ export class AppliedChanges {
 
   private constructor(
     private readonly tables: LedgerTables,
+    private readonly fingerprint: Fingerprint,
     private readonly applied: Set<string>,
   ) {}
 
-  static async among(tables: LedgerTables, changeIds: string[]): Promise<AppliedChanges> {
+  static async among(tables: LedgerTables, userId: string, changeIds: string[]): Promise<AppliedChanges> {
+    const fingerprint = fingerprintFor(userId);
     const rows = await rowsOf<{ id: string }>(
       tables.tx,
       sql`select id from ${appliedChanges}
         where household_id = ${tables.householdId} and ${isAnyOf('id', changeIds.map(fingerprint))}`,
     );
-    return new AppliedChanges(tables, new Set(rows.map(({ id }) => id.replaceAll('-', ''))));
+    return new AppliedChanges(tables, fingerprint, new Set(rows.map(({ id }) => id.replaceAll('-', ''))));
   }
 
   has(changeId: string): boolean {
-    return this.applied.has(fingerprint(changeId));
+    return this.applied.has(this.fingerprint(changeId));
   }
 
   add(changeId: string): void {
-    const id = fingerprint(changeId);
+    const id = this.fingerprint(changeId);
     this.applied.add(id);
     this.added.push(id);
   }

@@ -64,7 +64,7 @@ export class ChangesService {
 
 async function mergeAll(ledger: Ledger, { userId }: Caller, changes: unknown[], rates: RateBook) {
   await ledger.prefetch([{ entity: 'household', id: ledger.id }, ...changes.flatMap(rowsNamedBy)]);
-  const applied = await AppliedChanges.among(ledger.tables, changes.map(idOf));
+  const applied = await AppliedChanges.among(ledger.tables, userId, changes.map(idOf));
   const context: MergeContext = {
     household: await ledger.household(),
     userId,

@@ -33,6 +33,12 @@ test('a change sent twice is applied once, and does not undo what came between',
   expect((await owner.pull(next_since)).changes).toEqual([]);
 });
 
+test('two members may use the same id for their changes', async () => {
+  const { owner, partner } = await backend.couple();
+  for (const member of [owner, partner]) await member.push({ change_id: '1', rows: [entry(member)] });
+  expect(await owner.rows('transaction')).toMatchObject([{ member_id: owner.id }, { member_id: partner.id }]);
+});
+
 test('the latest edit wins, whichever arrives last', async () => {
   const { owner, partner } = await backend.couple();
   const saved = await owner.save(entry(owner, { updated_at: now(-3 * HOUR) }));
