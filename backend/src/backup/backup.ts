@@ -10,7 +10,7 @@ const FETCH_CHUNK = sql.raw('fetch 1000 from backed_up');
 
 /** Writes one moment of the database to a new file, which opens only with today's master key. */
 export const writeBackup = (settings: Settings, file: string): Promise<Contents> =>
-  Database.use(settings, {}, (database) => backUp(database, settings, file));
+  Database.use(settings, { existing: true }, (database) => backUp(database, settings, file));
 
 /** The same, for a database that this process has open. */
 export async function backUp(database: Database, settings: Settings, file: string): Promise<Contents> {

@@ -7,7 +7,7 @@ import { ledgers } from '../ledger/ledger.schema';
 
 /** Wraps every stored key under `newKey`, in one transaction. Rows are not rewritten, and no one is signed out. */
 export const rotateMasterKey = (settings: Settings, newKey: Buffer): Promise<void> =>
-  Database.use(settings, { alone: true }, (database) =>
+  Database.use(settings, { alone: true, existing: true }, (database) =>
     database.transaction(async (tx) => {
       const { wrapper, systemKey } = await Keyring.open(tx, settings);
       const next = new KeyWrapper(newKey);

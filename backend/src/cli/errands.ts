@@ -2,20 +2,28 @@ import type { RateTable } from '@family-ledger/core';
 import type { INestApplicationContext } from '@nestjs/common';
 import { backUp } from '../backup/backup';
 import { Log } from '../common/log';
+import { OperatorError } from '../common/operator-error';
 import { Shutdown } from '../common/shutdown';
 import { Settings } from '../config/settings';
 import { Database } from '../database/database';
 import { DatabaseInUse } from '../database/database-in-use';
+import { deriveKey } from '../database/keyring';
 import { RatesService } from '../rates/rates.service';
 import { answerRequests, askServer } from './inbox';
 
 /** What a running server does on a command's behalf. */
-export type Errand = { rates: RateTable[] } | { backupFile: string };
+export type Errand = { rates: RateTable[] } | { backupFile: string; keyMark: string };
 
-const runErrand = (app: INestApplicationContext, errand: Errand): Promise<unknown> =>
-  'rates' in errand
-    ? app.get(RatesService).load(errand.rates)
-    : backUp(app.get(Database), app.get(Settings), errand.backupFile);
+/** Tells master keys apart without giving one away. */
+export const markOf = (masterKey: Buffer): string => deriveKey(masterKey, 'key mark').export().toString('hex');
+
+async function runErrand(app: INestApplicationContext, errand: Errand): Promise<unknown> {
+  if ('rates' in errand) return app.get(RatesService).load(errand.rates);
+  const settings = app.get(Settings);
+  if (errand.keyMark !== markOf(settings.masterKey))
+    throw new OperatorError("The running server has another master key. Set LEDGER_KEY to the server's key.");
+  return backUp(app.get(Database), settings, errand.backupFile);
+}
 
 /** Does the work here, or has the server do the same `errand` when it holds the embedded database. */
 export async function hereOrByServer<T>(settings: Settings, here: () => Promise<T>, errand: Errand): Promise<T> {

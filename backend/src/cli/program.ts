@@ -12,6 +12,7 @@ function entryCount(text: string): number {
 }
 
 const settings = () => loadSettings(process.env);
+const upkeepSettings = () => loadSettings(process.env, { mayMakeKey: false });
 
 /** Each command loads its own code, so that help and a mistyped command answer at once. */
 export const program = new Command('family-ledger')
@@ -42,14 +43,14 @@ program
   .command('backup')
   .description('write the whole database to a new, encrypted file')
   .argument('<file>')
-  .action(async (file: string) => (await import('./upkeep.js')).backup(settings(), file));
+  .action(async (file: string) => (await import('./upkeep.js')).backup(upkeepSettings(), file));
 
 program
   .command('restore')
   .description('load a backup, with every server stopped')
   .argument('<file>')
   .option('--replace', 'delete what the database holds now')
-  .action(async (file: string, options) => (await import('./upkeep.js')).restore(settings(), file, options));
+  .action(async (file: string, options) => (await import('./upkeep.js')).restore(upkeepSettings(), file, options));
 
 const key = program.command('key').description('manage the master key');
 
@@ -61,4 +62,4 @@ key
 key
   .command('rotate')
   .description('change to the key in NEW_LEDGER_KEY, with every server stopped')
-  .action(async () => (await import('./upkeep.js')).rotateKey(settings(), process.env.NEW_LEDGER_KEY));
+  .action(async () => (await import('./upkeep.js')).rotateKey(upkeepSettings(), process.env.NEW_LEDGER_KEY));

@@ -50,6 +50,23 @@ test('a mistyped DATA_DIR gives no empty backup', async () => {
   expect([DATA_DIR, file].filter(existsSync)).toEqual([]);
 });
 
+test('a database that no server has used gives no backup', async () => {
+  const { env, folder } = await newScratch();
+  const file = join(folder, 'ledger.backup');
+  expect(await command(env, 'backup', file)).toEqual(refusal('There is no database'));
+  expect(existsSync(file)).toBe(false);
+});
+
+test("a backup is refused to someone without the running server's key", async () => {
+  const { env, folder } = await newScratch();
+  const [LEDGER_KEY_FILE, file] = [join(folder, 'ledger.key'), join(folder, 'ledger.backup')];
+  await serve(env);
+  const otherKey = (await command({}, 'key', 'new')).stdout;
+  for (const LEDGER_KEY of ['', otherKey])
+    expect(await command({ ...env, LEDGER_KEY, LEDGER_KEY_FILE }, 'backup', file)).toEqual(refusal('Set LEDGER_KEY'));
+  expect([LEDGER_KEY_FILE, file].filter(existsSync)).toEqual([]);
+});
+
 test('rotating a key file keeps the old key for earlier backups, and signs no one out', async () => {
   const { env, folder } = await newScratch({ LEDGER_KEY: '' });
   env.LEDGER_KEY_FILE = join(folder, 'ledger.key');

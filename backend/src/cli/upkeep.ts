@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import type { Contents } from '../backup/backed-up-tables';
 import { writeBackup } from '../backup/backup';
@@ -8,21 +7,15 @@ import { OperatorError } from '../common/operator-error';
 import { counted, say } from '../common/terminal';
 import { parseMasterKey, replaceKeyFile } from '../config/master-key';
 import type { Settings } from '../config/settings';
-import { hereOrByServer } from './errands';
+import { hereOrByServer, markOf } from './errands';
 
 const describe = ({ households, entries }: Contents) =>
   `${counted(households, 'household', 'households')} and ${counted(entries, 'entry', 'entries')}`;
 
-/** Opening a mistyped folder would make an empty database there, and the command would seem to have worked. */
-function requireDatabase({ databaseUrl, dataDir }: Settings): void {
-  if (databaseUrl || existsSync(dataDir)) return;
-  throw new OperatorError(`There is no database in ${dataDir}. Check DATA_DIR or DATABASE_URL.`);
-}
-
 export async function backup(settings: Settings, file: string): Promise<void> {
-  requireDatabase(settings);
   const backupFile = resolve(file);
-  const contents = await hereOrByServer(settings, () => writeBackup(settings, backupFile), { backupFile });
+  const errand = { backupFile, keyMark: markOf(settings.masterKey) };
+  const contents = await hereOrByServer(settings, () => writeBackup(settings, backupFile), errand);
   say(`Backed up ${describe(contents)} to ${backupFile}. It opens only with the current master key.`);
 }
 
@@ -33,7 +26,6 @@ export async function restore(settings: Settings, file: string, options: { repla
 
 /** The operator supplies the new key, so no crash can leave the database under a key that nobody has. */
 export async function rotateKey(settings: Settings, newKeyText = ''): Promise<void> {
-  requireDatabase(settings);
   const newKey = parseMasterKey(newKeyText, 'NEW_LEDGER_KEY');
   if (newKey.equals(settings.masterKey)) throw new OperatorError('NEW_LEDGER_KEY is the key that is already in use.');
   await rotateMasterKey(settings, newKey);

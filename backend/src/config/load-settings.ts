@@ -1,4 +1,5 @@
 import { createPrivateKey } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { isIPv6 } from 'node:net';
 import { join, resolve, sep } from 'node:path';
 import envPaths from 'env-paths';
@@ -11,7 +12,8 @@ const WEB = ['http', 'https'];
 const USER_FOLDERS = envPaths('family-ledger', { suffix: '' });
 const APPLE_NAMES = ['APPLE_CLIENT_ID', 'APPLE_TEAM_ID', 'APPLE_KEY_ID', 'APPLE_PRIVATE_KEY'];
 
-export function loadSettings(values: NodeJS.ProcessEnv): Settings {
+/** With `mayMakeKey` false a missing key is refused, for a command that a new key would be of no use to. */
+export function loadSettings(values: NodeJS.ProcessEnv, { mayMakeKey = true } = {}): Settings {
   const env = new Environment(values);
   const production = env.text('NODE_ENV') === 'production';
   if (production) requireProductionSettings(env);
@@ -35,7 +37,7 @@ export function loadSettings(values: NodeJS.ProcessEnv): Settings {
     webDir: resolve(env.text('WEB_DIR') ?? join(__dirname, '../../../mobile/dist')),
     crashReportOrigin: sentryDsn && new URL(sentryDsn).origin,
     logLevel: env.choice('LOG_LEVEL', ['info', 'warn', 'error', 'silent'] as const) ?? 'info',
-    ...readKey(env, dataDir),
+    ...readKey(env, dataDir, mayMakeKey),
   };
 }
 
@@ -59,13 +61,15 @@ function readPublicUrl(env: Environment): string | undefined {
   return origin;
 }
 
-function readKey(env: Environment, dataDir: string): Pick<Settings, 'masterKey' | 'keyFile'> {
+function readKey(env: Environment, dataDir: string, mayMakeKey: boolean): Pick<Settings, 'masterKey' | 'keyFile'> {
   const given = env.text('LEDGER_KEY');
   if (given) return { masterKey: parseMasterKey(given, 'LEDGER_KEY') };
   const keyFile = resolve(env.text('LEDGER_KEY_FILE') ?? join(USER_FOLDERS.config, 'ledger.key'));
   if (keyFile.startsWith(join(dataDir, sep))) {
     throw new OperatorError(`The key file ${keyFile} must be outside DATA_DIR. Change DATA_DIR or LEDGER_KEY_FILE.`);
   }
+  if (!mayMakeKey && !existsSync(keyFile))
+    throw new OperatorError(`There is no key in ${keyFile}. Set LEDGER_KEY to the key that the server uses.`);
   return { masterKey: ensureKeyFile(keyFile), keyFile };
 }
 

@@ -1,10 +1,17 @@
 import type { OnApplicationShutdown } from '@nestjs/common';
+import { OperatorError } from '../common/operator-error';
 import type { Settings } from '../config/settings';
 import type { ChangeListener, Connection, Db, OpenOptions } from './connection';
-import { openEmbedded } from './embedded';
+import { hasEmbedded, openEmbedded } from './embedded';
+import { installation } from './installation.schema';
 import { openPostgres } from './postgres';
 
 type Location = Pick<Settings, 'databaseUrl' | 'dataDir'>;
+
+interface JobOptions extends OpenOptions {
+  /** Refuses a database that no server has used, where a mistyped setting would seem to have worked. */
+  existing?: boolean;
+}
 
 export class Database implements OnApplicationShutdown {
   /** Passes row-level security: for sign-in, rates and upkeep. Ledger code goes through `MemberLedgers`. */
@@ -28,9 +35,20 @@ export class Database implements OnApplicationShutdown {
   }
 
   /** Opens the database for one job. */
-  static async use<T>(location: Location, options: OpenOptions, job: (database: Database) => Promise<T>): Promise<T> {
+  static async use<T>(location: Location, options: JobOptions, job: (database: Database) => Promise<T>): Promise<T> {
+    const { databaseUrl, dataDir } = location;
+    const place = databaseUrl ? `at ${new URL(databaseUrl).host}${new URL(databaseUrl).pathname}` : `in ${dataDir}`;
+    const missing = new OperatorError(
+      `There is no database of Family Ledger ${place}. Check DATA_DIR or DATABASE_URL.`,
+    );
+    if (options.existing && !databaseUrl && !hasEmbedded(dataDir)) throw missing;
     const database = await Database.open(location, options);
-    return job(database).finally(() => database.close());
+    try {
+      if (options.existing && (await database.system.$count(installation)) === 0) throw missing;
+      return await job(database);
+    } finally {
+      await database.close();
+    }
   }
 
   /** The embedded database has one connection: inside `work`, a query on `system` would wait for ever. */
