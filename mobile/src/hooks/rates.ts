@@ -35,14 +35,16 @@ export interface Rates extends CachedRates {
   stale: boolean;
 }
 
-/** The cached rates, at once. The latest table, and those of the given past days, are fetched in the background. */
+/** The cached rates, at once. The latest table, and those of the given earlier days, are fetched in the background. */
 export function useRates(days: readonly Day[] = []): Rates {
   const ledger = useLedger();
   const today = useToday();
   const cached = useStore(ledger.rates.state);
   const offline = useStore(ledger.status, ({ trouble }) => trouble === 'offline');
   const { isError } = useQuery(tableQuery(ledger, today));
-  const wanted = [...new Set(days)].filter((day) => day < today).slice(0, MOST_DAYS);
+  // The latest table serves from today on, unless it is dated later, as after a mistyped year.
+  const served = cached.newest && cached.newest > today ? cached.newest : today;
+  const wanted = [...new Set(days)].filter((day) => day < served).slice(0, MOST_DAYS);
   useQueries({
     queries: wanted.filter((day) => !ledger.rates.has(day)).map((day) => tableQuery(ledger, today, day)),
     combine: () => null,

@@ -13,7 +13,8 @@ interface Cached {
 
 export interface CachedRates {
   book: RateBook;
-  /** When the newest table was last fetched. */
+  /** The day of the newest table, and when it was last fetched. */
+  newest: Day | null;
   fetchedAt: Timestamp | null;
 }
 
@@ -25,7 +26,7 @@ const newestOf = (cached: Cached[]) =>
 
 /** The rate tables that this phone has fetched. Past the limit, the one fetched longest ago goes, but never the newest. */
 export class RateCache {
-  readonly state = createStore<CachedRates>(() => ({ book: new RateBook(), fetchedAt: null }));
+  readonly state = createStore<CachedRates>(() => ({ book: new RateBook(), newest: null, fetchedAt: null }));
   private cached: Cached[] = [];
 
   constructor(private readonly storage: KeyValueStorage) {}
@@ -58,6 +59,7 @@ export class RateCache {
   private show(cached: Cached[]): void {
     this.cached = cached;
     const book = new RateBook(cached.map(({ table }) => table));
-    this.state.setState({ book, fetchedAt: newestOf(cached)?.fetchedAt ?? null });
+    const newest = newestOf(cached);
+    this.state.setState({ book, newest: newest?.table.asOf ?? null, fetchedAt: newest?.fetchedAt ?? null });
   }
 }

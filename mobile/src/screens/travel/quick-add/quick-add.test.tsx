@@ -1,9 +1,10 @@
 import { monthOf, toTimestamp } from '@family-ledger/core';
 import { screen } from '@testing-library/react-native';
 
+import { SPEC_RATES } from '../../../../test/family';
 import { eventually, keyIn, press, shows } from '../../../../test/gestures';
 import { openApp } from '../../../../test/open-app';
-import { createTravellers, openTrip } from '../../../../test/travellers';
+import { createTravellers, inDays, openTrip } from '../../../../test/travellers';
 
 test('an expense takes two taps and its digits, and Undo takes it back', async () => {
   const family = createTravellers();
@@ -15,6 +16,15 @@ test('an expense takes two taps and its digits, and Undo takes it back', async (
   await shows('trip-total-on_trip', '₩9,063');
   await press('toast-action');
   await shows('trip-total', '₩0');
+});
+
+test('a table that is dated in the future prices nothing today', async () => {
+  const family = createTravellers();
+  family.backend.setRates(SPEC_RATES, { base: 'EUR', asOf: inDays(400), rates: { KRW: 3000, JPY: 100 } });
+  await openTrip(family);
+  await press('trip-quick-add');
+  await keyIn('1000');
+  await shows('entry-home-amount', '₩9,063');
 });
 
 test('it starts with the currency and card of the member’s own last expense', async () => {
