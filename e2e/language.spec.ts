@@ -1,4 +1,7 @@
 import type { Page } from '@playwright/test';
+import { en } from '../mobile/src/i18n/locales/en';
+import { ja } from '../mobile/src/i18n/locales/ja';
+import { ko } from '../mobile/src/i18n/locales/ko';
 import { expect, test } from './support';
 import { everShown, recordText } from './support/shown-text';
 
@@ -44,6 +47,17 @@ for (const [languages, detected] of DEVICES) {
     }
   });
 }
+
+test('the bundled fonts have every character of every language', async ({ backend, openPhone }) => {
+  const { page } = await openPhone(backend);
+  const characters = [...new Set(`${JSON.stringify([en, ko, ja])}₩¥€£만억万億뷁`)];
+  const missing = await page.getByText(SEND.en).evaluate(async (text, characters) => {
+    const font = `16px ${getComputedStyle(text).fontFamily}`;
+    const faces = await Promise.all(characters.map((character) => document.fonts.load(font, character)));
+    return characters.filter((_, index) => faces[index].length === 0);
+  }, characters);
+  expect(missing).toEqual([]);
+});
 
 test('an offline launch on any screen starts in the right language', async ({ backend, openPhone }) => {
   const options = { path: '/budgets', preferences: { language: 'ko' }, locale: 'ja-JP', prepare: recordText };

@@ -10,6 +10,7 @@
     <title>%WEB_TITLE%</title>
     <link rel="stylesheet" href="/page.css" />
     <link rel="stylesheet" href="/fonts/pretendardvariable-jp-dynamic-subset.css" />
+    <link rel="stylesheet" href="/fonts/pretendardvariable-dynamic-subset.css" />
   </head>
   <body>
     <div id="root"></div>
