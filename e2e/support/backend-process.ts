@@ -9,7 +9,8 @@ import { PHONE } from './browser';
 import { dailyRates, type RateDay } from './rates';
 
 const ROOT = resolve(__dirname, '../..');
-const MAIN = join(ROOT, 'backend/dist/main.js');
+export const MAIN = join(ROOT, 'backend/dist/main.js');
+export const DEMO = join(ROOT, 'backend/dist/demo/main.js');
 const WEB_BUILD = join(ROOT, 'mobile/dist');
 
 export interface BackendOptions {
@@ -59,20 +60,20 @@ export class BackendProcess {
     // A copy, so that a build made during the test does not take its files away.
     if (existsSync(WEB_BUILD)) cpSync(WEB_BUILD, join(this.folder, 'web'), { recursive: true });
     if (demoEntries !== undefined) {
-      return this.run('demo', '--entries', String(demoEntries), ...(ratesFile ? ['--rates', ratesFile] : []));
+      return this.run(DEMO, '--entries', String(demoEntries), ...(ratesFile ? ['--rates', ratesFile] : []));
     }
-    await this.run('serve');
+    await this.resume();
     if (ratesFile) await this.command('rates', 'import', ratesFile);
   }
 
   /** Starts the process again, on the same port and data, after `kill`. */
   resume(): Promise<void> {
-    return this.run('serve');
+    return this.run(this.options.program ?? MAIN, 'serve');
   }
 
   private async run(...command: string[]): Promise<void> {
     const from = this.output.length;
-    const child = (this.child = spawn(process.execPath, [this.options.program ?? MAIN, ...command], { env: this.env }));
+    const child = (this.child = spawn(process.execPath, command, { env: this.env }));
     for (const stream of [child.stdout, child.stderr]) {
       stream.setEncoding('utf8').on('data', (text: string) => {
         this.output += text;

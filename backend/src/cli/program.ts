@@ -1,15 +1,7 @@
-import { Command, InvalidArgumentError } from 'commander';
+import { Command } from 'commander';
 import { say } from '../common/terminal';
 import { loadSettings } from '../config/load-settings';
 import { newMasterKey } from '../config/master-key';
-import type { DemoOptions } from './demo';
-
-const MAX_DEMO_ENTRIES = 50_000;
-
-function entryCount(text: string): number {
-  if (/^\d+$/.test(text) && Number(text) <= MAX_DEMO_ENTRIES) return Number(text);
-  throw new InvalidArgumentError(`Give a whole number from 0 to ${MAX_DEMO_ENTRIES}.`);
-}
 
 const settings = () => loadSettings(process.env);
 const upkeepSettings = () => loadSettings(process.env, { mayMakeKey: false });
@@ -23,13 +15,6 @@ program
   .command('serve')
   .description('serve the API and the web app (the default)')
   .action(async () => (await import('./serve.js')).serve(settings()));
-
-program
-  .command('demo')
-  .description('serve a sample household from a scratch database')
-  .option('--entries <count>', 'how many entries it has', entryCount, 3000)
-  .option('--rates <file>', 'price it with these rates instead of the starter table')
-  .action(async (options: DemoOptions) => (await import('./demo.js')).demo(process.env, options));
 
 program
   .command('rates')

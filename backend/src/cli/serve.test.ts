@@ -7,7 +7,7 @@ import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
 import { freePort, serveOnLoopback } from '../common/testing/loopback';
 import { useScratch } from '../testing/scratch';
-import { command, MAIN, refusal, useServers } from './testing/processes';
+import { command, demoCommand, MAIN, refusal, useServers } from './testing/processes';
 
 const serve = useServers();
 const newScratch = useScratch();
@@ -100,8 +100,12 @@ test('the demo has two members who can sign in, and leaves nothing behind', asyn
   expect(readdirSync(demo.folder).filter((name) => name.includes('demo'))).toEqual([]);
 });
 
+test('the demo refuses more than 50,000 entries', async () => {
+  const result = await demoCommand({}, '--entries', '50001');
+  expect(result).toMatchObject({ status: 1, stderr: expect.stringContaining('from 0 to 50000') });
+});
+
 test.each([
-  [['demo', '--entries', '50001'], 'from 0 to 50000'],
   [['bakcup', 'file'], 'Did you mean backup?'],
   [['rates', 'import'], "missing required argument 'file'"],
 ])('%j is explained', async (args, message) => {

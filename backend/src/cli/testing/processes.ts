@@ -1,16 +1,21 @@
 import { execFile } from 'node:child_process';
-import { join } from 'node:path';
 import { Backend } from '../../../../e2e/support/backend';
+import { DEMO, MAIN } from '../../../../e2e/support/backend-process';
 
-export const MAIN = join(__dirname, '../../../dist/main.js');
+export { MAIN };
 
-/** Runs the built command to its end, with only these settings. */
-export const command = (env, ...args) =>
-  new Promise((resolve) => {
-    execFile(process.execPath, [MAIN, ...args], { env }, (error, stdout, stderr) =>
-      resolve({ status: error?.code ?? 0, stdout, stderr }),
-    );
-  });
+/** Runs a built program to its end, with only these settings. */
+const runner =
+  (program) =>
+  (env, ...args) =>
+    new Promise((resolve) => {
+      execFile(process.execPath, [program, ...args], { env }, (error, stdout, stderr) =>
+        resolve({ status: error?.code ?? 0, stdout, stderr }),
+      );
+    });
+
+export const command = runner(MAIN);
+export const demoCommand = runner(DEMO);
 
 /** A failure whose whole output is one line, with no stack trace. */
 export const refusal = (message) => ({
