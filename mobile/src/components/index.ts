@@ -30,7 +30,7 @@ export { choose, confirm, Dialog } from './overlays/Dialog';
 export { Concealed } from './overlays/layers';
 export { OverlayHost } from './overlays/OverlayHost';
 export { Sheet } from './overlays/Sheet';
-export { toast } from './overlays/Toast';
+export { toast, useClearOfToasts } from './overlays/Toast';
 export { useFailureToast } from './overlays/use-failure-toast';
 export { usePreloadedCalendar } from './pickers/calendar-code';
 export { CardPicker } from './pickers/CardPicker';

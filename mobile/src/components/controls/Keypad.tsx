@@ -1,12 +1,13 @@
 import { decimalsOf, OPERATORS, type CalculatorKey, type Currency } from '@family-ledger/core';
-import { memo } from 'react';
+import { memo, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { tapFeedback } from '../../services/device/haptics';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
-import { useTopLayer } from '../overlays/layers';
+import { Concealed, useTopLayer } from '../overlays/layers';
+import { useClearOfToasts } from '../overlays/Toast';
 import { HardwareKeys } from '../platform/hardware-keys';
 import { Touchable } from './Touchable';
 
@@ -86,6 +87,7 @@ function Key({ name, size, onKey }: { name: CalculatorKey; size: number; onKey: 
 }
 
 export const Keypad = memo(function Keypad({ currency, onKey, onSubmit, keySize }: KeypadProps) {
+  useClearOfToasts(!useContext(Concealed));
   const { height } = useWindowDimensions();
   const size = keySize ?? Math.max(44, Math.min(64, Math.floor((height - 520) / 5) + 14));
   const rows: CalculatorKey[][] = [

@@ -1,4 +1,4 @@
-import { useContext, useEffect } from 'react';
+import { useContext, useEffect, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -27,11 +27,22 @@ interface ToastOptions {
 }
 
 const useToast = create<{ shown: (ToastOptions & { message: string }) | null }>(() => ({ shown: null }));
+const useKeypads = create(() => ({ count: 0 }));
 const dismiss = () => useToast.setState({ shown: null });
 
 /** Once the member has moved on to another form or sheet, an Undo would seem to be about that one. */
 export function dismissConfirmation(): void {
   if (useToast.getState().shown?.undo) dismiss();
+}
+
+/** While a keypad is `shown` no toast lies over it, where a finger on its way to a key would press the toast's button. */
+export function useClearOfToasts(shown: boolean): void {
+  useLayoutEffect(() => {
+    if (!shown) return;
+    dismissConfirmation();
+    useKeypads.setState(({ count }) => ({ count: count + 1 }));
+    return () => useKeypads.setState(({ count }) => ({ count: count - 1 }));
+  }, [shown]);
 }
 
 /** Replaces the toast on screen. Works outside React too. */
@@ -47,6 +58,7 @@ export function ToastHost() {
   const inLayer = useContext(LayerId) !== undefined;
   const shown = useToast((state) => state.shown);
   const onTop = useTopLayer();
+  const overKeypad = useKeypads(({ count }) => count > 0);
   useEffect(() => {
     if (!shown || !onTop) return;
     const timer = setTimeout(dismiss, shown.undo || shown.action || shown.kind ? 6000 : 2500);
@@ -57,10 +69,10 @@ export function ToastHost() {
   const { wash, icon, tone } = LOOKS[shown.kind ?? 'success'];
   const action = shown.undo ? { label: t('common.undo'), onPress: shown.undo } : shown.action;
   // A confirmation keeps off the totals that it has just changed. A failure keeps off the keyboard.
-  const low = !shown.kind && !inLayer;
+  const low = !shown.kind && !inLayer && !overKeypad;
   const place = low ? { bottom: bottom + ABOVE_CONTROLS } : { top: top + 56 };
   return (
-    <View pointerEvents="box-none" className="absolute inset-x-0 items-center px-4" style={place}>
+    <View pointerEvents="box-none" testID="toast-place" className="absolute inset-x-0 items-center px-4" style={place}>
       <Appear key={shown.message} motion={low ? 'fade' : 'drop'} pointerEvents="box-none" style={{ maxWidth: '100%' }}>
         <View pointerEvents="box-none" role="status" testID="toast" className="max-w-[448px] flex-row items-center">
           <View

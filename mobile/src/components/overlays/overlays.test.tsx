@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import '../../i18n/instance';
 import { Text } from '../base/Text';
+import { Keypad } from '../controls/Keypad';
 import { PortalHost } from '../platform/portal';
 import { choose, confirm } from './Dialog';
 import { Concealed } from './layers';
@@ -71,4 +72,15 @@ test("a toast's Undo works once", () => {
   fireEvent.press(screen.getByText('Undo'));
   expect(undo).toHaveBeenCalledTimes(1);
   expect(screen.queryByTestId('toast')).toBeNull();
+});
+
+test('a keypad puts an Undo away, and a later toast shows above the keys', () => {
+  const page = (keypad) => <OverlayHost>{keypad && <Keypad currency="KRW" onKey={jest.fn()} />}</OverlayHost>;
+  const { rerender } = render(page(false));
+  act(() => toast('Saved', { undo: jest.fn() }));
+  expect(screen.getByTestId('toast-place')).toHaveStyle({ bottom: 136 });
+  rerender(page(true));
+  expect(screen.queryByTestId('toast')).toBeNull();
+  act(() => toast('Saved', { undo: jest.fn() }));
+  expect(screen.getByTestId('toast-place')).toHaveStyle({ top: 56 });
 });

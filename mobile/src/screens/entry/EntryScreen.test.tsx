@@ -106,6 +106,7 @@ test('a card that is added from the form is the one that pays', async () => {
   await typeIn('card-name', 'Green');
   await press('card-billing-day', 'number-15', 'card-save');
   await shows('entry-card', /Green/);
+  expect(screen.queryByTestId('toast-action')).toBeNull();
   await press('entry-save');
   await stored(family, [{ amount: '5', card_id: family.ledger.rows('card')[0].id }]);
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { HardwareKeys, Icon, Text, Touchable } from '../../components';
+import { HardwareKeys, Icon, Text, Touchable, useClearOfToasts } from '../../components';
 import { tapFeedback } from '../../services/device/haptics';
 
 const ROWS = ['123', '456', '789'];
@@ -38,6 +38,7 @@ function Dots({ places, filled }: Pick<PinPadProps, 'places' | 'filled'>) {
 
 export function PinPad({ title, hint, error, disabled, corner, onDigit, onErase, onEnter, ...dots }: PinPadProps) {
   const { t } = useTranslation();
+  useClearOfToasts(true);
   const side = useWindowDimensions().height < 700 ? 54 : 72;
   const size = { width: side, height: side };
 
