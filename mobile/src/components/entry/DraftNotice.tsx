@@ -7,32 +7,42 @@ import { Pill } from '../controls/Pill';
 import { sameRate } from './draft';
 import type { EntryDraft } from './use-entry-draft';
 
-/** One line under the amount: what changed behind the form, or the rate that a new date offers. */
+/** What saving would do that the member did not ask for. */
+function useSideEffects({ entry, choices }: EntryDraft): (string | false | undefined)[] {
+  const { t } = useTranslation();
+  return [
+    choices.tripId !== entry.trip_id && t('entry.tripGone'),
+    choices.cardId !== entry.card_id && t('entry.cardGone'),
+  ];
+}
+
+/** Under the amount: what changed behind the form, what else saving would change, and the rate that a new date offers. */
 export function DraftNotice({ draft, message }: { draft: EntryDraft; message?: string }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { entry, choices, previous, suggested } = draft;
-
+  const text = [message, ...useSideEffects(draft)].filter(Boolean).join('\n');
   const moved = previous && choices.day !== previous.entry.occurred_on;
-  if (!message && moved && entry.rate?.as_of && suggested?.as_of && !sameRate(suggested, entry.rate)) {
-    return (
-      <Pill
-        selected
-        icon="refresh"
-        label={t('entry.rate.useDay', { date: format.date(suggested.as_of) })}
-        testID="entry-reprice"
-        className="self-center"
-        onPress={() => draft.choose({ rate: { currency: entry.currency, home: entry.home_currency, rate: null } })}
-      />
-    );
-  }
-  const text = message ?? (choices.tripId !== entry.trip_id && t('entry.tripGone'));
-  if (!text) return null;
+  const rateDay = moved && entry.rate?.as_of && !sameRate(suggested, entry.rate) && suggested?.as_of;
   return (
-    <View role="alert" testID="entry-notice" className="self-center rounded-input bg-near-wash px-3 py-1.5">
-      <Text size="caption" className="text-center">
-        {text}
-      </Text>
-    </View>
+    <>
+      {text ? (
+        <View role="alert" testID="entry-notice" className="mb-1 self-center rounded-input bg-near-wash px-3 py-1">
+          <Text size="caption" className="text-center">
+            {text}
+          </Text>
+        </View>
+      ) : null}
+      {rateDay ? (
+        <Pill
+          selected
+          icon="refresh"
+          label={t('entry.rate.useDay', { date: format.date(rateDay) })}
+          testID="entry-reprice"
+          className="self-center"
+          onPress={() => draft.choose({ rate: { currency: entry.currency, home: entry.home_currency, rate: null } })}
+        />
+      ) : null}
+    </>
   );
 }

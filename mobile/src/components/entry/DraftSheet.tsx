@@ -59,7 +59,7 @@ export function DraftSheet({ name, draft, onAddCard, onClose }: DraftSheetProps)
     return (
       <CardPicker
         cards={cards}
-        value={choices.cardId}
+        value={entry.card_id}
         onPick={(cardId) => choose({ cardId })}
         onClose={onClose}
         footer={<Button variant="secondary" icon="add" label={t('entry.addCard')} onPress={addCard} />}

@@ -17,10 +17,11 @@ const trip = newRow('trip', {
 });
 const savedAt = (rate) => withRate({ ...blank, amount: '1000' }, rate);
 
+const ledger = { rates, cards: new Set(['blue']), categories: new Set(['food']) };
 const written = (choices, around = {}) =>
-  drafted(blank, { ...choicesOf(blank, 1), keyed: '1000', ...choices }, { rates, ...around });
+  drafted(blank, { ...choicesOf(blank, 1), keyed: '1000', ...choices }, { ...ledger, ...around });
 const edited = (saved, choices) =>
-  drafted(saved, { ...choicesOf(saved, 1), ...choices }, { rates, previous: purchaseOf([saved]) }).entry;
+  drafted(saved, { ...choicesOf(saved, 1), ...choices }, { ...ledger, previous: purchaseOf([saved]) }).entry;
 
 describe('a new entry', () => {
   test('takes the rate of its own day', () => {
@@ -39,6 +40,13 @@ describe('a new entry', () => {
 
   test('is detached from a trip that is gone', () => {
     expect(written({ tripId: 'tokyo', segment: 'on_trip' }).entry).toMatchObject({ trip_id: null, trip_segment: null });
+  });
+
+  test('names no card or category that is gone', () => {
+    expect(written({ cardId: 'green', categoryId: 'pets', months: 3 })).toMatchObject({
+      entry: { card_id: null, category_id: null },
+      months: 1,
+    });
   });
 
   test('drops a typed rate with its currency', () => {

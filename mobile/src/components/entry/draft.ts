@@ -67,13 +67,18 @@ interface Surroundings {
   rates: RateBook;
   /** Undefined with no trip, and once the chosen one has been deleted. */
   trip: Trip | undefined;
+  /** The ids that still exist. One that was chosen may have been undone since, here or on another phone. */
+  cards: Pick<ReadonlySet<string>, 'has'>;
+  categories: Pick<ReadonlySet<string>, 'has'>;
   /** The purchase being edited. */
   previous?: Purchase;
 }
 
 /** Lays the choices over `base`. A saved entry keeps its rate until its currency changes or a rate is chosen. */
-export function drafted(base: Transaction, choices: Choices, { rates, trip, previous }: Surroundings): Drafted {
-  const { type, currency, cardId } = choices;
+export function drafted(base: Transaction, choices: Choices, around: Surroundings): Drafted {
+  const { rates, trip, cards, categories, previous } = around;
+  const { type, currency } = choices;
+  const cardId = cards.has(choices.cardId ?? '') ? choices.cardId : null;
   const { value: amount = '0', error } = calculate(choices.keyed, currency);
   const described: Transaction = {
     ...base,
@@ -81,7 +86,7 @@ export function drafted(base: Transaction, choices: Choices, { rates, trip, prev
     currency,
     occurred_on: choices.day,
     purchased_on: null,
-    category_id: choices.categoryId,
+    category_id: categories.has(choices.categoryId ?? '') ? choices.categoryId : null,
     card_id: cardId,
     note: choices.note,
     trip_id: trip?.id ?? null,

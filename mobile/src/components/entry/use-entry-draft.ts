@@ -59,7 +59,8 @@ export function useEntryDraft(start: DraftStart, previous?: Purchase) {
 
   const rates = useRates(choices.currency === base.home_currency ? [] : [choices.day]);
   const trip = useRowsById('trip').get(choices.tripId ?? '');
-  const { entry, months, amountError, suggested } = drafted(base, choices, { rates: rates.book, trip, previous });
+  const around = { rates: rates.book, trip, cards: useRowsById('card'), categories: useRowsById('category'), previous };
+  const { entry, months, amountError, suggested } = drafted(base, choices, around);
   const problem: FieldError | null =
     amountError ?? Object.values(entryErrors(entry, { today, months, trip, previous: previous?.entry }))[0] ?? null;
 

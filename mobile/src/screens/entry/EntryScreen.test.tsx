@@ -77,6 +77,19 @@ test('a note is kept when its sheet is closed, and the entry is saved detached o
   await stored(family, [{ amount: '900', note: 'Ferry', trip_id: null, trip_segment: null }]);
 });
 
+test('an entry is saved without a card that was deleted meanwhile, and says so', async () => {
+  const family = createFamily();
+  const card = family.put('card', { name: 'Blue', billing_day: 15 });
+  await openApp('entry', family);
+  await keyIn('900');
+  await press('entry-card');
+  await pressText('Blue');
+  family.put('card', { ...card, deleted_at: card.updated_at });
+  await shows('entry-notice', 'The card was deleted. This will be saved without it.');
+  await press('entry-save');
+  await stored(family, [{ amount: '900', card_id: null }]);
+});
+
 test('a purchase with no share to come can only be deleted whole', async () => {
   const family = createFamily();
   const card_id = family.put('card', { name: 'Blue', billing_day: 15 }).id;

@@ -53,5 +53,6 @@ export const entry: Translation<'entry'> = {
   },
   changedMeanwhile: 'この記録が更新されました。編集内容は残っています。',
   deletedMeanwhile: 'この記録は削除されました。保存すると復元されます。',
+  cardGone: 'カードが削除されたため、カードなしで保存します。',
   tripGone: '旅行が削除されたため、旅行なしで保存します。',
 };

@@ -63,7 +63,7 @@ function QuickAdd({ trip, segment, rows }: QuickAddProps) {
 
   async function add() {
     if (!(await draft.save())) return;
-    if (!refund) rememberCard(choices.cardId);
+    if (!refund) rememberCard(draft.entry.card_id);
     finish();
   }
 
