@@ -22,3 +22,10 @@ test('a closed trip takes new entries only under Card statements, and its old on
   expect(errors({ ...meal, trip_segment: 'statement' }, { trip: closed })).toEqual({});
   expect(errors({ ...meal, note: 'Ramen' }, { trip: closed, previous: meal })).toEqual({});
 });
+
+test('an entry that is already in the ledger joins a closed trip under any segment', () => {
+  const [closed, hotel] = [trip(), entry()];
+  expect(errors({ ...hotel, trip_id: closed.id, trip_segment: 'lodging' }, { trip: closed, previous: hotel })).toEqual(
+    {},
+  );
+});

@@ -27,7 +27,7 @@ export function entryErrors(
   if (!Number.isInteger(months) || months < 1 || months > MAX_INSTALLMENT_MONTHS) errors.months = 'months_out_of_range';
   else if (months > 1 && entry.card_id === null) errors.card_id = 'required';
   else if (!errors.amount && toMinor(entry.amount, entry.currency) < BigInt(months)) errors.months = 'share_too_small';
-  if (trip && previous?.trip_id !== trip.id && !tripTakes(trip, entry.trip_segment, today)) {
+  if (trip && !previous && !tripTakes(trip, entry.trip_segment, today)) {
     errors.trip_segment = 'trip_closed';
   }
   return errors;

@@ -30,6 +30,10 @@ export const tripTakes = (trip: Dates, segment: TripSegment | null, today: Day):
 export const likelySegment = (trip: Dates, today: Day): TripSegment =>
   (({ planned: 'flight', active: 'on_trip', closed: 'statement' }) as const)[tripStatus(trip, today)];
 
+/** Where an entry that is already in the ledger most likely belongs. Under Card statements it could not be checked. */
+export const segmentToAttach = (trip: Dates, today: Day): TripSegment =>
+  tripStatus(trip, today) === 'planned' ? 'flight' : 'on_trip';
+
 /** Planned trips come soonest first; active and closed ones latest first. */
 export function tripsByStatus(trips: readonly Trip[], today: Day): Record<TripStatus, Trip[]> {
   const sorted = trips.filter(isLive).sort(ascending((trip) => trip.start_on + trip.id));

@@ -1,4 +1,11 @@
-import { likelySegment, TRIP_SEGMENTS, tripsByStatus, type TripSegment, tripTakes } from '@family-ledger/core';
+import {
+  likelySegment,
+  segmentToAttach,
+  TRIP_SEGMENTS,
+  tripsByStatus,
+  type TripSegment,
+  tripTakes,
+} from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 
 import { useToday, useTrips } from '../../hooks';
@@ -37,7 +44,8 @@ export function TripPicker({ draft, onClose }: DraftPickerProps) {
     if (tripId === draft.choices.tripId) return;
     const trip = trips.find(({ id }) => id === tripId);
     const before = draft.previous?.entry;
-    const segment = before?.trip_id === tripId ? before.trip_segment : trip ? likelySegment(trip, today) : null;
+    const likely = before ? segmentToAttach : likelySegment;
+    const segment = before?.trip_id === tripId ? before.trip_segment : trip ? likely(trip, today) : null;
     draft.choose({ tripId, segment });
   }
   return (
@@ -51,14 +59,12 @@ export function TripPicker({ draft, onClose }: DraftPickerProps) {
   );
 }
 
-/** A closed trip offers only Card statements, unless the entry already belongs to it. */
+/** A closed trip offers a new entry only Card statements. */
 export function SegmentPicker({ draft: { trip, previous, entry, choose }, onClose }: DraftPickerProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const offered = TRIP_SEGMENTS.filter(
-    (segment) => !trip || previous?.entry.trip_id === trip.id || tripTakes(trip, segment, today),
-  );
+  const offered = TRIP_SEGMENTS.filter((segment) => !trip || previous || tripTakes(trip, segment, today));
   return (
     <OptionPicker<TripSegment | null>
       title={t('entry.segment')}

@@ -105,6 +105,7 @@ export const travel = {
   attach: {
     title: 'Attach or detach',
     under: 'Attach to',
+    chargesOnly: "For fees and amounts as billed. They aren't listed to check.",
     fromLedger: 'From the ledger',
     inTrip: 'In this trip',
     emptyLedger: 'No entries to attach in this month. Try another.',

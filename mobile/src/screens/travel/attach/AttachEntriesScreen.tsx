@@ -1,11 +1,4 @@
-import {
-  likelySegment,
-  type Transaction,
-  type Trip,
-  TRIP_SEGMENTS,
-  type TripSegment,
-  tripTakes,
-} from '@family-ledger/core';
+import { segmentToAttach, type Transaction, type Trip, TRIP_SEGMENTS, type TripSegment } from '@family-ledger/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -29,12 +22,13 @@ function AttachEntries({ trip, suggested }: { trip: Trip; suggested: TripSegment
   const commit = useCommit();
   const revise = useRevise();
   const [mode, setMode] = useState<Mode>('attach');
-  const [wanted, setWanted] = useState(suggested);
+  // Card statements is never the default: what is filed there cannot be checked against a statement.
+  const [segment, setSegment] = useState(
+    TRIP_SEGMENTS.find((one) => one === suggested && one !== 'statement') ?? segmentToAttach(trip, today),
+  );
   const selections = { attach: useSelection(), detach: useSelection() };
   const selection = selections[mode];
   const count = selection.entries.length;
-  const open = TRIP_SEGMENTS.filter((segment) => tripTakes(trip, segment, today));
-  const segment = open.find((one) => one === wanted) ?? likelySegment(trip, today);
 
   async function apply() {
     const attaching = mode === 'attach';
@@ -50,14 +44,18 @@ function AttachEntries({ trip, suggested }: { trip: Trip; suggested: TripSegment
       label={t('entry.segment')}
       leading={<Text tone="muted">{t('travel.attach.under')}</Text>}
       value={t(`entry.segments.${segment}`)}
-      hint={open.length > 1 ? undefined : t('travel.trip.closedNote')}
+      hint={segment === 'statement' ? t('travel.attach.chargesOnly') : undefined}
       testID="attach-segment"
       picker={(sheet) => (
         <OptionPicker
           {...sheet}
-          options={open.map((value) => ({ value, label: t(`entry.segments.${value}`), testID: `segment-${value}` }))}
+          options={TRIP_SEGMENTS.map((value) => ({
+            value,
+            label: t(`entry.segments.${value}`),
+            testID: `segment-${value}`,
+          }))}
           value={segment}
-          onPick={setWanted}
+          onPick={setSegment}
         />
       )}
     />

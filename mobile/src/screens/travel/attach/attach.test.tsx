@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { eventually, find, press, shows, typeIn } from '../../../../test/gestures';
+import { eventually, press, pressText, shows, typeIn } from '../../../../test/gestures';
+import { openApp } from '../../../../test/open-app';
 import { CLOSED, createTravellers, inDays, openTrip } from '../../../../test/travellers';
 
 const AT_HOME = { trip_id: null, trip_segment: null, currency: 'KRW' };
@@ -42,12 +43,33 @@ test('a detached entry stays in the ledger, and Undo brings it back to the trip'
   await shows('trip-total', '₩43,500');
 });
 
-test('a closed trip offers no segment but Card statements, and says why', async () => {
+function forgottenDinner() {
   const family = createTravellers(CLOSED);
-  await openTrip(family, '/attach?segment=flight');
-  await shows('attach-segment', /Card statements/);
-  expect(screen.getByText(/only under Card statements/)).toBeVisible();
-  await press('attach-segment');
-  await find('segment-statement');
-  expect(screen.queryByTestId('segment-flight')).toBeNull();
+  const dinner = family.spend('10000', { ...AT_HOME, currency: 'JPY', note: 'Dinner', card_id: family.card.id });
+  return { family, dinner };
+}
+
+test.each([
+  ['overview', 'on_trip'],
+  ['statement', 'on_trip'],
+  ['lodging', 'lodging'],
+])('from a closed trip’s %s an entry is attached under %s, and can be checked', async (view, segment) => {
+  await openTrip(forgottenDinner().family, `?segment=${view}`);
+  await press('trip-attach');
+  await typeIn('attach-search', 'Dinner');
+  await choose(/Dinner/);
+  await press('attach-apply');
+  await shows(`trip-total-${segment}`, '₩90,625');
+  await press('trip-tab-statement');
+  await shows('statement-unchecked', /Estimate ₩90,625/);
+});
+
+test('the entry form moves a saved entry into any segment of a closed trip', async () => {
+  const { family, dinner } = forgottenDinner();
+  await openApp(`entry/${dinner.id}`, family);
+  await press('entry-trip');
+  await pressText('Tokyo');
+  await shows('entry-segment', 'On-trip');
+  await press('entry-segment', 'segment-lodging', 'entry-save');
+  await eventually(() => expect(family.stored()).toMatchObject([{ trip_id: family.trip.id, trip_segment: 'lodging' }]));
 });

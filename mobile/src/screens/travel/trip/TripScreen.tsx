@@ -28,7 +28,8 @@ function TripDetail({ trip, chosen }: { trip: Trip; chosen: TripView | undefined
   const likely = likelySegment(trip, today);
   const view = chosen ?? (tripStatus(trip, today) === 'closed' ? 'overview' : likely);
   const show = (segment: TripView) => navigation.setParams({ segment });
-  const target = { tripId: trip.id, segment: view !== 'overview' && tripTakes(trip, view, today) ? view : likely };
+  const viewed = view === 'overview' ? likely : view;
+  const target = { tripId: trip.id, segment: tripTakes(trip, viewed, today) ? viewed : likely };
 
   function body() {
     if (!summary) return null;
@@ -42,7 +43,7 @@ function TripDetail({ trip, chosen }: { trip: Trip; chosen: TripView | undefined
             summary={summary}
             inOverview={view === 'overview'}
             onOverview={() => show('overview')}
-            onAttach={() => navigation.navigate('AttachEntries', target)}
+            onAttach={() => navigation.navigate('AttachEntries', { tripId: trip.id, segment: viewed })}
           />
           <SyncMark className="self-start px-1" />
           <RateUpdateOffer tripId={trip.id} />
