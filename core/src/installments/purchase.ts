@@ -5,7 +5,7 @@ import { shareId } from '../entities/derived-ids';
 import { type EntityRow, newRow } from '../entities/entities';
 import type { Transaction } from '../entities/transaction';
 import { toMinor } from '../money/money';
-import { priceAt } from '../money/price';
+import { priceAt, sameAmount } from '../money/price';
 import { convert, manualRate } from '../money/rates';
 import { isRateFigure } from '../money/typed';
 import { joinShares, type Shares, splitAmount, spreadPrice } from './shares';
@@ -32,9 +32,6 @@ const installmentRows = (row: Installment | null | undefined): PurchaseRow[] =>
   row ? [{ entity: 'installment', row }] : [];
 const deleted = (rows: PurchaseRow[], now: Timestamp) =>
   rows.map(({ entity, row }) => ({ entity, row: { ...row, deleted_at: now } }) as PurchaseRow);
-
-const sameAmount = (a: Transaction, b: Transaction) =>
-  a.currency === b.currency && toMinor(a.amount, a.currency) === toMinor(b.amount, b.currency);
 
 function splitPurchase(entry: Transaction, months: number, previous?: Purchase): PurchaseRow[] {
   // Once its future shares are deleted a purchase is no longer an even split, and an edit of its note must not make it one.

@@ -15,6 +15,9 @@ export interface Spending {
   currency: Currency;
 }
 
+export const sameAmount = (a: Spending, b: Spending): boolean =>
+  a.currency === b.currency && toMinor(a.amount, a.currency) === toMinor(b.amount, b.currency);
+
 export function priceAt({ amount, currency }: Spending, home: Currency, rate: Rate | null): Price {
   if (currency === home) return { rate: null, rate_to_home: '1.00000000', home_amount: amount };
   if (!rate) return { rate: null, rate_to_home: null, home_amount: null };

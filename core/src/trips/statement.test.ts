@@ -1,4 +1,5 @@
 import {
+  alreadyCounted,
   cardSpend,
   checkedAgainstStatement,
   cycleOn,
@@ -34,8 +35,35 @@ test.each([
   [{ amount: '10000', currency: 'JPY', card_id: id('another card') }, true],
   [{ amount: '95156' }, true],
   [{ amount: '95157' }, false],
-  [{ amount: '92400', card_id: id('another card') }, false],
+  [{ amount: '92400', card_id: id('another card') }, true],
+  [{ amount: '92400', card_id: null }, true],
+  [{ amount: '95157', card_id: id('another card') }, false],
   [{ amount: '92400', type: 'income' }, false],
 ])('a charge of %p looks like the entry: %p', (fields, alike) => {
   expect(likelyMatches(paid({ ...fields, trip_segment: 'statement' }), [dinner])).toEqual(alike ? [dinner] : []);
+});
+
+test('the same local amount comes first, then what is close on the same card, then on another', () => {
+  const yen = (amount, card_id) => paid({ amount, currency: 'JPY', card_id });
+  const likeliestFirst = [
+    yen('10000', CARD),
+    yen('10000', id('another card')),
+    yen('10400', CARD),
+    yen('10010', id('another card')),
+  ];
+  const charge = { ...dinner, trip_segment: 'statement' };
+  expect(likelyMatches(charge, [...likeliestFirst].reverse())).toEqual(likeliestFirst);
+});
+
+test.each([
+  ['an entry checked at that amount', checkedAgainstStatement(dinner, '92400'), true],
+  ['an entry checked at a won more', checkedAgainstStatement(dinner, '92401'), false],
+  ['a card payment of that amount in won', paid({ amount: '92400', trip_segment: 'flight' }), true],
+  ['a cash payment of that amount', paid({ amount: '92400', card_id: null }), false],
+  ['an earlier charge of that amount', paid({ amount: '92400', trip_segment: 'statement', card_id: null }), true],
+  ['an earlier charge in yen that is close', { ...dinner, trip_segment: 'statement' }, true],
+  ['an entry that is still to check', dinner, false],
+])('whether a charge of ₩92,400 repeats %s', (_, logged, repeats) => {
+  const charge = paid({ amount: '92400', trip_segment: 'statement' });
+  expect(alreadyCounted(charge, [logged])).toBe(repeats ? logged : undefined);
 });

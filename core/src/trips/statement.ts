@@ -2,6 +2,7 @@ import type { Transaction } from '../entities/transaction';
 import { homeMinor, withRate } from '../entries/pricing';
 import { abs } from '../money/fraction';
 import { largestFirst, type Minor, toMinor } from '../money/money';
+import { sameAmount } from '../money/price';
 import { manualRate, type RateBook } from '../money/rates';
 
 // Every function here takes whole entries: a purchase in installments is billed, and checked, as one.
@@ -37,26 +38,42 @@ export const billedDifference = (entry: Transaction): Minor =>
     ? toMinor(entry.home_amount, entry.home_currency) - toMinor(entry.estimate.home_amount, entry.home_currency)
     : 0n;
 
-/** The unchecked entries that a new charge may be the bill for, likeliest first. */
+/** How far the charge is from the entry's home amount: below zero for the same local amount, and null beyond 5%. */
+function gapBetween(charge: Transaction, entry: Transaction): Minor | null {
+  if (sameAmount(charge, entry)) return -1n;
+  const [billed, logged] = [homeMinor(charge, charge.home_currency), homeMinor(entry, charge.home_currency)];
+  if (billed === null || logged === null) return null;
+  return abs(billed - logged) * 20n <= logged ? abs(billed - logged) : null;
+}
+
+/**
+ * The unchecked entries that a new charge may be the bill for, likeliest first. Those that are merely close on another
+ * card come last: either card may be a default that nobody looked at.
+ */
 export function likelyMatches(charge: Transaction, entries: readonly Transaction[]): Transaction[] {
-  const billed = homeMinor(charge, charge.home_currency);
-  const gapTo = (entry: Transaction): Minor | null => {
-    if (
-      entry.currency === charge.currency &&
-      toMinor(entry.amount, entry.currency) === toMinor(charge.amount, charge.currency)
-    ) {
-      return -1n;
-    }
-    const estimate = homeMinor(entry, charge.home_currency);
-    if (entry.card_id !== charge.card_id || billed === null || estimate === null) return null;
-    return abs(billed - estimate) * 20n <= estimate ? abs(billed - estimate) : null;
-  };
   return entries
     .filter((entry) => awaitsStatement(entry) && entry.type === charge.type)
     .flatMap((entry) => {
-      const gap = gapTo(entry);
-      return gap === null ? [] : [{ entry, gap }];
+      const gap = gapBetween(charge, entry);
+      return gap === null
+        ? []
+        : [{ entry, gap, rank: (gap < 0n ? 0 : 2) + (entry.card_id === charge.card_id ? 0 : 1) }];
     })
-    .sort((a, b) => largestFirst(b.gap, a.gap))
+    .sort((a, b) => a.rank - b.rank || largestFirst(b.gap, a.gap))
     .map(({ entry }) => entry);
+}
+
+/**
+ * The entry, with nothing left to check, that a new charge would repeat: one checked at that amount, a card payment in
+ * the home currency, or an earlier charge.
+ */
+export function alreadyCounted(charge: Transaction, entries: readonly Transaction[]): Transaction | undefined {
+  const repeats = entries.filter((entry) => {
+    const onStatement = entry.card_id !== null || entry.trip_segment === 'statement';
+    if (!onStatement || awaitsStatement(entry) || entry.type !== charge.type) return false;
+    const estimated = entry.currency !== entry.home_currency && !entry.statement_checked;
+    const gap = gapBetween(charge, entry);
+    return gap !== null && (gap <= 0n || estimated);
+  });
+  return repeats.find((entry) => entry.card_id === charge.card_id) ?? repeats[0];
 }

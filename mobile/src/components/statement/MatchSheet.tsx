@@ -12,17 +12,22 @@ import { StatementRow } from './StatementRow';
 
 const MOST_SHOWN = 3;
 
-interface MatchSheetProps {
-  charge: Transaction;
-  /** Likeliest first. */
+export interface LookAlikes {
+  /** Still to check, likeliest first. */
   matches: Transaction[];
+  /** Already counted at this amount. */
+  counted: Transaction | undefined;
+}
+
+interface MatchSheetProps extends LookAlikes {
+  charge: Transaction;
   onMatched: () => void;
   onAddAnyway: () => void;
   onClose: () => void;
 }
 
 /** Offers to take a new charge as the bill for an entry that is already logged. */
-export function MatchSheet({ charge, matches, onMatched, onAddAnyway, onClose }: MatchSheetProps) {
+export function MatchSheet({ charge, matches, counted, onMatched, onAddAnyway, onClose }: MatchSheetProps) {
   const { t } = useTranslation();
   const { check } = useStatementChecks();
   const [billing, setBilling] = useState<Transaction | null>(null);
@@ -50,9 +55,9 @@ export function MatchSheet({ charge, matches, onMatched, onAddAnyway, onClose }:
       }
     >
       <Text size="support" tone="muted">
-        {t('travel.statement.matchMessage')}
+        {t(matches.length > 0 ? 'travel.statement.matchMessage' : 'travel.statement.countedMessage')}
       </Text>
-      {matches.slice(0, MOST_SHOWN).map((entry) => (
+      {matches.slice(0, counted ? MOST_SHOWN - 1 : MOST_SHOWN).map((entry) => (
         <StatementRow
           key={entry.id}
           entry={entry}
@@ -64,6 +69,23 @@ export function MatchSheet({ charge, matches, onMatched, onAddAnyway, onClose }:
           }
         />
       ))}
+      {counted && (
+        <StatementRow
+          entry={counted}
+          onPress={null}
+          below={
+            <View className="px-4 pb-3">
+              <Button
+                small
+                variant={matches.length > 0 ? 'secondary' : 'primary'}
+                label={t('travel.statement.counted')}
+                testID="match-counted"
+                onPress={onMatched}
+              />
+            </View>
+          }
+        />
+      )}
     </Sheet>
   );
 }

@@ -1,14 +1,14 @@
-import { likelyMatches, type Transaction, wholeEntries } from '@family-ledger/core';
+import { alreadyCounted, likelyMatches, wholeEntries } from '@family-ledger/core';
 import { useState } from 'react';
 
 import { useTripEntries } from '../../hooks';
 import type { EntryDraft } from '../entry';
-import { MatchSheet } from './MatchSheet';
+import { type LookAlikes, MatchSheet } from './MatchSheet';
 
 interface Outcomes {
   /** Saves the draft as an entry of its own. */
   onAdd: () => unknown;
-  /** The draft has become the bill for an earlier entry, and is not to be saved. */
+  /** The draft is an earlier entry, or has become its bill, and is not to be saved. */
   onMatched: () => void;
 }
 
@@ -16,20 +16,15 @@ interface Outcomes {
 export function useMatchOffer({ entry, previous }: EntryDraft, { onAdd, onMatched }: Outcomes) {
   const isCharge = !previous && entry.trip_segment === 'statement';
   const rows = useTripEntries(isCharge ? entry.trip_id : null);
-  const [matches, setMatches] = useState<Transaction[]>([]);
+  const [alike, setAlike] = useState<LookAlikes | null>(null);
 
   function save() {
-    const found = likelyMatches(entry, wholeEntries(rows ?? []));
-    return found.length > 0 ? setMatches(found) : onAdd();
+    const logged = wholeEntries(rows ?? []).filter(({ id }) => id !== entry.id);
+    const [matches, counted] = [likelyMatches(entry, logged), alreadyCounted(entry, logged)];
+    return matches.length > 0 || counted ? setAlike({ matches, counted }) : onAdd();
   }
-  const sheet = matches.length > 0 && (
-    <MatchSheet
-      charge={entry}
-      matches={matches}
-      onMatched={onMatched}
-      onAddAnyway={onAdd}
-      onClose={() => setMatches([])}
-    />
+  const sheet = alike && (
+    <MatchSheet {...alike} charge={entry} onMatched={onMatched} onAddAnyway={onAdd} onClose={() => setAlike(null)} />
   );
   return { save, sheet };
 }

@@ -100,6 +100,8 @@ export const travel = {
     matchTitle: 'Is this one already logged?',
     matchMessage: 'Match the charge to its entry, and the purchase is counted once.',
     match: 'Match',
+    countedMessage: 'The trip already counts this amount. Adding it again would count it twice.',
+    counted: "Already counted, don't add",
     addAnyway: 'No, add as a new charge',
   },
   attach: {

@@ -94,6 +94,8 @@ export const travel: Translation<'travel'> = {
     matchTitle: '記録済みの支払いですか？',
     matchMessage: '請求を元の記録と照合すれば、二重に計上されません。',
     match: '照合する',
+    countedMessage: 'この金額はすでに計上されています。追加すると二重になります。',
+    counted: '計上済みなので追加しない',
     addAnyway: 'いいえ、新しい請求として追加',
   },
   attach: {

@@ -94,6 +94,8 @@ export const travel: Translation<'travel'> = {
     matchTitle: '이미 기록한 내역인가요?',
     matchMessage: '같은 결제를 골라 주면 두 번 계산되지 않아요.',
     match: '이 내역이에요',
+    countedMessage: '이미 여행에 반영된 금액이에요. 다시 추가하면 두 번 계산돼요.',
+    counted: '이미 반영됨, 추가 안 함',
     addAnyway: '아니요, 새 청구로 추가',
   },
   attach: {

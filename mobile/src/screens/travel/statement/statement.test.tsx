@@ -89,6 +89,28 @@ test('a charge that is declined as a match, and a fee, are new entries', async (
   await shows('trip-total-statement', '₩96,900');
 });
 
+test('a charge is matched to an entry on another card', async () => {
+  const family = await openStatements();
+  family.put('card', { name: 'Blue', billing_day: 15 });
+  await press('trip-quick-add', 'entry-card');
+  await pressText('Blue');
+  await keyIn('92400');
+  await press('entry-save', 'match-accept');
+  await shows('trip-total', '₩106,900');
+  await shows('trip-total-statement', '₩0');
+});
+
+test('a charge for an amount that was already checked says so, and is not added', async () => {
+  const family = await openStatements();
+  await press('statement-same');
+  await find('statement-checked');
+  await press('trip-quick-add');
+  await keyIn('90625');
+  await press('entry-save', 'match-counted');
+  await shows('trip-total', '₩105,125');
+  expect(family.stored()).toHaveLength(2);
+});
+
 test('the ordinary entry form offers the match too', async () => {
   const family = createTravellers(CLOSED);
   family.spend('10000', { card_id: family.card.id });
