@@ -1,4 +1,12 @@
-import { fillPending, isApproximate, purchaseRows, repricings, suggestedRate, withAmount } from '..';
+import {
+  checkedAgainstStatement,
+  fillPending,
+  isApproximate,
+  purchaseRows,
+  repricings,
+  suggestedRate,
+  withAmount,
+} from '..';
 import { CARD } from '../testing/arbitraries';
 import { book, column, entriesIn, entry, NO_RATES, NOW, SPEC_RATES, trip } from '../testing/rows';
 
@@ -6,6 +14,12 @@ const yen = (fields, rates) => entry({ amount: '1000', currency: 'JPY', ...field
 
 test('editing the amount keeps the rate', () => {
   expect(withAmount(yen(), '2000')).toMatchObject({ home_amount: '18125', rate: yen().rate });
+});
+
+test('editing the amount of a checked entry unchecks it, at the rate of its estimate', () => {
+  const unchecked = { home_amount: '18125', rate: yen().rate, statement_checked: false, estimate: null };
+  expect(withAmount(checkedAgainstStatement(yen(), '9240'), '2000')).toMatchObject(unchecked);
+  expect(withAmount(checkedAgainstStatement(yen({}, NO_RATES), '9240'), '2000', yen().rate)).toMatchObject(unchecked);
 });
 
 test('a trip’s cash rate prices only what is paid in its currency without a card', () => {

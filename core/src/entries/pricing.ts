@@ -36,17 +36,13 @@ export const withRate = (entry: Transaction, rate: Rate | null): Transaction => 
   estimate: null,
 });
 
-/** Editing the amount keeps the entry's rate. */
-export function withAmount(entry: Transaction, amount: string): Transaction {
+/**
+ * Editing the amount keeps the entry's rate. A statement billed the old amount, so a checked entry goes back to the rate
+ * of its estimate, or to `fallback` if it never had one.
+ */
+export function withAmount(entry: Transaction, amount: string, fallback: Rate | null = null): Transaction {
   if (entry.amount !== '' && toMinor(amount, entry.currency) === toMinor(entry.amount, entry.currency)) return entry;
-  const priced = (rate: Rate | null) => priceAt({ amount, currency: entry.currency }, entry.home_currency, rate);
-  const estimated = entry.estimate && priced(entry.estimate.rate);
-  return {
-    ...entry,
-    amount,
-    ...priced(entry.rate),
-    estimate: estimated?.home_amount ? { home_amount: estimated.home_amount, rate: estimated.rate } : null,
-  };
+  return withRate({ ...entry, amount }, entry.statement_checked ? (entry.estimate?.rate ?? fallback) : entry.rate);
 }
 
 /** The pending entries that `rates` can price, priced. `entries` must hold all the live shares of each purchase. */

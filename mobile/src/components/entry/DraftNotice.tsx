@@ -8,11 +8,12 @@ import { sameRate } from './draft';
 import type { EntryDraft } from './use-entry-draft';
 
 /** What saving would do that the member did not ask for. */
-function useSideEffects({ entry, choices }: EntryDraft): (string | false | undefined)[] {
+function useSideEffects({ entry, choices, previous }: EntryDraft): (string | false | undefined)[] {
   const { t } = useTranslation();
   return [
     choices.tripId !== entry.trip_id && t('entry.tripGone'),
     choices.cardId !== entry.card_id && t('entry.cardGone'),
+    previous?.entry.statement_checked && !entry.statement_checked && t('entry.checkUndone'),
   ];
 }
 

@@ -96,7 +96,7 @@ export function drafted(base: Transaction, choices: Choices, around: Surrounding
   const chosen = choices.rate?.currency === currency && choices.rate.home === base.home_currency ? choices.rate : null;
   const keepsRate = previous && !chosen && currency === base.currency && base.home_amount !== null;
   const entry = keepsRate
-    ? withAmount(described, amount)
+    ? withAmount(described, amount, suggested)
     : withRate({ ...described, amount }, chosen?.rate ?? suggested);
   return {
     entry,

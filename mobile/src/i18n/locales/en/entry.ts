@@ -55,6 +55,7 @@ export const entry = {
   },
   changedMeanwhile: 'This entry just changed. Your edits are kept on top.',
   deletedMeanwhile: 'This entry was just deleted. Saving brings it back.',
+  checkUndone: 'Saving undoes its check against the statement.',
   cardGone: 'The card was deleted. This will be saved without it.',
   tripGone: 'The trip was deleted. This will be saved without it.',
 } as const;

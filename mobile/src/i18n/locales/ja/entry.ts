@@ -53,6 +53,7 @@ export const entry: Translation<'entry'> = {
   },
   changedMeanwhile: 'この記録が更新されました。編集内容は残っています。',
   deletedMeanwhile: 'この記録は削除されました。保存すると復元されます。',
+  checkUndone: '保存すると、請求額は未確認に戻ります。',
   cardGone: 'カードが削除されたため、カードなしで保存します。',
   tripGone: '旅行が削除されたため、旅行なしで保存します。',
 };

@@ -53,6 +53,7 @@ export const entry: Translation<'entry'> = {
   },
   changedMeanwhile: '방금 이 내역이 바뀌었어요. 고친 내용은 그대로예요.',
   deletedMeanwhile: '방금 이 내역이 삭제됐어요. 저장하면 복원돼요.',
+  checkUndone: '저장하면 청구 금액 확인 전으로 돌아가요.',
   cardGone: '카드가 삭제되어 카드 없이 저장돼요.',
   tripGone: '여행이 삭제되어 여행 없이 저장돼요.',
 };

@@ -34,6 +34,19 @@ test('the billed amount replaces the estimate in its own segment, and the check 
   expect(family.stored()).toHaveLength(2);
 });
 
+test('a new amount on a checked entry is an estimate to check again', async () => {
+  await openStatements();
+  await press('statement-billed');
+  await typeIn('billed-amount', '92400');
+  await press('billed-save');
+  await find('statement-checked');
+  await press('entry-row');
+  await keyIn('20000');
+  await shows('entry-notice', 'Saving undoes its check against the statement.');
+  await press('entry-save');
+  await shows('statement-unchecked', /Estimate ₩181,250/);
+});
+
 test('a purchase in installments is billed as one, and split again', async () => {
   const family = await openStatements(3);
   await press('statement-billed');
