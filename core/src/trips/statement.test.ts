@@ -1,5 +1,6 @@
 import {
   alreadyCounted,
+  billedFarOff,
   cardSpend,
   checkedAgainstStatement,
   cycleOn,
@@ -29,6 +30,11 @@ test('¥10,000 logged as ₩90,625 and billed ₩92,400 counts once, as ₩92,40
 test('undoing a check restores the estimate, even after a correction', () => {
   const corrected = checkedAgainstStatement(checkedAgainstStatement(dinner, '924000'), '92400');
   expect(withoutStatementCheck(corrected, NO_RATES)).toEqual(dinner);
+});
+
+test('a billed amount is far off beyond 20% of ₩90,625, either way', () => {
+  const farOff = (billed) => billedFarOff(checkedAgainstStatement(dinner, billed));
+  expect(['72499', '72500', '108750', '108751'].map(farOff)).toEqual([true, false, false, true]);
 });
 
 test.each([

@@ -38,6 +38,11 @@ export const billedDifference = (entry: Transaction): Minor =>
     ? toMinor(entry.home_amount, entry.home_currency) - toMinor(entry.estimate.home_amount, entry.home_currency)
     : 0n;
 
+/** More than 20% from the estimate, which rates and fees do not explain: likelier a slip of the finger. */
+export const billedFarOff = (checked: Transaction): boolean =>
+  checked.estimate !== null &&
+  abs(billedDifference(checked)) * 5n > toMinor(checked.estimate.home_amount, checked.home_currency);
+
 /** How far the charge is from the entry's home amount: below zero for the same local amount, and null beyond 5%. */
 function gapBetween(charge: Transaction, entry: Transaction): Minor | null {
   if (sameAmount(charge, entry)) return -1n;

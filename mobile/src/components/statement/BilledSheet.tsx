@@ -1,4 +1,4 @@
-import { checkedAgainstStatement, fitsLedger, parseAmount, type Transaction } from '@family-ledger/core';
+import { billedFarOff, checkedAgainstStatement, fitsLedger, parseAmount, type Transaction } from '@family-ledger/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -30,6 +30,7 @@ export function BilledSheet({ entry, onClose, onSaved = onClose }: BilledSheetPr
   const billed = parseAmount(typed, entry.home_currency, 'budget');
   const checked = billed.value ? checkedAgainstStatement(entry, billed.value) : null;
   const problem = billed.error ?? (checked && !fitsLedger(checked) ? 'home_amount_too_large' : null);
+  const farOff = checked !== null && billedFarOff(checked);
 
   async function save() {
     setTried(true);
@@ -40,7 +41,9 @@ export function BilledSheet({ entry, onClose, onSaved = onClose }: BilledSheetPr
     <Sheet
       title={t('travel.statement.billedTitle')}
       onClose={closeUnlessEdited(typed !== '', onClose)}
-      footer={<Button label={t('common.save')} testID="billed-save" onPress={save} />}
+      footer={
+        <Button label={t(farOff ? 'travel.statement.saveAnyway' : 'common.save')} testID="billed-save" onPress={save} />
+      }
     >
       <StatementRow entry={entry} onPress={null} />
       <AmountField
@@ -53,12 +56,17 @@ export function BilledSheet({ entry, onClose, onSaved = onClose }: BilledSheetPr
         error={tried && problem ? format.error(problem) : undefined}
         testID="billed-amount"
         onChangeText={setTyped}
-        onSubmitEditing={save}
+        onSubmitEditing={farOff ? undefined : save}
       />
-      <View aria-live="polite" className="min-h-[21px]">
-        <Text bold tabular tone="accentText" testID="billed-difference" className="text-center">
+      <View aria-live="polite" className="min-h-10">
+        <Text bold tabular tone={farOff ? 'nearText' : 'accentText'} testID="billed-difference" className="text-center">
           {checked && differenceText(checked, t, format)}
         </Text>
+        {farOff && (
+          <Text size="support" tone="nearText" testID="billed-warning" className="text-center">
+            {t('travel.statement.farOff')}
+          </Text>
+        )}
       </View>
     </Sheet>
   );

@@ -94,6 +94,8 @@ export const travel = {
     billedTitle: 'Billed amount',
     billedAbout: 'It replaces the estimate, so the purchase is counted once.',
     billedWhole: 'Enter the total of all the installments.',
+    farOff: 'More than 20% off. Check the amount.',
+    saveAnyway: 'Save anyway',
     uncheck: 'Uncheck',
     checkedToast: 'Checked at {{amount}}',
     uncheckedToast: 'Back to the estimate',

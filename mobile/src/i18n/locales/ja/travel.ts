@@ -88,6 +88,8 @@ export const travel: Translation<'travel'> = {
     billedTitle: '請求額',
     billedAbout: '見込み額と置き換えるので、二重に計上されません。',
     billedWhole: '分割払い全体の合計を入力してください。',
+    farOff: '差が20%を超えています。ご確認ください。',
+    saveAnyway: 'このまま保存',
     uncheck: '未確認に戻す',
     checkedToast: '{{amount}}で確認しました',
     uncheckedToast: '見込み額に戻しました',

@@ -88,6 +88,8 @@ export const travel: Translation<'travel'> = {
     billedTitle: '청구 금액',
     billedAbout: '예상 금액 대신 들어가서 두 번 계산되지 않아요.',
     billedWhole: '할부 전체의 합계를 입력해 주세요.',
+    farOff: '20% 넘게 차이 나요. 금액을 확인해 주세요.',
+    saveAnyway: '그대로 저장',
     uncheck: '확인 취소',
     checkedToast: '청구 금액을 확인했어요: {{amount}}',
     uncheckedToast: '예상 금액으로 되돌렸어요',

@@ -34,6 +34,18 @@ test('the billed amount replaces the estimate in its own segment, and the check 
   expect(family.stored()).toHaveLength(2);
 });
 
+test('a billed amount far from its estimate gets a warning, and can still be saved', async () => {
+  await openStatements();
+  await press('statement-billed');
+  await typeIn('billed-amount', '92400');
+  expect(screen.queryByTestId('billed-warning')).toBeNull();
+  await typeIn('billed-amount', '924000');
+  await shows('billed-warning', 'More than 20% off. Check the amount.');
+  await shows('billed-save', 'Save anyway');
+  await press('billed-save');
+  await shows('trip-total', '₩938,500');
+});
+
 test('a new amount on a checked entry is an estimate to check again', async () => {
   await openStatements();
   await press('statement-billed');
