@@ -32,6 +32,7 @@ export { OverlayHost } from './overlays/OverlayHost';
 export { Sheet } from './overlays/Sheet';
 export { toast, useClearOfToasts } from './overlays/Toast';
 export { useFailureToast } from './overlays/use-failure-toast';
+export { useSavedToast } from './overlays/use-saved-toast';
 export { usePreloadedCalendar } from './pickers/calendar-code';
 export { CardPicker } from './pickers/CardPicker';
 export { CategoryPicker, inDisplayOrder } from './pickers/CategoryPicker';

@@ -1,9 +1,9 @@
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useSave, type Undo, type Written } from '../../hooks';
 import { toast } from '../overlays/Toast';
 import { useFailureToast } from '../overlays/use-failure-toast';
+import { useSavedToast } from '../overlays/use-saved-toast';
 
 type Write = Written[] | (() => Promise<Undo | undefined>);
 
@@ -12,16 +12,18 @@ type Write = Written[] | (() => Promise<Undo | undefined>);
  * when nothing was written: after a failure, and for a second tap while the first is still saving.
  */
 export function useCommit(): (write: Write, message?: string) => Promise<boolean> {
-  const { t } = useTranslation();
   const save = useSave();
   const saving = useRef(false);
   const explain = useFailureToast();
-  return async (write, message = t('common.saved')) => {
+  const saySaved = useSavedToast();
+  return async (write, message) => {
     if (saving.current) return false;
     saving.current = true;
     try {
       const undo = await (Array.isArray(write) ? save(write) : write());
-      toast(message, { undo: undo && (() => undo().catch(explain)) });
+      const takeBack = undo && (() => undo().catch(explain));
+      if (message) toast(message, { undo: takeBack });
+      else saySaved(takeBack);
       return true;
     } catch (error) {
       explain(error);

@@ -51,6 +51,12 @@ export function toast(message: string, options: ToastOptions = {}): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+/** Changes the words of the toast that says `from`, if it is still on screen. */
+export function rewordToast(from: string, to: string): void {
+  const { shown } = useToast.getState();
+  if (shown?.message === from) useToast.setState({ shown: { ...shown, message: to } });
+}
+
 /** Shows the toast over whichever layer is on top. Only its button takes taps, so it blocks nothing beneath. */
 export function ToastHost() {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, confirm, Divider, Icon, Text, toast, useFailureToast } from '../../components';
+import { Button, confirm, Divider, Icon, Text, useFailureToast, useSavedToast } from '../../components';
 import { type QueuedChange, useEntry, useUnsentChanges } from '../../hooks';
 import { useFormat } from '../../i18n';
 
@@ -24,7 +24,8 @@ export function RefusalActions({ item }: { item: QueuedChange }) {
   const format = useFormat();
   const { dismiss, saveAgain } = useUnsentChanges();
   const onError = useFailureToast();
-  const saving = useMutation({ mutationFn: () => saveAgain(item), onSuccess: () => toast(t('common.saved')), onError });
+  const saySaved = useSavedToast();
+  const saving = useMutation({ mutationFn: () => saveAgain(item), onSuccess: () => saySaved(), onError });
 
   async function discard() {
     const question = { title: t('sync.discardTitle'), message: t('sync.discardMessage') };

@@ -33,6 +33,7 @@ export const common = {
   archived: 'Archived',
   loading: 'Loading…',
   saved: 'Saved',
+  savedHere: 'Saved on this device',
   discard: 'Discard',
   keepEditing: 'Keep editing',
   discardTitle: 'Discard your changes?',

@@ -76,7 +76,6 @@ export const travel = {
     received: 'Into',
     foreignOnly: 'Choose a currency other than the home currency.',
     market: 'Reference rate: {{rate}}',
-    saved: 'Cash rate saved',
     removed: 'Cash rate removed',
   },
   quickAdd: { refund: 'Refund' },

@@ -71,7 +71,6 @@ export const travel: Translation<'travel'> = {
     received: '受け取った金額',
     foreignOnly: '基本通貨以外の通貨を選んでください。',
     market: '参考レート：{{rate}}',
-    saved: '両替レートを保存しました',
     removed: '両替レートを削除しました',
   },
   quickAdd: { refund: '返金' },

@@ -71,7 +71,6 @@ export const travel: Translation<'travel'> = {
     received: '받은 금액',
     foreignOnly: '기본 통화가 아닌 통화를 선택해 주세요.',
     market: '기준 환율: {{rate}}',
-    saved: '환전 환율을 저장했어요',
     removed: '환전 환율을 지웠어요',
   },
   quickAdd: { refund: '환불' },

@@ -2,7 +2,7 @@ import { monthOf, toTimestamp } from '@family-ledger/core';
 import { screen } from '@testing-library/react-native';
 
 import { SPEC_RATES } from '../../../../test/family';
-import { eventually, keyIn, press, shows } from '../../../../test/gestures';
+import { eventually, findText, keyIn, press, shows } from '../../../../test/gestures';
 import { openApp } from '../../../../test/open-app';
 import { createTravellers, inDays, openTrip } from '../../../../test/travellers';
 
@@ -16,6 +16,22 @@ test('an expense takes two taps and its digits, and Undo takes it back', async (
   await shows('trip-total-on_trip', '₩9,063');
   await press('toast-action');
   await shows('trip-total', '₩0');
+});
+
+test('a save that cannot be sent is confirmed as being on this device', async () => {
+  const family = createTravellers();
+  await openTrip(family);
+  await press('trip-quick-add', 'key-1', 'entry-save');
+  await findText('Saved');
+  await eventually(() => expect(family.stored()).toHaveLength(1));
+
+  await press('trip-quick-add', 'key-2');
+  family.backend.offline = true;
+  await press('entry-save');
+  await findText('Saved on this device');
+  await shows('unsent-mark', /Couldn't save, will retry/);
+  await press('trip-quick-add', 'key-3', 'entry-save');
+  await findText('Saved on this device');
 });
 
 test('a table that is dated in the future prices nothing today', async () => {

@@ -35,7 +35,7 @@ export function CashRateSheet({ trip, onClose }: { trip: Trip; onClose: () => vo
   const edited = (['currency', 'paid', 'received'] as const).some((field) => typed[field] !== initial[field]);
 
   async function keep(cash_rate: CashRate | null) {
-    const message = t(cash_rate ? 'travel.cash.saved' : 'travel.cash.removed');
+    const message = cash_rate ? undefined : t('travel.cash.removed');
     if (await commit([{ entity: 'trip', row: { ...trip, cash_rate } }], message)) onClose();
   }
 
