@@ -37,7 +37,7 @@ export function DraftSheet({ name, draft, onAddCard, onClose }: DraftSheetProps)
   const { choices, choose, trip, entry } = draft;
 
   if (name === 'date') {
-    const limits = { today, max: latestEntryDay(today) };
+    const limits = { today, max: latestEntryDay(draft.openedOn) };
     return <DatePicker {...limits} value={choices.day} onPick={(day) => choose({ day })} onClose={onClose} />;
   }
   if (name === 'currency') {

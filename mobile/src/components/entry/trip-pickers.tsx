@@ -8,7 +8,7 @@ import {
 } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 
-import { useToday, useTrips } from '../../hooks';
+import { useTrips } from '../../hooks';
 import { useFormat } from '../../i18n';
 import type { IconName } from '../base/Icon';
 import { Text } from '../base/Text';
@@ -30,7 +30,7 @@ interface DraftPickerProps {
 export function TripPicker({ draft, onClose }: DraftPickerProps) {
   const { t } = useTranslation();
   const format = useFormat();
-  const today = useToday();
+  const today = draft.openedOn;
   const { active, planned, closed } = tripsByStatus(useTrips(), today);
   const trips = [...active, ...planned, ...closed];
   const options = trips.map((trip): Option<string | null> => ({
@@ -60,11 +60,10 @@ export function TripPicker({ draft, onClose }: DraftPickerProps) {
 }
 
 /** A closed trip offers a new entry only Card statements. */
-export function SegmentPicker({ draft: { trip, previous, entry, choose }, onClose }: DraftPickerProps) {
+export function SegmentPicker({ draft: { trip, previous, entry, choose, openedOn }, onClose }: DraftPickerProps) {
   const { t } = useTranslation();
   const format = useFormat();
-  const today = useToday();
-  const offered = TRIP_SEGMENTS.filter((segment) => !trip || previous || tripTakes(trip, segment, today));
+  const offered = TRIP_SEGMENTS.filter((segment) => !trip || previous || tripTakes(trip, segment, openedOn));
   return (
     <OptionPicker<TripSegment | null>
       title={t('entry.segment')}

@@ -1,6 +1,7 @@
 import {
   type CalculatorKey,
   type Currency,
+  type Day,
   entryErrors,
   type EntryType,
   type FieldError,
@@ -27,8 +28,8 @@ export interface DraftStart {
   segment?: TripSegment | null;
 }
 
-function useBlankEntry(start: DraftStart) {
-  const [home, me, today, freshRow] = [useHomeCurrency(), useMe(), useToday(), useNewRow()];
+function useBlankEntry(start: DraftStart, today: Day) {
+  const [home, me, freshRow] = [useHomeCurrency(), useMe(), useNewRow()];
   const [fields] = useState(() => ({
     ...freshRow(),
     member_id: me.id,
@@ -50,8 +51,9 @@ function useBlankEntry(start: DraftStart) {
  * follows the ledger: a partner's change to another field is not written over.
  */
 export function useEntryDraft(start: DraftStart, previous?: Purchase) {
-  const [today, now, commit] = [useToday(), useNow(), useCommit()];
-  const blank = useBlankEntry(start);
+  const [now, commit] = [useNow(), useCommit()];
+  const [today] = useState(useToday());
+  const blank = useBlankEntry(start, today);
   const base = previous?.entry ?? blank;
   const initial = useMemo(() => choicesOf(base, previous?.shares.length ?? 1), [base, previous]);
   const [edits, setEdits] = useState<Partial<Choices>>({});
@@ -88,6 +90,8 @@ export function useEntryDraft(start: DraftStart, previous?: Purchase) {
   const changed = (Object.keys(edits) as (keyof Choices)[]).some((field) => choices[field] !== initial[field]);
   return {
     ...{ choices, entry, months, trip, previous, suggested, amountError, problem },
+    /** The day that the entry is judged by, so that midnight neither moves its date nor closes its trip. */
+    openedOn: today,
     staleRates: rates.stale,
     /** Whether leaving would lose something. On a new entry that is only what was typed. */
     edited: previous ? changed : choices.keyed !== '' || choices.note !== '',

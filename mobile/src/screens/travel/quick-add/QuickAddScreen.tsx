@@ -104,7 +104,7 @@ function QuickAdd({ trip, segment, rows }: QuickAddProps) {
 }
 
 export function QuickAddScreen({ route: { params } }: TravelScreenProps<'QuickAdd'>) {
-  const today = useToday();
+  const [today] = useState(useToday());
   // The form outlives its trip: if the partner deletes it meanwhile, the entry is still saved.
   const [trip] = useState(useTrip(params.tripId));
   const rows = useTripEntries(trip?.id);

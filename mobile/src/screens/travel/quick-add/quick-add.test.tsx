@@ -1,10 +1,11 @@
 import { monthOf, toTimestamp } from '@family-ledger/core';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { SPEC_RATES } from '../../../../test/family';
 import { eventually, findText, keyIn, press, shows } from '../../../../test/gestures';
 import { openApp } from '../../../../test/open-app';
 import { createTravellers, inDays, openTrip } from '../../../../test/travellers';
+import { useTodayStore } from '../../../stores/today';
 
 test('an expense takes two taps and its digits, and Undo takes it back', async () => {
   const family = createTravellers();
@@ -32,6 +33,16 @@ test('a save that cannot be sent is confirmed as being on this device', async ()
   await shows('unsent-mark', /Couldn't save, will retry/);
   await press('trip-quick-add', 'key-3', 'entry-save');
   await findText('Saved on this device');
+});
+
+test('an entry begun on the trip’s last day is saved on that day after midnight', async () => {
+  const family = createTravellers({ end_on: inDays(0) });
+  await openTrip(family);
+  await press('trip-quick-add');
+  await keyIn('1000');
+  act(() => useTodayStore.setState({ today: inDays(1) }));
+  await press('entry-segment', 'segment-lodging', 'entry-save');
+  await eventually(() => expect(family.stored()).toMatchObject([{ occurred_on: inDays(0), trip_segment: 'lodging' }]));
 });
 
 test('a table that is dated in the future prices nothing today', async () => {
