@@ -1,6 +1,5 @@
 import {
   type CalculatorKey,
-  type Currency,
   type Day,
   entryErrors,
   type EntryType,
@@ -17,15 +16,18 @@ import { useCallback, useMemo, useState } from 'react';
 import { useHomeCurrency, useMe, useNewRow, useNow, useRates, useRowsById, useToday } from '../../hooks';
 import { useCommit } from '../forms/use-commit';
 import { type Choices, choicesOf, drafted } from './draft';
+import { editedChoices, type Edits, withChoices } from './edits';
 
 /** What a new entry starts with. */
 export interface DraftStart {
   type?: EntryType;
-  currency?: Currency;
-  categoryId?: string | null;
-  cardId?: string | null;
   tripId?: string | null;
   segment?: TripSegment | null;
+  /** What goes with a type and a segment. Each follows them until the member chooses it. */
+  usual?: (
+    type: EntryType,
+    segment: TripSegment | null,
+  ) => Partial<Pick<Choices, 'currency' | 'categoryId' | 'cardId'>>;
 }
 
 function useBlankEntry(start: DraftStart, today: Day) {
@@ -34,9 +36,7 @@ function useBlankEntry(start: DraftStart, today: Day) {
     ...freshRow(),
     member_id: me.id,
     type: start.type ?? 'expense',
-    currency: start.currency ?? home,
-    category_id: start.categoryId ?? null,
-    card_id: start.cardId ?? null,
+    currency: home,
     trip_id: start.tripId ?? null,
     trip_segment: start.segment ?? null,
   }));
@@ -55,9 +55,18 @@ export function useEntryDraft(start: DraftStart, previous?: Purchase) {
   const [today] = useState(useToday());
   const blank = useBlankEntry(start, today);
   const base = previous?.entry ?? blank;
-  const initial = useMemo(() => choicesOf(base, previous?.shares.length ?? 1), [base, previous]);
-  const [edits, setEdits] = useState<Partial<Choices>>({});
-  const choices = { ...initial, ...edits };
+  const [edits, setEdits] = useState<Edits>({});
+  const [{ usual }] = useState(start);
+  const { type = base.type, segment = base.trip_segment } = edits;
+  const initial = useMemo(
+    () => ({
+      ...choicesOf(base, previous?.shares.length ?? 1),
+      ...(type !== base.type && { categoryId: null }),
+      ...usual?.(type, segment),
+    }),
+    [base, previous, usual, type, segment],
+  );
+  const choices = editedChoices(initial, edits);
 
   const rates = useRates(choices.currency === base.home_currency ? [] : [choices.day]);
   const trip = useRowsById('trip').get(choices.tripId ?? '');
@@ -66,7 +75,10 @@ export function useEntryDraft(start: DraftStart, previous?: Purchase) {
   const problem: FieldError | null =
     amountError ?? Object.values(entryErrors(entry, { today, months, trip, previous: previous?.entry }))[0] ?? null;
 
-  const choose = useCallback((chosen: Partial<Choices>) => setEdits((held) => ({ ...held, ...chosen })), []);
+  const choose = useCallback(
+    (chosen: Partial<Choices>) => setEdits((held) => withChoices(held, chosen, base.type)),
+    [base.type],
+  );
   const press = useCallback(
     (key: CalculatorKey) =>
       setEdits((held) => {
@@ -87,7 +99,7 @@ export function useEntryDraft(start: DraftStart, previous?: Purchase) {
     return written;
   }
 
-  const changed = (Object.keys(edits) as (keyof Choices)[]).some((field) => choices[field] !== initial[field]);
+  const changed = (Object.keys(choices) as (keyof Choices)[]).some((field) => choices[field] !== initial[field]);
   return {
     ...{ choices, entry, months, trip, previous, suggested, amountError, problem },
     /** The day that the entry is judged by, so that midnight neither moves its date nor closes its trip. */

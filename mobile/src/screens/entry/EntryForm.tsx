@@ -40,18 +40,9 @@ export function EntryForm({ start = {}, open }: { start?: DraftStart; open?: Ope
   const [deleted, setDeleted] = useState(false);
   const meanwhile = draft.saved || deleted ? null : open?.meanwhile;
 
-  // A category belongs to one type, and the card that was merely remembered to expenses.
   const { choose } = draft;
-  const [saved, usualCard] = [open?.purchase.entry, start.cardId ?? null];
-  const changeType = useCallback(
-    (type: EntryType) =>
-      choose({
-        type,
-        categoryId: type === saved?.type ? saved.category_id : null,
-        ...(usualCard && { cardId: type === 'expense' ? usualCard : null }),
-      }),
-    [choose, saved, usualCard],
-  );
+  const saved = open?.purchase.entry;
+  const changeType = useCallback((type: EntryType) => choose({ type }), [choose]);
 
   async function save() {
     const untouched = open && !draft.edited && open.meanwhile !== 'deleted';

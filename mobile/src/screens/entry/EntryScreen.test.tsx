@@ -1,9 +1,10 @@
 import { addDays, localDay, purchaseRows } from '@family-ledger/core';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFamily, SPEC_RATES } from '../../../test/family';
 import { eventually, find, findText, keyIn, press, pressText, shows, typeIn } from '../../../test/gestures';
 import { openApp } from '../../../test/open-app';
+import { rememberCard } from '../../stores/preferences';
 
 const today = localDay(new Date());
 const live = (family) => family.ledger.rows('transaction').filter((row) => row.deleted_at === null);
@@ -40,6 +41,21 @@ test('the most-used category comes first, and a change of type drops it and the 
   await eventually(() =>
     expect(live(family).find((row) => row.type === 'income')).toMatchObject({ category_id: null, card_id: null }),
   );
+});
+
+test('a look at another type loses neither the category nor the card that was chosen', async () => {
+  const family = createFamily();
+  const [blue, green] = ['Blue', 'Green'].map((name) => family.put('card', { name, billing_day: 15 }));
+  await openApp('', family);
+  act(() => rememberCard(blue.id));
+  await press('home-add', 'category-food');
+  await shows('entry-card', /Blue/);
+  await press('entry-card');
+  await pressText('Green');
+  await press('entry-type-income', 'category-salary', 'entry-type-transfer', 'entry-type-income');
+  expect(screen.getByTestId('category-salary')).toBeChecked();
+  await press('entry-type-expense', 'key-5', 'entry-save');
+  await stored(family, [{ type: 'expense', category_id: family.category('food').id, card_id: green.id }]);
 });
 
 test('an amount too small for its months says so on Save', async () => {

@@ -2,6 +2,7 @@ import { ENTRY_TYPES, likelySegment, TRIP_SEGMENTS } from '@family-ledger/core';
 import { type RouteProp, useRoute } from '@react-navigation/native';
 
 import { GoneScreen, Header, Screen } from '../../components';
+import type { DraftStart } from '../../components/entry';
 import { useRowsById, useToday } from '../../hooks';
 import type { RootRoutes } from '../../navigation/routes';
 import { usePreferences } from '../../stores/preferences';
@@ -15,9 +16,11 @@ function NewEntry({ params = {} }: { params: RootRoutes['Entry'] }) {
   const lastCard = useRowsById('card').get(usePreferences((preferences) => preferences.lastCardId) ?? '');
   const type = ENTRY_TYPES.find((known) => known === params.type) ?? 'expense';
   const segment = trip && (TRIP_SEGMENTS.find((known) => known === params.segment) ?? likelySegment(trip, today));
-  const cardId = type === 'expense' && lastCard && !lastCard.archived ? lastCard.id : null;
-  const currency = segment === 'on_trip' ? trip?.local_currency : undefined;
-  return <EntryForm start={{ type, tripId: trip?.id, segment, cardId, currency }} />;
+  const usual: DraftStart['usual'] = (chosenType) => ({
+    cardId: chosenType === 'expense' && lastCard && !lastCard.archived ? lastCard.id : null,
+    ...(trip && segment === 'on_trip' && { currency: trip.local_currency }),
+  });
+  return <EntryForm start={{ type, tripId: trip?.id, segment, usual }} />;
 }
 
 function SavedEntry({ id }: { id: string }) {

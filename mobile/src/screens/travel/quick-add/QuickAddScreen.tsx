@@ -11,7 +11,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Pill, Screen, useDiscardGuard } from '../../../components';
-import { EntryComposer, useEntryDraft } from '../../../components/entry';
+import { type DraftStart, EntryComposer, useEntryDraft } from '../../../components/entry';
 import { useMatchOffer } from '../../../components/statement';
 import { useCategories, useMe, useRowsById, useToday, useTripEntries } from '../../../hooks';
 import { rememberCard, usePreferences } from '../../../stores/preferences';
@@ -38,19 +38,19 @@ function QuickAdd({ trip, segment, rows }: QuickAddProps) {
   const me = useMe();
   const cards = useRowsById('card');
   const categories = useCategories();
-  const usual = (key: DefaultCategoryKey) =>
+  const defaultCategory = (key: DefaultCategoryKey) =>
     categories.find((category) => category.translation_key === key && !category.archived)?.id ?? null;
-  const usualExpense = (part: TripSegment | null) => (isBooking(part) ? usual('travel') : null);
+  const traveller = {
+    memberId: me.id,
+    lastCardId: usePreferences.getState().lastCardId,
+    isUsable: (id: string) => cards.get(id)?.archived === false,
+  };
+  const usual: DraftStart['usual'] = (type, part) => ({
+    ...startingChoices(trip, part ?? segment, rows, traveller),
+    categoryId: type === 'income' ? defaultCategory('refund') : isBooking(part) ? defaultCategory('travel') : null,
+  });
 
-  const [start] = useState(() => ({
-    ...{ tripId: trip.id, segment, categoryId: usualExpense(segment) },
-    ...startingChoices(trip, segment, rows, {
-      memberId: me.id,
-      lastCardId: usePreferences.getState().lastCardId,
-      isUsable: (id) => cards.get(id)?.archived === false,
-    }),
-  }));
-  const draft = useEntryDraft(start);
+  const draft = useEntryDraft({ tripId: trip.id, segment, usual });
   const leave = useDiscardGuard(draft.edited);
   const { choices } = draft;
   const refund = choices.type === 'income';
@@ -69,13 +69,6 @@ function QuickAdd({ trip, segment, rows }: QuickAddProps) {
 
   const offer = useMatchOffer(draft, { onAdd: add, onMatched: finish });
 
-  const toggleRefund = () =>
-    draft.choose(
-      refund
-        ? { type: 'expense', categoryId: usualExpense(choices.segment) }
-        : { type: 'income', categoryId: usual('refund') },
-    );
-
   return (
     <Screen
       scroll={false}
@@ -88,7 +81,7 @@ function QuickAdd({ trip, segment, rows }: QuickAddProps) {
             icon={refund ? 'checkmark' : undefined}
             label={t('travel.quickAdd.refund')}
             testID="entry-refund"
-            onPress={toggleRefund}
+            onPress={() => draft.choose({ type: refund ? 'expense' : 'income' })}
           />
         </TravelHeader>
       }

@@ -81,6 +81,18 @@ test('a refund is income in the Refund category, and lowers the total', async ()
   );
 });
 
+test.each([
+  ['follows the segment', ['entry-segment', 'segment-on_trip'], undefined],
+  ['comes back with the segment', ['entry-segment', 'segment-on_trip', 'entry-segment', 'segment-flight'], 'travel'],
+  ['stays once chosen', ['category-food', 'entry-segment', 'segment-flight', 'entry-refund', 'entry-refund'], 'food'],
+])('the category %s', async (_, taps, category) => {
+  const family = createTravellers();
+  await openTrip(family, '?segment=lodging');
+  await press('trip-quick-add', ...taps, 'key-5', 'entry-save');
+  const category_id = category ? family.category(category).id : null;
+  await eventually(() => expect(family.stored()).toMatchObject([{ category_id }]));
+});
+
 test('an entry saved under another segment is shown there', async () => {
   await openTrip(createTravellers());
   await press('trip-quick-add', 'entry-segment', 'segment-lodging');
