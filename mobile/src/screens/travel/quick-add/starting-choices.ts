@@ -1,11 +1,4 @@
-import {
-  ascending,
-  awaitsStatement,
-  type Currency,
-  type Transaction,
-  type Trip,
-  type TripSegment,
-} from '@family-ledger/core';
+import { ascending, type Currency, type Transaction, type Trip, type TripSegment } from '@family-ledger/core';
 
 interface Traveller {
   memberId: string;
@@ -14,11 +7,10 @@ interface Traveller {
   isUsable: (cardId: string) => boolean;
 }
 
-const lastMade = (entries: Transaction[]) => entries.sort(ascending((entry) => entry.created_at)).at(-1);
-
 /**
  * The currency and card that quick add starts with: those of the member's last expense in that segment of the trip, so
- * that groceries logged at home in between change neither. A statement is in the home currency, and is a card's.
+ * that groceries logged at home in between change neither. A first flight is bought at home. A statement is in the home
+ * currency, and is that of the card last used on the trip.
  */
 export function startingChoices(
   trip: Trip,
@@ -26,13 +18,19 @@ export function startingChoices(
   entries: Transaction[],
   { memberId, lastCardId, isUsable }: Traveller,
 ): { currency: Currency; cardId: string | null } {
-  const mine = (entry: Transaction) => entry.member_id === memberId && entry.type === 'expense';
-  const last = lastMade(entries.filter((entry) => mine(entry) && entry.trip_segment === segment));
-  const usable = (...cardIds: (string | null | undefined)[]) => cardIds.find((id) => id && isUsable(id)) ?? null;
+  const expenses = entries
+    .filter((entry) => entry.type === 'expense')
+    .sort(ascending((entry) => entry.created_at))
+    .reverse();
+  const mine = expenses.filter((entry) => entry.member_id === memberId);
+  const usable = (cardIds: (string | null)[]) => cardIds.find((id) => id && isUsable(id)) ?? null;
   if (segment === 'statement') {
-    const unchecked = entries.filter(awaitsStatement);
-    const waiting = unchecked.find(mine) ?? unchecked[0];
-    return { currency: trip.home_currency, cardId: usable(last?.card_id, waiting?.card_id, lastCardId) };
+    const used = [...mine, ...expenses].map((entry) => entry.card_id);
+    return { currency: trip.home_currency, cardId: usable([...used, lastCardId]) };
   }
-  return { currency: last?.currency ?? trip.local_currency, cardId: usable(last ? last.card_id : lastCardId) };
+  const last = mine.find((entry) => entry.trip_segment === segment);
+  return {
+    currency: last?.currency ?? (segment === 'flight' ? trip.home_currency : trip.local_currency),
+    cardId: usable([last ? last.card_id : lastCardId]),
+  };
 }
