@@ -1,4 +1,4 @@
-import { type Currency, decimalsOf, hasOperator, isApproximate, tokensOf } from '@family-ledger/core';
+import { type Currency, decimalsOf, hasOperator, isApproximate, splitAmount, tokensOf } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -37,6 +37,16 @@ function useRateLine({ entry, staleRates }: EntryDraft): string {
       );
   const caveat = isApproximate(entry) ? t('common.approximate') : rate.as_of && staleRates && t('entry.rate.stale');
   return [format.rate(rate_to_home, entry.currency, entry.home_currency), source, caveat].filter(Boolean).join(' · ');
+}
+
+/** A share opens its whole purchase, so the form shows more than the row that was tapped. */
+function useSplitLine({ entry, months, amountError }: EntryDraft): string {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (months === 1 || amountError) return '';
+  const [first, share = '0'] = splitAmount(entry.amount, entry.currency, months);
+  const split = { amount: format.money(share, entry.currency), months };
+  return t(first === share ? 'entry.installments.whole' : 'entry.installments.wholeUneven', split);
 }
 
 function HomeAmount({ draft, onPress }: { draft: EntryDraft; onPress: () => void }) {
@@ -78,6 +88,7 @@ export function AmountDisplay({ draft, onCurrency, onRate }: AmountDisplayProps)
   const { entry, amountError } = draft;
   const { keyed, currency } = draft.choices;
   const worked = needsWorking(keyed, currency);
+  const splitLine = useSplitLine(draft);
   // Nothing, or the zero that starts "0.5", is not yet a mistake.
   const mistake = /[1-9]/.test(keyed) ? amountError : null;
   const currencyPill = (
@@ -92,16 +103,17 @@ export function AmountDisplay({ draft, onCurrency, onRate }: AmountDisplayProps)
   return (
     <View className="grow items-center justify-center">
       {roomy && currencyPill}
-      <View className="h-[18px] max-w-full flex-row justify-end overflow-hidden">
+      <View className="min-h-[18px] max-w-full flex-row justify-end overflow-hidden">
         <Text
           tabular
           size="support"
           tone="muted"
           numberOfLines={1}
           ellipsizeMode="head"
+          testID="entry-working"
           className="web:max-w-none web:shrink-0"
         >
-          {worked ? working(keyed, currency, format) : ''}
+          {worked ? working(keyed, currency, format) : splitLine}
         </Text>
       </View>
       <View className="flex-row items-center gap-2.5">

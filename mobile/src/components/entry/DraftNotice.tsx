@@ -8,11 +8,14 @@ import { sameRate } from './draft';
 import type { EntryDraft } from './use-entry-draft';
 
 /** What saving would do that the member did not ask for. */
-function useSideEffects({ entry, choices, previous }: EntryDraft): (string | false | undefined)[] {
+function useSideEffects({ entry, choices, months, previous }: EntryDraft): (string | false | undefined)[] {
   const { t } = useTranslation();
+  const format = useFormat();
+  const total = previous?.shares.length ?? 1;
   return [
     choices.tripId !== entry.trip_id && t('entry.tripGone'),
     choices.cardId !== entry.card_id && t('entry.cardGone'),
+    total > 1 && months === 1 && t('entry.installments.merging', { total, date: format.date(entry.occurred_on) }),
     previous?.entry.statement_checked && !entry.statement_checked && t('entry.checkUndone'),
   ];
 }

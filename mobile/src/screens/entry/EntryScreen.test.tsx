@@ -106,6 +106,23 @@ test('an entry is saved without a card that was deleted meanwhile, and says so',
   await stored(family, [{ amount: '900', card_id: null }]);
 });
 
+test.each([
+  ['90000', 'Whole purchase · ₩30,000 × 3'],
+  ['100000', 'Whole purchase · about ₩33,333 × 3'],
+])('a share of %s says that its whole purchase is open, and that cash would merge it', async (amount, line) => {
+  const family = createFamily();
+  const card_id = family.put('card', { name: 'Blue', billing_day: 15 }).id;
+  const entry = family.buildEntry({ amount, card_id, occurred_on: '2025-01-10' });
+  const rows = purchaseRows(entry, 3, entry.updated_at);
+  family.ledger.put(...rows);
+  await openApp(`entry/${rows.at(-1).row.id}`, family);
+  await shows('entry-working', line);
+  expect(screen.queryByTestId('entry-notice')).toBeNull();
+  await press('entry-card');
+  await pressText('Cash');
+  await shows('entry-notice', 'Its 3 installments become one entry on Jan 10, 2025.');
+});
+
 test('a purchase with no share to come can only be deleted whole', async () => {
   const family = createFamily();
   const card_id = family.put('card', { name: 'Blue', billing_day: 15 }).id;

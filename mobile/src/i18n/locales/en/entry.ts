@@ -19,6 +19,9 @@ export const entry = {
     share: 'Installment {{number}} of {{total}}',
     even: '{{amount}} a month',
     uneven: '{{first}} first, then {{amount}} a month',
+    whole: 'Whole purchase · {{amount}} × {{months}}',
+    wholeUneven: 'Whole purchase · about {{amount}} × {{months}}',
+    merging: 'Its {{total}} installments become one entry on {{date}}.',
     paidAtOnce: 'Paid in full, with no installments.',
   },
   rate: {

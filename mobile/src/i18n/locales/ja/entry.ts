@@ -20,6 +20,9 @@ export const entry: Translation<'entry'> = {
     share: '分割払い {{total}}回中{{number}}回目',
     even: '毎月{{amount}}',
     uneven: '初回{{first}}、以降は毎月{{amount}}',
+    whole: '購入総額 · {{amount}} × {{months}}回',
+    wholeUneven: '購入総額 · 約{{amount}} × {{months}}回',
+    merging: '{{total}}回の分割払いが{{date}}の1件にまとまります。',
     paidAtOnce: '分割せず、一括で支払います。',
   },
   rate: {

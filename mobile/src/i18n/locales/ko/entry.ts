@@ -20,6 +20,9 @@ export const entry: Translation<'entry'> = {
     share: '할부 {{total}}회 중 {{number}}회차',
     even: '매달 {{amount}}',
     uneven: '첫 달 {{first}}, 이후 매달 {{amount}}',
+    whole: '할부 총액 · {{amount}} × {{months}}개월',
+    wholeUneven: '할부 총액 · 약 {{amount}} × {{months}}개월',
+    merging: '할부 {{total}}회가 {{date}} 내역 한 건으로 합쳐져요.',
     paidAtOnce: '할부 없이 한 번에 결제해요.',
   },
   rate: {
