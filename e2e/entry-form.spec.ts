@@ -23,6 +23,24 @@ test('an entry is typed on a keyboard, saved once for two presses of Enter, and 
   await expect.poll(() => owner.rows('transaction')).toEqual([]);
 });
 
+test('Enter saves after a click on a category, and presses one that was reached by Tab', async ({
+  backend,
+  openPhone,
+}) => {
+  const owner = await backend.owner();
+  const { page } = await openPhone(owner, { path: '/entry' });
+  await keyIn(page, '500');
+  await tap(page, 'category-food');
+  await page.keyboard.press('Tab');
+  await page.keyboard.press('Enter');
+  await expect(page.getByTestId('category-transport')).toBeChecked();
+
+  await tap(page, 'category-food');
+  await page.keyboard.press('Enter');
+  const category_id = await owner.categoryId('food');
+  await expect.poll(() => owner.rows('transaction')).toMatchObject([{ amount: '500', category_id }]);
+});
+
 test('bad input is explained, disables Save and loses nothing', async ({ backend, openPhone }) => {
   const { page } = await openPhone(await backend.owner(), { path: '/entry' });
   const save = page.getByTestId('entry-save');
