@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useShallow } from 'zustand/react/shallow';
 import { signInApi } from '../services/api/backend';
 import type { AppleCredential } from '../services/api/routes';
@@ -15,6 +15,12 @@ export const useSession = () =>
       lostChanges,
     })),
   );
+
+/** The address that the member signed in with, once the backend has said. Apple may have given none. */
+export function useEmail(): string | null | undefined {
+  const queryKey = ['profile', useSession().userId];
+  return useQuery({ queryKey, queryFn: () => signedIn().api.profile(), staleTime: Infinity, retry: false }).data?.email;
+}
 
 export const useSendSignInLink = () => useMutation({ mutationFn: signInApi.sendLink });
 
