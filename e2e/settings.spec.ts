@@ -111,3 +111,9 @@ test('signing out says how many changes are unsent', async ({ backend, openPhone
   await page.getByTestId('dialog-confirm').click();
   await expect(page.getByTestId('sign-in-email')).toBeVisible();
 });
+
+test('Onboarding shows the address that was signed in with', async ({ backend, openPhone }) => {
+  const newcomer = await backend.signIn();
+  const { page } = await openPhone(newcomer);
+  await expect(page.getByTestId('signed-in-as')).toHaveText(`Signed in as ${newcomer.email}`);
+});

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Card, Screen, Segmented, Text, useEntityForm } from '../../components';
-import { Heading, LanguageSwitch, useAccountExits } from '../../components/account';
+import { Heading, LanguageSwitch, SignedInAs, useAccountExits } from '../../components/account';
 import { useSession } from '../../hooks';
 import { useDeviceLocale, useFormat } from '../../i18n';
 import { CreateForm, JoinForm } from './household-forms';
@@ -50,6 +50,7 @@ export function OnboardingScreen() {
         />
         {way === 'create' ? <CreateForm form={forms.create} /> : <JoinForm form={forms.join} />}
       </View>
+      <SignedInAs className="-mb-2 pt-2 text-center" />
       <View className="flex-row flex-wrap justify-center">
         <Button small variant="quiet" label={t('settings.signOut.action')} onPress={() => void exits.signOut()} />
         <Button

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { choose, confirm, RowGroup, SectionTitle, SettingsRow } from '../../components';
-import { useAccountExits, useAttempt } from '../../components/account';
+import { SignedInAs, useAccountExits, useAttempt } from '../../components/account';
 import { useLeaveHousehold, useMe, useMembers, useRenameMe, useUnsentChanges } from '../../hooks';
 import { NameRow } from './NameRow';
 
@@ -44,6 +44,7 @@ export function AccountSection() {
   return (
     <>
       <SectionTitle title={t('settings.sections.account')} />
+      <SignedInAs className="-mt-1 px-1" />
       <RowGroup>
         <NameRow
           icon="person-outline"

@@ -14,6 +14,12 @@ test("any member hands the invitation to the phone's share sheet", async () => {
   expect(share).toHaveBeenCalledWith({ message: expect.stringContaining(family.household.invite_code) });
 });
 
+test('it shows the address that the member signed in with', async () => {
+  const family = createFamily();
+  await openApp('settings', family, family.partner);
+  await shows('signed-in-as', 'Signed in as jun@example.com');
+});
+
 test('after a restore the owner confirms a member', async () => {
   const family = createFamily();
   family.backend.households.editMember(family.ledger, family.partner.id, { awaiting_confirmation: true });

@@ -8,6 +8,7 @@ export const settings = {
   },
   householdName: 'Household name',
   displayName: 'Display name',
+  signedInAs: 'Signed in as {{email}}',
   links: {
     cards: 'Cards',
     recurring: 'Recurring',

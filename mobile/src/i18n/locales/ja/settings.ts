@@ -10,6 +10,7 @@ export const settings: Translation<'settings'> = {
   },
   householdName: '家計簿名',
   displayName: '表示名',
+  signedInAs: '{{email}} でログイン中',
   links: {
     cards: 'カード',
     recurring: '固定費・定期収入',

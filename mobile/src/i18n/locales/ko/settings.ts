@@ -10,6 +10,7 @@ export const settings: Translation<'settings'> = {
   },
   householdName: '가계부 이름',
   displayName: '내 이름',
+  signedInAs: '{{email}} 계정으로 로그인됨',
   links: {
     cards: '카드',
     recurring: '고정 지출·수입',
