@@ -40,7 +40,7 @@ export const common: Translation<'common'> = {
   keepEditing: '編集を続ける',
   discardTitle: '入力内容を破棄しますか？',
   rateNeeded: 'レートが必要',
-  needRate_other: '+{{count}}件 レートが必要',
+  needRate_other: 'ほか{{count}}件はレート未取得',
   rateAsOf: '{{date}}時点のレート',
   willRetry: '未送信です。自動で再送します',
   approximate: '概算',

@@ -16,7 +16,7 @@ export const errors: Translation<'errors'> = {
   currency_unsupported: '一覧から通貨を選んでください。',
   date_invalid: '正しい日付を選んでください。',
   date_too_far: '日付は1年先まで選べます。',
-  end_before_start: '終了は開始より前にできません。',
+  end_before_start: '終了は開始以降にしてください。',
   day_out_of_range: '1〜31の日を入力してください。',
   months_out_of_range: '分割払いは2〜36回です。',
   share_too_small: 'この回数に分けるには金額が小さすぎます。',

@@ -9,7 +9,7 @@ export const travel: Translation<'travel'> = {
     day: '{{day}}日目／全{{length}}日',
     tomorrow: '明日出発',
     countdown: 'あと{{days}}日',
-    closed: '過去の旅行',
+    closed: '終了済み',
   },
   list: {
     new: '新しい旅行',
@@ -59,7 +59,7 @@ export const travel: Translation<'travel'> = {
     byMember: 'メンバー別',
     byCurrency: '通貨別',
   },
-  facts: { left: '残り予算', perDay: '1日あたり', over: '予算超過', under: '予算の余り', difference: '請求との差額' },
+  facts: { left: '残り予算', perDay: '1日の予算', over: '予算超過', under: '予算の余り', difference: '請求との差額' },
   recap: {
     total: '合計',
     line: '{{label}}：{{value}}',

@@ -16,7 +16,7 @@ export const categories: Translation<'categories'> = {
     travel: '항공·숙박',
     other: '기타',
     salary: '급여',
-    refund: '환불',
+    refund: '환불·환급',
     other_income: '기타 수입',
   },
 };

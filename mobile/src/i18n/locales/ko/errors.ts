@@ -25,7 +25,7 @@ export const errors: Translation<'errors'> = {
   note_too_long: '메모는 500자까지 쓸 수 있어요.',
   email_invalid: '이메일 주소를 다시 확인해 주세요.',
   invite_code_invalid: '초대 코드는 영문과 숫자 6자리예요.',
-  pin_invalid: '비밀번호는 숫자 4~6자리예요.',
+  pin_invalid: '잠금 비밀번호는 숫자 4~6자리예요.',
   trip_closed: '끝난 여행이에요. 새 내역은 카드 청구에 추가해 주세요.',
   trip_too_long: '여행 기간은 2년까지 정할 수 있어요.',
   bad_request: '요청을 처리하지 못했어요. 내용을 확인하고 다시 시도해 주세요.',

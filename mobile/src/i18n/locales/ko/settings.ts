@@ -30,7 +30,7 @@ export const settings: Translation<'settings'> = {
   },
   invite: {
     title: '초대 코드',
-    hint: '코드를 아는 사람은 누구나 참여할 수 있어요.',
+    hint: '코드를 아는 사람은 누구나 참여해 가계부 전체를 볼 수 있어요.',
     copy: '복사',
     share: '공유',
     copied: '초대 코드를 복사했어요.',
@@ -76,7 +76,7 @@ export const settings: Translation<'settings'> = {
   },
   lock: {
     title: '앱 잠금',
-    changePin: '비밀번호 변경',
+    changePin: '잠금 비밀번호 변경',
     biometrics: '생체 인증 사용',
   },
   signOut: {

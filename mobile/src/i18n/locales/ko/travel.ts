@@ -9,7 +9,7 @@ export const travel: Translation<'travel'> = {
     day: '{{length}}일 중 {{day}}일째',
     tomorrow: '내일 출발',
     countdown: '{{days}}일 후 출발',
-    closed: '지난 여행',
+    closed: '여행 종료',
   },
   list: {
     new: '새 여행',
@@ -39,7 +39,7 @@ export const travel: Translation<'travel'> = {
   trip: {
     gone: '삭제된 여행이에요. 내역은 가계부에 남아 있어요.',
     allTrips: '여행 목록 보기',
-    overview: '한눈에',
+    overview: '요약',
     recap: '여행 결산',
     share: '공유',
     copied: '여행 결산을 복사했어요',
@@ -73,7 +73,7 @@ export const travel: Translation<'travel'> = {
     market: '기준 환율: {{rate}}',
     removed: '환전 환율을 지웠어요',
   },
-  quickAdd: { refund: '환불' },
+  quickAdd: { refund: '환불·환급' },
   statement: {
     toCheck_other: '명세서와 아직 맞춰 보지 않은 카드 내역 {{count}}건',
     unchecked: '청구 금액 확인 전 · {{count}}건',
