@@ -18,7 +18,7 @@ const DOUBLE_TAP_MS = 400;
 type Kind = 'charges' | 'unchecked' | 'checked';
 type Item = { kind: Kind; entry: Transaction } | { kind: 'title'; title: string };
 
-/** Charges come first, as they make up the segment's total. The rest is oldest first, like the statement itself. */
+/** What is left to do comes first. Each section is oldest first, like the statement itself. */
 function itemsOf({ entries, unchecked, checked }: TripSummary, t: TFunction): Item[] {
   const section = (kind: Kind, members: Transaction[]): Item[] =>
     members.length === 0
@@ -28,11 +28,11 @@ function itemsOf({ entries, unchecked, checked }: TripSummary, t: TFunction): It
           ...members.map((entry) => ({ kind, entry })).reverse(),
         ];
   return [
+    ...section('unchecked', unchecked),
     ...section(
       'charges',
       entries.filter((entry) => entry.trip_segment === 'statement'),
     ),
-    ...section('unchecked', unchecked),
     ...section('checked', checked),
   ];
 }

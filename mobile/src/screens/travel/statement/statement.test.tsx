@@ -112,6 +112,7 @@ test('a charge that is declined as a match, and a fee, are new entries', async (
   await keyIn('4500');
   await press('entry-save');
   await shows('trip-total-statement', '₩96,900');
+  expect(screen.getAllByTestId('statement-title')[0]).toHaveTextContent('To check · 1');
 });
 
 test('a charge is matched to an entry on another card', async () => {
