@@ -15,6 +15,7 @@ import { Touchable } from '../controls/Touchable';
 import { UnsentMark } from '../sync';
 
 const TRANSFER_DISC = { icon: 'swap-horizontal', color: 'gray' } as const;
+const SEGMENT_GLYPHS = { flight: 'airplane', lodging: 'bed', on_trip: 'shape', statement: 'credit-card' } as const;
 const TONES = { expense: 'ink', income: 'good', transfer: 'muted' } as const;
 
 interface EntryRowProps {
@@ -46,8 +47,9 @@ function useRowText({ entry, dated, whole, detail, subAmount }: EntryRowProps) {
 
   const kind = type === 'transfer' ? t('common.transfer') : format.categoryName(category);
   const { trip_segment: segment } = entry;
-  const booking =
-    type === 'expense' && (segment === 'flight' || segment === 'lodging') && t(`entry.segments.${segment}`);
+  const booking = segment === 'flight' || segment === 'lodging';
+  const part = type === 'expense' && segment && (booking || !category) && t(`entry.segments.${segment}`);
+  const segmentDisc = segment ? ({ icon: SEGMENT_GLYPHS[segment], color: 'gray' } as const) : undefined;
   const time = format.time(entry.created_at);
   const when = detail !== undefined ? [detail] : dated ? [format.relativeDate(entry.occurred_on), time] : [time];
   const months = total && whole ? t('entry.installments.months', { count: total }) : null;
@@ -59,7 +61,7 @@ function useRowText({ entry, dated, whole, detail, subAmount }: EntryRowProps) {
     entry.currency === home_currency ? null : home_amount && format.money(home_amount, home_currency, { signed });
   const pending = home_amount === null && t('common.rateNeeded');
   const spoken = [
-    entry.note || booking,
+    entry.note || part,
     kind,
     format.money(entry.amount, entry.currency, { signed }),
     subAmount ?? (pending || converted),
@@ -74,8 +76,8 @@ function useRowText({ entry, dated, whole, detail, subAmount }: EntryRowProps) {
   return {
     member,
     unsent,
-    disc: type === 'transfer' ? TRANSFER_DISC : category,
-    title: entry.note || booking || kind,
+    disc: type === 'transfer' ? TRANSFER_DISC : (category ?? segmentDisc),
+    title: entry.note || part || kind,
     facts: total ? [...when, `· ${months ?? `${number}/${total}`}`] : when,
     upcoming: detail === undefined && upcoming,
     under: subAmount ?? (pending || (converted && approximate ? `≈ ${converted}` : converted)),

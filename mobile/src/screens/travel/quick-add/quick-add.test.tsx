@@ -120,3 +120,11 @@ test('a stay without a note is titled by its segment', async () => {
   await openApp(`ledger?month=${monthOf(family.trip.start_on)}`, family);
   await shows('ledger-row', /Lodging/);
 });
+
+test('an expense with neither a note nor a category is titled by its segment', async () => {
+  const family = createTravellers();
+  family.spend('1000');
+  await openTrip(family);
+  await shows('entry-row', /On-trip/);
+  expect(screen.queryByText('No category')).toBeNull();
+});
