@@ -102,6 +102,16 @@ test('a back-dated entry takes its own day’s rate, and an approximate one is u
   await expectFigures(page, { 'entry-home-amount': '₩10,000' });
 });
 
+test('an entry that is opened from a trip keeps the travel accent', async ({ backend, openPhone }) => {
+  const owner = await backend.owner();
+  const { page } = await openPhone(owner, { path: `/travel/trip/${(await addTrip(owner)).id}` });
+  await quickAdd(page, '1000');
+  await tap(page, 'entry-row');
+  await expect(page.getByTestId('entry-save')).toHaveCSS('background-color', 'rgb(15, 118, 110)');
+  await tap(page, 'header-back', 'travel-exit', 'tab-ledger', 'ledger-row');
+  await expect(page.getByTestId('entry-save')).toHaveCSS('background-color', 'rgb(217, 119, 6)');
+});
+
 for (const locale of ['en-US', 'ko-KR', 'ja-JP']) {
   test(`quick add fits 375×667 without scrolling, in ${locale}`, async ({ backend, openPhone }) => {
     const owner = await backend.owner();

@@ -1,11 +1,13 @@
 import { ENTRY_TYPES, likelySegment, TRIP_SEGMENTS } from '@family-ledger/core';
-import { type RouteProp, useRoute } from '@react-navigation/native';
+import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
+import { useState } from 'react';
 
 import { GoneScreen, Header, Screen } from '../../components';
 import type { DraftStart } from '../../components/entry';
 import { useRowsById, useToday } from '../../hooks';
 import type { RootRoutes } from '../../navigation/routes';
 import { usePreferences } from '../../stores/preferences';
+import { TravelTheme } from '../../theme';
 import { EntryForm } from './EntryForm';
 import { useOpenPurchase } from './use-open-purchase';
 
@@ -31,5 +33,8 @@ function SavedEntry({ id }: { id: string }) {
 
 export function EntryScreen() {
   const { params } = useRoute<RouteProp<RootRoutes, 'Entry'>>();
-  return params?.id ? <SavedEntry key={params.id} id={params.id} /> : <NewEntry params={params} />;
+  const navigation = useNavigation();
+  const [travelling] = useState(() => navigation.getState()?.routes.some(({ name }) => name === 'Travel'));
+  const form = params?.id ? <SavedEntry key={params.id} id={params.id} /> : <NewEntry params={params} />;
+  return travelling ? <TravelTheme>{form}</TravelTheme> : form;
 }
