@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { addDays } from '@family-ledger/core';
-import { expect, test, today } from './support';
+import { expect, PHONE, test, today } from './support';
 import { tap } from './support/entry-form';
 import { addTrip, expectFigures, fillQuickAdd, quickAdd } from './support/travel';
 
@@ -111,6 +111,22 @@ test('an entry that is opened from a trip keeps the travel accent', async ({ bac
   await tap(page, 'header-back', 'travel-exit', 'tab-ledger', 'ledger-row');
   await expect(page.getByTestId('entry-save')).toHaveCSS('background-color', 'rgb(217, 119, 6)');
 });
+
+for (const viewport of [{ width: 375, height: 667 }, PHONE.viewport]) {
+  test(`at ${viewport.width}×${viewport.height} a trip shows its latest entry, and today’s total once`, async ({
+    backend,
+    openPhone,
+  }) => {
+    const owner = await backend.owner();
+    const trip = await addTrip(owner, { budget: '1000000' });
+    const onTrip = { trip_id: trip.id, trip_segment: 'on_trip' } as const;
+    await owner.spend({ ...onTrip, amount: '9000', occurred_on: trip.start_on });
+    for (const amount of ['1000', '2000']) await owner.spend({ ...onTrip, amount, occurred_on: today() });
+    const { page } = await openPhone(owner, { viewport, path: `/travel/trip/${trip.id}` });
+    await expect(page.getByTestId('entry-row').first()).toBeInViewport({ ratio: 1 });
+    await expect(page.getByText('₩3,000', { exact: true })).toHaveCount(1);
+  });
+}
 
 for (const locale of ['en-US', 'ko-KR', 'ja-JP']) {
   test(`quick add fits 375×667 without scrolling, in ${locale}`, async ({ backend, openPhone }) => {

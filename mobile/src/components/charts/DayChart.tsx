@@ -1,5 +1,5 @@
 import type { Currency, Day, Total } from '@family-ledger/core';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
@@ -19,6 +19,8 @@ interface DayChartProps {
   today: Day;
   /** What the bars show, for a screen reader. */
   label: string;
+  /** Stands in for a day's figure until a bar is touched. */
+  heading?: ReactNode;
 }
 
 const WIDEST_BAR = 10;
@@ -26,7 +28,7 @@ const WIDEST_BAR = 10;
 const MOST_BARE_DAYS = 28;
 
 /** A bar for each day, under the figure of the one that was touched: at first today, or else the first day. */
-export function DayChart({ days, currency, today, label }: DayChartProps) {
+export function DayChart({ days, currency, today, label, heading }: DayChartProps) {
   const colors = useColors();
   const format = useFormat();
   const spoken = useSpokenTotal(currency);
@@ -41,15 +43,17 @@ export function DayChart({ days, currency, today, label }: DayChartProps) {
   const dayAt = (slot: number) => days[slot]?.day ?? today;
   return (
     <View className="gap-2">
-      <View className="flex-row items-center gap-2">
-        <Text size="support" tone="muted" className="flex-1">
-          {format.dayHeading(chosen.day)}
-        </Text>
-        <View className="items-end">
-          <Money amount={chosen.total.amount} currency={currency} testID="day-chart-amount" />
-          <NeedsRateMark count={chosen.total.pending} />
+      {(!touched && heading) || (
+        <View className="flex-row items-center gap-2">
+          <Text size="support" tone="muted" className="flex-1">
+            {format.dayHeading(chosen.day)}
+          </Text>
+          <View className="items-end">
+            <Money amount={chosen.total.amount} currency={currency} testID="day-chart-amount" />
+            <NeedsRateMark count={chosen.total.pending} />
+          </View>
         </View>
-      </View>
+      )}
       <View>
         <View aria-hidden className="h-14">
           <Svg width="100%" height="100%">

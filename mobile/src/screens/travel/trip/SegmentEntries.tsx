@@ -2,7 +2,7 @@ import { type Transaction, type TripSegment, tripTakes } from '@family-ledger/co
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EntryList, EntryRow } from '../../../components/entry';
+import { EntryList, EntryRow, useRoominess } from '../../../components/entry';
 import { useToday } from '../../../hooks';
 import { Hint } from '../Hint';
 import type { TripParts } from '../trip-data';
@@ -16,6 +16,8 @@ export function SegmentEntries(props: TripParts & { segment: Exclude<TripSegment
   const { trip, summary, header, segment } = props;
   const { t } = useTranslation();
   const open = tripTakes(trip, segment, useToday());
+  // On a short phone the chart would push every entry off the screen. Overview has it too.
+  const charted = useRoominess() === 'roomy' && segment === 'on_trip';
   const entries = useMemo(
     () => summary.entries.filter((entry) => (entry.trip_segment ?? 'on_trip') === segment),
     [summary.entries, segment],
@@ -29,7 +31,7 @@ export function SegmentEntries(props: TripParts & { segment: Exclude<TripSegment
         <>
           {header}
           {!open && <Hint icon="lock-closed-outline" text={t('travel.trip.closedNote')} />}
-          {segment === 'on_trip' && <SpendingByDay summary={summary} />}
+          {charted && <SpendingByDay brief summary={summary} />}
         </>
       }
       empty={open ? <Hint icon={ICONS[segment]} text={t(`travel.trip.empty.${segment}`)} /> : undefined}

@@ -6,22 +6,31 @@ import { Card, Divider, Money, Text } from '../../../components';
 import { DayChart } from '../../../components/charts';
 import { useHomeCurrency, useToday } from '../../../hooks';
 
+interface SpendingByDayProps {
+  summary: TripSummary;
+  /** For above the entries, whose headings already give each day's total. */
+  brief?: boolean;
+}
+
 /** Nothing until the trip has started and something was spent on it. */
-export function SpendingByDay({ summary: { days, dailyAverage } }: { summary: TripSummary }) {
+export function SpendingByDay({ summary: { days, dailyAverage }, brief }: SpendingByDayProps) {
   const { t } = useTranslation();
   const home = useHomeCurrency();
   const today = useToday();
   if (dailyAverage === null || days.every(({ total }) => total.amount === 0n)) return null;
+  const average = (
+    <View accessible className="min-h-[21px] flex-row items-center justify-between gap-2">
+      <Text size="support" tone="muted" className="shrink">
+        {t('travel.trip.dailyAverage')}
+      </Text>
+      <Money size="support" amount={dailyAverage} currency={home} testID="trip-daily-average" />
+    </View>
+  );
   return (
     <Card className="mt-1.5 gap-2 py-3">
-      <DayChart days={days} currency={home} today={today} label={t('travel.trip.days')} />
-      <Divider />
-      <View accessible className="flex-row items-center justify-between gap-2">
-        <Text size="support" tone="muted" className="shrink">
-          {t('travel.trip.dailyAverage')}
-        </Text>
-        <Money size="support" amount={dailyAverage} currency={home} testID="trip-daily-average" />
-      </View>
+      <DayChart days={days} currency={home} today={today} label={t('travel.trip.days')} heading={brief && average} />
+      {!brief && <Divider />}
+      {!brief && average}
     </Card>
   );
 }
