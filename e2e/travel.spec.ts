@@ -149,6 +149,7 @@ for (const locale of ['en-US', 'ko-KR', 'ja-JP']) {
           }).length,
       );
       expect(scrolling, segment).toBe(0);
+      expect((await page.getByTestId('key-5').boundingBox())?.height).toBeGreaterThan(64);
       await tap(page, 'header-back');
     }
   });

@@ -1,7 +1,7 @@
 import { decimalsOf, OPERATORS, type CalculatorKey, type Currency } from '@family-ledger/core';
 import { memo, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { tapFeedback } from '../../services/device/haptics';
 import { Icon } from '../base/Icon';
@@ -40,7 +40,6 @@ interface KeypadProps {
   onKey: (key: CalculatorKey) => void;
   /** Enter on a hardware keyboard. */
   onSubmit?: () => void;
-  /** By default it follows the window's height, from 44 to 64. */
   keySize?: number;
 }
 
@@ -86,10 +85,8 @@ function Key({ name, size, onKey }: { name: CalculatorKey; size: number; onKey: 
   );
 }
 
-export const Keypad = memo(function Keypad({ currency, onKey, onSubmit, keySize }: KeypadProps) {
+export const Keypad = memo(function Keypad({ currency, onKey, onSubmit, keySize = 64 }: KeypadProps) {
   useClearOfToasts(!useContext(Concealed));
-  const { height } = useWindowDimensions();
-  const size = keySize ?? Math.max(44, Math.min(64, Math.floor((height - 520) / 5) + 14));
   const rows: CalculatorKey[][] = [
     ['7', '8', '9', '÷'],
     ['4', '5', '6', '×'],
@@ -101,7 +98,7 @@ export const Keypad = memo(function Keypad({ currency, onKey, onSubmit, keySize 
       {rows.map((keys, row) => (
         <View key={row} className="flex-row">
           {keys.map((name) => (
-            <Key key={name} name={name} size={size} onKey={onKey} />
+            <Key key={name} name={name} size={keySize} onKey={onKey} />
           ))}
         </View>
       ))}

@@ -13,7 +13,7 @@ import { DraftNotice } from './DraftNotice';
 import { DraftSheet, type SheetName } from './DraftSheet';
 import { useAddCard } from './use-add-card';
 import type { EntryDraft } from './use-entry-draft';
-import { useRoominess } from './use-roominess';
+import { useKeySize, useRoominess } from './use-roominess';
 
 interface EntryComposerProps {
   draft: EntryDraft;
@@ -34,6 +34,7 @@ function useSaveLabel({ problem, amountError, choices }: EntryDraft): string {
 export function EntryComposer({ draft, pills, onSave, notice }: EntryComposerProps) {
   const { t } = useTranslation();
   const roominess = useRoominess();
+  const keySize = useKeySize(draft.previous !== undefined);
   const [sheet, setSheet] = useState<SheetName | null>(null);
   const addCard = useAddCard(draft);
   const { entry, problem } = draft;
@@ -68,7 +69,7 @@ export function EntryComposer({ draft, pills, onSave, notice }: EntryComposerPro
         <DetailPills draft={draft} names={pills} onOpen={setSheet} />
       </ScrollView>
       <View className={`px-4 ${roominess === 'roomy' ? 'gap-3 pb-3' : 'gap-1 pb-2'}`}>
-        <Keypad currency={entry.currency} onKey={draft.press} onSubmit={submit} />
+        <Keypad currency={entry.currency} keySize={keySize} onKey={draft.press} onSubmit={submit} />
         <Button label={useSaveLabel(draft)} disabled={problem !== null} testID="entry-save" onPress={submit} />
       </View>
       {sheet && <DraftSheet name={sheet} draft={draft} onAddCard={addCard} onClose={() => setSheet(null)} />}
