@@ -118,11 +118,7 @@ test('with storage full the form stays as it was, and saves once there is room',
   await expect(page.getByTestId('ledger-row')).toHaveText([/₩7,000/]);
 });
 
-// On the smallest phone the pills slide sideways.
-for (const [viewport, lastPill] of [
-  [{ width: 375, height: 667 }, 'entry-note'],
-  [SMALL_PHONE, 'entry-segment'],
-] as const) {
+for (const viewport of [{ width: 375, height: 667 }, SMALL_PHONE]) {
   test(`the fullest form needs no scrolling at ${viewport.width}×${viewport.height}`, async ({
     backend,
     openPhone,
@@ -136,8 +132,24 @@ for (const [viewport, lastPill] of [
     await pickOption(page, 'entry-trip', 'Tokyo');
     await writeNote(page, 'Dinner by the river with everyone');
     await keyIn(page, '999999999');
-    for (const part of ['entry-type-income', 'entry-amount', 'entry-rate', 'entry-category', lastPill, 'entry-save']) {
+    for (const part of [
+      'entry-type-income',
+      'entry-amount',
+      'entry-rate',
+      'entry-category',
+      'entry-note',
+      'entry-save',
+    ]) {
       await expect(page.getByTestId(part)).toBeInViewport({ ratio: 0.99 });
     }
   });
 }
+
+test('Note is in view on the smallest phone in Japanese', async ({ backend, openPhone }) => {
+  const owner = await backend.owner();
+  const card = await owner.add('card', { name: 'Airline miles platinum', billing_day: 15 });
+  const options = { locale: 'ja-JP', viewport: SMALL_PHONE, preferences: { lastCardId: card.id } };
+  const { page } = await openPhone(owner, { ...options, path: '/entry' });
+  await expect(page.getByTestId('entry-months')).toBeAttached();
+  await expect(page.getByTestId('entry-note')).toBeInViewport({ ratio: 0.99 });
+});

@@ -81,22 +81,26 @@ interface DetailPillsProps {
   onOpen: (name: PillName) => void;
 }
 
-/** They wrap onto a second line, or on the shortest phones slide sideways. */
+/** They wrap onto a second line. The shortest phones have room for one, which slides sideways beside Note. */
 export function DetailPills({ draft, names, onOpen }: DetailPillsProps) {
   const details = useDetails(draft);
-  const pills = names.map(
-    (name) => details[name] && <DetailPill key={name} name={name} {...details[name]} onOpen={onOpen} />,
-  );
-  if (useRoominess() !== 'tight') return <View className="flex-row flex-wrap justify-center gap-x-1.5">{pills}</View>;
+  const pill = (name: PillName) =>
+    details[name] && <DetailPill key={name} name={name} {...details[name]} onOpen={onOpen} />;
+  if (useRoominess() !== 'tight') {
+    return <View className="flex-row flex-wrap justify-center gap-x-1.5">{names.map(pill)}</View>;
+  }
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      className="-mx-4 shrink-0 grow-0"
-      contentContainerClassName="grow justify-center gap-1.5 px-4"
-    >
-      {pills}
-    </ScrollView>
+    <View className="flex-row justify-center gap-1.5">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        className="-ml-4 shrink grow-0"
+        contentContainerClassName="gap-1.5 pl-4"
+      >
+        {names.filter((name) => name !== 'note').map(pill)}
+      </ScrollView>
+      <View className="max-w-[88px]">{pill('note')}</View>
+    </View>
   );
 }
