@@ -45,8 +45,11 @@ function QuickAdd({ trip, segment, rows }: QuickAddProps) {
     lastCardId: usePreferences.getState().lastCardId,
     isUsable: (id: string) => cards.get(id)?.archived === false,
   };
+  const startIn = (part: TripSegment) => startingChoices(trip, part, rows, traveller);
   const usual: DraftStart['usual'] = (type, part) => ({
-    ...startingChoices(trip, part ?? segment, rows, traveller),
+    currency: startIn(part ?? segment).currency,
+    // Filing an expense elsewhere does not change how it was paid.
+    cardId: startIn(part === 'statement' ? part : segment).cardId,
     categoryId: type === 'income' ? defaultCategory('refund') : isBooking(part) ? defaultCategory('travel') : null,
   });
 

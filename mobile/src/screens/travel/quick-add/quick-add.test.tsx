@@ -93,6 +93,16 @@ test.each([
   await eventually(() => expect(family.stored()).toMatchObject([{ category_id }]));
 });
 
+test('another segment brings its currency until an amount is typed, and leaves the card alone', async () => {
+  const family = createTravellers();
+  family.spend('500', { card_id: family.card.id });
+  await openTrip(family);
+  await press('trip-quick-add', 'entry-segment', 'segment-flight', 'key-5');
+  await shows('entry-card', /Miles/);
+  await press('entry-segment', 'segment-lodging');
+  await shows('entry-amount', '₩5');
+});
+
 test('an entry saved under another segment is shown there', async () => {
   await openTrip(createTravellers());
   await press('trip-quick-add', 'entry-segment', 'segment-lodging');
