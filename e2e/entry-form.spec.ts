@@ -150,6 +150,8 @@ test('Note is in view on the smallest phone in Japanese', async ({ backend, open
   const card = await owner.add('card', { name: 'Airline miles platinum', billing_day: 15 });
   const options = { locale: 'ja-JP', viewport: SMALL_PHONE, preferences: { lastCardId: card.id } };
   const { page } = await openPhone(owner, { ...options, path: '/entry' });
-  await expect(page.getByTestId('entry-months')).toBeAttached();
+  for (const pill of ['entry-months', 'entry-note'])
+    await expect(page.getByTestId(pill)).toBeInViewport({ ratio: 0.99 });
+  await pickCurrency(page, 'JPY');
   await expect(page.getByTestId('entry-note')).toBeInViewport({ ratio: 0.99 });
 });

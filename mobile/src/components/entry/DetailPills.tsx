@@ -81,12 +81,12 @@ interface DetailPillsProps {
   onOpen: (name: PillName) => void;
 }
 
-/** They wrap onto a second line. The shortest phones have room for one, which slides sideways beside Note. */
+/** They wrap onto a second line. On the shortest phones a home amount takes its room, and they slide beside Note. */
 export function DetailPills({ draft, names, onOpen }: DetailPillsProps) {
   const details = useDetails(draft);
   const pill = (name: PillName) =>
     details[name] && <DetailPill key={name} name={name} {...details[name]} onOpen={onOpen} />;
-  if (useRoominess() !== 'tight') {
+  if (useRoominess() !== 'tight' || draft.entry.currency === draft.entry.home_currency) {
     return <View className="flex-row flex-wrap justify-center gap-x-1.5">{names.map(pill)}</View>;
   }
   return (
