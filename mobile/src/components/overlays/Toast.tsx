@@ -79,7 +79,12 @@ export function ToastHost() {
   const place = low ? { bottom: bottom + ABOVE_CONTROLS } : { top: top + 56 };
   return (
     <View pointerEvents="box-none" testID="toast-place" className="absolute inset-x-0 items-center px-4" style={place}>
-      <Appear key={shown.message} motion={low ? 'fade' : 'drop'} pointerEvents="box-none" style={{ maxWidth: '100%' }}>
+      <Appear
+        key={`${low}/${shown.message}`}
+        motion={low ? 'fade' : 'drop'}
+        pointerEvents="box-none"
+        style={{ maxWidth: '100%' }}
+      >
         <View pointerEvents="box-none" role="status" testID="toast" className="max-w-[448px] flex-row items-center">
           <View
             pointerEvents="none"
