@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { addDays, dueDay, dueMonths, editedRule, nextDueDay, recurringEntry } from '..';
+import { addDays, dueDay, dueMonths, editedRule, hasBegun, monthsAddedBy, nextDueDay, recurringEntry } from '..';
 import { anyDay } from '../testing/arbitraries';
 import { NOW, rule, SPEC_RATES } from '../testing/rows';
 
@@ -31,6 +31,21 @@ test.each([
 ])('restarting %p does not fill the months in between', (paused, edit) => {
   const restarted = editedRule(rule({ ...paused, last_generated: '2027-02-01' }), edit, '2027-06-10');
   expect(dueMonths(restarted, '2027-06-30')).toEqual(['2027-06']);
+});
+
+test.each([
+  [{ start_month: '2027-04-01' }, { start_month: '2027-01-01' }, ['2027-01', '2027-02']],
+  [{ start_month: '2027-03-01' }, { day_of_month: 5 }, ['2027-03']],
+  [{ last_generated: '2027-02-01' }, { day_of_month: 5 }, ['2027-03']],
+  [{ last_generated: null }, { day_of_month: 26 }, []],
+  [{ start_month: '2026-10-01', end_month: '2026-11-01' }, { end_month: null }, []],
+])('on 20 March, editing %p to %p adds the months %p', (fields, edit, months) => {
+  expect(monthsAddedBy(rule(fields), edit, '2027-03-20')).toEqual(months);
+});
+
+test('a rule has begun once a month is due, whether or not the backend has heard', () => {
+  const rules = [rule({ start_month: '2027-03-01' }), rule(), rule({ active: false, last_generated: '2027-02-01' })];
+  expect(rules.map((each) => hasBegun(each, '2027-03-20'))).toEqual([false, true, true]);
 });
 
 test('two phones derive one id, and a foreign rule is priced', () => {

@@ -67,3 +67,13 @@ export function editedRule(before: RecurringRule, edit: Partial<RecurringRule>, 
   const restarts = (!before.active && after.active) || (ended && after.end_month !== before.end_month);
   return restarts ? { ...after, resumed_on: today } : after;
 }
+
+/** Whether the rule has made an entry. Offline, `last_generated` has not yet moved past the months that it has made. */
+export const hasBegun = (rule: RecurringRule, today: Day): boolean =>
+  rule.last_generated !== null || dueMonths(rule, today).length > 0;
+
+/** The months that an edit makes due at once, by moving the start or the day to before today. */
+export function monthsAddedBy(before: RecurringRule, edit: Partial<RecurringRule>, today: Day): Month[] {
+  const made = dueMonths(before, today);
+  return dueMonths(editedRule(before, edit, today), today).filter((month) => !made.includes(month));
+}

@@ -1,7 +1,6 @@
-import { dueMonths, editedRule, firstDay, monthOf, newRow, RecurringRule } from '@family-ledger/core';
+import { editedRule, firstDay, hasBegun, monthOf, newRow, RecurringRule } from '@family-ledger/core';
 import type { RouteProp } from '@react-navigation/native';
 import { useState } from 'react';
-import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -20,27 +19,8 @@ import { useMayEdit } from '../../hooks/keeper';
 import type { RootRoutes } from '../../navigation/routes';
 import { MoneyFields } from './MoneyFields';
 import { RuleFacts } from './RuleFacts';
+import { SavingNotice } from './SavingNotice';
 import { ScheduleFields } from './ScheduleFields';
-
-/** Warns of the months that a new rule enters at once, since each would have to be deleted by itself. */
-function BackfillNotice({ control, rule }: { control: Control<RecurringRule>; rule: RecurringRule }) {
-  const { t } = useTranslation();
-  const today = useToday();
-  const [day_of_month, start_month, end_month] = useWatch({
-    control,
-    name: ['day_of_month', 'start_month', 'end_month'],
-  });
-  const count = day_of_month ? dueMonths({ ...rule, day_of_month, start_month, end_month }, today).length : 0;
-  return count > 0 && <Notice text={t('recurring.backfill', { count })} />;
-}
-
-function Notice({ text }: { text: string }) {
-  return (
-    <Text size="support" tone="muted" aria-live="polite" testID="rule-notice" className="text-center">
-      {text}
-    </Text>
-  );
-}
 
 function RuleForm({ stored }: { stored: RecurringRule | undefined }) {
   const { t } = useTranslation();
@@ -86,7 +66,7 @@ function RuleForm({ stored }: { stored: RecurringRule | undefined }) {
 
   const footer = (
     <>
-      {stored ? <Notice text={t('recurring.futureOnly')} /> : <BackfillNotice control={control} rule={rule} />}
+      <SavingNotice control={control} rule={rule} editing={stored !== undefined} />
       {/* On a small phone the field at fault may be scrolled out of view. */}
       {Object.keys(formState.errors).length > 0 && (
         <Text size="support" tone="danger" className="text-center">
@@ -99,7 +79,7 @@ function RuleForm({ stored }: { stored: RecurringRule | undefined }) {
   return (
     <Screen header={<Header back title={t(stored ? 'recurring.edit' : 'recurring.add')} />} footer={footer}>
       <MoneyFields control={control} />
-      <ScheduleFields control={control} />
+      <ScheduleFields control={control} begun={stored !== undefined && hasBegun(stored, today)} />
       {stored && !keeperLeft && (
         <Button
           variant={rule.active ? 'danger' : 'secondary'}

@@ -3,13 +3,13 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, MonthPicker, NumberPicker, PickerField, useField } from '../../components';
+import { Button, Field, MonthPicker, NumberPicker, PickerField, Text, useField } from '../../components';
 import { useFormat } from '../../i18n';
 
 const DAYS_IN_EVERY_MONTH = 28;
 
-/** When a rule runs. */
-export function ScheduleFields({ control }: { control: Control<RecurringRule> }) {
+/** When a rule runs. Once it has `begun`, an earlier start would add nothing and a later one remove nothing. */
+export function ScheduleFields({ control, begun }: { control: Control<RecurringRule>; begun: boolean }) {
   const { t } = useTranslation();
   const format = useFormat();
   const day = useField({ control, name: 'day_of_month' });
@@ -41,15 +41,28 @@ export function ScheduleFields({ control }: { control: Control<RecurringRule> })
       />
       <View className="flex-row gap-2.5">
         <View className="flex-1">
-          <PickerField
-            label={t('recurring.start')}
-            value={format.month(first)}
-            error={start.error}
-            testID="rule-start"
-            picker={(sheet) => (
-              <MonthPicker {...sheet} near={first} value={first} onPick={(month) => start.onChange(firstDay(month))} />
-            )}
-          />
+          {begun ? (
+            <Field label={t('recurring.start')} hint={t('recurring.startFixed')}>
+              <View className="min-h-[50px] justify-center rounded-input border border-line px-3.5 py-2">
+                <Text tone="muted">{format.month(first)}</Text>
+              </View>
+            </Field>
+          ) : (
+            <PickerField
+              label={t('recurring.start')}
+              value={format.month(first)}
+              error={start.error}
+              testID="rule-start"
+              picker={(sheet) => (
+                <MonthPicker
+                  {...sheet}
+                  near={first}
+                  value={first}
+                  onPick={(month) => start.onChange(firstDay(month))}
+                />
+              )}
+            />
+          )}
         </View>
         <View className="flex-1">
           <PickerField

@@ -40,6 +40,24 @@ test('an edit leaves the entries that were already due as they are', async () =>
   expect(amountsOf(family)).toEqual(['850000', '850000']);
 });
 
+test('moving the start of a rule that has made nothing warns of its entries, and the start is then fixed', async () => {
+  const family = createFamily();
+  const thisMonth = monthOf(today);
+  family.put('recurring_rule', { ...RENT, start_month: firstDay(addMonths(thisMonth, 10)) });
+  await openApp('recurring', family);
+  await press('rule-row');
+  await shows('rule-notice', 'Changes apply to future entries only.');
+  await press('rule-start', 'year-previous', `month-${addMonths(thisMonth, -2)}`);
+  await shows('rule-notice', 'Saving adds 3 entries that are already due.');
+  await press('rule-save');
+  await eventually(() => expect(amountsOf(family)).toHaveLength(3));
+
+  await press('rule-row');
+  await findText('Already started');
+  await shows('rule-notice', 'Changes apply to future entries only.');
+  expect(screen.queryByTestId('rule-start')).toBeNull();
+});
+
 test("turning a rule into income drops its expense's category and card", async () => {
   const family = createFamily();
   const card = family.put('card', { name: 'Blue', billing_day: 15 });

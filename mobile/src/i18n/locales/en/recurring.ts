@@ -8,6 +8,7 @@ export const recurring = {
   monthly: 'Monthly on the {{day}}',
   shortMonths: 'In a shorter month, it falls on the last day.',
   start: 'Start',
+  startFixed: 'Already started',
   end: 'End',
   noEnd: 'No end',
   next: 'Next on {{date}}',

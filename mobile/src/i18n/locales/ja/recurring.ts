@@ -10,6 +10,7 @@ export const recurring: Translation<'recurring'> = {
   monthly: '毎月{{day}}',
   shortMonths: 'その日がない月は、月末に記録されます。',
   start: '開始',
+  startFixed: '開始済み',
   end: '終了',
   noEnd: '終了なし',
   next: '次回{{date}}',

@@ -10,6 +10,7 @@ export const recurring: Translation<'recurring'> = {
   monthly: '매월 {{day}}',
   shortMonths: '그 날짜가 없는 달에는 말일에 기록돼요.',
   start: '시작',
+  startFixed: '이미 시작했어요',
   end: '종료',
   noEnd: '종료 없음',
   next: '{{date}} 예정',
