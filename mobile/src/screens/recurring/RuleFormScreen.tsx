@@ -8,13 +8,23 @@ import {
   confirm,
   GoneScreen,
   Header,
+  IconButton,
   Screen,
   Text,
   useCommit,
   useDiscardGuard,
   useEntityForm,
 } from '../../components';
-import { useHomeCurrency, useMe, useMembersById, useNewRow, useRowsById, useSave, useToday } from '../../hooks';
+import {
+  useHomeCurrency,
+  useMe,
+  useMembersById,
+  useNewRow,
+  useRemove,
+  useRowsById,
+  useSave,
+  useToday,
+} from '../../hooks';
 import { useMayEdit } from '../../hooks/keeper';
 import type { RootRoutes } from '../../navigation/routes';
 import { MoneyFields } from './MoneyFields';
@@ -29,6 +39,7 @@ function RuleForm({ stored }: { stored: RecurringRule | undefined }) {
   const currency = useHomeCurrency();
   const today = useToday();
   const write = useSave();
+  const remove = useRemove();
   const commit = useCommit();
   const [initial] = useState(
     () =>
@@ -64,6 +75,27 @@ function RuleForm({ stored }: { stored: RecurringRule | undefined }) {
       if (await commit(async () => void (await write([{ entity: 'recurring_rule', row }])), message)) leave();
     });
 
+  async function discard() {
+    const sure = await confirm({
+      title: t('recurring.deleteTitle', { name: rule.name }),
+      message: t('recurring.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      danger: true,
+    });
+    if (sure && (await commit(() => remove([{ entity: 'recurring_rule', row: rule }]), t('recurring.deleted'))))
+      leave();
+  }
+
+  const deleteButton = stored && (
+    <IconButton
+      icon="trash-outline"
+      tone="danger"
+      label={t('common.delete')}
+      testID="rule-delete"
+      className="-mr-2"
+      onPress={discard}
+    />
+  );
   const footer = (
     <>
       <SavingNotice control={control} rule={rule} editing={stored !== undefined} />
@@ -77,7 +109,10 @@ function RuleForm({ stored }: { stored: RecurringRule | undefined }) {
     </>
   );
   return (
-    <Screen header={<Header back title={t(stored ? 'recurring.edit' : 'recurring.add')} />} footer={footer}>
+    <Screen
+      header={<Header back title={t(stored ? 'recurring.edit' : 'recurring.add')} right={deleteButton} />}
+      footer={footer}
+    >
       <MoneyFields control={control} />
       <ScheduleFields control={control} begun={stored !== undefined && hasBegun(stored, today)} />
       {stored && !keeperLeft && (

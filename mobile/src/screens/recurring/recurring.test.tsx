@@ -84,13 +84,31 @@ test('a stopped rule starts again from today, without the months that it missed'
   await eventually(() => expect(family.ledger.rows('recurring_rule')).toMatchObject([{ active: false }]));
 });
 
+test('a rule is deleted after a question, its entries stay, and Undo brings it back', async () => {
+  const family = createFamily();
+  family.put('recurring_rule', RENT);
+  const rules = () => family.ledger.rows('recurring_rule');
+  await openApp('recurring', family);
+  await press('rule-row', 'rule-delete');
+  await findText('Delete Rent?');
+  expect(rules()).toMatchObject([{ deleted_at: null }]);
+  await press('dialog-confirm');
+  await findText(/^Add your salary/);
+  await eventually(() => expect(rules()).toMatchObject([{ deleted_at: expect.any(String) }]));
+  expect(family.ledger.rows('transaction')).toMatchObject([{ deleted_at: null }, { deleted_at: null }]);
+
+  await press('toast-action');
+  await eventually(() => expect(rules()).toMatchObject([{ deleted_at: null }]));
+  expect(amountsOf(family)).toEqual(['850000', '850000']);
+});
+
 test("a member reads another's rule, and cannot change it", async () => {
   const family = createFamily();
   family.put('recurring_rule', RENT);
   await openApp('recurring', family, family.partner);
   await pressText('Rent');
   await findText("Only its own member or the household's owner can change this.");
-  expect(screen.queryByTestId('rule-save')).toBeNull();
+  expect(screen.queryByTestId(/^rule-(save|delete)$/)).toBeNull();
 });
 
 test("a rule's archived card is marked in its form", async () => {

@@ -22,6 +22,9 @@ export const recurring = {
   stop: 'Stop',
   stopTitle: 'Stop {{name}}?',
   stopMessage: 'Past entries stay, and no new ones are added. You can start it again later.',
+  deleteTitle: 'Delete {{name}}?',
+  deleteMessage: 'No new entries are added. Any that it has made stay in the Ledger.',
+  deleted: 'Rule deleted',
   resume: 'Start again',
   resumed: 'Started again from today',
 } as const;

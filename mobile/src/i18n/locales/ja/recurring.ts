@@ -23,6 +23,9 @@ export const recurring: Translation<'recurring'> = {
   stop: '停止',
   stopTitle: '「{{name}}」を停止しますか？',
   stopMessage: 'これまでの記録は残り、新しい記録は追加されません。あとで再開できます。',
+  deleteTitle: '「{{name}}」を削除しますか？',
+  deleteMessage: '新しい記録は追加されません。これまでの記録は残ります。',
+  deleted: '項目を削除しました',
   resume: '再開',
   resumed: '今日から再開します',
 };

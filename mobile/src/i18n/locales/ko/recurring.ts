@@ -23,6 +23,9 @@ export const recurring: Translation<'recurring'> = {
   stop: '중지',
   stopTitle: '‘{{name}}’ 항목을 중지할까요?',
   stopMessage: '지난 내역은 그대로 남고 새 내역은 추가되지 않아요. 나중에 다시 시작할 수 있어요.',
+  deleteTitle: '‘{{name}}’ 항목을 삭제할까요?',
+  deleteMessage: '새 내역은 추가되지 않아요. 이미 기록된 내역은 그대로 남아요.',
+  deleted: '고정 항목을 삭제했어요',
   resume: '다시 시작',
   resumed: '오늘부터 다시 시작해요',
 };
