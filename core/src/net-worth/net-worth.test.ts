@@ -50,7 +50,14 @@ test('an archived account keeps its history', () => {
 test('first balances are no gain, and later ones are', () => {
   const savings = [{}, { '2027-01-10': '1000000', '2027-02-10': '900000' }];
   const [december, january, february] = worth(['2026-12', '2027-01', '2027-02'], [savings]);
-  expect([netWorthChange(december, january), netWorthChange(january, february)]).toEqual([null, -100000n]);
+  expect(netWorthChange(december, january)).toEqual({ change: null, newlyRecorded: 1000000n });
+  expect(netWorthChange(january, february)).toEqual({ change: -100000n, newlyRecorded: 0n });
+});
+
+test.each(['50000000', '-500000000'])('an account that joins later with %s is no gain or loss', (balance) => {
+  const wallet = [{}, { '2027-01-10': '100000', '2027-02-10': '130000' }];
+  const [january, february] = worth(['2027-01', '2027-02'], [wallet, [{}, { '2027-02-15': balance }]]);
+  expect(netWorthChange(january, february)).toEqual({ change: 30000n, newlyRecorded: BigInt(balance) });
 });
 
 test('an archived account is listed for as long as it holds something', () => {

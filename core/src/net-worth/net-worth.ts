@@ -71,9 +71,25 @@ export function netWorthOver(months: Month[], today: Day, assets: Assets): NetWo
   });
 }
 
-/** Null when no balance had been recorded by the earlier month, so that first balances do not pass for a gain. */
-export const netWorthChange = (before: NetWorth, after: NetWorth): Minor | null =>
-  before.holdings.some(({ snapshot }) => snapshot) ? after.amount - before.amount : null;
+export interface WorthChange {
+  /** How far the accounts that had a balance in both months moved. Null when none had one in the earlier month. */
+  change: Minor | null;
+  /** What the accounts that got their first balance hold. The household had it before, so it is no gain or loss. */
+  newlyRecorded: Minor;
+}
+
+/** The two parts add up to the difference in net worth, apart from accounts that need a rate in either month. */
+export function netWorthChange(before: NetWorth, after: NetWorth): WorthChange {
+  const earlier = new Map(before.holdings.filter(({ snapshot }) => snapshot).map((held) => [held.account.id, held]));
+  let [change, newlyRecorded] = [0n, 0n];
+  for (const { account, value } of after.holdings) {
+    const was = earlier.get(account.id)?.value;
+    if (value === null || was === null) continue;
+    if (was === undefined) newlyRecorded += value;
+    else change += value - was;
+  }
+  return { change: earlier.size > 0 ? change : null, newlyRecorded };
+}
 
 export const balanceChange = (before: AssetSnapshot, after: AssetSnapshot, currency: Currency): Minor =>
   toMinor(after.balance, currency) - toMinor(before.balance, currency);

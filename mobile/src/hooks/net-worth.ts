@@ -1,12 +1,12 @@
 import {
   addMonths,
   type AssetAccount,
-  type Minor,
   type Month,
   type NetWorth,
   netWorthChange,
   netWorthOver,
   valuationDay,
+  type WorthChange,
   yearEndingIn,
 } from '@family-ledger/core';
 import { useMemo } from 'react';
@@ -15,10 +15,8 @@ import { useRates } from './rates';
 import { useHomeCurrency, useSnapshots } from './tables';
 import { useToday } from './today';
 
-export interface WorthPoint extends NetWorth {
-  /** Since the month before. */
-  change: Minor | null;
-}
+/** A month's net worth, and its change since the month before. */
+export type WorthPoint = NetWorth & WorthChange;
 
 const withMonthBefore = (last: Month) => [addMonths(last, -12), ...yearEndingIn(last)];
 
@@ -33,7 +31,7 @@ export function useNetWorth(accounts: readonly AssetAccount[], last: Month): Wor
     const line = netWorthOver(withMonthBefore(last), today, { accounts, snapshots, home, rates });
     return line.flatMap((point, index) => {
       const before = line[index - 1];
-      return before ? [{ ...point, change: netWorthChange(before, point) }] : [];
+      return before ? [{ ...point, ...netWorthChange(before, point) }] : [];
     });
   }, [last, today, accounts, snapshots, home, rates]);
 }

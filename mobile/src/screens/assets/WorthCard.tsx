@@ -53,6 +53,11 @@ export function WorthCard({ title, line, point, onChoose }: WorthCardProps) {
       <Divider className="mb-1.5 mt-2.5" />
       <MonthFigures line={line} chosen={point.month} onChoose={onChoose} spoken={reading} />
       <NeedsRateMark count={point.pending} className="justify-center py-1" />
+      {Boolean(point.change && point.newlyRecorded) && (
+        <Text size="caption" tone="muted" testID="assets-newly-recorded" className="py-1 text-center">
+          {t('assets.besideChange', { amount: format.money(point.newlyRecorded, home) })}
+        </Text>
+      )}
       {point.approximate && (
         <Text size="caption" tone="muted" className="py-1 text-center">
           {t('assets.approximate')}

@@ -73,6 +73,18 @@ test('a screen reader steps through the months, and the accounts follow', async 
   await shows('assets-total', '₩1,500,000');
 });
 
+test.each([
+  ['130000', '+₩30,000 this month', 1],
+  ['100000', '₩50,000,000 newly recorded', 0],
+])('savings entered beside a wallet that went from 100000 to %s are no gain', async (balance, change, notes) => {
+  const family = createFamily();
+  addAccount(family, { name: 'Wallet' }, { [firstDay(monthsAgo(1))]: '100000', [inDays(0)]: balance });
+  addAccount(family, {}, { [inDays(0)]: '50000000' });
+  await openApp('assets', family);
+  await shows('assets-change', change);
+  expect(screen.queryAllByText('The change leaves out ₩50,000,000 in new accounts.')).toHaveLength(notes);
+});
+
 test('a foreign account with no rate is left out, and says so', async () => {
   const family = createFamily();
   addAccount(family, { currency: 'JPY' }, { [inDays(0)]: '10000' });

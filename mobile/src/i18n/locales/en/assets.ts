@@ -6,6 +6,8 @@ export const assets = {
   changeThisMonth: '{{amount}} this month',
   changeIn: '{{amount}} in {{month}}',
   unchanged: 'No change',
+  newlyRecorded: '{{amount}} newly recorded',
+  besideChange: 'The change leaves out {{amount}} in new accounts.',
   firstMonth: 'First month on record',
   chart: '{{title}} over twelve months, from {{first}} to {{last}}.',
   byMonth: 'Months',

@@ -8,6 +8,8 @@ export const assets: Translation<'assets'> = {
   changeThisMonth: '今月 {{amount}}',
   changeIn: '{{month}} {{amount}}',
   unchanged: '増減なし',
+  newlyRecorded: '{{amount}}を新たに記録',
+  besideChange: '新たに記録した口座の{{amount}}は増減に含みません。',
   firstMonth: '記録を始めた月',
   chart: '12か月間の{{title}}の推移です。最初は{{first}}、最後は{{last}}です。',
   byMonth: '月ごとの金額',

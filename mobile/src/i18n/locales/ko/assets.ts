@@ -8,6 +8,8 @@ export const assets: Translation<'assets'> = {
   changeThisMonth: '이번 달 {{amount}}',
   changeIn: '{{month}} {{amount}}',
   unchanged: '변동 없음',
+  newlyRecorded: '{{amount}} 새로 기록',
+  besideChange: '새로 기록한 계좌의 잔액({{amount}})은 증감에서 뺐어요.',
   firstMonth: '기록을 시작한 달',
   chart: '12개월 동안의 {{title}} 변화예요. 처음은 {{first}}, 마지막은 {{last}}.',
   byMonth: '월별 금액',
