@@ -1,4 +1,4 @@
-import { isHeld, netWorthChange, netWorthOver, snapshotRow, totalsByKind } from '..';
+import { debtOf, isHeld, isInDebt, netWorthChange, netWorthOver, snapshotRow, totalsByKind } from '..';
 import { account, book, column, NO_RATES } from '../testing/rows';
 
 function worth(months, holdings, rates = NO_RATES, today = '2027-03-20') {
@@ -63,4 +63,17 @@ test.each(['50000000', '-500000000'])('an account that joins later with %s is no
 test('an archived account is listed for as long as it holds something', () => {
   const closed = [{ archived: true }, { '2027-01-10': '5000', '2027-03-20': '0' }];
   expect(worth(['2027-02', '2027-03'], [closed]).map(({ holdings }) => isHeld(holdings[0]))).toEqual([true, false]);
+});
+
+test('an account is in debt until it has a balance above zero', () => {
+  const inDebt = (...balances) =>
+    isInDebt(
+      balances.map((balance) => ({ balance })),
+      'KRW',
+    );
+  expect([inDebt('-5', '9'), inDebt('0', '-5'), inDebt('9', '-5'), inDebt()]).toEqual([true, true, false, false]);
+});
+
+test('an amount owed is a debt with either sign, and nothing owed is plain zero', () => {
+  expect(['480.50', '-480.50', '0.00'].map((owed) => debtOf(owed, 'USD'))).toEqual(['-480.50', '-480.50', '0.00']);
 });

@@ -5,7 +5,8 @@ import { snapshotId } from '../entities/derived-ids';
 import { newRow } from '../entities/entities';
 import { isLive } from '../entities/ledger-row';
 import type { Currency } from '../money/currencies';
-import { type Minor, toMinor } from '../money/money';
+import { abs } from '../money/fraction';
+import { fromMinor, type Minor, toMinor } from '../money/money';
 import { convert, type RateBook } from '../money/rates';
 import { addTo, emptyTotal, type Total } from '../summary/totals';
 
@@ -93,6 +94,13 @@ export function netWorthChange(before: NetWorth, after: NetWorth): WorthChange {
 
 export const balanceChange = (before: AssetSnapshot, after: AssetSnapshot, currency: Currency): Minor =>
   toMinor(after.balance, currency) - toMinor(before.balance, currency);
+
+/** Whether the latest balance other than zero is a debt. The history is newest first. */
+export const isInDebt = (history: readonly AssetSnapshot[], currency: Currency): boolean =>
+  (history.map(({ balance }) => toMinor(balance, currency)).find((balance) => balance !== 0n) ?? 0n) < 0n;
+
+/** The balance of an account that owes this much, whichever sign it was given with. */
+export const debtOf = (owed: string, currency: Currency): string => fromMinor(-abs(toMinor(owed, currency)), currency);
 
 /** False for an archived account that holds nothing, which lists put away. */
 export const isHeld = ({ account, value }: Holding): boolean => !account.archived || value !== 0n;

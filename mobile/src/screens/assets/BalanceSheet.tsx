@@ -1,4 +1,5 @@
-import { type AssetAccount, AssetSnapshot, snapshotRow } from '@family-ledger/core';
+import { type AssetAccount, AssetSnapshot, debtOf, isInDebt, snapshotRow } from '@family-ledger/core';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -7,6 +8,7 @@ import {
   DatePicker,
   FormAmountField,
   PickerField,
+  Segmented,
   Sheet,
   useCommit,
   useEntityForm,
@@ -24,7 +26,9 @@ interface BalanceSheetProps {
 }
 
 const written = (row: AssetSnapshot): Written => ({ entity: 'asset_snapshot', row });
+const unsigned = (row: AssetSnapshot): AssetSnapshot => ({ ...row, balance: row.balance.replace('-', '') });
 
+/** A debt is typed as the amount owed, the way a statement gives it, and stays a debt until the member says otherwise. */
 export function BalanceSheet({ account, history, snapshot, onClose }: BalanceSheetProps) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -32,17 +36,21 @@ export function BalanceSheet({ account, history, snapshot, onClose }: BalanceShe
   const now = useNow();
   const commit = useCommit();
   const remove = useRemove();
+  const past = snapshot ? history.filter(({ as_of }) => as_of <= snapshot.as_of) : history;
+  const [debt] = useState(() => isInDebt(past, account.currency));
+  const [owed, setOwed] = useState(debt);
   const { control, handleSubmit, formState } = useEntityForm(
     AssetSnapshot,
-    snapshot ?? { ...snapshotRow(account, today, ''), updated_at: now() },
+    snapshot ? unsigned(snapshot) : { ...snapshotRow(account, today, ''), updated_at: now() },
   );
   const day = useField({ control, name: 'as_of' });
   const replaced = history.find(({ id, as_of }) => as_of === day.value && id !== snapshot?.id);
   const [latest] = history;
   const money = ({ balance }: AssetSnapshot) => format.money(balance, account.currency);
+  const signHint = debt ? undefined : t('assets.loanHint');
 
   const save = handleSubmit(async ({ as_of, balance }) => {
-    const row = snapshotRow(account, as_of, balance);
+    const row = snapshotRow(account, as_of, owed ? debtOf(balance, account.currency) : balance);
     // A balance's id comes from its day, so moving it to another day leaves a row to delete.
     const moved = snapshot && snapshot.id !== row.id ? [{ ...snapshot, deleted_at: now() }] : [];
     if (await commit([...moved, row].map(written))) onClose();
@@ -54,7 +62,7 @@ export function BalanceSheet({ account, history, snapshot, onClose }: BalanceShe
   return (
     <Sheet
       title={t(snapshot ? 'assets.correct' : 'assets.update')}
-      onClose={closeUnlessEdited(formState.isDirty, onClose)}
+      onClose={closeUnlessEdited(formState.isDirty || owed !== debt, onClose)}
       footer={
         <>
           <Button label={t('common.save')} testID="balance-save" onPress={save} />
@@ -69,17 +77,31 @@ export function BalanceSheet({ account, history, snapshot, onClose }: BalanceShe
         </>
       }
     >
+      {debt && (
+        <Segmented
+          label={t('assets.balance')}
+          options={[
+            { value: true, label: t('assets.debt'), testID: 'balance-owed' },
+            { value: false, label: t('assets.credit'), testID: 'balance-held' },
+          ]}
+          value={owed}
+          onChange={setOwed}
+        />
+      )}
       <FormAmountField
         autoFocus={!snapshot}
         control={control}
         name="balance"
         kind="balance"
         currency={account.currency}
-        label={t('assets.balance')}
+        label={t(owed ? 'assets.owed' : 'assets.balance')}
         hint={
           latest && !snapshot
-            ? t('assets.lastBalance', { amount: money(latest), date: format.date(latest.as_of) })
-            : t('assets.loanHint')
+            ? t('assets.lastBalance', {
+                amount: money(owed ? unsigned(latest) : latest),
+                date: format.date(latest.as_of),
+              })
+            : signHint
         }
         testID="balance-amount"
         onSubmitEditing={save}

@@ -109,6 +109,32 @@ test('a balance moved to another day leaves no copy, and warns of the one it rep
   await findText("This replaces that day's balance of ₩50.");
 });
 
+test.each([
+  ['480,000,000', [], '-480000000'],
+  ['-480,000,000', [], '-480000000'],
+  ['0', [], '0'],
+  ['20,000', ['balance-held'], '20000'],
+])('a loan updated with %s and the taps %p has a balance of %s', async (typed, taps, balance) => {
+  const family = createFamily();
+  const { id } = addAccount(family, { name: 'Loan' }, { [inDays(-30)]: '-500000000' });
+  await openApp(`accounts/${id}`, family);
+  await press('account-update', ...taps);
+  await typeIn('balance-amount', typed);
+  await press('balance-save');
+  await eventually(() => expect(balancesOf(family)[inDays(0)]).toBe(balance));
+});
+
+test('a corrected debt stays a debt, though the account has since left it behind', async () => {
+  const family = createFamily();
+  const { id } = addAccount(family, {}, { [inDays(-30)]: '-5000', [inDays(-1)]: '700' });
+  await openApp(`accounts/${id}`, family);
+  await pressText('−₩5,000');
+  expect(await find('balance-amount')).toHaveDisplayValue('5,000');
+  await typeIn('balance-amount', '4000');
+  await press('balance-save');
+  await eventually(() => expect(balancesOf(family)).toEqual({ [inDays(-30)]: '-4000', [inDays(-1)]: '700' }));
+});
+
 test('archiving offers a closing balance of zero, keeps the history, and can be undone', async () => {
   const family = createFamily();
   const { id } = addAccount(family, {}, { [inDays(-40)]: '5000' });
