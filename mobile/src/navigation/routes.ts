@@ -1,4 +1,4 @@
-import type { AssetKind, EntryFilter, EntryType, Month, TripSegment } from '@family-ledger/core';
+import type { AssetKind, Day, EntryFilter, EntryType, Month, TripSegment } from '@family-ledger/core';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
 export type TabRoutes = {
@@ -25,7 +25,7 @@ export type RootRoutes = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Travel: NavigatorScreenParams<TravelRoutes> | undefined;
-  Entry: { id?: string; type?: EntryType; tripId?: string; segment?: TripSegment } | undefined;
+  Entry: { id?: string; type?: EntryType; day?: Day; tripId?: string; segment?: TripSegment } | undefined;
   Categories: undefined;
   Cards: undefined;
   Card: { id: string; cycle?: Month };

@@ -21,6 +21,7 @@ import { editedChoices, type Edits, withChoices } from './edits';
 /** What a new entry starts with. */
 export interface DraftStart {
   type?: EntryType;
+  day?: Day;
   tripId?: string | null;
   segment?: TripSegment | null;
   /** What goes with a type and a segment. Each follows them until the member chooses it. */
@@ -39,9 +40,10 @@ function useBlankEntry(start: DraftStart, today: Day) {
     currency: home,
     trip_id: start.tripId ?? null,
     trip_segment: start.segment ?? null,
+    ...(start.day && { occurred_on: start.day }),
   }));
   return useMemo(
-    () => newRow('transaction', { ...fields, created_at: fields.updated_at, home_currency: home, occurred_on: today }),
+    () => newRow('transaction', { occurred_on: today, ...fields, created_at: fields.updated_at, home_currency: home }),
     [fields, home, today],
   );
 }

@@ -1,4 +1,4 @@
-import { ENTRY_TYPES, likelySegment, TRIP_SEGMENTS } from '@family-ledger/core';
+import { ENTRY_TYPES, isDay, likelySegment, TRIP_SEGMENTS } from '@family-ledger/core';
 import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 
@@ -22,7 +22,8 @@ function NewEntry({ params = {} }: { params: RootRoutes['Entry'] }) {
     cardId: chosenType === 'expense' && lastCard && !lastCard.archived ? lastCard.id : null,
     ...(trip && segment === 'on_trip' && { currency: trip.local_currency }),
   });
-  return <EntryForm start={{ type, tripId: trip?.id, segment, usual }} />;
+  const day = isDay(params.day) ? params.day : undefined;
+  return <EntryForm start={{ type, day, tripId: trip?.id, segment, usual }} />;
 }
 
 function SavedEntry({ id }: { id: string }) {
