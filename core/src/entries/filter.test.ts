@@ -1,4 +1,4 @@
-import { matcherFor, NONE } from '..';
+import { dayWithin, matcherFor, NONE } from '..';
 import { CARD } from '../testing/arbitraries';
 import { entry, NOW } from '../testing/rows';
 
@@ -18,4 +18,15 @@ test('every field that is set must match, and a deleted entry never does', () =>
   const others = [{ occurred_on: '2027-02-28' }, { occurred_on: '2027-03-21' }, { card_id: CARD }, { deleted_at: NOW }];
   expect(matches(entry())).toBe(true);
   expect(others.map((fields) => entry(fields)).some(matches)).toBe(false);
+});
+
+test.each([
+  [{ month: '2027-02' }, '2027-02-28'],
+  [{ month: '2027-04' }, '2027-04-01'],
+  [{ month: '2027-02', to: '2027-02-20' }, '2027-02-20'],
+  [{ cycle: '2027-03', billing_day: 15 }, '2027-03-15'],
+  [{ month: '2027-03' }, undefined],
+  [{ type: 'expense' }, undefined],
+])('on 20 March, a new entry for %p is dated %p', (filter, day) => {
+  expect(dayWithin(filter, '2027-03-20')).toBe(day);
 });

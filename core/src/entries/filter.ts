@@ -1,5 +1,5 @@
 import { type Day, type DayRange, inRange, type Month, monthRange } from '../calendar/days';
-import { cycleMonthOf, cycleSearchRange } from '../cards/cycle';
+import { cycleClosingIn, cycleMonthOf, cycleSearchRange } from '../cards/cycle';
 import { isLive } from '../entities/ledger-row';
 import type { EntryType, Transaction } from '../entities/transaction';
 import { isPending } from './pricing';
@@ -32,6 +32,13 @@ export function filterRange({ cycle, month, from, to }: EntryFilter): DayRange |
   if (!outer && !from && !to) return null;
   const range = outer ?? { from: '1900-01-01', to: '2999-12-31' };
   return { from: from && from > range.from ? from : range.from, to: to && to < range.to ? to : range.to };
+}
+
+/** The day nearest to today on which a new entry falls in the filter's period. Undefined when today does. */
+export function dayWithin(filter: EntryFilter, today: Day): Day | undefined {
+  const range = filter.cycle ? cycleClosingIn(filter.cycle, filter.billing_day ?? 31) : filterRange(filter);
+  if (!range || inRange(today, range)) return undefined;
+  return today < range.from ? range.from : range.to;
 }
 
 /** Folds case, width, composed forms and katakana, so that text is found however it was typed. */

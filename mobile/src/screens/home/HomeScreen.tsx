@@ -1,4 +1,4 @@
-import { addMonths, type Month, monthOf, monthsBetween } from '@family-ledger/core';
+import { addMonths, dayWithin, type Month, monthOf, monthsBetween } from '@family-ledger/core';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -35,7 +35,8 @@ const Figures = memo(function Figures({ overview, onThisMonth }: { overview: Ove
 export function HomeScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const thisMonth = monthOf(useToday());
+  const today = useToday();
+  const thisMonth = monthOf(today);
   // Null follows the calendar, so the screen turns over by itself at a month's end.
   const [chosen, setChosen] = useState<Month | null>(null);
   const toThisMonth = useCallback(() => setChosen(null), []);
@@ -45,6 +46,7 @@ export function HomeScreen() {
     const month = addMonths(chosen ?? thisMonth, monthsBetween(shown, next));
     setChosen(month === thisMonth ? null : month);
   };
+  const add = () => navigation.navigate('Entry', { day: dayWithin({ month: shown }, today) });
 
   return (
     <Screen
@@ -56,9 +58,7 @@ export function HomeScreen() {
           <SyncMark className="-mt-2 shrink-0 self-start px-4" />
         </>
       }
-      floating={
-        <FloatingButton label={t('common.add')} testID="home-add" onPress={() => navigation.navigate('Entry')} />
-      }
+      floating={<FloatingButton label={t('common.add')} testID="home-add" onPress={add} />}
     >
       {overview && <Figures overview={overview} onThisMonth={toThisMonth} />}
     </Screen>

@@ -1,4 +1,4 @@
-import { abs, type Comparison, monthOf } from '@family-ledger/core';
+import { abs, type Comparison, dayWithin, monthOf } from '@family-ledger/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,12 +15,13 @@ const ONE_LINE = '-mb-1.5 -mt-2.5 min-h-11 justify-center self-center py-3';
 
 const Gap = () => <View className="h-7" />;
 
-function FirstEntryPrompt() {
+function FirstEntryPrompt({ overview: { month, today } }: { overview: Overview }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const add = () => navigation.navigate('Entry', { day: dayWithin({ month }, today) });
   if (useHasEntries() !== false) return <Gap />;
   return (
-    <Touchable testID="home-first-entry" onPress={() => navigation.navigate('Entry')} className={ONE_LINE}>
+    <Touchable testID="home-first-entry" onPress={add} className={ONE_LINE}>
       <Text bold size="support" tone="accentText" className="text-center">
         {t('home.firstEntry')}
       </Text>
@@ -57,5 +58,5 @@ function Difference({ comparison, overview }: { comparison: Comparison; overview
 export function MonthRemark({ overview }: { overview: Overview }) {
   const { comparison, entries } = overview;
   if (comparison) return <Difference comparison={comparison} overview={overview} />;
-  return entries.length === 0 ? <FirstEntryPrompt /> : <Gap />;
+  return entries.length === 0 ? <FirstEntryPrompt overview={overview} /> : <Gap />;
 }

@@ -2,11 +2,12 @@ import { addMonths, budgetRow, firstDay, monthOf, purchaseRows } from '@family-l
 import { screen, within } from '@testing-library/react-native';
 
 import { createFamily } from '../../../test/family';
-import { eventually, find, findText, press, pressText, shows } from '../../../test/gestures';
+import { eventually, find, findText, keyIn, press, pressText, shows } from '../../../test/gestures';
 import { openApp } from '../../../test/open-app';
 import { CLOSED, createTravellers, inDays } from '../../../test/travellers';
 
 const thisMonth = monthOf(inDays(0));
+const lastMonth = addMonths(thisMonth, -1);
 
 function setBudget(family, key, amount) {
   const row = budgetRow(family.category(key), thisMonth, amount, 'KRW');
@@ -84,6 +85,18 @@ test('next month lists its installment share and its rule, and counts only the s
   await shows('home-upcoming', /Sofa.*2\/3/);
   await pressText('Rent');
   await eventually(() => expect(screen.getByDisplayValue('Rent')).toBeOnTheScreen());
+});
+
+test('an entry added while last month is shown counts in last month', async () => {
+  const family = createFamily();
+  family.putEntry({ amount: '12000', occurred_on: firstDay(lastMonth) });
+  await openApp('', family);
+  await press('month-previous');
+  await shows('home-expense', '₩12,000');
+  await press('home-add');
+  await keyIn('4500');
+  await press('entry-save');
+  await shows('home-expense', '₩16,500');
 });
 
 describe('the Travel Mode control', () => {

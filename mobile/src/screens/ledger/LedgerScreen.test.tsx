@@ -51,6 +51,16 @@ test('an entry added offline shows at once, marked as waiting', async () => {
   await shows('ledger-row', /Couldn't save, will retry.*₩4,500/);
 });
 
+test('an entry added from a past month lands on its last day, in view', async () => {
+  const family = createFamily();
+  await openApp('ledger?month=2025-03', family);
+  await press('ledger-add');
+  await keyIn('4500');
+  await press('entry-save');
+  await shows('ledger-row', /₩4,500/);
+  await eventually(() => expect(family.ledger.rows('transaction')).toMatchObject([{ occurred_on: '2025-03-31' }]));
+});
+
 test('a swipe to the right brings the month before', async () => {
   const family = createFamily();
   family.putEntry(MARCH);

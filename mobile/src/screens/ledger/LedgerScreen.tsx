@@ -1,4 +1,4 @@
-import { addMonths, type Transaction } from '@family-ledger/core';
+import { addMonths, dayWithin, type Transaction } from '@family-ledger/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Button, FloatingButton, Screen, Text } from '../../components';
 import { EntryList, EntryRow, RateUpdateOffer } from '../../components/entry';
 import { SyncMark } from '../../components/sync';
+import { useToday } from '../../hooks';
 import { useFormat } from '../../i18n';
 import { FilterBar } from './FilterBar';
 import { inMonth } from './ledger-filter';
@@ -48,10 +49,11 @@ function AboveList({ view, children }: { view: LedgerView; children: ReactNode }
 export function LedgerScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const today = useToday();
   const view = useLedgerView();
   const { filter, setFilter, shown } = view;
   const { listed, fold } = useUpcomingFold(view);
-  const add = () => navigation.navigate('Entry');
+  const add = () => navigation.navigate('Entry', { day: dayWithin(filter, today) });
   const turnMonth = (step: number) => {
     if (filter.month && filter.text === undefined) setFilter(inMonth(filter, addMonths(filter.month, step)));
   };
