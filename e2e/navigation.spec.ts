@@ -21,6 +21,23 @@ test('a screen behind another is out of the page, and comes back scrolled as it 
   await expect(page.getByTestId('ledger-row')).toHaveCount(0);
 });
 
+test('a tab shows everything again after a figure has narrowed it', async ({ demo, openPhone }) => {
+  const { page } = await openPhone((await demo.sampleCouple()).owner);
+  await page.getByTestId('month-previous').click();
+  const figures = { ledger: 'home-income', budgets: 'home-budget-left', assets: 'home-kind-cash' };
+  for (const [tab, figure] of Object.entries(figures)) {
+    for (const leave of [() => page.getByTestId('tab-home').click(), () => page.goBack()]) {
+      await page.getByTestId(figure).click();
+      await expect(page).toHaveURL(new RegExp(`/${tab}\\?.*month=`));
+      await leave();
+      await expect(page.getByTestId('home-expense')).toBeAttached();
+      await page.getByTestId(`tab-${tab}`).click();
+      await expect(page).toHaveURL(new RegExp(`/${tab}$`));
+      await page.getByTestId('tab-home').click();
+    }
+  }
+});
+
 test('a link opens its screen above Home, and one that names nothing says so', async ({ backend, openPhone }) => {
   const { page } = await openPhone(await backend.owner(), { path: '/cards/nothing?cycle=soon' });
   await expect(page.getByText('That no longer exists.')).toBeVisible();

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Icon, Text, Touchable } from '../components';
 import type { TabRoutes } from './routes';
+import { useOwnParams } from './use-own-params';
 
 const ICONS = {
   Home: 'home',
@@ -22,9 +23,12 @@ interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
 const Tab = memo(function Tab({ route, active, navigation }: TabProps) {
   const { t } = useTranslation();
   const name = route.name as keyof TabRoutes;
+  const own = useOwnParams(route.params, active);
   const onPress = () => {
     const { defaultPrevented } = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    if (!active && !defaultPrevented) navigation.navigate(route.name, route.params);
+    if (defaultPrevented) return;
+    if (!active) navigation.navigate(route.name, own.current);
+    else if (route.params) navigation.navigate(route.name);
   };
   const tone = active ? 'accentText' : 'muted';
   return (

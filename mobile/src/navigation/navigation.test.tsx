@@ -2,7 +2,7 @@ import { getPathFromState, getStateFromPath } from '@react-navigation/native';
 import { screen } from '@testing-library/react-native';
 
 import { createFamily } from '../../test/family';
-import { eventually, find, findText, press, typeIn } from '../../test/gestures';
+import { eventually, find, findText, press, pressText, shows, typeIn } from '../../test/gestures';
 import { openApp } from '../../test/open-app';
 import { linking } from './linking';
 
@@ -21,6 +21,34 @@ test('the app starts on Home, and each tab opens its screen', async () => {
     expect(screen.getByTestId(`tab-${tab}`)).toBeSelected();
   }
   expect(screen.queryByTestId('home-expense')).toBeNull();
+});
+
+describe("the Ledger's tab", () => {
+  async function openHome() {
+    const family = createFamily();
+    family.putEntry({ amount: '12000' });
+    family.putEntry({ amount: '50000', type: 'income', member_id: family.partner.id });
+    await openApp('', family);
+  }
+
+  test('drops the filter that came with a figure', async () => {
+    await openHome();
+    await press('home-income');
+    await find('remove-type');
+    await press('month-previous', 'tab-home', 'tab-ledger');
+    await shows('ledger-net', '+₩38,000');
+  });
+
+  test('keeps a filter that was chosen there, until it is pressed a second time', async () => {
+    await openHome();
+    await press('home-income', 'tab-home', 'tab-ledger', 'filter-member_id');
+    await pressText('Jun');
+    await shows('ledger-net', '+₩50,000');
+    await press('tab-home', 'tab-ledger', 'tab-home', 'tab-ledger');
+    await find('remove-member_id');
+    await press('tab-ledger');
+    await shows('ledger-net', '+₩38,000');
+  });
 });
 
 test('leaving an edited form asks first, and a linked screen has Home beneath it', async () => {
