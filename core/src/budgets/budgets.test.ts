@@ -25,6 +25,7 @@ test('the total covers budgeted categories only, and allows a sum for each day l
   expect(summary(entries)).toMatchObject({
     allowance: { remaining: 60000n, daysLeft: 12, perDay: 5000n, progress: { state: 'near' } },
     elsewhere: { amount: 24000n },
+    uncategorized: { amount: 12000n },
   });
 });
 

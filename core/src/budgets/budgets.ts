@@ -45,6 +45,8 @@ export interface BudgetSummary {
   budgeted: Total;
   /** Spending in categories with no budget, or with no category. */
   elsewhere: Total;
+  /** The part of `elsewhere` that is in none of the lines. */
+  uncategorized: Total;
 }
 
 interface Sources {
@@ -71,13 +73,15 @@ export function budgetSummary(
       return { category, spent, allowance: limit === undefined ? null : allowanceOf(limit, spent.amount, daysLeft) };
     });
 
-  const withBudget = new Set<string | null>(lines.filter((line) => line.allowance).map((line) => line.category.id));
-  const [budgeted, elsewhere] = [emptyTotal(), emptyTotal()];
+  const [budgeted, elsewhere, uncategorized] = [emptyTotal(), emptyTotal(), emptyTotal()];
   for (const [categoryId, spent] of byCategory) {
-    const total = withBudget.has(categoryId) ? budgeted : elsewhere;
-    total.amount += spent.amount;
-    total.pending += spent.pending;
+    const line = lines.find(({ category }) => category.id === categoryId);
+    for (const total of line ? [line.allowance ? budgeted : elsewhere] : [elsewhere, uncategorized]) {
+      total.amount += spent.amount;
+      total.pending += spent.pending;
+    }
   }
   const limit = sumOf(lines, (line) => line.allowance?.limit ?? 0n);
-  return { lines, budgeted, elsewhere, allowance: limit > 0n ? allowanceOf(limit, budgeted.amount, daysLeft) : null };
+  const allowance = limit > 0n ? allowanceOf(limit, budgeted.amount, daysLeft) : null;
+  return { lines, allowance, budgeted, elsewhere, uncategorized };
 }

@@ -1,4 +1,4 @@
-import type { BudgetLine } from '@family-ledger/core';
+import type { BudgetLine, Category } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,13 +7,12 @@ import { NeedsRateMark } from '../../components/sync';
 import { useHomeCurrency } from '../../hooks';
 import { useFormat } from '../../i18n';
 
-export function BudgetRow({
-  line: { category, spent, allowance },
-  onPress,
-}: {
-  line: BudgetLine;
+interface BudgetRowProps extends Omit<BudgetLine, 'category'> {
+  category?: Category;
   onPress: () => void;
-}) {
+}
+
+export function BudgetRow({ category, spent, allowance, onPress }: BudgetRowProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const home = useHomeCurrency();
@@ -41,7 +40,7 @@ export function BudgetRow({
                   spent: format.money(spent.amount, home),
                   budget: format.money(allowance.limit, home),
                 })
-              : t(category.archived ? 'common.archived' : 'budgets.noBudget')}
+              : t(category?.archived ? 'common.archived' : 'budgets.noBudget')}
           </Text>
           {allowance && (
             <Text size="caption" tone={tone}>

@@ -1,6 +1,14 @@
-import { budgetSummary, monthOf, monthSummary, type BudgetLine, type Month } from '@family-ledger/core';
+import {
+  budgetSummary,
+  monthOf,
+  monthSummary,
+  NONE,
+  type BudgetLine,
+  type Month,
+  type Total,
+} from '@family-ledger/core';
 import { useNavigation, type RouteProp } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Header, inDisplayOrder, MonthSwitcher, Pill, RowGroup, Screen, SectionTitle } from '../../components';
@@ -35,15 +43,21 @@ export function BudgetsScreen({ route }: { route: RouteProp<TabRoutes, 'Budgets'
   const [editedId, setEditedId] = useState<string>();
   const edited = summary?.lines.find(({ category }) => category.id === editedId);
 
-  const section = (title: string, lines: BudgetLine[]) =>
-    lines.length > 0 && (
+  const rowsOf = (lines: BudgetLine[]) =>
+    lines.map((line) => <BudgetRow key={line.category.id} {...line} onPress={() => setEditedId(line.category.id)} />);
+  // It can have no budget, so it opens its entries.
+  function uncategorizedRow(spent: Total) {
+    const params = { month, type: 'expense', category_id: NONE } as const;
+    const open = () => navigation.navigate('Tabs', { screen: 'Ledger', params });
+    return spent.amount > 0n || spent.pending > 0
+      ? [<BudgetRow key={NONE} spent={spent} allowance={null} onPress={open} />]
+      : [];
+  }
+  const section = (title: string, rows: ReactElement[]) =>
+    rows.length > 0 && (
       <>
         <SectionTitle title={title} />
-        <RowGroup>
-          {lines.map((line) => (
-            <BudgetRow key={line.category.id} line={line} onPress={() => setEditedId(line.category.id)} />
-          ))}
-        </RowGroup>
+        <RowGroup>{rows}</RowGroup>
       </>
     );
 
@@ -64,14 +78,11 @@ export function BudgetsScreen({ route }: { route: RouteProp<TabRoutes, 'Budgets'
       {summary && (
         <>
           <BudgetTotal summary={summary} />
-          {section(
-            t('budgets.withBudget'),
-            summary.lines.filter((line) => line.allowance),
-          )}
-          {section(
-            t(summary.allowance ? 'budgets.withoutBudget' : 'budgets.categories.title'),
-            summary.lines.filter((line) => !line.allowance),
-          )}
+          {section(t('budgets.withBudget'), rowsOf(summary.lines.filter((line) => line.allowance)))}
+          {section(t(summary.allowance ? 'budgets.withoutBudget' : 'budgets.categories.title'), [
+            ...rowsOf(summary.lines.filter((line) => !line.allowance)),
+            ...uncategorizedRow(summary.uncategorized),
+          ])}
         </>
       )}
       {edited && <BudgetSheet line={edited} month={month} onClose={() => setEditedId(undefined)} />}

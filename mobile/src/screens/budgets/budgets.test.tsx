@@ -25,8 +25,21 @@ test('the total counts budgeted categories only, with other spending and missing
   await openApp('budgets', family);
   await shows('budgets-left', '−₩20,000');
   await shows('budgets-elsewhere', '₩5,000');
-  await shows('needs-rate', /\+1 needs a rate/);
-  expect(screen.getAllByText('No budget')).toHaveLength(12);
+  expect(screen.getAllByText('+1 needs a rate')).toHaveLength(2);
+  expect(screen.getAllByTestId('budget-row').at(-1)).toHaveTextContent(/No category.*\+1 needs a rate/);
+  expect(screen.getAllByText('No budget')).toHaveLength(13);
+});
+
+test('the rows with no budget add up to what was spent outside budgets, and "No category" opens its entries', async () => {
+  const family = familyWithFoodBudget();
+  family.putEntry({ amount: '5000', category_id: family.category('cafe').id });
+  family.putEntry({ amount: '7000' });
+  await openApp('budgets', family);
+  await shows('budgets-elsewhere', '₩12,000');
+  const figures = screen.getAllByTestId('budget-spent').map((figure) => figure.props.children);
+  expect(figures.filter((figure) => figure !== '₩0')).toEqual(['₩5,000', '₩7,000']);
+  await pressText('No category');
+  await shows('ledger-expense', '₩7,000');
 });
 
 test('a changed budget carries into later months, and leaves earlier ones alone', async () => {
