@@ -28,6 +28,10 @@ const closingMonth = (day: Day, billingDay: number) =>
 export const cycleOn = (day: Day, billingDay: number): Cycle =>
   cycleClosingIn(closingMonth(day, billingDay), billingDay);
 
+/** The cycle that stands for a month: the running one in this month, and in another the one that closes in it. */
+export const cycleForMonth = (month: Month, today: Day, billingDay: number): Cycle =>
+  month === monthOf(today) ? cycleOn(today, billingDay) : cycleClosingIn(month, billingDay);
+
 /** Shares follow their purchase one cycle at a time, because clamping can put two of their dates in one cycle. */
 export const cycleMonthOf = (entry: Transaction, billingDay: number): Month =>
   entry.purchased_on && entry.share_number

@@ -27,7 +27,7 @@ export type RootRoutes = {
   Travel: NavigatorScreenParams<TravelRoutes> | undefined;
   Entry: { id?: string; type?: EntryType; day?: Day; tripId?: string; segment?: TripSegment } | undefined;
   Categories: undefined;
-  Cards: undefined;
+  Cards: { month?: Month } | undefined;
   Card: { id: string; cycle?: Month };
   CardForm: { id?: string } | undefined;
   Rules: undefined;

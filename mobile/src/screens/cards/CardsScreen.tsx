@@ -1,5 +1,13 @@
-import { addMonths, cardSpend, cycleOn, cycleSearchRange, monthOf, type CardSpend } from '@family-ledger/core';
-import { useNavigation } from '@react-navigation/native';
+import {
+  addMonths,
+  cardSpend,
+  cycleForMonth,
+  cycleSearchRange,
+  inRange,
+  monthOf,
+  type CardSpend,
+} from '@family-ledger/core';
+import { type RouteProp, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -16,6 +24,8 @@ import {
 } from '../../components';
 import { useCards, useEntriesBetween, useHomeCurrency, useMembersById, useToday } from '../../hooks';
 import { useFormat } from '../../i18n';
+import { monthParam } from '../../navigation/params';
+import type { RootRoutes } from '../../navigation/routes';
 import { useCycleDates } from './cycle-dates';
 import { CycleFigures } from './CycleFigures';
 
@@ -24,8 +34,10 @@ function CardTile({ spend }: { spend: CardSpend }) {
   const navigation = useNavigation();
   const { card, cycle } = spend;
   const keeper = useMembersById().get(card.owner_id);
+  const running = inRange(useToday(), cycle);
+  const open = () => navigation.navigate('Card', { id: card.id, ...(!running && { cycle: cycle.month }) });
   return (
-    <Card testID="card-tile" className="gap-3" onPress={() => navigation.navigate('Card', { id: card.id })}>
+    <Card testID="card-tile" className="gap-3" onPress={open}>
       <View className="flex-row items-center gap-3">
         <IconTile name={card.archived ? 'archive-outline' : 'card'} size={40} />
         <View className="flex-1">
@@ -41,15 +53,15 @@ function CardTile({ spend }: { spend: CardSpend }) {
   );
 }
 
-export function CardsScreen() {
+export function CardsScreen({ route }: { route: RouteProp<RootRoutes, 'Cards'> }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const today = useToday();
   const home = useHomeCurrency();
   const cards = [...useCards()].sort((a, b) => format.compareNames(a.name, b.name));
+  const month = monthParam(route.params?.month) ?? monthOf(today);
   // A running cycle closes in this month or the next.
-  const month = monthOf(today);
   const entries = useEntriesBetween(cycleSearchRange(month).from, cycleSearchRange(addMonths(month, 1)).to);
 
   const tiles = (archived: boolean) =>
@@ -57,7 +69,7 @@ export function CardsScreen() {
     cards
       .filter((card) => card.archived === archived)
       .map((card) => (
-        <CardTile key={card.id} spend={cardSpend(card, cycleOn(today, card.billing_day), entries, home)} />
+        <CardTile key={card.id} spend={cardSpend(card, cycleForMonth(month, today, card.billing_day), entries, home)} />
       ));
   const add = { label: t('cards.add'), testID: 'card-add', onPress: () => navigation.navigate('CardForm') };
 
@@ -67,6 +79,9 @@ export function CardsScreen() {
       floating={cards.length > 0 && <FloatingButton {...add} />}
     >
       {cards.length === 0 && <EmptyState icon="card-outline" message={t('cards.empty')} action={add} />}
+      {cards.length > 0 && month !== monthOf(today) && (
+        <SectionTitle title={t('cards.closingIn', { month: format.month(month) })} />
+      )}
       {tiles(false)}
       {entries && cards.some((card) => card.archived) && <SectionTitle title={t('common.archived')} />}
       {tiles(true)}

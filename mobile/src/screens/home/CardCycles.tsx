@@ -1,3 +1,4 @@
+import { monthOf } from '@family-ledger/core';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -8,12 +9,13 @@ import { Section } from './Section';
 import { HowToStart } from './StatCard';
 import type { Overview } from './use-overview';
 
-export function CardCycles({ overview: { cycles, home } }: { overview: Overview }) {
+export function CardCycles({ overview: { month, today, cycles, home } }: { overview: Overview }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
+  const openCards = () => navigation.navigate('Cards', month === monthOf(today) ? undefined : { month });
   return (
-    <Section title={t('home.cycle.title')} testID="home-cards" onPress={() => navigation.navigate('Cards')}>
+    <Section title={t('home.cycle.title')} testID="home-cards" onPress={openCards}>
       {[...cycles]
         .sort((a, b) => format.compareNames(a.card.name, b.card.name))
         .map((spend) => (

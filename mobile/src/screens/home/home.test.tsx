@@ -99,6 +99,20 @@ test('an entry added while last month is shown counts in last month', async () =
   await shows('home-expense', '₩16,500');
 });
 
+test("last month's Cards heading opens the cycles that closed in it", async () => {
+  const family = createFamily();
+  const card_id = family.put('card', { name: 'Blue', billing_day: 15 }).id;
+  family.putEntry({ amount: '70000', card_id, occurred_on: firstDay(lastMonth) });
+  family.putEntry({ amount: '3000', card_id });
+  await openApp('', family);
+  await press('month-previous');
+  await shows('cycle-spent', '₩70,000');
+  await pressText('Cards');
+  await shows('card-tile', /₩70,000/);
+  await press('card-tile');
+  await shows('entry-row', /₩70,000/);
+});
+
 describe('the Travel Mode control', () => {
   const later = { name: 'Paris', local_currency: 'EUR', start_on: inDays(30), end_on: inDays(35) };
 

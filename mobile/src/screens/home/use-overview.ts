@@ -7,8 +7,7 @@ import {
   type Comparison,
   comparisonWithMonthBefore,
   type Currency,
-  cycleClosingIn,
-  cycleOn,
+  cycleForMonth,
   type Day,
   firstDay,
   lastDay,
@@ -60,16 +59,13 @@ export function useOverview(month: Month): Overview | undefined {
     const summary = monthSummary(own, month, home);
     const cycles = cards
       .filter((card) => !card.archived)
-      .map((card) => {
-        const cycle = running ? cycleOn(today, card.billing_day) : cycleClosingIn(month, card.billing_day);
-        return cardSpend(card, cycle, entries, home);
-      });
+      .map((card) => cardSpend(card, cycleForMonth(month, today, card.billing_day), entries, home));
     return {
       ...{ month, today, home, entries, summary, cycles },
       comparison: comparisonWithMonthBefore(entries, month, today, home),
       budget: budgetSummary(month, today, { categories, budgets, byCategory: summary.byCategory, home }),
     };
-  }, [own, entries, month, running, today, home, categories, budgets, cards]);
+  }, [own, entries, month, today, home, categories, budgets, cards]);
 
   const [last, setLast] = useState(fresh);
   if (fresh && fresh !== last) setLast(fresh);

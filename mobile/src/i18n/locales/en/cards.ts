@@ -15,6 +15,7 @@ export const cards = {
   nextCycle: 'Next cycle',
   dates: '{{from}} – {{to}}',
   thisCycle: 'This cycle',
+  closingIn: 'Cycles closing in {{month}}',
   closes: 'Closes {{date}}',
   closed: 'Closed {{date}}',
   noEntries: 'Nothing on this card in this cycle. Choose it when you add an entry.',

@@ -17,6 +17,7 @@ export const cards: Translation<'cards'> = {
   nextCycle: '次の利用期間',
   dates: '{{from}}〜{{to}}',
   thisCycle: '今回の利用期間',
+  closingIn: '{{month}}締め分',
   closes: '{{date}}締め予定',
   closed: '{{date}}締め',
   noEntries: 'この期間の利用はありません。記録を追加するときに、このカードを選んでください。',

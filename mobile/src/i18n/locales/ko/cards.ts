@@ -17,6 +17,7 @@ export const cards: Translation<'cards'> = {
   nextCycle: '다음 이용 기간',
   dates: '{{from}}~{{to}}',
   thisCycle: '이번 이용 기간',
+  closingIn: '{{month}} 마감분',
   closes: '{{date}} 마감 예정',
   closed: '{{date}} 마감',
   noEntries: '이 기간에는 사용 내역이 없어요. 내역을 추가할 때 이 카드를 골라 보세요.',
