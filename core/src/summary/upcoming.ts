@@ -1,8 +1,9 @@
-import { type Day, type Month, monthOf } from '../calendar/days';
+import { addDays, type Day, type Month, monthOf } from '../calendar/days';
 import { ascending } from '../collections';
 import { isLive } from '../entities/ledger-row';
 import type { RecurringRule } from '../entities/recurring-rule';
 import type { Transaction } from '../entities/transaction';
+import type { EntryFilter } from '../entries/filter';
 import type { Currency } from '../money/currencies';
 import type { RateBook } from '../money/rates';
 import { dueDay, isUngenerated, recurringEntry } from '../recurring/months';
@@ -19,6 +20,10 @@ interface Sources {
   home: Currency;
   rates: RateBook;
 }
+
+/** Selects the month's entries that are dated after today. */
+export const upcomingFilter = (month: Month, today: Day): EntryFilter =>
+  month > monthOf(today) ? { month } : { month, from: addDays(today, 1) };
 
 /** What is still to come in the month, soonest first: entries dated after today, and rules whose day has not come. */
 export function upcomingIn(month: Month, today: Day, { entries, rules, home, rates }: Sources): Upcoming[] {

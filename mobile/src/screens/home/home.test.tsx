@@ -113,6 +113,35 @@ test("last month's Cards heading opens the cycles that closed in it", async () =
   await shows('entry-row', /₩70,000/);
 });
 
+describe('the heading "Still to come"', () => {
+  const nextMonth = firstDay(addMonths(thisMonth, 1));
+  async function pressWith({ entry, rule }) {
+    const family = createFamily();
+    if (entry) family.putEntry({ amount: '33000', occurred_on: nextMonth });
+    if (rule) family.put('recurring_rule', { name: 'Rent', amount: '700000', day_of_month: 1, start_month: nextMonth });
+    await openApp('', family);
+    await press('month-next');
+    await pressText('Still to come');
+  }
+
+  test('opens the Ledger for entries', async () => {
+    await pressWith({ entry: true });
+    await shows('ledger-expense', '₩33,000');
+  });
+
+  test('opens Recurring for rules', async () => {
+    await pressWith({ rule: true });
+    await shows('rule-row', /Rent/);
+  });
+
+  test('offers both when it lists both', async () => {
+    await pressWith({ entry: true, rule: true });
+    await shows('to-come-rules', /1 recurring rule/);
+    await press('to-come-entries');
+    await shows('ledger-expense', '₩33,000');
+  });
+});
+
 describe('the Travel Mode control', () => {
   const later = { name: 'Paris', local_currency: 'EUR', start_on: inDays(30), end_on: inDays(35) };
 

@@ -53,6 +53,11 @@ export const home = {
     title: 'Still to come',
     more_one: '{{count}} more',
     more_other: '{{count}} more',
+    entries_one: '{{count}} upcoming entry',
+    entries_other: '{{count}} upcoming entries',
+    rules_one: '{{count}} recurring rule',
+    rules_other: '{{count}} recurring rules',
+    counted: { entries: "Already in the month's totals", rules: 'Counted once the day comes' },
   },
   latest: 'Latest entries',
 } as const;

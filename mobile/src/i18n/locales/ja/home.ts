@@ -51,6 +51,9 @@ export const home: Translation<'home'> = {
   toCome: {
     title: '今後の予定',
     more_other: 'ほか{{count}}件',
+    entries_other: '予定の記録{{count}}件',
+    rules_other: '固定費・定期収入{{count}}件',
+    counted: { entries: '月の合計に含まれています', rules: '当日に合計へ加わります' },
   },
   latest: '最近の記録',
 };

@@ -51,6 +51,9 @@ export const home: Translation<'home'> = {
   toCome: {
     title: '예정된 내역',
     more_other: '{{count}}건 더보기',
+    entries_other: '미리 기록한 내역 {{count}}건',
+    rules_other: '고정 항목 {{count}}건',
+    counted: { entries: '월 합계에 이미 들어 있어요', rules: '날짜가 되면 합계에 들어가요' },
   },
   latest: '최근 내역',
 };
