@@ -21,6 +21,31 @@ test('midnight moves the trip, the allowance and the card cycle on', async ({ ba
   await expect(page.getByTestId('home-cards')).toContainText('closes Dec 20');
 });
 
+test('the total says what of it is upcoming, which the comparison leaves out until its day', async ({
+  backend,
+  openPhone,
+}) => {
+  const owner = await backend.owner();
+  const spent = { '2026-10-05': '30000', '2026-11-20': '12000', '2026-11-21': '50000' };
+  for (const [occurred_on, amount] of Object.entries(spent)) await owner.spend({ amount, occurred_on });
+  await owner.spend({ amount: '900000', occurred_on: '2026-11-25', type: 'income' });
+  const { page } = await openPhone(owner, { now: '2026-11-20T23:55:00+09:00' });
+  const [included, comparison] = [page.getByTestId('home-includes-upcoming'), page.getByTestId('home-comparison')];
+  await expect(page.getByTestId('home-expense')).toHaveText('₩62,000');
+  await expect(included).toHaveText('(includes ₩50,000 upcoming)');
+  await expect(comparison).toHaveText('₩18,000 less than by Oct 20');
+  await comparison.click();
+  await expect(page.getByTestId(/^compared-/)).toHaveText(['₩12,000', '₩30,000', '₩50,000']);
+  await page.getByTestId('compared-upcoming').click();
+  await expect(page.getByTestId('ledger-expense')).toHaveText('₩50,000');
+  await page.getByTestId('tab-home').click();
+
+  await page.clock.fastForward('06:00');
+
+  await expect(comparison).toHaveText('₩32,000 more than by Oct 21');
+  await expect(included).toBeHidden();
+});
+
 test("a month's end turns Home over, unless another month was being read", async ({ backend, openPhone }) => {
   const owner = await backend.owner();
   await owner.spend({ amount: '30000', occurred_on: '2026-10-05' });

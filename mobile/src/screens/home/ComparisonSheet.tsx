@@ -1,6 +1,14 @@
-import { type Comparison, filterRange, flowOf, matcherFor } from '@family-ledger/core';
+import {
+  type Comparison,
+  type EntryFilter,
+  filterRange,
+  flowOf,
+  matcherFor,
+  upcomingFilter,
+} from '@family-ledger/core';
+import { useTranslation } from 'react-i18next';
 
-import { Sheet } from '../../components';
+import { Money, RowGroup, SettingsRow, Sheet } from '../../components';
 import { Breakdown } from '../../components/charts';
 import { useFormat } from '../../i18n';
 import { useLinks } from './use-links';
@@ -13,10 +21,16 @@ interface ComparisonSheetProps {
   onClose: () => void;
 }
 
-/** The two sums behind the difference, each of which opens its entries. */
-export function ComparisonSheet({ title, comparison, overview: { entries, home }, onClose }: ComparisonSheetProps) {
+/** The two sums behind the difference, and what the month's total holds beyond them. Each opens its entries. */
+export function ComparisonSheet({ title, comparison, overview, onClose }: ComparisonSheetProps) {
+  const { t } = useTranslation();
   const format = useFormat();
   const open = useLinks();
+  const { month, today, entries, upcoming, home } = overview;
+  const opening = (filter: EntryFilter) => () => {
+    onClose();
+    open.ledger(filter);
+  };
   const rows = (['current', 'previous'] as const).map((side) => {
     const filter = comparison[side];
     const range = filterRange(filter);
@@ -25,16 +39,23 @@ export function ComparisonSheet({ title, comparison, overview: { entries, home }
       label: range ? format.dateRange(range.from, range.to) : '',
       total: flowOf(entries.filter(matcherFor(filter)), home).expense,
       testID: `compared-${side}`,
-      onPress() {
-        onClose();
-        open.ledger(filter);
-      },
+      onPress: opening(filter),
     };
   });
   const larger = rows[comparison.difference < 0n ? 1 : 0];
   return (
     <Sheet title={title} onClose={onClose}>
       <Breakdown rows={rows} currency={home} whole={larger?.total.amount} />
+      {upcoming.amount > 0n && (
+        <RowGroup>
+          <SettingsRow
+            label={t('common.upcoming')}
+            detail={t('home.compared.upcoming')}
+            value={<Money amount={upcoming.amount} currency={home} share={0.34} testID="compared-upcoming" />}
+            onPress={opening({ ...upcomingFilter(month, today), type: 'expense' })}
+          />
+        </RowGroup>
+      )}
     </Sheet>
   );
 }

@@ -18,22 +18,30 @@ export function MonthCard({ overview, onThisMonth }: { overview: Overview; onThi
   const format = useFormat();
   const colors = useColors();
   const open = useLinks();
-  const { month, today, home, summary } = overview;
+  const { month, today, home, summary, upcoming } = overview;
   const { expense, everyday, travel, income, net } = summary;
   const spoken = useSpokenTotal(home);
   const running = month === monthOf(today);
   const title = running ? t('home.spentThisMonth') : t('home.spentIn', { month: format.monthName(month) });
+  const included = upcoming.amount > 0n && t('home.includesUpcoming', { amount: format.money(upcoming.amount, home) });
   const spent = { month, type: 'expense' } as const;
   return (
     <Card hero className="px-5 pb-1 pt-4">
       <Touchable
-        aria-label={`${title}, ${spoken(expense)}`}
+        aria-label={[title, spoken(expense), included].filter(Boolean).join(', ')}
         onPress={() => open.ledger(spent)}
         className="items-center"
       >
-        <Text size="support" tone="muted" className="px-6 text-center">
-          {title}
-        </Text>
+        <View className={`max-w-full flex-row flex-wrap justify-center gap-x-1 ${running ? 'px-0' : 'px-6'}`}>
+          <Text size="support" tone="muted" className="max-w-full text-center">
+            {title}
+          </Text>
+          {included && (
+            <Text size="support" tone="muted" testID="home-includes-upcoming" className="max-w-full text-center">
+              {included}
+            </Text>
+          )}
+        </View>
         <Money size="hero" share={0.97} amount={expense.amount} currency={home} testID="home-expense" />
       </Touchable>
       {!running && (

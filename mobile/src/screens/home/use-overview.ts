@@ -10,12 +10,16 @@ import {
   cycleForMonth,
   type Day,
   firstDay,
+  flowOf,
   lastDay,
+  matcherFor,
   type Month,
   monthOf,
   type MonthSummary,
   monthSummary,
+  type Total,
   type Transaction,
+  upcomingFilter,
 } from '@family-ledger/core';
 import { useMemo, useState } from 'react';
 
@@ -36,6 +40,8 @@ export interface Overview {
   /** The month's entries and those of its neighbours. */
   entries: Transaction[];
   summary: MonthSummary;
+  /** The part of the month's expense that is dated after today. */
+  upcoming: Total;
   comparison: Comparison | null;
   budget: BudgetSummary;
   /** The running cycles for this month, and for another month the cycles that close in it. */
@@ -62,6 +68,7 @@ export function useOverview(month: Month): Overview | undefined {
       .map((card) => cardSpend(card, cycleForMonth(month, today, card.billing_day), entries, home));
     return {
       ...{ month, today, home, entries, summary, cycles },
+      upcoming: flowOf(own.filter(matcherFor(upcomingFilter(month, today))), home).expense,
       comparison: comparisonWithMonthBefore(entries, month, today, home),
       budget: budgetSummary(month, today, { categories, budgets, byCategory: summary.byCategory, home }),
     };

@@ -2,12 +2,14 @@ export const home = {
   members: 'Members: {{names}}',
   spentThisMonth: 'Spent this month',
   spentIn: 'Spent in {{month}}',
+  includesUpcoming: '(includes {{amount}} upcoming)',
   toThisMonth: 'Back to this month',
   firstEntry: 'Add your first entry.',
   everyday: 'Everyday',
   travel: 'Travel',
   net: 'Net',
   compared: {
+    upcoming: 'In the total, but not compared',
     byDay: {
       less: '{{amount}} less than by {{when}}',
       more: '{{amount}} more than by {{when}}',

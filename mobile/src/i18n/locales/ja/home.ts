@@ -4,12 +4,14 @@ export const home: Translation<'home'> = {
   members: 'メンバー：{{names}}',
   spentThisMonth: '今月の支出',
   spentIn: '{{month}}の支出',
+  includesUpcoming: '（予定の{{amount}}を含む）',
   toThisMonth: '今月に戻る',
   firstEntry: '最初の記録を追加しましょう。',
   everyday: '日常',
   travel: '旅行',
   net: '収支',
   compared: {
+    upcoming: '合計に含み、比較には含みません',
     byDay: {
       less: '{{when}}時点より{{amount}}少なめ',
       more: '{{when}}時点より{{amount}}多め',

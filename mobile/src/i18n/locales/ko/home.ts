@@ -4,12 +4,14 @@ export const home: Translation<'home'> = {
   members: '구성원: {{names}}',
   spentThisMonth: '이번 달 지출',
   spentIn: '{{month}} 지출',
+  includesUpcoming: '(예정 {{amount}} 포함)',
   toThisMonth: '이번 달로 돌아가기',
   firstEntry: '첫 내역을 추가해 보세요.',
   everyday: '생활',
   travel: '여행',
   net: '수지',
   compared: {
+    upcoming: '합계에는 넣고 비교에서는 뺐어요',
     byDay: {
       less: '{{when}}까지보다 {{amount}} 덜 썼어요',
       more: '{{when}}까지보다 {{amount}} 더 썼어요',
