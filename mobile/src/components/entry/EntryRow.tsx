@@ -67,6 +67,7 @@ function useRowText({ entry, dated, whole, detail, subAmount }: EntryRowProps) {
     subAmount ?? (pending || converted),
     approximate && t('common.approximate'),
     format.memberName(member),
+    detail === undefined && !dated && format.relativeDate(entry.occurred_on),
     ...when,
     months ?? (number && total && t('entry.installments.share', { number, total })),
     entry.recurring_id && t('entry.recurring'),

@@ -20,7 +20,9 @@ test('totals leave out transfers, and say how many entries still need a rate', a
 
   fireEvent.press(screen.getByRole('button', { name: /needs a rate/ }));
   await rowCount(1);
-  expect(screen.getByTestId('ledger-row')).toHaveAccessibleName(/^Ramen, No category, ¥1,000, Rate needed, Jun, /);
+  expect(screen.getByTestId('ledger-row')).toHaveAccessibleName(
+    /^Ramen, No category, ¥1,000, Rate needed, Jun, Mar 10, 2025, /,
+  );
 });
 
 test('a row says that it is upcoming, recurring and approximate', async () => {
