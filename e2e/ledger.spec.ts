@@ -5,13 +5,14 @@ import { pickOption, tap } from './support/entry-form';
 const ON_LEDGER = { path: '/ledger', now: '2026-11-20T12:00:00+09:00' };
 const rows = (page: Page) => page.getByTestId('ledger-row');
 
-/** The list recycles its rows, so the document's order is not the screen's. */
+/** Both on the screen and in the document, which a screen reader follows. */
 async function expectRows(page: Page, ...texts: string[]) {
   const fromTop = () =>
     rows(page).evaluateAll((found) =>
       found.sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top).map((row) => row.textContent),
     );
   await expect.poll(fromTop).toEqual(texts.map((text) => expect.stringContaining(text)));
+  await expect(rows(page)).toContainText(texts);
 }
 
 async function household(backend: Backend) {
@@ -54,6 +55,21 @@ test('filters by member, category and card combine, and each is removed alone', 
   await page.getByRole('button', { name: 'Clear filters' }).click();
   await page.getByRole('button', { name: 'Go to this month' }).click();
   await expect(rows(page)).toHaveCount(5);
+});
+
+test('recycled rows are read in the order shown, each with its date', async ({ backend, openPhone }) => {
+  const { page } = await openPhone((await household(backend)).owner, ON_LEDGER);
+  await pickOption(page, 'filter-member_id', 'Jun');
+  await expectRows(page, 'Latte', '김치찌개');
+  await page.reload();
+  await expectRows(page, 'Latte', '김치찌개');
+  await tap(page, 'remove-member_id');
+  const latte = rows(page).filter({ hasText: 'Latte' });
+  await latte.focus();
+  await expectRows(page, 'Lunch', 'Latte', '김치찌개', 'Pay', 'Savings');
+  await expect(latte).toBeFocused();
+  await page.keyboard.press('Shift+Tab');
+  await expect(page.locator(':focus')).toHaveAccessibleName(/^Lunch, .*Today/);
 });
 
 test('search covers all time and ignores case, width and composed forms', async ({ backend, openPhone }) => {

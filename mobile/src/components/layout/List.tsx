@@ -3,6 +3,7 @@ import { createContext, type RefObject, useContext, useRef } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { useDrawDistance } from './use-draw-distance';
+import { useReadingOrder } from './use-reading-order';
 
 const Layouts = createContext<RefObject<Pick<FlashListRef<unknown>, 'getLayout'> | null>>({ current: null });
 
@@ -12,7 +13,8 @@ const FIRST_PASSES = { initialDrawBatchSize: 8 };
 /** A cell's size can be reported after the list has shrunk, and FlashList throws for a row that it no longer has. */
 function Cell({ index, onLayout, ...view }: ViewProps & { index: number }) {
   const list = useContext(Layouts);
-  return <View {...view} onLayout={(event) => list.current?.getLayout(index) && onLayout?.(event)} />;
+  const id = useReadingOrder(index);
+  return <View {...view} id={id} onLayout={(event) => list.current?.getLayout(index) && onLayout?.(event)} />;
 }
 
 /** The app's virtualised list. */
