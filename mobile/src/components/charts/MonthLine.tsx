@@ -45,7 +45,7 @@ export function MonthLine({ months, chosen, onChoose, ...scrubber }: MonthLinePr
   const format = useFormat();
   const fade = `fade${useId().replace(/\W/g, '')}`;
   const amounts = months.map(({ amount }) => amount);
-  const { points, path, zero } = lineThrough(amounts, 8);
+  const { points, path, zero, base } = lineThrough(amounts, 8);
   const index = months.findIndex(({ month }) => month === chosen);
   const monthAt = (slot: number) => months[slot]?.month ?? chosen;
   const [first, last, marked] = [points[0], points.at(-1), points[index]];
@@ -56,11 +56,12 @@ export function MonthLine({ months, chosen, onChoose, ...scrubber }: MonthLinePr
         <Svg {...STRETCHED}>
           <Defs>
             <LinearGradient id={fade} gradientUnits="userSpaceOnUse" x1={0} y1={0} x2={0} y2={100}>
-              <Stop offset={0} stopColor={colors.accent} stopOpacity={0.3} />
-              <Stop offset={1} stopColor={colors.accent} stopOpacity={0} />
+              <Stop offset={0} stopColor={colors.accent} stopOpacity={base > 0 ? 0.3 : 0} />
+              <Stop offset={base / 100} stopColor={colors.accent} stopOpacity={0} />
+              <Stop offset={1} stopColor={colors.accent} stopOpacity={base < 100 ? 0.3 : 0} />
             </LinearGradient>
           </Defs>
-          <Path d={`${path}L${last.x} 100H${first.x}Z`} fill={`url(#${fade})`} />
+          <Path d={`${path}L${last.x} ${base}H${first.x}Z`} fill={`url(#${fade})`} />
           {zero !== null && <Path {...STROKE} d={`M0 ${zero}H100`} stroke={colors.muted} strokeDasharray="2 4" />}
           <Path {...STROKE} d={`M${marked.x} 0V100`} stroke={colors.accentEdge} />
           <Path {...STROKE} d={path} stroke={colors.accent} strokeWidth={2.5} />

@@ -11,12 +11,18 @@ test('a flat line runs through the middle, at zero too', () => {
 });
 
 test('an empty line has no points', () => {
-  expect(lineThrough([], 10)).toEqual({ points: [], path: '', zero: null });
+  expect(lineThrough([], 10)).toEqual({ points: [], path: '', zero: null, base: 50 });
 });
 
-test('zero is marked only where the line crosses it', () => {
+test('zero is marked only where the line passes below it', () => {
   const zeroOf = (values) => lineThrough(values, 10).zero;
   expect([zeroOf([-100n, 300n]), zeroOf([-300n, -100n]), zeroOf([0n, 100n])]).toEqual([70, null, null]);
+  expect(zeroOf([0n, -100n])).toBe(10);
+});
+
+test('shading closes at zero, or at the edge nearest to it', () => {
+  const baseOf = (...values) => lineThrough(values, 10).base;
+  expect([baseOf(-100n, 300n), baseOf(0n, -100n), baseOf(-300n, -100n), baseOf(100n, 300n)]).toEqual([70, 10, 0, 100]);
 });
 
 test('a difference of one unit shows among 17-digit values', () => {

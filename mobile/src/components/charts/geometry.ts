@@ -30,8 +30,10 @@ export function labelledSlots(count: number, atMost: number): number[] {
 export interface Line {
   points: { x: number; y: number }[];
   path: string;
-  /** The height of zero, when the line crosses it. */
+  /** The height of zero, when the line goes below it from there or from above. */
   zero: number | null;
+  /** Where the line's shading closes: at zero, or at the edge beyond which zero lies. */
+  base: number;
 }
 
 /** A line through the values, kept `inset` away from the top and bottom so that its stroke is not clipped. */
@@ -39,10 +41,12 @@ export function lineThrough(values: readonly Minor[], inset: number): Line {
   const scale = scaleFor(values, 50);
   const heightOf = (value: Minor) => inset + (scale(value) * (100 - 2 * inset)) / 100;
   const points = values.map((value, index) => ({ x: slotCentre(index, values.length), y: heightOf(value) }));
+  const [low, high] = [least(values), most(values)];
   return {
     points,
     path: points.map(({ x, y }, index) => `${index === 0 ? 'M' : 'L'}${x} ${y}`).join(''),
-    zero: least(values) < 0n && most(values) > 0n ? heightOf(0n) : null,
+    zero: low < 0n && high >= 0n ? heightOf(0n) : null,
+    base: low > 0n ? 100 : high < 0n ? 0 : heightOf(0n),
   };
 }
 
