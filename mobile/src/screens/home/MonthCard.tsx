@@ -26,7 +26,7 @@ export function MonthCard({ overview, onThisMonth }: { overview: Overview; onThi
   const included = upcoming.amount > 0n && t('home.includesUpcoming', { amount: format.money(upcoming.amount, home) });
   const spent = { month, type: 'expense' } as const;
   return (
-    <Card hero className="px-5 pb-1 pt-4">
+    <Card hero testID="home-month" className="px-5 pb-1 pt-4">
       <Touchable
         aria-label={[title, spoken(expense), included].filter(Boolean).join(', ')}
         onPress={() => open.ledger(spent)}
@@ -58,7 +58,7 @@ export function MonthCard({ overview, onThisMonth }: { overview: Overview; onThi
       <NeedsRateMark
         count={expense.pending}
         onPress={() => open.ledger({ ...spent, pending: true })}
-        className="self-center"
+        className="-mb-2 self-center"
       />
       <SplitBar
         parts={[
@@ -68,6 +68,7 @@ export function MonthCard({ overview, onThisMonth }: { overview: Overview; onThi
       />
       <View className="mt-0.5 flex-row">
         <MonthFigure
+          brief
           label={t('home.everyday')}
           dot={colors.accent}
           total={everyday}
@@ -75,6 +76,7 @@ export function MonthCard({ overview, onThisMonth }: { overview: Overview; onThi
           testID="home-everyday"
         />
         <MonthFigure
+          brief
           right
           label={t('home.travel')}
           dot={colors.travel}
@@ -92,7 +94,7 @@ export function MonthCard({ overview, onThisMonth }: { overview: Overview; onThi
           filter={{ month, type: 'income' }}
           testID="home-income"
         />
-        <MonthFigure right signed label={t('home.net')} total={net} filter={{ month }} testID="home-net" />
+        <MonthFigure brief right signed label={t('home.net')} total={net} filter={{ month }} testID="home-net" />
       </View>
     </Card>
   );

@@ -1,7 +1,7 @@
 import type { EntryFilter, Total } from '@family-ledger/core';
 import { View } from 'react-native';
 
-import { Money, Text, type TextTone, Touchable } from '../../components';
+import { Icon, Money, Text, type TextTone, Touchable } from '../../components';
 import { useSpokenTotal } from '../../components/charts';
 import { NeedsRateMark } from '../../components/sync';
 import { useHomeCurrency } from '../../hooks';
@@ -18,9 +18,11 @@ interface MonthFigureProps {
   tone?: TextTone;
   signed?: boolean;
   right?: boolean;
+  /** What it leaves out for want of a rate is already spelled out in this card, so it shows only the count. */
+  brief?: boolean;
 }
 
-export function MonthFigure({ label, total, filter, dot, right, ...money }: MonthFigureProps) {
+export function MonthFigure({ label, total, filter, dot, right, brief, ...money }: MonthFigureProps) {
   const home = useHomeCurrency();
   const spoken = useSpokenTotal(home);
   const open = useLinks();
@@ -35,9 +37,15 @@ export function MonthFigure({ label, total, filter, dot, right, ...money }: Mont
         <Text size="caption" tone="muted">
           {label}
         </Text>
+        {brief && total.pending > 0 && (
+          <View className="flex-row items-center gap-0.5">
+            <Icon name="time-outline" size={13} tone="nearText" />
+            <Text size="caption" tone="nearText">{`+${total.pending}`}</Text>
+          </View>
+        )}
       </View>
       <Money {...money} share={0.47} amount={total.amount} currency={home} />
-      <NeedsRateMark count={total.pending} />
+      {!brief && <NeedsRateMark count={total.pending} />}
     </Touchable>
   );
 }

@@ -13,7 +13,7 @@ import type { Overview } from './use-overview';
 /** A full-size target that takes up one line: the rest of it lies over its neighbours' margins. */
 const ONE_LINE = '-mb-1.5 -mt-2.5 min-h-11 justify-center self-center py-3';
 
-const Gap = () => <View className="h-7" />;
+const Gap = () => <View className="h-2.5" />;
 
 function FirstEntryPrompt({ overview: { month, today } }: { overview: Overview }) {
   const { t } = useTranslation();

@@ -41,6 +41,8 @@ test('an entry with no rate is counted beside each total that leaves it out', as
   expect(screen.getByLabelText('Spent this month, ₩12,000 (+1 needs a rate)')).toBeOnTheScreen();
   expect(screen.getByLabelText('Net, −₩12,000 (+1 needs a rate)')).toBeOnTheScreen();
   expect(screen.getByLabelText('Income, ₩0')).toBeOnTheScreen();
+  const card = within(screen.getByTestId('home-month'));
+  expect(card.getAllByText(/^\+1/).map((mark) => mark.props.children)).toEqual(['+1 needs a rate', '+1', '+1']);
 });
 
 test('an overspent budget says so in words, and a small category joins the top five when it is over', async () => {
