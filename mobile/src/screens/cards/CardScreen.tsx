@@ -9,6 +9,7 @@ import {
   type Month,
 } from '@family-ledger/core';
 import { useNavigation, type RouteProp } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -62,6 +63,8 @@ function CardCycle({ card, month }: { card: CardRow; month: Month | undefined })
   const editable = useMayEdit()({ entity: 'card', row: card });
   const cycle = month ? cycleClosingIn(month, card.billing_day) : cycleOn(today, card.billing_day);
   const entries = useEntries(cycleFilter(card, cycle));
+  const shares = entries?.filter((entry) => entry.installment_id !== null) ?? [];
+  const paidAtOnce = useMemo(() => entries?.filter((entry) => entry.installment_id === null), [entries]);
 
   const edit = editable && (
     <IconButton
@@ -83,15 +86,15 @@ function CardCycle({ card, month }: { card: CardRow; month: Month | undefined })
           {t(card.archived ? 'common.archived' : 'errors.keeper_only')}
         </Text>
       )}
-      <Installments shares={entries?.filter((entry) => entry.installment_id !== null) ?? []} />
+      <Installments shares={shares} />
     </View>
   );
   return (
     <Screen scroll={false} header={<Header back title={card.name} right={edit} />}>
       <EntryList
-        entries={entries}
+        entries={paidAtOnce}
         header={top}
-        empty={<EmptyState icon="receipt-outline" message={t('cards.noEntries')} />}
+        empty={shares.length > 0 ? undefined : <EmptyState icon="receipt-outline" message={t('cards.noEntries')} />}
         resetKey={cycle.month}
       />
     </Screen>

@@ -1,30 +1,38 @@
 import { joinShares, type Transaction } from '@family-ledger/core';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CategoryDisc, Divider, Money, RowGroup, SectionTitle, SettingsRow, Sheet, Text } from '../../components';
+import { Button, Divider, Money, RowGroup, SectionTitle, Sheet, Text } from '../../components';
+import { EntryRow } from '../../components/entry';
 import { usePurchaseEntries, useRowsById } from '../../hooks';
 import { useFormat } from '../../i18n';
 
 function Schedule({ current, title, onClose }: { current: Transaction; title: string; onClose: () => void }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const navigation = useNavigation();
   const newestFirst = usePurchaseEntries(current.installment_id);
   const [first, ...rest] = [...(newestFirst ?? [])].reverse();
   if (!first) return null;
   const whole = joinShares([first, ...rest]);
-  const total = (
+  const edit = () => {
+    onClose();
+    navigation.navigate('Entry', { id: current.id });
+  };
+  const footer = (
     <>
       <Divider />
       <View className="flex-row items-center justify-between pt-1">
         <Text bold>{t('cards.total')}</Text>
         <Money amount={whole.amount} currency={whole.currency} testID="schedule-total" />
       </View>
+      <Button variant="secondary" label={t('cards.editPurchase')} testID="schedule-edit" onPress={edit} />
     </>
   );
   return (
-    <Sheet title={title} onClose={onClose} footer={total}>
+    <Sheet title={title} onClose={onClose} footer={footer}>
       <View className="-mx-2">
         {[first, ...rest].map((share) => (
           <View
@@ -54,20 +62,17 @@ export function Installments({ shares }: { shares: Transaction[] }) {
   const [openId, setOpenId] = useState<string>();
   if (shares.length === 0) return null;
 
-  const categoryOf = (share: Transaction) => categories.get(share.category_id ?? '');
-  const nameOf = (share: Transaction) => share.note || format.categoryName(categoryOf(share));
+  const nameOf = (share: Transaction) => share.note || format.categoryName(categories.get(share.category_id ?? ''));
   const open = shares.find((share) => share.id === openId);
   return (
     <>
       <SectionTitle title={t('cards.installments')} />
       <RowGroup>
         {shares.map((share) => (
-          <SettingsRow
+          <EntryRow
             key={share.id}
-            leading={<CategoryDisc category={categoryOf(share)} />}
-            label={nameOf(share)}
-            detail={t('cards.shareOf', { number: share.share_number ?? 1, months: share.share_count ?? 1 })}
-            value={<Money amount={share.amount} currency={share.currency} share={0.34} />}
+            entry={share}
+            detail={format.monthDay(share.occurred_on)}
             testID="installment-row"
             onPress={() => setOpenId(share.id)}
           />

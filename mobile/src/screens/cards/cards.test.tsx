@@ -27,7 +27,7 @@ test('progress stops at 999%', async () => {
   await shows('card-goal', '999% of ₩1,000');
 });
 
-test("a cycle counts one share of a purchase, and opens the purchase's whole schedule", async () => {
+test("a cycle lists one share of a purchase once, and opens the purchase's whole schedule", async () => {
   const family = createFamily();
   const card = family.put('card', { name: 'Blue', billing_day: 30 });
   const entry = family.buildEntry({ amount: '100000', card_id: card.id, occurred_on: '2026-01-31' });
@@ -35,12 +35,16 @@ test("a cycle counts one share of a purchase, and opens the purchase's whole sch
   await openApp(`cards/${card.id}?cycle=2026-02`, family);
   await shows('card-spent', '₩33,334');
   await press('cycle-next');
-  await shows('installment-row', /Month 2 of 3/);
+  await shows('installment-row', /2\/3.*₩33,333/);
+  expect(screen.queryByTestId('entry-row')).toBeNull();
+  expect(screen.queryByText(/^Nothing on this card/)).toBeNull();
 
   await press('installment-row');
   await shows('schedule-total', '₩100,000');
   const amounts = screen.getAllByTestId('schedule-share').map((share) => within(share).getByText(/₩/).props.children);
   expect(amounts).toEqual(['₩33,334', '₩33,333', '₩33,333']);
+  await press('schedule-edit');
+  await find('entry-delete');
 });
 
 test("a member sees another's card, and cannot edit it", async () => {

@@ -20,9 +20,9 @@ export const cards = {
   closed: 'Closed {{date}}',
   noEntries: 'Nothing on this card in this cycle. Choose it when you add an entry.',
   installments: 'Installments',
-  shareOf: 'Month {{number}} of {{months}}',
   share: 'Month {{number}}',
   total: 'Total',
+  editPurchase: 'Edit purchase',
   archiveTitle: 'Archive {{name}}?',
   archiveMessage: 'Its entries and installments stay. It leaves Home and is no longer offered for new entries.',
 } as const;

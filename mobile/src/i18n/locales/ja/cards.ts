@@ -22,9 +22,9 @@ export const cards: Translation<'cards'> = {
   closed: '{{date}}締め',
   noEntries: 'この期間の利用はありません。記録を追加するときに、このカードを選んでください。',
   installments: '分割払い',
-  shareOf: '{{months}}回中{{number}}回目',
   share: '{{number}}回目',
   total: '合計',
+  editPurchase: 'この購入を編集',
   archiveTitle: '「{{name}}」をアーカイブしますか？',
   archiveMessage: '記録と分割払いは残ります。ホームに表示されなくなり、新しい記録では選べなくなります。',
 };

@@ -22,9 +22,9 @@ export const cards: Translation<'cards'> = {
   closed: '{{date}} 마감',
   noEntries: '이 기간에는 사용 내역이 없어요. 내역을 추가할 때 이 카드를 골라 보세요.',
   installments: '할부',
-  shareOf: '{{months}}개월 중 {{number}}회차',
   share: '{{number}}회차',
   total: '합계',
+  editPurchase: '할부 내역 수정',
   archiveTitle: '‘{{name}}’ 카드를 보관할까요?',
   archiveMessage: '내역과 할부는 그대로 남아요. 홈에서 사라지고, 새 내역에서는 고를 수 없어요.',
 };
