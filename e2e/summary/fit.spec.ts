@@ -58,6 +58,15 @@ for (const colorScheme of ['light', 'dark'] as const) {
   });
 }
 
+test('on a small phone, "Add account" is clear of the figures', async ({ demo, openPhone }) => {
+  const { page } = await openPhone((await demo.sampleCouple()).owner, { path: '/assets', viewport: SMALL_PHONE });
+  await expect(page.getByTestId('assets-total')).toBeVisible();
+  const [add, first] = await Promise.all(
+    ['assets-add', 'assets-total'].map((id) => page.getByTestId(id).boundingBox()),
+  );
+  expect(Number(add?.y) + Number(add?.height)).toBeLessThanOrEqual(Number(first?.y));
+});
+
 test("Home's main figures are on the first screen, and Add covers none at the end", async ({ demo, openPhone }) => {
   const { page } = await openPhone((await demo.sampleCouple()).owner);
   const last = page.getByTestId('home-latest-row').last();

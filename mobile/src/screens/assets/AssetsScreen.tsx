@@ -4,7 +4,7 @@ import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, FloatingButton, Header, Pill, Screen } from '../../components';
+import { EmptyState, Header, Pill, Screen } from '../../components';
 import { useAccounts, useNetWorth, useToday } from '../../hooks';
 import type { TabRoutes } from '../../navigation/routes';
 import { AccountGroups } from './AccountGroups';
@@ -40,7 +40,8 @@ export function AssetsScreen() {
       onPress={() => tab.replaceParams({ kind })}
     />
   );
-  const header = <Header title={t('assets.title')} right={toToday} />;
+  // A new account's balance is today's, so a past month would not show it.
+  const header = <Header title={t('assets.title')} right={toToday || <Pill icon="add" {...add} />} />;
 
   if (all.length === 0 || !point) {
     return (
@@ -50,7 +51,7 @@ export function AssetsScreen() {
     );
   }
   return (
-    <Screen testID="assets" header={header} floating={<FloatingButton {...add} />}>
+    <Screen testID="assets" header={header}>
       {kinds.length > 1 && (
         <KindFilter
           kinds={kinds}
