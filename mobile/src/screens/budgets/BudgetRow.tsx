@@ -17,12 +17,11 @@ export function BudgetRow({ category, spent, allowance, onPress }: BudgetRowProp
   const format = useFormat();
   const home = useHomeCurrency();
   const over = allowance !== null && allowance.remaining < 0n;
-  const tone = over ? 'danger' : 'muted';
   return (
     <Touchable testID="budget-row" onPress={onPress} className="flex-row items-center gap-3 px-4 py-3">
       <CategoryDisc category={category} />
-      <View className={`flex-1 ${allowance ? 'gap-1.5' : ''}`}>
-        <View className="flex-row items-center gap-2">
+      <View className="flex-1">
+        <View className="flex-row items-end gap-2">
           <Text bold numberOfLines={2} className="flex-1">
             {format.categoryName(category)}
           </Text>
@@ -32,7 +31,6 @@ export function BudgetRow({ category, spent, allowance, onPress }: BudgetRowProp
             <Money amount={spent.amount} currency={home} tone="muted" bold={false} testID="budget-spent" />
           )}
         </View>
-        {allowance && <ProgressBar percent={allowance.progress?.percent ?? 0} over={over} />}
         <View className="flex-row gap-2">
           <Text tabular size="caption" tone="muted" className="flex-1">
             {allowance
@@ -43,12 +41,17 @@ export function BudgetRow({ category, spent, allowance, onPress }: BudgetRowProp
               : t(category?.archived ? 'common.archived' : 'budgets.noBudget')}
           </Text>
           {allowance && (
-            <Text size="caption" tone={tone}>
+            <Text size="caption" tone={over ? 'danger' : 'muted'}>
               {t(over ? 'budgets.rowOver' : 'budgets.rowLeft')}
             </Text>
           )}
         </View>
         <NeedsRateMark count={spent.pending} />
+        {allowance && (
+          <View className="pt-1.5">
+            <ProgressBar percent={allowance.progress?.percent ?? 0} over={over} />
+          </View>
+        )}
       </View>
     </Touchable>
   );
