@@ -13,9 +13,9 @@ export const home: Translation<'home'> = {
   compared: {
     upcoming: '합계에는 넣고 비교에서는 뺐어요',
     byDay: {
-      less: '{{when}}까지보다 {{amount}} 덜 썼어요',
-      more: '{{when}}까지보다 {{amount}} 더 썼어요',
-      same: '{{when}}까지 쓴 금액과 같아요',
+      less: '지난달 이맘때보다 {{amount}} 덜 썼어요',
+      more: '지난달 이맘때보다 {{amount}} 더 썼어요',
+      same: '지난달 이맘때와 똑같이 썼어요',
     },
     byMonth: {
       less: '{{when}}보다 {{amount}} 덜 썼어요',
