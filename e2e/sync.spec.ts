@@ -70,6 +70,33 @@ test('a second tab offers to take over, and what the first saved is there', asyn
   await expect(second.getByTestId('other-tab')).toBeVisible();
 });
 
+test('a reload waits for the last page to let go of the ledger', async ({ backend, openPhone }) => {
+  const owner = await backend.owner();
+  await owner.spend({ amount: '12000' });
+  const phone = await openPhone(owner);
+  await expect(phone.page.getByTestId('home-expense')).toHaveText('₩12,000');
+  await phone.setOffline(true);
+
+  await phone.page.workers()[0].evaluate('setTimeout(() => { for (;;); })');
+  await phone.page.reload();
+  await expect(phone.page.getByTestId('home-expense')).toHaveText('₩12,000');
+});
+
+test('a first launch that was cut short while it made its files does not block the next', async ({
+  backend,
+  openPhone,
+}) => {
+  const owner = await backend.owner();
+  await owner.spend({ amount: '12000' });
+  const { page } = await openPhone(owner, { path: '/health' });
+  await page.evaluate(async () => {
+    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite', { create: true });
+    await folder.getFileHandle('only', { create: true });
+  });
+  await page.goto('/');
+  await expect(page.getByTestId('home-expense')).toHaveText('₩12,000');
+});
+
 test('an idle poll redraws nothing', async ({ demo, openPhone }) => {
   const { page } = await openPhone((await demo.sampleCouple()).owner);
   const nextPoll = () => page.waitForResponse(/\/sync\?.*wait=/);

@@ -1,6 +1,7 @@
-import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { deleteDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { createSerial } from '../serial';
 import type { Database } from './database';
+import { openFile } from './open-file';
 
 const FILE = 'ledger.db';
 
@@ -12,7 +13,7 @@ let opened: SQLiteDatabase | undefined;
 
 async function open(): Promise<SQLiteDatabase> {
   // Kept at once, so that a damaged file can still be closed and deleted.
-  const db = (opened = await openDatabaseAsync(FILE));
+  const db = (opened = await openFile(FILE));
   await db.execAsync(TUNING);
   return db;
 }

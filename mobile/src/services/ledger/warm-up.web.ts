@@ -1,4 +1,5 @@
 import { storedSession } from '../storage/stored-session';
+import { folderFree } from './open-file.web';
 import { phoneDatabase } from './phone-database';
 import { claimIfFree } from './tab-lock.web';
 
@@ -7,6 +8,7 @@ const WORKER_START_MS = 8;
 
 async function warmUp(): Promise<void> {
   if (!(await storedSession.read())?.householdId || !(await claimIfFree())) return;
+  await folderFree();
   // Opening the ledger asks again, and reports a failure.
   phoneDatabase().catch(() => undefined);
   await new Promise((resolve) => setTimeout(resolve, WORKER_START_MS));
