@@ -1,6 +1,6 @@
 import { Body, Controller, HttpCode, Ip, Post } from '@nestjs/common';
 import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
-import { AppleSignInDto, LinkTokenDto, MagicLinkDto, RefreshTokenDto, TokensDto } from './auth.dto';
+import { AppleSignInDto, LinkTokenDto, MagicLinkDto, SessionTokenDto, TokensDto } from './auth.dto';
 import { AuthService } from './auth.service';
 import { Public } from './caller';
 import { SessionsService } from './sessions.service';
@@ -40,14 +40,14 @@ export class AuthController {
   @HttpCode(200)
   @ApiOperation({ summary: 'Exchange a refresh token for new tokens', security: [] })
   @ApiOkResponse({ type: TokensDto })
-  refresh(@Body() body: RefreshTokenDto): Promise<TokensDto> {
+  refresh(@Body() body: SessionTokenDto): Promise<TokensDto> {
     return this.sessions.refresh(body.refresh_token);
   }
 
   @Post('sign-out')
   @HttpCode(204)
   @ApiOperation({ summary: "End this device's session", security: [] })
-  signOut(@Body() body: RefreshTokenDto): Promise<void> {
+  signOut(@Body() body: SessionTokenDto): Promise<void> {
     return this.sessions.close(body.refresh_token);
   }
 }

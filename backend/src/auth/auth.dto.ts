@@ -18,7 +18,7 @@ export class LinkTokenDto {
   token!: string;
 }
 
-export class RefreshTokenDto {
+export class SessionTokenDto {
   @ApiProperty()
   @Length(1, 4096)
   refresh_token!: string;

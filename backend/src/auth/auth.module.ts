@@ -5,7 +5,7 @@ import { Settings } from '../config/settings';
 import { MailModule } from '../mail/mail.module';
 import { accessTokenKey } from './access-token-key';
 import { AccessTokenStrategy } from './access-token.strategy';
-import { AccountsService } from './accounts.service';
+import { IdentitiesService } from './identities.service';
 import { AppleClient } from './apple.client';
 import { AuthController } from './auth.controller';
 import { AuthService } from './auth.service';
@@ -25,7 +25,7 @@ import { SignedInGuard } from './signed-in.guard';
   controllers: [AuthController],
   providers: [
     AccessTokenStrategy,
-    AccountsService,
+    IdentitiesService,
     AppleClient,
     AuthService,
     ExpirySweeper,
@@ -33,6 +33,6 @@ import { SignedInGuard } from './signed-in.guard';
     SignInLinksService,
     { provide: APP_GUARD, useClass: SignedInGuard },
   ],
-  exports: [AccountsService],
+  exports: [IdentitiesService],
 })
 export class AuthModule {}

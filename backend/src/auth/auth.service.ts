@@ -2,7 +2,7 @@ import { normalizeEmail, type Tokens } from '@family-ledger/core';
 import { Injectable } from '@nestjs/common';
 import { AttemptLimiter, LIMITS } from '../common/attempt-limiter';
 import { MailService } from '../mail/mail.service';
-import { AccountsService } from './accounts.service';
+import { IdentitiesService } from './identities.service';
 import { AppleClient } from './apple.client';
 import type { AppleSignInDto, MagicLinkDto } from './auth.dto';
 import { SessionsService } from './sessions.service';
@@ -16,7 +16,7 @@ export class AuthService {
     private readonly links: SignInLinksService,
     private readonly mail: MailService,
     private readonly apple: AppleClient,
-    private readonly accounts: AccountsService,
+    private readonly identities: IdentitiesService,
     private readonly sessions: SessionsService,
   ) {}
 
@@ -34,6 +34,6 @@ export class AuthService {
 
   async signInWithApple(ip: string, request: AppleSignInDto): Promise<Tokens> {
     await this.limiter.spend(LIMITS.signInByAddress, ip);
-    return this.sessions.open(await this.accounts.forApple(await this.apple.identify(request)));
+    return this.sessions.open(await this.identities.forApple(await this.apple.identify(request)));
   }
 }

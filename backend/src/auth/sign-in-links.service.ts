@@ -5,7 +5,7 @@ import { ApiError } from '../common/api-error';
 import { Secrets } from '../common/secrets';
 import { Settings } from '../config/settings';
 import { Database } from '../database/database';
-import { AccountsService } from './accounts.service';
+import { IdentitiesService } from './identities.service';
 import { signInLinks } from './auth.schema';
 
 export const LINK_MINUTES = 15;
@@ -16,7 +16,7 @@ export class SignInLinksService {
     private readonly settings: Settings,
     private readonly database: Database,
     private readonly secrets: Secrets,
-    private readonly accounts: AccountsService,
+    private readonly identities: IdentitiesService,
   ) {}
 
   /** The token rides in the fragment, which a browser never sends: a mail scanner that opens the link spends nothing. */
@@ -24,7 +24,7 @@ export class SignInLinksService {
     const token = randomBytes(32).toString('base64url');
     await this.database.system.insert(signInLinks).values({
       tokenHash: this.hash(token),
-      ...this.accounts.storedEmail(email),
+      ...this.identities.storedEmail(email),
       expiresAt: sql`now() + make_interval(mins => ${LINK_MINUTES})`,
     });
     return `${this.settings.publicUrl}/sign-in#token=${token}`;
@@ -37,7 +37,7 @@ export class SignInLinksService {
       .where(and(eq(signInLinks.tokenHash, this.hash(token)), gt(signInLinks.expiresAt, sql`now()`)))
       .returning();
     if (!link) throw new ApiError(401, 'link_expired', 'The link has been used or has expired. Ask for a new one.');
-    return this.accounts.forEmail(this.secrets.open(link.sealedEmail, link.emailHash));
+    return this.identities.forEmail(this.secrets.open(link.sealedEmail, link.emailHash));
   }
 
   private hash(token: string): string {

@@ -1,4 +1,4 @@
-import { AccountsService } from '../auth/accounts.service';
+import { IdentitiesService } from '../auth/identities.service';
 import { card, entry, furnish, rule } from '../testing/rows';
 import { useBackend } from '../testing/test-backend';
 import { change, edited } from '../testing/test-user';
@@ -68,7 +68,7 @@ test("an owner cannot remove another household's member", async () => {
 
 test('an owner with other members can neither leave nor delete their account', async () => {
   const { owner } = await backend.couple();
-  const revoke = jest.spyOn(backend.app.get(AccountsService), 'revokeSignIns');
+  const revoke = jest.spyOn(backend.app.get(IdentitiesService), 'revokeSignIns');
   expect(await owner.outcome('DELETE', member(owner))).toBe('409 owner_has_members');
   expect(await owner.outcome('DELETE', '/me')).toBe('409 owner_has_members');
   expect(revoke).not.toHaveBeenCalled();

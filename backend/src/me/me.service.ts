@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
-import { AccountsService } from '../auth/accounts.service';
+import { IdentitiesService } from '../auth/identities.service';
 import { users } from '../auth/auth.schema';
 import type { Caller } from '../auth/caller';
 import { checkMayLeave, leave } from '../households/membership';
@@ -16,12 +16,12 @@ export interface Profile {
 @Injectable()
 export class MeService {
   constructor(
-    private readonly accounts: AccountsService,
+    private readonly identities: IdentitiesService,
     private readonly ledgers: SystemLedgers,
   ) {}
 
   async profile({ userId }: Caller): Promise<Profile> {
-    const [email, [standing]] = await Promise.all([this.accounts.emailOf(userId), this.ledgers.standings([userId])]);
+    const [email, [standing]] = await Promise.all([this.identities.emailOf(userId), this.ledgers.standings([userId])]);
     return { user_id: userId, email, household_id: standing?.householdId ?? null };
   }
 
@@ -30,7 +30,7 @@ export class MeService {
     await this.ledgers.forUser(caller, async (tx, householdId) => {
       if (householdId) await this.ledgers.write(tx, householdId, (ledger) => checkMayLeave(ledger, caller));
     });
-    await this.accounts.revokeSignIns(caller.userId);
+    await this.identities.revokeSignIns(caller.userId);
     await this.ledgers.forUser(caller, async (tx) => {
       for (const id of await this.ledgers.householdsKnowing(tx, caller))
         await this.ledgers.write(tx, id, (ledger) => leaveNameless(ledger, caller));

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
-import { AccountsService } from '../auth/accounts.service';
+import { IdentitiesService } from '../auth/identities.service';
 import { SessionsService } from '../auth/sessions.service';
 import { rowsOf } from '../database/connection';
 import { Database } from '../database/database';
@@ -59,7 +59,7 @@ export class TestBackend {
   }
 
   async signIn(email = `${randomUUID()}@example.com`) {
-    const userId = await this.app.get(AccountsService).forEmail(email);
+    const userId = await this.app.get(IdentitiesService).forEmail(email);
     return new TestUser(this, await this.app.get(SessionsService).open(userId), email);
   }
 

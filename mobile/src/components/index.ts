@@ -36,7 +36,7 @@ export { useSavedToast } from './overlays/use-saved-toast';
 export { usePreloadedCalendar } from './pickers/calendar-code';
 export { CardPicker } from './pickers/CardPicker';
 export { CategoryPicker, inDisplayOrder } from './pickers/CategoryPicker';
-export { CurrencyPicker, CurrencyTile } from './pickers/CurrencyPicker';
+export { CurrencySheet, CurrencyTile } from './pickers/CurrencySheet';
 export { DatePicker, RangePicker } from './pickers/DatePicker';
 export { ChoiceGrid, NumberPicker } from './pickers/GridPicker';
 export { MonthPicker } from './pickers/MonthPicker';

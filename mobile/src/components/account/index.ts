@@ -1,5 +1,5 @@
 export { Heading } from './Heading';
-export { LanguagePicker, LanguageSwitch, useLanguageChoice } from './LanguagePicker';
+export { LanguageSheet, LanguageSwitch, useLanguageChoice } from './LanguageSheet';
 export { RequestErrorText } from './RequestErrorText';
 export { SignedInAs } from './SignedInAs';
 export { useAccountExits } from './use-account-exits';

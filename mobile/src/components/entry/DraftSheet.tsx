@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useCards, useToday } from '../../hooks';
 import { Button } from '../controls/Button';
 import { CardPicker } from '../pickers/CardPicker';
-import { CurrencyPicker } from '../pickers/CurrencyPicker';
+import { CurrencySheet } from '../pickers/CurrencySheet';
 import { DatePicker } from '../pickers/DatePicker';
 import type { PillName } from './DetailPills';
 import { InstallmentsSheet } from './InstallmentsSheet';
@@ -43,7 +43,7 @@ export function DraftSheet({ name, draft, onAddCard, onClose }: DraftSheetProps)
   if (name === 'currency') {
     const pinned = trip ? [trip.local_currency, entry.home_currency] : [entry.home_currency];
     return (
-      <CurrencyPicker
+      <CurrencySheet
         pinned={pinned}
         value={choices.currency}
         onPick={(currency) => choose({ currency })}

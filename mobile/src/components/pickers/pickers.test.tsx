@@ -2,7 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import '../../i18n/instance';
 import { OverlayHost } from '../overlays/OverlayHost';
-import { CurrencyPicker } from './CurrencyPicker';
+import { CurrencySheet } from './CurrencySheet';
 import { DatePicker, RangePicker } from './DatePicker';
 
 const today = '2026-03-01';
@@ -29,7 +29,7 @@ test('a range begins again from a tap before its start, and may end in another m
 });
 
 test.each(['ｊｐｙ', ' Yen'])('a search for "%s" finds the yen alone', (typed) => {
-  open(CurrencyPicker, {});
+  open(CurrencySheet, {});
   fireEvent.changeText(screen.getByLabelText('Search'), typed);
   expect(screen.getAllByRole('radio').map((option) => option.props.testID)).toEqual(['currency-JPY']);
 });

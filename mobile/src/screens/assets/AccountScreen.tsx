@@ -7,7 +7,7 @@ import { Button, GoneScreen, Header, IconButton, Screen, Text } from '../../comp
 import { useRowsById, useSnapshots } from '../../hooks';
 import { useMayEdit } from '../../hooks/keeper';
 import type { RootRoutes } from '../../navigation/routes';
-import { AccountCard } from './AccountCard';
+import { AccountStanding } from './AccountStanding';
 import { ArchiveControls } from './ArchiveControls';
 import { BalanceHistory } from './BalanceHistory';
 import { BalanceSheet } from './BalanceSheet';
@@ -35,7 +35,7 @@ function AccountDetail({ account }: { account: AssetAccount }) {
         !account.archived && <Button label={t('assets.update')} testID="account-update" onPress={() => setSheet({})} />
       }
     >
-      <AccountCard account={account} />
+      <AccountStanding account={account} />
       <BalanceHistory account={account} history={history} onPress={(snapshot) => setSheet({ snapshot })} />
       {keeps ? (
         <ArchiveControls account={account} history={history} />

@@ -3,7 +3,7 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, CurrencyPicker, Field, OptionPicker, PickerField, Pill, Text, useField } from '../../components';
+import { Avatar, CurrencySheet, Field, OptionPicker, PickerField, Pill, Text, useField } from '../../components';
 import { useHomeCurrency, useMembers, useMembersById } from '../../hooks';
 import { useFormat } from '../../i18n';
 
@@ -53,7 +53,7 @@ export function CurrencyField({ control, fixed }: Bound & { fixed: Currency | un
       value={name}
       hint={value === home ? undefined : t('assets.foreignHint')}
       testID="account-currency"
-      picker={(sheet) => <CurrencyPicker {...sheet} pinned={[home]} value={value} onPick={onChange} />}
+      picker={(sheet) => <CurrencySheet {...sheet} pinned={[home]} value={value} onPick={onChange} />}
     />
   );
 }

@@ -5,7 +5,7 @@ import { ProgressBar, Text } from '../../components';
 import { useSpokenTotal } from '../../components/charts';
 import { NeedsRateMark } from '../../components/sync';
 import { useFormat } from '../../i18n';
-import { HowToStart, StatCard } from './StatCard';
+import { HowToStart, FigureTile } from './FigureTile';
 import { useLinks } from './use-links';
 import type { Overview } from './use-overview';
 
@@ -20,9 +20,9 @@ export function BudgetCard({ overview: { month, home, budget } }: { overview: Ov
   const card = { title, testID: 'home-budget-left', onPress: () => open.budgets(month) };
   if (!budget.allowance?.progress) {
     return (
-      <StatCard {...card} unset amount={0n} spoken={`${title}, ${t('home.budget.start')}`}>
+      <FigureTile {...card} unset amount={0n} spoken={`${title}, ${t('home.budget.start')}`}>
         <HowToStart label={t('home.budget.start')} />
-      </StatCard>
+      </FigureTile>
     );
   }
 
@@ -37,7 +37,7 @@ export function BudgetCard({ overview: { month, home, budget } }: { overview: Ov
       })
     : t(over ? 'home.budget.over' : 'home.budget.used', { percent: format.percent(progress.percent) });
   return (
-    <StatCard {...card} amount={remaining} spoken={`${title}, ${spoken({ amount: remaining, pending })}, ${remark}`}>
+    <FigureTile {...card} amount={remaining} spoken={`${title}, ${spoken({ amount: remaining, pending })}, ${remark}`}>
       <View className="h-5 justify-center">
         <ProgressBar percent={progress.percent} over={over} />
       </View>
@@ -45,6 +45,6 @@ export function BudgetCard({ overview: { month, home, budget } }: { overview: Ov
         {remark}
       </Text>
       <NeedsRateMark count={pending} />
-    </StatCard>
+    </FigureTile>
   );
 }

@@ -6,7 +6,7 @@ import { Text, Touchable } from '../../components';
 import { useFormat } from '../../i18n';
 import { CycleBar } from './CycleBar';
 import { Section } from './Section';
-import { HowToStart } from './StatCard';
+import { HowToStart } from './FigureTile';
 import type { Overview } from './use-overview';
 
 export function CardCycles({ overview: { month, today, cycles, home } }: { overview: Overview }) {

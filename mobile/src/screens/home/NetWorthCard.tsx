@@ -7,7 +7,7 @@ import { changeTone, useWorthChange } from '../../components/assets';
 import { Sparkline, useSpokenTotal } from '../../components/charts';
 import { NeedsRateMark } from '../../components/sync';
 import { useAccounts, useHomeCurrency, useNetWorth } from '../../hooks';
-import { HowToStart, StatCard } from './StatCard';
+import { HowToStart, FigureTile } from './FigureTile';
 import { useLinks } from './use-links';
 
 export const NetWorthCard = memo(function NetWorthCard({ month }: { month: Month }) {
@@ -21,16 +21,16 @@ export const NetWorthCard = memo(function NetWorthCard({ month }: { month: Month
   const card = { title, testID: 'home-net-worth', onPress: () => open.assets(month) };
   if (!worth?.holdings.length) {
     return (
-      <StatCard {...card} unset amount={0n} spoken={`${title}, ${t('assets.add')}`}>
+      <FigureTile {...card} unset amount={0n} spoken={`${title}, ${t('assets.add')}`}>
         <HowToStart label={t('assets.add')} />
-      </StatCard>
+      </FigureTile>
     );
   }
 
   const tone = changeTone(worth.change);
   const approximate = worth.approximate && t('common.approximate');
   return (
-    <StatCard
+    <FigureTile
       {...card}
       amount={worth.amount}
       spoken={[title, spoken(worth), approximate, changeOf(worth)].filter(Boolean).join(', ')}
@@ -45,6 +45,6 @@ export const NetWorthCard = memo(function NetWorthCard({ month }: { month: Month
         </Text>
       )}
       <NeedsRateMark count={worth.pending} />
-    </StatCard>
+    </FigureTile>
   );
 });

@@ -2,7 +2,7 @@ import { normalizeInviteCode, type JoinRequest, type NewHousehold } from '@famil
 import type { Control, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, CurrencyPicker, CurrencyTile, FormTextField, PickerField, useField } from '../../components';
+import { Button, CurrencySheet, CurrencyTile, FormTextField, PickerField, useField } from '../../components';
 import { RequestErrorText } from '../../components/account';
 import { errorCode, useCreateHousehold, useJoinHousehold } from '../../hooks';
 import { useFormat } from '../../i18n';
@@ -18,7 +18,7 @@ function HomeCurrencyField({ control }: { control: Control<NewHousehold> }) {
       leading={<CurrencyTile currency={value} />}
       value={`${value} · ${format.currencyName(value)}`}
       testID="onboarding-currency"
-      picker={(sheet) => <CurrencyPicker {...sheet} value={value} onPick={onChange} />}
+      picker={(sheet) => <CurrencySheet {...sheet} value={value} onPick={onChange} />}
     />
   );
 }

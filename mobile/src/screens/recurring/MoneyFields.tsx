@@ -7,7 +7,7 @@ import {
   CardPicker,
   CategoryDisc,
   CategoryPicker,
-  CurrencyPicker,
+  CurrencySheet,
   FormAmountField,
   FormTextField,
   PickerField,
@@ -74,7 +74,7 @@ export function MoneyFields({ control }: { control: Control<RecurringRule> }) {
         }
       />
       {pickingCurrency && (
-        <CurrencyPicker
+        <CurrencySheet
           pinned={[home]}
           value={currency.value}
           onPick={currency.onChange}

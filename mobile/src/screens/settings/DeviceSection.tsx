@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OptionPicker, RowGroup, SectionTitle, SettingsRow } from '../../components';
-import { LanguagePicker, useAttempt, useLanguageChoice } from '../../components/account';
+import { LanguageSheet, useAttempt, useLanguageChoice } from '../../components/account';
 import { useSyncStatus } from '../../hooks';
 import { useHasBiometrics } from '../../hooks/biometrics';
 import { useFormat } from '../../i18n';
@@ -78,7 +78,7 @@ export function DeviceSection() {
           onPress={() => navigation.navigate('UnsentChanges')}
         />
       </RowGroup>
-      {picking === 'language' && <LanguagePicker onClose={close} />}
+      {picking === 'language' && <LanguageSheet onClose={close} />}
       {picking === 'theme' && (
         <OptionPicker
           title={t('settings.theme.title')}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
-import { Button, CurrencyPicker, ErrorText, Icon, Money, SettingsRow, Sheet, Text, toast } from '../../components';
+import { Button, CurrencySheet, ErrorText, Icon, Money, SettingsRow, Sheet, Text, toast } from '../../components';
 import { RequestErrorText } from '../../components/account';
 import { useHomeCurrency, useUpdateHousehold } from '../../hooks';
 import { useRestatingPreview } from '../../hooks/restating';
@@ -85,7 +85,7 @@ export function HomeCurrencyRow({ editable }: { editable: boolean }) {
         onPress={editable ? () => setPicking(true) : undefined}
       />
       {picking && (
-        <CurrencyPicker
+        <CurrencySheet
           title={label}
           value={home}
           onPick={(currency) => setPicked(currency === home ? null : currency)}

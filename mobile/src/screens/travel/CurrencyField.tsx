@@ -1,7 +1,7 @@
 import type { Currency } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 
-import { CurrencyPicker, PickerField } from '../../components';
+import { CurrencySheet, PickerField } from '../../components';
 import { useFormat } from '../../i18n';
 
 interface CurrencyFieldProps {
@@ -20,7 +20,7 @@ export function CurrencyField({ value, onPick, ...field }: CurrencyFieldProps) {
       value={value && `${value} · ${format.currencyName(value)}`}
       placeholder={t('travel.form.choose')}
       testID="trip-currency"
-      picker={(sheet) => <CurrencyPicker {...sheet} value={value} onPick={onPick} />}
+      picker={(sheet) => <CurrencySheet {...sheet} value={value} onPick={onPick} />}
     />
   );
 }

@@ -9,7 +9,7 @@ import { useFormat } from '../../i18n';
 /** A longer figure would have to shrink until it no longer matched its neighbour, so it takes its short form. */
 const LONGEST_FIGURE = 11;
 
-interface StatCardProps {
+interface FigureTileProps {
   title: string;
   amount: Minor;
   /** There is nothing to add up yet. */
@@ -22,7 +22,7 @@ interface StatCardProps {
 }
 
 /** One of a pair of cards. */
-export function StatCard({ title, amount, unset, spoken, onPress, children, testID }: StatCardProps) {
+export function FigureTile({ title, amount, unset, spoken, onPress, children, testID }: FigureTileProps) {
   const format = useFormat();
   const home = useHomeCurrency();
   return (

@@ -20,7 +20,7 @@ export function useLanguageChoice() {
   return { chosen, options, label: chosen ? LANGUAGE_NAMES[chosen] : automatic };
 }
 
-export function LanguagePicker({ onClose }: { onClose: () => void }) {
+export function LanguageSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const { chosen, options } = useLanguageChoice();
   const title = t('settings.language.title');
@@ -42,7 +42,7 @@ export function LanguageSwitch() {
         testID="language-switch"
         onPress={() => setOpen(true)}
       />
-      {open && <LanguagePicker onClose={() => setOpen(false)} />}
+      {open && <LanguageSheet onClose={() => setOpen(false)} />}
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { AppleClient, type AppleIdentity } from './apple.client';
 import { signInLinks, users } from './auth.schema';
 
 @Injectable()
-export class AccountsService {
+export class IdentitiesService {
   constructor(
     private readonly database: Database,
     private readonly secrets: Secrets,

@@ -60,7 +60,7 @@ function Standing({ holding, values }: { holding: Holding; values: Minor[] }) {
 }
 
 /** The account as it stands today, over its line for the past twelve months. */
-export function AccountCard({ account }: { account: AssetAccount }) {
+export function AccountStanding({ account }: { account: AssetAccount }) {
   const accounts = useMemo(() => [account], [account]);
   const line = useNetWorth(accounts, monthOf(useToday()));
   const holding = line.at(-1)?.holdings[0];

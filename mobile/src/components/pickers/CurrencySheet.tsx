@@ -24,7 +24,7 @@ export function CurrencyTile({ currency }: { currency: Currency }) {
 }
 
 /** `pinned` currencies come first, then the recent ones. */
-export function CurrencyPicker({ pinned = [], ...picker }: PickerProps<Currency> & { pinned?: Currency[] }) {
+export function CurrencySheet({ pinned = [], ...picker }: PickerProps<Currency> & { pinned?: Currency[] }) {
   const { t } = useTranslation();
   const format = useFormat();
   const recent = usePreferences((preferences) => preferences.recentCurrencies);
