@@ -1,5 +1,5 @@
-import { recurringEntry } from '..';
-import { NOW, PARTNER, rule, SPEC_RATES } from '../testing/rows';
+import { dueMonths, purchaseOf, purchaseRows, recurringEntry } from '..';
+import { card, NOW, PARTNER, rule, SPEC_RATES } from '../testing/rows';
 import { later, storedLedger } from '../testing/stored-ledger';
 
 const rent = rule({ member_id: PARTNER, day_of_month: 5, updated_at: '2027-01-20T00:00:00.000Z' });
@@ -24,6 +24,16 @@ test.each([{ deleted_at: NOW }, { amount: '1', home_amount: '1' }])(
     expect(outcome).toMatchObject({ status: 200, writes: [], rows: [{ row }] });
   },
 );
+
+test("a month that is split into installments costs the rule none of the shares' months", async () => {
+  const visa = card();
+  const ledger = storedLedger({ recurring_rule: rent, card: visa });
+  await generate(ledger, '2027-02');
+  const edited = { ...month('2027-02'), card_id: visa.id, updated_at: NOW };
+  await ledger.apply({ rows: purchaseRows(edited, 3, NOW, purchaseOf([month('2027-02')])) });
+  expect(ledger.live()).toHaveLength(3);
+  expect(dueMonths(ledger.get('recurring_rule', rent.id), '2027-04-05')).toEqual(['2027-03', '2027-04']);
+});
 
 test('months that a wrong clock made, and its member deleted or edited, cost the rule none of its own', async () => {
   const ledger = storedLedger({ recurring_rule: rent });

@@ -48,8 +48,9 @@ export async function settleRules(draft: MergeDraft): Promise<void> {
     draft.put('recurring_rule', { ...rule, last_generated, active: rule.active && !member?.deleted_at });
   }
   for (const entry of draft.rowsOf('transaction')) {
-    // A member who moves an existing entry to a later month must not make the rule skip that month.
-    if (entry.recurring_id === null || (await draft.context.find('transaction', entry.id))) continue;
+    // A member who moves an existing entry to a later month, or splits it over several, must not make the rule skip any.
+    if (entry.recurring_id === null || (entry.share_number ?? 1) > 1) continue;
+    if (await draft.context.find('transaction', entry.id)) continue;
     if (isFarFromDue(entry, draft)) {
       // Nor must one who tidies up after a wrong clock.
       if (!isLive(entry)) draft.remove('transaction', entry.id);
