@@ -73,3 +73,15 @@ test.each([
   const charge = paid({ amount: '92400', trip_segment: 'statement' });
   expect(alreadyCounted(charge, [logged])).toBe(repeats ? logged : undefined);
 });
+
+test.each([
+  [{ amount: '1000000' }, { amount: '333334' }, true],
+  [{ amount: '1000000' }, { amount: '333300' }, true],
+  [{ amount: '1000000' }, { amount: '350001' }, false],
+  [{ amount: '1000000' }, { amount: '333333', type: 'income' }, false],
+  [{ amount: '100000', currency: 'JPY' }, { amount: '308000' }, true],
+  [{ amount: '100000', currency: 'JPY', home_amount: null }, { amount: '33333', currency: 'JPY' }, true],
+])('whether %p over three months has a share of %p: %p', (bought, billed, repeats) => {
+  const flight = paid({ ...bought, share_count: 3 });
+  expect(alreadyCounted(paid({ ...billed, trip_segment: 'statement' }), [flight])).toBe(repeats ? flight : undefined);
+});

@@ -43,12 +43,14 @@ export const billedFarOff = (checked: Transaction): boolean =>
   checked.estimate !== null &&
   abs(billedDifference(checked)) * 5n > toMinor(checked.estimate.home_amount, checked.home_currency);
 
+const isClose = (billed: Minor, logged: Minor) => abs(billed - logged) * 20n <= logged;
+
 /** How far the charge is from the entry's home amount: below zero for the same local amount, and null beyond 5%. */
 function gapBetween(charge: Transaction, entry: Transaction): Minor | null {
   if (sameAmount(charge, entry)) return -1n;
   const [billed, logged] = [homeMinor(charge, charge.home_currency), homeMinor(entry, charge.home_currency)];
   if (billed === null || logged === null) return null;
-  return abs(billed - logged) * 20n <= logged ? abs(billed - logged) : null;
+  return isClose(billed, logged) ? abs(billed - logged) : null;
 }
 
 /**
@@ -68,14 +70,24 @@ export function likelyMatches(charge: Transaction, entries: readonly Transaction
     .map(({ entry }) => entry);
 }
 
+/** Within 5% of one month's share, since each card rounds the shares in its own way. */
+function isShareOf(charge: Transaction, entry: Transaction, months: number): boolean {
+  const figureOf = (row: Transaction) =>
+    charge.currency === entry.currency ? toMinor(row.amount, row.currency) : homeMinor(row, charge.home_currency);
+  const [share, whole] = [figureOf(charge), figureOf(entry)];
+  return share !== null && whole !== null && isClose(share * BigInt(months), whole);
+}
+
 /**
- * The entry, with nothing left to check, that a new charge would repeat: one checked at that amount, a card payment in
- * the home currency, or an earlier charge.
+ * The entry that a new charge would repeat without being its bill: one checked at that amount, a card payment in the
+ * home currency, an earlier charge, or a purchase in installments of which it is one share.
  */
 export function alreadyCounted(charge: Transaction, entries: readonly Transaction[]): Transaction | undefined {
   const repeats = entries.filter((entry) => {
+    if (entry.type !== charge.type) return false;
+    if (entry.share_count !== null && isShareOf(charge, entry, entry.share_count)) return true;
     const onStatement = entry.card_id !== null || entry.trip_segment === 'statement';
-    if (!onStatement || awaitsStatement(entry) || entry.type !== charge.type) return false;
+    if (!onStatement || awaitsStatement(entry)) return false;
     const estimated = entry.currency !== entry.home_currency && !entry.statement_checked;
     const gap = gapBetween(charge, entry);
     return gap !== null && (gap <= 0n || estimated);
