@@ -197,3 +197,16 @@ test('a list that shrinks while its rows are being measured raises no error', as
   await expectRows(page, 'Stays');
   await held.evaluate((reports) => reports.forEach((report) => report()));
 });
+
+test('tabs that were left on this month turn over with it, and Add starts on today', async ({ backend, openPhone }) => {
+  const { page } = await openPhone(await backend.owner(), { now: '2026-10-31T23:00:00+09:00' });
+  await tap(page, 'tab-budgets', 'month-previous', 'month-next');
+  await tap(page, 'tab-ledger', 'ledger-search', 'ledger-search-close');
+  await page.clock.fastForward('02:00:00');
+  for (const tab of ['tab-budgets', 'tab-ledger']) {
+    await tap(page, tab);
+    await expect(page.getByTestId('month-title')).toHaveText('November 2026');
+  }
+  await tap(page, 'ledger-add');
+  await expect(page.getByTestId('entry-date')).toHaveText('Today');
+});

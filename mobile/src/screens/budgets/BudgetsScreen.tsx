@@ -61,9 +61,11 @@ export function BudgetsScreen({ route }: { route: RouteProp<TabRoutes, 'Budgets'
       </>
     );
 
+  // This month stays unnamed, so the screen turns over when it ends.
+  const show = (next: Month) => navigation.setParams({ month: next === monthOf(today) ? undefined : next });
   const header = (
     <Header
-      left={<MonthSwitcher month={month} onChange={(next) => navigation.setParams({ month: next })} />}
+      left={<MonthSwitcher month={month} onChange={show} />}
       right={
         <Pill
           label={t('budgets.categories.title')}

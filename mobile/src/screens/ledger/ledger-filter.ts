@@ -39,6 +39,10 @@ export function readFilter(params: EntryFilter | undefined, thisMonth: Month): E
   return Object.keys(without(filter, ['text'])).length > 0 ? filter : { ...filter, month: thisMonth };
 }
 
+/** The params that `readFilter` reads back. They leave this month unnamed, so the Ledger turns over when it ends. */
+export const paramsFor = (filter: EntryFilter, thisMonth: Month): EntryFilter =>
+  filter.month === thisMonth && !isNarrowed(filter) ? without(filter, ['month']) : filter;
+
 /** The same filter over a whole month. */
 export const inMonth = (filter: EntryFilter, month: Month): EntryFilter => ({ ...without(filter, PERIOD), month });
 

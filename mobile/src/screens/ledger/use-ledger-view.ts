@@ -5,7 +5,7 @@ import { useMemo, useState } from 'react';
 
 import { useEntries, useToday } from '../../hooks';
 import type { TabRoutes } from '../../navigation/routes';
-import { readFilter, searched } from './ledger-filter';
+import { paramsFor, readFilter, searched } from './ledger-filter';
 
 type Props = BottomTabScreenProps<TabRoutes, 'Ledger'>;
 
@@ -37,7 +37,7 @@ export function useLedgerView() {
   return {
     thisMonth,
     filter,
-    setFilter: (next: EntryFilter) => navigation.replaceParams(next),
+    setFilter: (next: EntryFilter) => navigation.replaceParams(paramsFor(next, thisMonth)),
     text: search.text,
     setText: (text: string) => setSearch({ ...search, text, all: false }),
     shown: shown.filter,
