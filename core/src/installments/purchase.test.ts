@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { deletionRows, joinShares, purchaseOf, purchaseRows, revisionRows } from '..';
+import { deletionRows, joinShares, purchaseOf, purchaseRows, revisionRows, shareAmounts } from '..';
 import { anyPurchase, CARD } from '../testing/arbitraries';
 import { card, column, entriesIn, entry, liveEntriesIn, NOW } from '../testing/rows';
 import { later, storedLedger } from '../testing/stored-ledger';
@@ -52,6 +52,8 @@ test('deleting future shares keeps today’s, and a later edit of the note keeps
     { home_amount: '33335', note: 'Sofa' },
     { home_amount: '33333', note: 'Sofa' },
   ]);
+  expect(shareAmounts(rest.entry, 2, rest)).toEqual(['33335', '33333']);
+  expect(shareAmounts({ ...rest.entry, amount: '70000' }, 2, rest)).toEqual(['35000', '35000']);
 });
 
 test.each([

@@ -33,10 +33,17 @@ const installmentRows = (row: Installment | null | undefined): PurchaseRow[] =>
 const deleted = (rows: PurchaseRow[], now: Timestamp) =>
   rows.map(({ entity, row }) => ({ entity, row: { ...row, deleted_at: now } }) as PurchaseRow);
 
+/** Once its future shares are deleted a purchase is no longer an even split, and an edit of its note must not make it one. */
+const keptSplit = (entry: Transaction, months: number, previous?: Purchase) =>
+  previous?.installment && months === previous.shares.length && sameAmount(entry, previous.entry) ? previous : null;
+
+/** What each month pays once `entry` is saved in place of `previous`. */
+export const shareAmounts = (entry: Transaction, months: number, previous?: Purchase): string[] =>
+  keptSplit(entry, months, previous)?.shares.map(({ amount }) => amount) ??
+  splitAmount(entry.amount, entry.currency, months);
+
 function splitPurchase(entry: Transaction, months: number, previous?: Purchase): PurchaseRow[] {
-  // Once its future shares are deleted a purchase is no longer an even split, and an edit of its note must not make it one.
-  const kept =
-    previous?.installment && months === previous.shares.length && sameAmount(entry, previous.entry) ? previous : null;
+  const kept = keptSplit(entry, months, previous);
   const installment = newRow('installment', {
     id: previous?.installment?.id ?? entry.id,
     household_id: entry.household_id,
@@ -47,10 +54,10 @@ function splitPurchase(entry: Transaction, months: number, previous?: Purchase):
     first_month: firstDay(monthOf(entry.occurred_on)),
     description: entry.note,
   });
-  const shares = splitAmount(entry.amount, entry.currency, months).map((amount, index) => ({
+  const shares = shareAmounts(entry, months, previous).map((amount, index) => ({
     ...entry,
     id: previous?.shares[index]?.id ?? shareId(installment.id, index + 1),
-    amount: kept?.shares[index]?.amount ?? amount,
+    amount,
     occurred_on: monthsLater(entry.occurred_on, index),
     installment_id: installment.id,
     share_number: index + 1,

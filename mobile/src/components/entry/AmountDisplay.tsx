@@ -1,4 +1,4 @@
-import { type Currency, decimalsOf, hasOperator, isApproximate, splitAmount, tokensOf } from '@family-ledger/core';
+import { type Currency, decimalsOf, hasOperator, isApproximate, shareAmounts, tokensOf } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -40,11 +40,11 @@ function useRateLine({ entry, staleRates }: EntryDraft): string {
 }
 
 /** A share opens its whole purchase, so the form shows more than the row that was tapped. */
-function useSplitLine({ entry, months, amountError }: EntryDraft): string {
+function useSplitLine({ entry, months, previous, amountError }: EntryDraft): string {
   const { t } = useTranslation();
   const format = useFormat();
   if (months === 1 || amountError) return '';
-  const [first, share = '0'] = splitAmount(entry.amount, entry.currency, months);
+  const [first, share = '0'] = shareAmounts(entry, months, previous);
   const split = { amount: format.money(share, entry.currency), months };
   return t(first === share ? 'entry.installments.whole' : 'entry.installments.wholeUneven', split);
 }

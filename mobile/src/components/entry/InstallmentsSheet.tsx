@@ -1,4 +1,4 @@
-import { MAX_INSTALLMENT_MONTHS, monthsLater, splitAmount } from '@family-ledger/core';
+import { MAX_INSTALLMENT_MONTHS, monthsLater, shareAmounts } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,13 +15,13 @@ const CELLS = Array.from({ length: MAX_INSTALLMENT_MONTHS }, (_, index) => index
   testID: `number-${value}`,
 }));
 
-function useSharesText({ entry, months, problem, amountError }: EntryDraft): string {
+function useSharesText({ entry, months, previous, problem, amountError }: EntryDraft): string {
   const { t } = useTranslation();
   const format = useFormat();
   if (months === 1) return t('entry.installments.paidAtOnce');
   if (amountError) return t('entry.installments.months', { count: months });
   if (problem === 'share_too_small') return format.error(problem);
-  const [first = '', amount = ''] = splitAmount(entry.amount, entry.currency, months).map((share) =>
+  const [first = '', amount = ''] = shareAmounts(entry, months, previous).map((share) =>
     format.money(share, entry.currency),
   );
   return first === amount
