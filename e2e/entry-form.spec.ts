@@ -23,6 +23,19 @@ test('an entry is typed on a keyboard, saved once for two presses of Enter, and 
   await expect.poll(() => owner.rows('transaction')).toEqual([]);
 });
 
+test("a keyboard's comma is the point before cents, and groups thousands before three digits", async ({
+  backend,
+  openPhone,
+}) => {
+  const { page } = await openPhone(await backend.owner({ home_currency: 'EUR' }));
+  await tap(page, 'home-add', 'category-food');
+  for (const [typed, shown] of Object.entries({ '86,40': '€86.40', '1,200.50': '€1,200.50' })) {
+    await page.keyboard.press('Delete');
+    await page.keyboard.type(typed);
+    await expect(page.getByTestId('entry-amount')).toHaveText(shown);
+  }
+});
+
 test('Enter saves after a click on a category, and presses one that was reached by Tab', async ({
   backend,
   openPhone,

@@ -13,6 +13,11 @@ test.each([
   ['007+', 'KRW', '7'],
   ['.5', 'USD', '0.50'],
   ['1.2.34', 'USD', '1.23'],
+  ['86,40', 'EUR', '86.40'],
+  ['2,5+1,+0,99', 'EUR', '4.49'],
+  ['1,234,567.89', 'USD', '1234567.89'],
+  ['12,000×1,5', 'KRW', '18000'],
+  ['800×0,125', 'JPY', '100'],
 ])('the keys %s in %s give %s', (keys, currency, value) => {
   expect(calculate(keyIn(keys, currency), currency)).toEqual({ value });
 });
@@ -26,7 +31,7 @@ test.each([
 ])('the keys %s are refused as %s', (keys, error) => expect(calculate(keyIn(keys, 'KRW'), 'KRW')).toEqual({ error }));
 
 test('any keys give a valid amount or a reason', () => {
-  const key = fc.constantFrom(...'0159.', '00', 'backspace', ...OPERATORS);
+  const key = fc.constantFrom(...'0159.,', '00', 'backspace', ...OPERATORS);
   fc.assert(
     fc.property(fc.array(key, { maxLength: 40 }), fc.constantFrom('KRW', 'USD'), (keys, currency) => {
       const { value, error } = calculate(keyIn(keys, currency), currency);

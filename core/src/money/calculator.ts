@@ -6,31 +6,35 @@ import { fromMinor, moneyError } from './money';
 export const OPERATORS = ['+', '−', '×', '÷'] as const;
 export type Operator = (typeof OPERATORS)[number];
 export type Digit = '0' | '1' | '2' | '3' | '4' | '5' | '6' | '7' | '8' | '9';
-export type CalculatorKey = Digit | Operator | '00' | '.' | 'backspace' | 'clear';
+export type CalculatorKey = Digit | Operator | '00' | '.' | ',' | 'backspace' | 'clear';
 
 const MAX_DIGITS = 12;
 const MAX_LENGTH = 80;
 const OPERATOR = /([+−×÷])/;
 
 /** Splits what has been keyed in, such as "1200+350×2", into numbers and operators. */
-export const tokensOf = (keyed: string): string[] => keyed.split(OPERATOR).filter(Boolean);
+export const tokensOf = (keyed: string): string[] => keyed.replaceAll(',', '.').split(OPERATOR).filter(Boolean);
 
 export const hasOperator = (keyed: string): boolean => OPERATOR.test(keyed);
 
-/** What the keypad holds after one more key. A key that makes no sense there changes nothing. */
+/**
+ * What the keypad holds after one more key. A key that makes no sense there changes nothing. A keyboard's comma is the
+ * point ("86,40") until a third digit shows that it grouped thousands ("1,200").
+ */
 export function pressKey(keyed: string, key: CalculatorKey, currency: Currency): string {
   if (key === 'clear') return '';
   if (key === 'backspace') return keyed.slice(0, -1);
   if (key === '00') return pressKey(pressKey(keyed, '0', currency), '0', currency);
   if (keyed.length >= MAX_LENGTH) return keyed;
-  if (OPERATOR.test(key)) return keyed && keyed.replace(/[+−×÷.]$/, '') + key;
+  if (OPERATOR.test(key)) return keyed && keyed.replace(/[+−×÷.,]$/, '') + key;
 
   const number = keyed.split(OPERATOR).pop() ?? '';
   const before = keyed.slice(0, keyed.length - number.length);
   // A factor or divisor is no amount, so it may have decimals in any currency.
   const decimals = /[×÷]$/.test(before) ? 4 : decimalsOf(currency);
-  const [whole = '', part] = number.split('.');
-  if (key === '.') return part === undefined && decimals > 0 ? `${before}${whole || '0'}.` : keyed;
+  const [whole = '', part] = number.split(/[.,]/);
+  if (key === '.' || key === ',') return part === undefined && decimals > 0 ? `${before}${whole || '0'}${key}` : keyed;
+  if (/^[1-9]\d*,\d\d$/.test(number)) return before + `${whole}${part}${key}`.slice(0, MAX_DIGITS);
   if (part !== undefined) return part.length < decimals ? keyed + key : keyed;
   if (whole === '0') return before + key;
   return whole.length < MAX_DIGITS ? keyed + key : keyed;

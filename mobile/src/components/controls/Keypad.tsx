@@ -27,6 +27,7 @@ const TYPED: Record<string, CalculatorKey> = {
   '-': '−',
   '+': '+',
   '.': '.',
+  ',': ',',
   Backspace: 'backspace',
   Delete: 'clear',
 };

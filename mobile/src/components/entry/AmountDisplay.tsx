@@ -86,7 +86,8 @@ export function AmountDisplay({ draft, onCurrency, onRate }: AmountDisplayProps)
   const format = useFormat();
   const roomy = useRoominess() === 'roomy';
   const { entry, amountError } = draft;
-  const { keyed, currency } = draft.choices;
+  const { currency } = draft.choices;
+  const keyed = tokensOf(draft.choices.keyed).join('');
   const worked = needsWorking(keyed, currency);
   const splitLine = useSplitLine(draft);
   // Nothing, or the zero that starts "0.5", is not yet a mistake.
