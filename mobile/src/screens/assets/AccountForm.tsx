@@ -11,7 +11,8 @@ import {
   useDiscardGuard,
   useEntityForm,
 } from '../../components';
-import { useHomeCurrency, useMe, useNewRow, useSnapshots, useToday, type Written } from '../../hooks';
+import { useHomeCurrency, useMe, useNewRow, useSave, useSnapshots, useToday, type Written } from '../../hooks';
+import { useMayEdit } from '../../hooks/keeper';
 import { CurrencyField, KindField, OwnerField } from './account-fields';
 
 /** A new account can be given its first balance at once. */
@@ -19,6 +20,8 @@ export function AccountForm({ account, kind }: { account: AssetAccount | undefin
   const { t } = useTranslation();
   const today = useToday();
   const commit = useCommit();
+  const write = useSave();
+  const mayEdit = useMayEdit();
   const newRow = useNewRow();
   const usual = { kind, owner_id: useMe().id, currency: useHomeCurrency() };
   const { control, handleSubmit, formState, watch } = useEntityForm(
@@ -33,7 +36,10 @@ export function AccountForm({ account, kind }: { account: AssetAccount | undefin
     const row = { ...fields, currency: fixed ?? fields.currency };
     const opening: Written[] =
       balance === null ? [] : [{ entity: 'asset_snapshot', row: snapshotRow(row, today, balance) }];
-    if (await commit([{ entity: 'asset_account', row }, ...opening])) leave();
+    const saved: Written = { entity: 'asset_account', row };
+    // Whoever hands an account to another member can no longer change it, so their Undo would be refused.
+    const undoable = mayEdit(saved);
+    if (await commit(() => write([saved, ...opening]).then((undo) => (undoable ? undo : undefined)))) leave();
   });
 
   return (

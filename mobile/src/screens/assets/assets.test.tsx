@@ -179,3 +179,19 @@ test("the household's owner edits anyone's account, but not the currency of its 
   const saved = { name: 'Rainy day', owner_id: family.partner.id };
   await eventually(() => expect(family.ledger.rows('asset_account')).toMatchObject([saved]));
 });
+
+test.each([
+  ['Jun', 1],
+  ['Mina', 0],
+])("an account that Jun adds in %s's name offers Undo only if he may still change it", async (name, offers) => {
+  const family = createFamily();
+  await openApp('assets', family, family.partner);
+  await press('assets-add');
+  await typeIn('account-name', 'Deposit');
+  await press('account-owner');
+  fireEvent.press(screen.getByRole('radio', { name: new RegExp(name) }));
+  await press('account-save');
+  await find('account-row');
+  await shows('toast', /Saved/);
+  expect(screen.queryAllByText('Undo')).toHaveLength(offers);
+});
