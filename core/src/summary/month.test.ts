@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { comparisonWithMonthBefore, flowOf, matcherFor, monthSummary, NONE, upcomingIn } from '..';
+import { comparisonWithMonthBefore, flowOf, matcherFor, monthSummary, NONE, recurringEntry, upcomingIn } from '..';
 import { anyEntries } from '../testing/arbitraries';
 import { entry, rule, SPEC_RATES } from '../testing/rows';
 
@@ -67,4 +67,10 @@ test('what is still to come holds later entries and rules whose day has not come
     { entry: { occurred_on: '2027-03-25' }, rule: rules[0] },
     { entry: entries[1], rule: null },
   ]);
+});
+
+test('a month that was made offline is not still to come once its rule moves to a later day', () => {
+  const [rent, pricing] = [rule({ day_of_month: 5 }), { home: 'KRW', rates: SPEC_RATES }];
+  const entries = [recurringEntry(rent, MONTH, { ...pricing, now: rent.updated_at })];
+  expect(upcomingIn(MONTH, '2027-03-20', { ...pricing, entries, rules: [{ ...rent, day_of_month: 25 }] })).toEqual([]);
 });

@@ -30,8 +30,11 @@ export function upcomingIn(month: Month, today: Day, { entries, rules, home, rat
   const dated = entries
     .filter((entry) => entry.occurred_on > today && isLive(entry) && monthOf(entry.occurred_on) === month)
     .map((entry) => ({ entry, rule: null }));
+  const made = new Set(entries.filter((entry) => entry.recurring_id !== null).map(({ id }) => id));
   const expected = rules
     .filter((rule) => isUngenerated(rule, month) && (dueDay(rule, month) ?? today) > today)
-    .map((rule) => ({ entry: recurringEntry(rule, month, { home, rates, now: rule.updated_at }), rule }));
+    .map((rule) => ({ entry: recurringEntry(rule, month, { home, rates, now: rule.updated_at }), rule }))
+    // Offline, a rule does not yet know of the month that it has made.
+    .filter(({ entry }) => !made.has(entry.id));
   return [...dated, ...expected].sort(ascending(({ entry }) => entry.occurred_on));
 }
