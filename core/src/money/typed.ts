@@ -3,7 +3,7 @@ import { CURRENCIES, type Currency } from './currencies';
 import { fraction, isDecimal, plus, powerOfTen, roundHalfUp, scaledToDecimal, times } from './fraction';
 import { fromMinor, moneyError, type MoneyKind, toMinor } from './money';
 
-const SIGN = `(?:${CURRENCIES.join('|')}|Rp\\.?|RM|Rs\\.?|Fr\\.?|[A-Z]{0,2}[$¥]|[₩€£฿₱₹\\\\]|원|엔|円|元)`;
+const SIGN = `(?:${CURRENCIES.join('|')}|Rp\\.?|RM|Rs\\.?|Fr\\.?|[A-Z]{0,2}[$¥]|[₩€£฿₱₹\\\\]|원|ウォン|엔|円|元)`;
 const CURRENCY_SIGNS = new RegExp(`^${SIGN}|${SIGN}$`, 'gi');
 const UNIT_DIGITS: Record<string, number> = { 천: 3, 千: 3, 만: 4, 万: 4, 천만: 7, 千万: 7, 억: 8, 億: 8 };
 const UNIT = /(천만|千万|[천千만万억億])/;
