@@ -35,6 +35,12 @@ test("a month that is split into installments costs the rule none of the shares'
   expect(dueMonths(ledger.get('recurring_rule', rent.id), '2027-04-05')).toEqual(['2027-03', '2027-04']);
 });
 
+test('a moved entry that is sent again to a restored backend counts for its own month', async () => {
+  const ledger = storedLedger({ recurring_rule: rent });
+  await ledger.apply({ rows: [{ entity: 'transaction', row: { ...month('2027-02'), occurred_on: '2027-03-01' } }] });
+  expect(dueMonths(ledger.get('recurring_rule', rent.id), '2027-03-05')).toEqual(['2027-03']);
+});
+
 test('months that a wrong clock made, and its member deleted or edited, cost the rule none of its own', async () => {
   const ledger = storedLedger({ recurring_rule: rent });
   for (const name of ['2027-08', '2027-09', '2027-10']) await generate(ledger, name);

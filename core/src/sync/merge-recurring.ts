@@ -1,8 +1,11 @@
-import { addDays, firstDay, monthOf } from '../calendar/days';
+import { addDays, addMonths, firstDay, type Month, monthOf } from '../calendar/days';
+import { recurringEntryId } from '../entities/derived-ids';
 import { isLive } from '../entities/ledger-row';
 import type { Transaction } from '../entities/transaction';
 import { dueDay, isUngenerated, MAX_DAYS_EARLY, recurringEntry } from '../recurring/months';
 import type { MergeDraft } from './merge-draft';
+
+const MOST_MONTHS_MOVED = 24;
 
 /** Only a phone whose clock is wrong generates such a month. */
 const isFarFromDue = (entry: Transaction, draft: MergeDraft) =>
@@ -40,6 +43,13 @@ export async function regenerateOutdated(draft: MergeDraft): Promise<string[]> {
   return decided;
 }
 
+/** The month that an entry was generated for, which its id still tells after a member has moved it to a later one. */
+function monthMadeFor(entry: Transaction, ruleId: string): Month {
+  const dated = monthOf(entry.occurred_on);
+  const candidates = Array.from({ length: MOST_MONTHS_MOVED + 1 }, (_, back) => addMonths(dated, -back));
+  return candidates.find((month) => recurringEntryId(ruleId, month) === entry.id) ?? dated;
+}
+
 /** `last_generated` is the backend's to move, and a former member's rules stay stopped. */
 export async function settleRules(draft: MergeDraft): Promise<void> {
   for (const rule of draft.rowsOf('recurring_rule')) {
@@ -57,7 +67,7 @@ export async function settleRules(draft: MergeDraft): Promise<void> {
       continue;
     }
     const rule = await draft.find('recurring_rule', entry.recurring_id);
-    const month = monthOf(entry.occurred_on);
+    const month = monthMadeFor(entry, entry.recurring_id);
     if (rule && isUngenerated(rule, month)) draft.put('recurring_rule', { ...rule, last_generated: firstDay(month) });
   }
 }
