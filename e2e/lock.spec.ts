@@ -89,3 +89,15 @@ test('a forgotten PIN is cleared by signing in again, and the unsent entry arriv
   await expect(page.getByTestId('home-expense')).toHaveText('₩7');
   await expect.poll(() => owner.rows('transaction')).toMatchObject([{ amount: '7' }]);
 });
+
+test('a question that was open under the lock does not show after signing out', async ({ backend, openPhone }) => {
+  const phone = await openPhone((await backend.couple()).owner, { path: '/settings', now: new Date() });
+  const { page } = phone;
+  await turnLockOn(page, '1234');
+  await page.getByTestId('member-remove').click();
+  await leaveFor(phone, 61);
+  await page.getByTestId('lock-forgot').click();
+  await page.getByTestId('lock-sign-out').click();
+  await expect(page.getByTestId('sign-in-email')).toBeVisible();
+  expect(await page.locator('body').innerText()).not.toMatch(/Jun|App lock is on/);
+});

@@ -93,3 +93,13 @@ test('a sheet is put away when its screen is left', async ({ backend, openPhone 
   await page.getByTestId('tab-budgets').click();
   await expect(page.getByTestId('budget-amount')).toBeVisible();
 });
+
+test('a question is withdrawn when its screen is left', async ({ backend, openPhone }) => {
+  const { page } = await openPhone(await backend.owner());
+  await page.getByTestId('tab-settings').click();
+  await page.getByTestId('settings-leave').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByTestId('home-expense')).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});

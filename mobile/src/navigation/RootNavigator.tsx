@@ -1,5 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
 
+import { withdrawQuestion } from '../components/overlays/Dialog';
+import { dismissToast } from '../components/overlays/Toast';
 import { useSession } from '../hooks';
 import { OnboardingScreen } from '../screens/onboarding';
 import { SignInScreen } from '../screens/sign-in';
@@ -11,8 +14,15 @@ import { STACK_OPTIONS } from './stack';
 
 const { Navigator, Screen } = createNativeStackNavigator<RootRoutes>();
 
+/** What was put to one member in one household must not be read, or answered, by the next. */
+function clearOverlays(): void {
+  withdrawQuestion();
+  dismissToast();
+}
+
 export function RootNavigator() {
-  const { status, householdId } = useSession();
+  const { status, userId, householdId } = useSession();
+  useEffect(() => clearOverlays, [userId, householdId]);
   if (status === 'loading') return null;
   if (householdId) {
     return (

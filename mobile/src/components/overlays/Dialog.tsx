@@ -80,12 +80,15 @@ export function Dialog({ title, message, cancelLabel, actions, onClose, children
 
 const useAsked = create<{ dialog: DialogProps | null }>(() => ({ dialog: null }));
 
+/** Backs out of the open question, if there is one. */
+export const withdrawQuestion = (): void => useAsked.getState().dialog?.onClose();
+
 /** Asks, and gives the chosen option's value, or null when the member backs out. */
 export function choose<Value>({
   options,
   ...question
 }: Question & { options: (Omit<Answer, 'onPress'> & { value: Value })[] }): Promise<Value | null> {
-  useAsked.getState().dialog?.onClose();
+  withdrawQuestion();
   return new Promise((resolve) => {
     const answer = (value: Value | null) => () => {
       useAsked.setState({ dialog: null });

@@ -28,11 +28,12 @@ interface ToastOptions {
 
 const useToast = create<{ shown: (ToastOptions & { message: string }) | null }>(() => ({ shown: null }));
 const useKeypads = create(() => ({ count: 0 }));
-const dismiss = () => useToast.setState({ shown: null });
+
+export const dismissToast = (): void => useToast.setState({ shown: null });
 
 /** Once the member has moved on to another form or sheet, an Undo would seem to be about that one. */
 export function dismissConfirmation(): void {
-  if (useToast.getState().shown?.undo) dismiss();
+  if (useToast.getState().shown?.undo) dismissToast();
 }
 
 /** While a keypad is `shown` no toast lies over it, where a finger on its way to a key would press the toast's button. */
@@ -67,7 +68,7 @@ export function ToastHost() {
   const overKeypad = useKeypads(({ count }) => count > 0);
   useEffect(() => {
     if (!shown || !onTop) return;
-    const timer = setTimeout(dismiss, shown.undo || shown.action || shown.kind ? 6000 : 2500);
+    const timer = setTimeout(dismissToast, shown.undo || shown.action || shown.kind ? 6000 : 2500);
     return () => clearTimeout(timer);
   }, [shown, onTop]);
   if (!shown || !onTop) return null;
@@ -104,7 +105,7 @@ export function ToastHost() {
               testID="toast-action"
               className="min-h-11 min-w-11 justify-center pl-1 pr-4"
               onPress={() => {
-                dismiss();
+                dismissToast();
                 void action.onPress();
               }}
             >
