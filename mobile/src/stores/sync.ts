@@ -91,6 +91,13 @@ function close(): void {
   useSyncStore.setState({ phase: 'closed', ledger: null });
 }
 
+/** After a restore: whether the store may have rows that the backend lacks, which erasing it would lose. */
+export function holdsOnlyCopies({ ledger } = useSyncStore.getState()): boolean {
+  if (!ledger) return false;
+  const { complete, trouble } = ledger.status.getState();
+  return ledger.view.position.hasSetAside || (complete && trouble === 'awaiting_confirmation');
+}
+
 /** Should this fail, the next ledger to be opened erases what is not its own. */
 export function forgetLedger(owner: Owner, { keepUnsent }: { keepUnsent: boolean }): void {
   forgetHouseholdPreferences();

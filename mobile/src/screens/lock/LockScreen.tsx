@@ -2,12 +2,13 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, View } from 'react-native';
 
-import { Button, IconButton, IconTile, Screen } from '../../components';
+import { Button, ErrorText, IconButton, IconTile, Screen } from '../../components';
 import { Heading, RequestErrorText } from '../../components/account';
 import { useSignOut } from '../../hooks';
 import { useHasBiometrics } from '../../hooks/biometrics';
 import { passesBiometrics } from '../../services/device/biometrics';
 import { eraseLock, unlock, useLock } from '../../stores/lock';
+import { holdsOnlyCopies, useSyncStore } from '../../stores/sync';
 import { PinCheck } from './PinCheck';
 
 /** Android's Back leaves the app, rather than moving about in the screens under the lock. */
@@ -44,11 +45,13 @@ function useBiometricPrompt(): (() => void) | null {
 function ForgottenPin({ userId, onCancel }: { userId: string; onCancel: () => void }) {
   const { t } = useTranslation();
   const signOut = useSignOut();
+  const onlyCopies = useSyncStore(holdsOnlyCopies);
   // The lock goes only after the session has: a failure in between must leave the app shut.
   const start = () => signOut.mutateAsync().then(() => eraseLock(userId));
   return (
     <View className="grow justify-center gap-3 px-2 pb-16">
       <Heading icon="key-outline" title={t('lock.forgot.action')} body={t('lock.forgot.body')} />
+      {onlyCopies && <ErrorText>{t('settings.signOut.onlyCopies')}</ErrorText>}
       <RequestErrorText error={signOut.error} />
       <Button
         label={t('settings.signOut.action')}

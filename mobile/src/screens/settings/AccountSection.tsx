@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { choose, confirm, RowGroup, SectionTitle, SettingsRow } from '../../components';
 import { SignedInAs, useAccountExits, useAttempt } from '../../components/account';
 import { useLeaveHousehold, useMe, useMembers, useRenameMe, useUnsentChanges } from '../../hooks';
+import { holdsOnlyCopies } from '../../stores/sync';
 import { NameRow } from './NameRow';
 
 /** The three ways out, each with a question that says what it costs. */
@@ -18,7 +19,13 @@ function useExits() {
   const withUnsent = (body: string) => (count > 0 ? `${body}\n\n${t('settings.unsentLost', { count })}` : body);
   const explainStaying = (title: string) => choose({ title, message: t('errors.owner_has_members'), options: [] });
   return {
-    signOut: () => exits.signOut(count > 0 ? t('settings.signOut.unsent', { count }) : t('settings.signOut.body')),
+    signOut() {
+      const costs = [
+        holdsOnlyCopies() && t('settings.signOut.onlyCopies'),
+        count > 0 && t('settings.signOut.unsent', { count }),
+      ];
+      return exits.signOut(costs.filter(Boolean).join('\n\n') || t('settings.signOut.body'));
+    },
     async leave() {
       if (mustStay) return void explainStaying(t('settings.leave.action'));
       const agreed = await confirm({

@@ -19,10 +19,10 @@ export function DeviceSection() {
   const theme = usePreferences((preferences) => preferences.theme);
   const lock = useLock((state) => state.settings);
   const hasBiometrics = useHasBiometrics();
-  const { unsentCount, refusedCount } = useSyncStatus();
+  const { unsentCount, refusedCount, stranded } = useSyncStatus();
   const [picking, setPicking] = useState<'language' | 'theme' | null>(null);
 
-  const waiting = unsentCount + refusedCount;
+  const waiting = unsentCount + refusedCount + stranded;
   const themes = THEME_CHOICES.map((value) => ({
     value,
     label: t(`settings.theme.choices.${value}`),

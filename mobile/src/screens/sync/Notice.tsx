@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, IconTile, Screen, Text, type IconName } from '../../components';
+import { useAccountExits } from '../../components/account';
 import { useSignOut } from '../../hooks';
+import { holdsOnlyCopies } from '../../stores/sync';
 
 interface NoticeProps {
   icon: IconName;
@@ -18,7 +20,9 @@ interface NoticeProps {
 export function Notice({ icon, title, message, children, signOut = true, testID }: NoticeProps) {
   const { t } = useTranslation();
   const signingOut = useSignOut();
-  const footer = signOut && <Button variant="quiet" label={t('sync.signOut')} onPress={() => signingOut.mutate()} />;
+  const exits = useAccountExits();
+  const leave = () => (holdsOnlyCopies() ? void exits.signOut(t('settings.signOut.onlyCopies')) : signingOut.mutate());
+  const footer = signOut && <Button variant="quiet" label={t('sync.signOut')} onPress={leave} />;
   return (
     <Screen testID={testID} footer={footer}>
       <View className="grow items-center justify-center gap-3 px-4 py-8">

@@ -81,6 +81,8 @@ export const settings = {
     action: 'Sign out',
     title: 'Sign out?',
     body: 'The ledger is cleared from this device, and comes back when you sign in.',
+    onlyCopies:
+      'The ledger was restored from a backup, and some newer records may exist only on this device. Signing out deletes those for good.',
     unsent_one: "{{count}} change hasn't been sent. It stays on this device and is sent when you next sign in here.",
     unsent_other:
       "{{count}} changes haven't been sent. They stay on this device and are sent when you next sign in here.",

@@ -83,6 +83,8 @@ export const settings: Translation<'settings'> = {
     action: '로그아웃',
     title: '로그아웃할까요?',
     body: '이 기기에서 가계부가 지워지고, 다시 로그인하면 불러와요.',
+    onlyCopies:
+      '가계부가 백업에서 복원되어, 그 이후의 일부 항목은 이 기기에만 있을 수 있어요. 로그아웃하면 그 항목은 영구히 삭제돼요.',
     unsent_other: '아직 보내지 못한 변경 사항이 {{count}}건 있어요. 이 기기에 보관했다가 다시 로그인하면 보내요.',
   },
   leave: {
