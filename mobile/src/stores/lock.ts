@@ -1,7 +1,12 @@
 import type { AppStateStatus } from 'react-native';
 import { create } from 'zustand';
 
-import { readLockSettings, writeLockSettings, type LockSettings } from '../services/lock/lock-settings';
+import {
+  readLockSettings,
+  watchLockSettings,
+  writeLockSettings,
+  type LockSettings,
+} from '../services/lock/lock-settings';
 import { hashPin, matchesPin } from '../services/lock/pin-hash';
 
 const LOCK_AFTER_MS = 60_000;
@@ -41,6 +46,15 @@ export async function loadLock(userId: string): Promise<void> {
   if (settings) settings.lockedOutUntil = Math.min(settings.lockedOutUntil, Date.now() + LOCKOUT_MS);
   useLock.setState({ ...NO_LOCK, userId, settings: settings ?? null, locked: settings !== null });
 }
+
+/** Takes over what another tab does to the lock. That can shut this tab, and never opens it. */
+export const followLock = (userId: string): (() => void) =>
+  watchLockSettings(userId, async () => {
+    const settings = await readLockSettings(userId);
+    const before = useLock.getState();
+    if (before.userId !== userId) return;
+    useLock.setState({ settings, locked: before.locked || (!before.settings && settings !== null) });
+  });
 
 export function unloadLock(): void {
   awaitedUser = null;
@@ -83,7 +97,7 @@ export const unlock = (): void => useLock.setState({ locked: false });
 /** Timers stop in the background, so the time away is found by comparing clocks on return. */
 export function noteAppState(status: AppStateStatus): void {
   const { settings, locked, backgroundedAt } = useLock.getState();
-  if (!settings) return;
+  if (!settings) return useLock.setState({ covered: false, backgroundedAt: null });
   const now = Date.now();
   if (status === 'active') {
     const away = now - (backgroundedAt ?? now);

@@ -19,6 +19,7 @@ export interface Session {
 }
 
 const NO_ONE = { userId: null, householdId: null, notice: null, lostChanges: 0, api: null };
+const EXPIRED: Session = { status: 'signedOut', ...NO_ONE, notice: 'expired' };
 
 export const useSessionStore = create<Session>(() => ({ status: 'loading', ...NO_ONE }));
 const { getState, setState } = useSessionStore;
@@ -34,7 +35,7 @@ function apiFor(userId: string): MemberRoutes {
       async expire() {
         if (getState().api !== api) return;
         await storedSession.remove(userId);
-        setState({ status: 'signedOut', ...NO_ONE, notice: 'expired' });
+        setState(EXPIRED);
       },
     }),
   );
@@ -73,6 +74,14 @@ export async function restoreSession(): Promise<void> {
   setState({ ...NO_ONE, status: 'signedIn', userId, householdId: session.householdId, api: apiFor(userId) });
   if (!session.householdId) await findHousehold();
 }
+
+/** Ends this tab's session once another tab has signed out, or in as someone else. */
+export const followOtherTabs = (): (() => void) =>
+  storedSession.watch(async () => {
+    const stored = await storedSession.read();
+    const { userId } = getState();
+    if (userId && stored?.tokens.user_id !== userId) setState(EXPIRED);
+  });
 
 export async function signIn(tokens: Tokens): Promise<void> {
   const userId = tokens.user_id;

@@ -17,7 +17,7 @@ import { RateCache } from '../services/rates/rate-cache';
 import { createSerial } from '../services/serial';
 import { lastHousehold } from '../services/storage/last-household';
 import { forgetHouseholdPreferences } from './preferences';
-import { findHousehold, type Session, setHousehold, useSessionStore } from './session';
+import { findHousehold, followOtherTabs, type Session, setHousehold, useSessionStore } from './session';
 import { useTodayStore } from './today';
 
 export type OpenLedger = Ledger & { api: MemberRoutes; entries: EntryCache; rates: RateCache };
@@ -128,6 +128,7 @@ export function followSession(): () => void {
   };
   const stops = [
     useSessionStore.subscribe(onSessionChange),
+    followOtherTabs(),
     onlineManager.subscribe(lookAgain),
     focusManager.subscribe(lookAgain),
     close,

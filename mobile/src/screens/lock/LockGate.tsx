@@ -4,7 +4,7 @@ import { AppState, View } from 'react-native';
 import { Concealed, IconTile } from '../../components';
 import { useSession } from '../../hooks';
 import { hideFromAppSwitcher } from '../../services/device/app-switcher';
-import { loadLock, noteAppState, unloadLock, useLock } from '../../stores/lock';
+import { followLock, loadLock, noteAppState, unloadLock, useLock } from '../../stores/lock';
 import { LockScreen } from './LockScreen';
 
 /**
@@ -45,7 +45,9 @@ export function LockGate({ children }: { children: ReactNode }) {
     if (!userId) return;
     void loadLock(userId);
     const subscription = AppState.addEventListener('change', noteAppState);
+    const stopFollowing = followLock(userId);
     return () => {
+      stopFollowing();
       subscription.remove();
       unloadLock();
     };

@@ -19,3 +19,5 @@ export async function readLockSettings(userId: string): Promise<LockSettings | n
 
 export const writeLockSettings = (userId: string, settings: LockSettings | null): Promise<void> =>
   settings ? secureStorage.set(keyOf(userId), JSON.stringify(settings)) : secureStorage.remove(keyOf(userId));
+
+export const watchLockSettings = (userId: string, changed: () => void) => secureStorage.watch(keyOf(userId), changed);

@@ -19,4 +19,7 @@ export const secureStorage = {
   },
 
   remove: (key: string): Promise<void> => SecureStore.deleteItemAsync(key, options),
+
+  /** Hears what other tabs do to an item. A phone has none. Returns the function that stops listening. */
+  watch: (_key: string, _changed: () => void) => (): void => undefined,
 };

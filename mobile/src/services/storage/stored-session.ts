@@ -23,6 +23,8 @@ export const storedSession = {
 
   write: (session: StoredSession) => inTurn(() => write(session)),
 
+  watch: (changed: () => void) => secureStorage.watch(KEY, changed),
+
   /** Does nothing once someone else has signed in, so a late answer cannot bring a session back. */
   update: (userId: string, fields: Partial<StoredSession>) =>
     inTurn(async () => {
