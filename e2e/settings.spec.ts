@@ -117,3 +117,12 @@ test('Onboarding shows the address that was signed in with', async ({ backend, o
   const { page } = await openPhone(newcomer);
   await expect(page.getByTestId('signed-in-as')).toHaveText(`Signed in as ${newcomer.email}`);
 });
+
+test('the household made after leaving another opens on Home', async ({ backend, openPhone }) => {
+  const { page } = await openPhone((await backend.couple()).partner, { path });
+  await agreeTo(page, 'settings-leave');
+  await page.getByTestId('onboarding-name').fill('My own');
+  await page.getByTestId('onboarding-display-name').fill('Jun');
+  await page.getByTestId('onboarding-submit').click();
+  await expect(page.getByText('Add your first entry.')).toBeVisible();
+});

@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { create } from 'zustand';
 import type { MemberRoutes } from '../services/api/routes';
+import { forgetOpeningLink } from '../services/device/links';
 import { newId } from '../services/ids';
 import { EntryCache } from '../services/ledger/entry-cache';
 import { type Owner, ownerKey } from '../services/ledger/ledger-store';
@@ -101,6 +102,7 @@ export function holdsOnlyCopies({ ledger } = useSyncStore.getState()): boolean {
 /** Should this fail, the next ledger to be opened erases what is not its own. */
 export function forgetLedger(owner: Owner, { keepUnsent }: { keepUnsent: boolean }): void {
   forgetHouseholdPreferences();
+  forgetOpeningLink();
   inTurn(async () => {
     queryClient.removeQueries({ queryKey: ['entries'] });
     if (!keepUnsent)

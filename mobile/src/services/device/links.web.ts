@@ -7,5 +7,5 @@ export function watchLinks(opened: (link: string) => void): () => void {
   return () => removeEventListener('hashchange', listener);
 }
 
-/** Takes the token out of the address bar and the history. */
+/** Takes a token, or a screen of a ledger that was left, out of the address bar and the history. */
 export const forgetOpeningLink = (): void => history.replaceState(null, '', '/');
