@@ -61,7 +61,7 @@ test('offline, a new name is refused with a reason and stays typed', async ({ ba
   await phone.setOffline(true);
   await page.getByTestId('name-field').fill('Kim & Sato');
   await page.getByTestId('name-save').click();
-  await expect(page.getByRole('alert')).toHaveText('This needs a connection. Nothing was changed.');
+  await expect(page.getByRole('alert')).toHaveText('This needs a connection. Check yours and try again.');
 
   await phone.setOffline(false);
   await page.getByTestId('name-save').click();

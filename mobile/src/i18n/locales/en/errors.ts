@@ -36,7 +36,7 @@ export const errors = {
   too_many_attempts: 'Too many tries. Wait a while and try again.',
   internal: 'Something went wrong. Try again.',
   unavailable: "The server isn't available. Try again shortly.",
-  offline: 'This needs a connection. Nothing was changed.',
+  offline: 'This needs a connection. Check yours and try again.',
   storage_full: "Couldn't save. Free up space on this device and try again.",
   link_expired: 'This link has expired or was already used. Ask for a new one.',
   session_expired: 'Your session has expired. Sign in again.',

@@ -36,7 +36,7 @@ export const errors: Translation<'errors'> = {
   too_many_attempts: '시도 횟수가 너무 많아요. 잠시 후 다시 시도해 주세요.',
   internal: '문제가 생겼어요. 다시 시도해 주세요.',
   unavailable: '서버를 이용할 수 없어요. 잠시 후 다시 시도해 주세요.',
-  offline: '인터넷 연결이 필요해요. 변경된 내용은 없어요.',
+  offline: '인터넷 연결이 필요해요. 연결을 확인하고 다시 시도해 주세요.',
   storage_full: '저장하지 못했어요. 기기의 저장 공간을 확보한 뒤 다시 시도해 주세요.',
   link_expired: '만료되었거나 이미 사용한 링크예요. 새 링크를 받아 주세요.',
   session_expired: '로그인이 만료됐어요. 다시 로그인해 주세요.',
