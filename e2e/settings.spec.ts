@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import { expect, test } from './support';
+import { expect, SMALL_PHONE, test } from './support';
 
 const path = '/settings';
 
@@ -125,4 +125,18 @@ test('the household made after leaving another opens on Home', async ({ backend,
   await page.getByTestId('onboarding-display-name').fill('Jun');
   await page.getByTestId('onboarding-submit').click();
   await expect(page.getByText('Add your first entry.')).toBeVisible();
+});
+
+test('a double tap on Leave household does not also answer its question', async ({ backend, openPhone }) => {
+  const owner = await backend.owner();
+  const { page } = await openPhone(owner, { path, viewport: SMALL_PHONE, now: new Date() });
+  await expect(page.getByTestId('signed-in-as')).toBeVisible();
+  await page.getByText(/^Version/).evaluate((last) => last.scrollIntoView());
+  await page.clock.pauseAt(Date.now() + 60_000);
+  // At this size, that spot of the row is where the dialog puts "Delete household".
+  await page.getByTestId('settings-leave').dblclick({ position: { x: 200, y: 20 }, delay: 60 });
+  await expect(page.getByTestId('dialog-confirm')).toBeDisabled();
+  await page.clock.resume();
+  await expect(page.getByTestId('dialog-confirm')).toBeEnabled();
+  expect((await owner.request('GET', '/sync')).status).toBe(200);
 });

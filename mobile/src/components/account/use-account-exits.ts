@@ -19,7 +19,7 @@ export function useAccountExits() {
     },
     async deleteAccount(message: string) {
       const question = { title: t('settings.deleteAccount.title'), message, confirmLabel: t('common.delete') };
-      if (!userId || !(await confirm({ ...question, danger: true }))) return;
+      if (!userId || !(await confirm({ ...question, danger: true, irreversible: true }))) return;
       await attempt(deleteAccount.mutateAsync().then(() => eraseLock(userId)));
     },
   };

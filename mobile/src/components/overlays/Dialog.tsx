@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { create } from 'zustand';
@@ -8,10 +8,14 @@ import { Button } from '../controls/Button';
 import { Appear } from '../platform/motion';
 import { Layer } from './Layer';
 
+const DOUBLE_TAP_MS = 500;
+
 interface Question {
   title: string;
   message?: string;
   cancelLabel?: string;
+  /** Holds the answers back for a moment, since the second half of a double tap can land on one. */
+  irreversible?: boolean;
 }
 
 interface Answer {
@@ -31,8 +35,14 @@ interface DialogProps extends Question {
 }
 
 /** Open for as long as it is rendered. */
-export function Dialog({ title, message, cancelLabel, actions, onClose, children }: DialogProps) {
+export function Dialog({ title, message, cancelLabel, irreversible = false, actions, onClose, children }: DialogProps) {
   const { t } = useTranslation();
+  const [held, setHeld] = useState(irreversible);
+  useEffect(() => {
+    if (!held) return;
+    const timer = setTimeout(() => setHeld(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [held]);
   const paired = actions.length === 1;
   const size = paired ? 'flex-1 px-2' : '';
   const cancel = (
@@ -66,6 +76,7 @@ export function Dialog({ title, message, cancelLabel, actions, onClose, children
                 key={action.label}
                 variant={danger ? 'destructive' : 'primary'}
                 testID={paired ? 'dialog-confirm' : undefined}
+                disabled={held}
                 {...action}
                 className={size}
               />

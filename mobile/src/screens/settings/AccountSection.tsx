@@ -33,6 +33,7 @@ function useExits() {
         message: withUnsent(t(alone ? 'settings.leave.soleBody' : 'settings.leave.body')),
         confirmLabel: t(alone ? 'settings.leave.soleConfirm' : 'settings.leave.confirm'),
         danger: true,
+        irreversible: true,
       });
       if (agreed) await attempt(leaving.mutateAsync());
     },

@@ -19,6 +19,7 @@ function OwnerControls({ member }: { member: Member }) {
       message: t('settings.members.removeBody'),
       confirmLabel: t('settings.members.remove'),
       danger: true,
+      irreversible: true,
     });
     if (agreed) await attempt(removal.mutateAsync(member.id));
   }
