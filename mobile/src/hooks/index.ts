@@ -1,5 +1,4 @@
 export { errorCode } from '../services/api/request-error';
-export { newId } from '../services/ids';
 export type { Undo, Written } from '../services/ledger/ledger-writer';
 export * from './DataProvider';
 export * from './entries';

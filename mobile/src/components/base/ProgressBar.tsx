@@ -4,7 +4,7 @@ import Svg, { Rect } from 'react-native-svg';
 import { useColors, type ColorRole } from '../../theme';
 import { EasedWidth } from '../platform/motion';
 
-export const NEAR_PERCENT = 80;
+const NEAR_PERCENT = 80;
 
 interface ProgressBarProps {
   percent: number;

@@ -21,7 +21,7 @@ const VALID: Record<Field, (value: unknown) => boolean> = {
   text: (value) => typeof value === 'string',
 };
 
-export const PERIOD: Field[] = ['month', 'cycle', 'billing_day', 'from', 'to'];
+const PERIOD: Field[] = ['month', 'cycle', 'billing_day', 'from', 'to'];
 
 const only = (filter: EntryFilter, keeps: (field: Field) => boolean): EntryFilter =>
   Object.fromEntries(Object.entries(filter).filter(([field]) => keeps(field as Field)));
