@@ -10,6 +10,9 @@ import { isRateFigure } from '../money/typed';
 export const NAME_LIMIT = 40;
 export const NOTE_LIMIT = 500;
 
+/** Anything but spaces, zero-width marks and the Hangul fillers. */
+const VISIBLE = /[^\s\u115f\u1160\u200b-\u200f\u2060\u3164\uffa0]/;
+
 type Fields = Record<string, unknown>;
 export type Check = (value: unknown, row: Fields) => FieldError | null;
 
@@ -60,7 +63,7 @@ export const currency = must(isCurrency, 'currency_unsupported');
 export const label = must((value) => typeof value === 'string' && fitsIn(value, 64));
 export const note = must((value) => typeof value === 'string' && fitsIn(value, NOTE_LIMIT), 'note_too_long');
 export const name: Check = (value) =>
-  typeof value === 'string' && value.trim() !== '' && fitsIn(value.trim(), NAME_LIMIT) ? null : 'name_length';
+  typeof value === 'string' && VISIBLE.test(value) && fitsIn(value.trim(), NAME_LIMIT) ? null : 'name_length';
 
 export const oneOf = (values: readonly string[]) => must((value) => values.includes(value as string));
 

@@ -4,7 +4,7 @@ import { card, entry, trip } from '../testing/rows';
 test('a name has 1 to 40 characters after trimming, however many code units they take', () => {
   const error = (name) => fieldErrors(Card, card({ name })).name;
   expect([` ${'🙂'.repeat(40)} `, '한'.normalize('NFD').repeat(40)].map(error)).toEqual([undefined, undefined]);
-  expect(['   ', 'a'.repeat(41)].map(error)).toEqual(['name_length', 'name_length']);
+  expect(['   ', '\u200b', '\u3164', 'a'.repeat(41)].map(error)).toEqual(Array(4).fill('name_length'));
 });
 
 test.each([
