@@ -3,6 +3,7 @@ import {
   addMonths,
   clampedDay,
   type Day,
+  dayOfMonth,
   type DayRange,
   firstDay,
   lastDay,
@@ -23,7 +24,7 @@ export const cycleClosingIn = (month: Month, billingDay: number): Cycle => ({
 });
 
 const closingMonth = (day: Day, billingDay: number) =>
-  day <= clampedDay(monthOf(day), billingDay) ? monthOf(day) : addMonths(monthOf(day), 1);
+  dayOfMonth(day) <= billingDay ? monthOf(day) : addMonths(monthOf(day), 1);
 
 export const cycleOn = (day: Day, billingDay: number): Cycle =>
   cycleClosingIn(closingMonth(day, billingDay), billingDay);

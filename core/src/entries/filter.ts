@@ -61,13 +61,13 @@ export function matcherFor(
   const is = (wanted: string | undefined, actual: string | null) => !wanted || wanted === (actual ?? NONE);
   return (entry) =>
     isLive(entry) &&
-    (!range || inRange(entry.occurred_on, range)) &&
     is(filter.type, entry.type) &&
     is(filter.scope, entry.trip_id ? 'travel' : 'everyday') &&
     is(filter.member_id, entry.member_id) &&
     is(filter.category_id, entry.category_id) &&
     is(filter.card_id, entry.card_id) &&
     is(filter.trip_id, entry.trip_id) &&
+    (!range || inRange(entry.occurred_on, range)) &&
     (!filter.cycle || cycleMonthOf(entry, Number(filter.billing_day ?? 31)) === filter.cycle) &&
     (!filter.pending || isPending(entry)) &&
     (words.length === 0 || hasWords(foldText(textOf(entry))));
