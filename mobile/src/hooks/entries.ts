@@ -24,7 +24,7 @@ const NO_ENTRIES: Transaction[] = [];
 /** A range of up to this many months is put together from the months that other screens have read too. */
 const MOST_SHARED_MONTHS = 4;
 /** Reading ahead and evicting wait until the screen has been drawn. */
-const IDLE_MS = 120;
+const IDLE_MS = 30;
 
 function useRead(query: EntryQuery | null): Entries {
   const { entries } = useLedger();
