@@ -29,9 +29,9 @@ export function useNow(): () => Timestamp {
 
 /** The fields that every new row starts with. */
 export function useNewRow(): () => LedgerRow {
-  const { writer, owner } = useLedger();
+  const { view, writer, owner } = useLedger();
   return useCallback(
-    () => ({ id: newId(), household_id: owner.householdId, updated_at: writer.now(), deleted_at: null }),
-    [writer, owner],
+    () => ({ id: view.noteNew(newId()), household_id: owner.householdId, updated_at: writer.now(), deleted_at: null }),
+    [view, writer, owner],
   );
 }

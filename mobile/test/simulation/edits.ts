@@ -32,7 +32,7 @@ export async function randomEdit(phone: TestPhone, dice: Dice, serial: number): 
   const tables = view.tables.getState();
   const [now, today, name] = [writer.now(), localDay(new Date()), `edit ${serial}`];
   const home_currency = tables.household.rows[0].home_currency;
-  const base = () => ({ id: dice.id(), household_id: owner.householdId, updated_at: now });
+  const base = () => ({ id: view.noteNew(dice.id()), household_id: owner.householdId, updated_at: now });
   const amount = () => String(100 + dice.below(500_000));
   const maybe = (rows: { id: string }[]) => (dice.chance(50) ? (dice.pick(rows)?.id ?? null) : null);
   const [card, trip, rule] = [tables.card, tables.trip, tables.recurring_rule].map(({ rows }) =>

@@ -11,6 +11,7 @@ import {
 import { type Database, selectJson, type SqlValue } from './database';
 import { decodeEntries, encodeEntry, placeOf, type StoredEntry } from './entry-codec';
 import { type EntryQuery, whereOf } from './entry-query';
+import { entriesIn } from './overlay';
 import { erase, migrate } from './schema';
 
 export interface Owner {
@@ -57,6 +58,9 @@ function entryColumns(entry: Transaction) {
 
 /** The phone's copy of what the backend has sent, tombstones included. Its caller runs one call at a time. */
 export class LedgerStore {
+  /** Ids that this phone has just made, and that no pull has brought back. Looking one up would only delay Save. */
+  readonly unpulled = new Set<string>();
+
   private constructor(
     private readonly db: Database,
     private readonly householdId: string,
@@ -86,7 +90,7 @@ export class LedgerStore {
 
   /** The entries with these ids and the shares of these purchases, deleted ones too. */
   async findEntries(ids: string[]): Promise<Transaction[]> {
-    if (ids.length === 0) return [];
+    if (ids.every((id) => this.unpulled.has(id))) return [];
     const among = 'IN (SELECT value FROM json_each(?1))';
     return this.entries(`SELECT body AS item FROM entries WHERE id ${among} OR purchase_id ${among}`, [
       JSON.stringify(ids),
@@ -96,6 +100,10 @@ export class LedgerStore {
   save(rows: EntityRow[], position: Partial<Position>): Promise<void> {
     const entries = rows.flatMap((item) => (item.entity === 'transaction' ? [entryColumns(item.row)] : []));
     const records = rows.flatMap(({ entity, row }) => (entity === 'transaction' ? [] : [[entity, row.id, row]]));
+    for (const { id, installment_id } of entriesIn(rows)) {
+      this.unpulled.delete(id);
+      if (installment_id) this.unpulled.delete(installment_id);
+    }
     return this.move(position, async () => {
       await this.insert('records', 2, records);
       await this.insert('entries', 7, entries);

@@ -48,6 +48,12 @@ export class LedgerView {
     return () => this.listeners.delete(listener);
   }
 
+  /** Takes note of a random id that was made this moment, and so is in no store yet. */
+  noteNew(id: string): string {
+    this.store.unpulled.add(id);
+    return id;
+  }
+
   /** Newest first. */
   readEntries(query: EntryQuery): Promise<Transaction[]> {
     return this.inReadingTurn(async () => {

@@ -117,6 +117,21 @@ test('an invalid row saves none of the changes that came with it', async () => {
   expect([await phone.entries(), phone.disk.items.size]).toEqual([[], 0]);
 });
 
+test("an entry that was new on this phone is looked up once it has come back, so Undo restores the partner's edit", async () => {
+  const family = createFamily();
+  const phone = await syncedPhone(family);
+  const entry = family.buildEntry({ note: 'Mine' });
+  phone.ledger.view.noteNew(entry.id);
+  await phone.saveEntry(entry);
+  await phone.sync();
+  family.putEntry({ ...(await phone.entries())[0], note: 'Theirs' });
+  await phone.sync();
+
+  const undo = await phone.saveEntry({ ...entry, note: 'Mine again' });
+  await undo();
+  expect(await phone.notes()).toEqual(['Theirs']);
+});
+
 describe("Undo, after a partner's split into 6 arrived while the form was open,", () => {
   async function undoLastOf(splits) {
     const family = createFamily();
