@@ -18,6 +18,12 @@ test.each([
   ['1,234,567.89', 'USD', '1234567.89'],
   ['12,000×1,5', 'KRW', '18000'],
   ['800×0,125', 'JPY', '100'],
+  ['1.200,50', 'EUR', '1200.50'],
+  ['1.234.567,89+1', 'EUR', '1234568.89'],
+  ['1.239', 'USD', '1.23'],
+  ['1.23456,7+1', 'USD', '2.23'],
+  ['1.250.000', 'IDR', '1250000'],
+  ['12,000.00', 'KRW', '12000'],
 ])('the keys %s in %s give %s', (keys, currency, value) => {
   expect(calculate(keyIn(keys, currency), currency)).toEqual({ value });
 });
@@ -29,6 +35,10 @@ test.each([
   ['1000000000', 'amount_too_large'],
   ['999999999999×999999999999×999999999999', 'amount_too_large'],
 ])('the keys %s are refused as %s', (keys, error) => expect(calculate(keyIn(keys, 'KRW'), 'KRW')).toEqual({ error }));
+
+test('backspace takes the last digit that is shown', () => {
+  expect(keyIn([...'1.239', 'backspace', '5'], 'USD')).toBe('1.25');
+});
 
 test('any keys give a valid amount or a reason', () => {
   const key = fc.constantFrom(...'0159.,', '00', 'backspace', ...OPERATORS);

@@ -11,20 +11,30 @@ export type CalculatorKey = Digit | Operator | '00' | '.' | ',' | 'backspace' | 
 const MAX_DIGITS = 12;
 const MAX_LENGTH = 80;
 const OPERATOR = /([+−×÷])/;
+/** Keys past the currency's decimals wait behind this mark, uncounted, in case the point grouped thousands. */
+const SURPLUS = '|';
+
+function splitSurplus(held: string): [keyed: string, surplus: string] {
+  const [keyed = '', surplus = ''] = held.split(SURPLUS);
+  return [keyed, surplus];
+}
 
 /** Splits what has been keyed in, such as "1200+350×2", into numbers and operators. */
-export const tokensOf = (keyed: string): string[] => keyed.replaceAll(',', '.').split(OPERATOR).filter(Boolean);
+export const tokensOf = (keyed: string): string[] =>
+  splitSurplus(keyed)[0].replaceAll(',', '.').split(OPERATOR).filter(Boolean);
 
 export const hasOperator = (keyed: string): boolean => OPERATOR.test(keyed);
 
 /**
  * What the keypad holds after one more key. A key that makes no sense there changes nothing. A keyboard's comma is the
- * point ("86,40") until a third digit shows that it grouped thousands ("1,200").
+ * point ("86,40") until a third digit shows that it grouped thousands ("1,200"). A point grouped them if three digits
+ * and another separator follow ("1.200,50"), or just three digits in a currency without decimals.
  */
-export function pressKey(keyed: string, key: CalculatorKey, currency: Currency): string {
+export function pressKey(held: string, key: CalculatorKey, currency: Currency): string {
+  const [keyed, surplus] = splitSurplus(held);
   if (key === 'clear') return '';
   if (key === 'backspace') return keyed.slice(0, -1);
-  if (key === '00') return pressKey(pressKey(keyed, '0', currency), '0', currency);
+  if (key === '00') return pressKey(pressKey(held, '0', currency), '0', currency);
   if (keyed.length >= MAX_LENGTH) return keyed;
   if (OPERATOR.test(key)) return keyed && keyed.replace(/[+−×÷.,]$/, '') + key;
 
@@ -33,9 +43,15 @@ export function pressKey(keyed: string, key: CalculatorKey, currency: Currency):
   // A factor or divisor is no amount, so it may have decimals in any currency.
   const decimals = /[×÷]$/.test(before) ? 4 : decimalsOf(currency);
   const [whole = '', part] = number.split(/[.,]/);
-  if (key === '.' || key === ',') return part === undefined && decimals > 0 ? `${before}${whole || '0'}${key}` : keyed;
-  if (/^[1-9]\d*,\d\d$/.test(number)) return before + `${whole}${part}${key}`.slice(0, MAX_DIGITS);
-  if (part !== undefined) return part.length < decimals ? keyed + key : keyed;
+  const typed = number + surplus + key;
+  const ungrouped = before + typed.replace(/\D/g, '').slice(0, MAX_DIGITS);
+  const waiting = keyed + SURPLUS + (surplus + key).slice(0, MAX_DIGITS);
+  if (decimals === 0 && /^[1-9]\d*\.\d{3}$/.test(typed)) return ungrouped;
+  if (/^[1-9]\d*,\d{3}$/.test(typed)) return ungrouped;
+  if (/^[1-9]\d{0,2}\.\d{3}[.,]$/.test(typed)) return `${ungrouped},`;
+  if (decimals === 0 && /^[1-9]\d*\./.test(typed)) return waiting;
+  if (key === '.' || key === ',') return part === undefined && decimals > 0 ? `${before}${whole || '0'}${key}` : held;
+  if (part !== undefined) return part.length < decimals ? keyed + key : waiting;
   if (whole === '0') return before + key;
   return whole.length < MAX_DIGITS ? keyed + key : keyed;
 }
