@@ -91,3 +91,33 @@ test("signing out warns for as long as a later member's entries are on this phon
   await tap(page, 'tab-settings', 'settings-sign-out');
   await expect(page.getByRole('dialog')).toContainText('comes back when you sign in');
 });
+
+test("another user's sign-in asks before it erases entries that the backup lacks", async ({
+  startBackend,
+  openPhone,
+}) => {
+  test.slow();
+  const backend = await startBackend({ rates: 'starter' });
+  const [owner, guest] = [await backend.owner(), await backend.owner()];
+  const backup = join(backend.folder, 'backup');
+  await backend.command('backup', backup);
+  await owner.spend({ amount: '500' });
+  const [erased, kept] = [await openPhone(owner), await openPhone(owner)];
+  for (const { page } of [erased, kept]) await expect(page.getByTestId('home-expense')).toHaveText('₩500');
+  await backend.kill('SIGTERM');
+  await backend.command('restore', backup, '--replace');
+  await backend.resume();
+  for (const phone of [erased, kept]) {
+    await signInAgain(backend, phone, guest);
+    await expect(phone.page.getByTestId('other-ledger')).toContainText(ONLY_COPIES);
+  }
+
+  await erased.page.getByText('Delete it and continue').click();
+  await expect(erased.page.getByTestId('home-expense')).toHaveText('₩0');
+
+  await kept.page.getByRole('button', { name: 'Sign out' }).click();
+  await signInAgain(backend, kept, owner);
+  await expect(kept.page.getByTestId('home-expense')).toHaveText('₩500');
+  const restored = await backend.signIn(owner.email);
+  await expect.poll(() => restored.rows('transaction')).toHaveLength(1);
+});

@@ -7,6 +7,7 @@ import { forgetOpeningLink } from '../services/device/links';
 import { newId } from '../services/ids';
 import { EntryCache } from '../services/ledger/entry-cache';
 import { type Owner, ownerKey } from '../services/ledger/ledger-store';
+import { OnlyCopiesLeft, spareOnlyCopies } from '../services/ledger/left-ledger';
 import { type Ledger, openLedger } from '../services/ledger/open-ledger';
 import { deletePhoneDatabase, inDatabaseTurn, phoneDatabase } from '../services/ledger/phone-database';
 import { reopen } from '../services/ledger/reopen';
@@ -24,7 +25,7 @@ import { useTodayStore } from './today';
 export type OpenLedger = Ledger & { api: MemberRoutes; entries: EntryCache; rates: RateCache };
 
 interface SyncState {
-  phase: 'closed' | 'opening' | 'other_tab' | 'failed' | 'open';
+  phase: 'closed' | 'opening' | 'other_tab' | 'other_ledger' | 'failed' | 'open';
   ledger: OpenLedger | null;
 }
 
@@ -59,7 +60,7 @@ function run(ledger: OpenLedger): () => void {
   return () => stops.forEach((stop) => stop());
 }
 
-async function open(): Promise<void> {
+async function open({ eraseOther = false } = {}): Promise<void> {
   const session = useSessionStore.getState();
   const [owner, api] = [ownerOf(session), session.api];
   if (!owner || !api || useSyncStore.getState().ledger) return;
@@ -69,7 +70,11 @@ async function open(): Promise<void> {
     const rates = new RateCache(AsyncStorage);
     const [db] = await Promise.all([phoneDatabase(), rates.load(), lastHousehold.write(owner)]);
     const device = { db, inTurn: inDatabaseTurn, storage: AsyncStorage, api, newId, now: () => Date.now() };
-    const opened = await openLedger(owner, { ...device, rates: () => rates.state.getState().book });
+    const opened = await openLedger(owner, {
+      ...device,
+      rates: () => rates.state.getState().book,
+      beforeErase: eraseOther ? undefined : (left) => spareOnlyCopies(left, owner.userId, api),
+    });
     const entries = new EntryCache(queryClient, opened.view);
     // With its months at hand, Home is drawn once, figures and all.
     const month = monthOf(useTodayStore.getState().today);
@@ -81,8 +86,8 @@ async function open(): Promise<void> {
     const ledger = { ...opened, api, rates, entries };
     stopLedger = run(ledger);
     useSyncStore.setState({ phase: 'open', ledger });
-  } catch {
-    useSyncStore.setState({ phase: 'failed' });
+  } catch (error) {
+    useSyncStore.setState({ phase: error instanceof OnlyCopiesLeft ? 'other_ledger' : 'failed' });
   }
 }
 
@@ -100,14 +105,17 @@ export function holdsOnlyCopies({ ledger } = useSyncStore.getState()): boolean {
 }
 
 /** Should this fail, the next ledger to be opened erases what is not its own. */
-export function forgetLedger(owner: Owner, { keepUnsent }: { keepUnsent: boolean }): void {
+export function forgetLedger(
+  owner: Owner,
+  { keepUnsent, keepStore }: { keepUnsent: boolean; keepStore?: boolean },
+): void {
   forgetHouseholdPreferences();
   forgetOpeningLink();
   inTurn(async () => {
     queryClient.removeQueries({ queryKey: ['entries'] });
     if (!keepUnsent)
       await Promise.all([discardQueue(AsyncStorage, ownerKey(owner)), lastHousehold.forget(owner.userId)]);
-    if (!(await tabLock.claim())) return;
+    if (keepStore || !(await tabLock.claim())) return;
     const db = await phoneDatabase();
     await inDatabaseTurn(() => erase(db));
   }).catch(() => undefined);
@@ -115,10 +123,12 @@ export function forgetLedger(owner: Owner, { keepUnsent }: { keepUnsent: boolean
 
 function onSessionChange(session: Session, before: Session): void {
   if (session.api === before.api && session.householdId === before.householdId) return;
+  const keepStore = useSyncStore.getState().phase === 'other_ledger';
   close();
   const left = ownerOf(before);
   // Someone who is still signed in has left the household, and their unsent changes have nowhere to go.
-  if (left && !ownerOf(session) && session.notice !== 'expired') forgetLedger(left, { keepUnsent: !session.userId });
+  if (left && !ownerOf(session) && session.notice !== 'expired')
+    forgetLedger(left, { keepUnsent: !session.userId, keepStore });
   void inTurn(open);
 }
 
@@ -141,7 +151,15 @@ export function followSession(): () => void {
 export const retryOpening = (): Promise<void> => inTurn(() => reopen(open));
 
 /** For a store that is damaged. The queue is kept elsewhere, so nothing is lost. */
-export const downloadAgain = (): Promise<void> => inTurn(() => deletePhoneDatabase().then(open, () => reopen(open)));
+export const downloadAgain = (): Promise<void> =>
+  inTurn(() =>
+    deletePhoneDatabase().then(
+      () => open(),
+      () => reopen(open),
+    ),
+  );
+
+export const eraseOtherLedger = (): Promise<void> => inTurn(() => open({ eraseOther: true }));
 
 export async function takeOverFromOtherTab(): Promise<void> {
   await tabLock.takeOver();

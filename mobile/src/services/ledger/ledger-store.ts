@@ -67,12 +67,15 @@ export class LedgerStore {
     public position: Position,
   ) {}
 
-  /** A ledger that was left by anyone else is erased first. */
-  static async open(db: Database, owner: Owner): Promise<LedgerStore> {
+  /** A ledger that was left by anyone else is erased first, unless `beforeErase` rejects. */
+  static async open(db: Database, owner: Owner, beforeErase?: (left: Position) => Promise<void>): Promise<LedgerStore> {
     await migrate(db);
     const [stored] = await selectJson<Position>(db, 'SELECT body AS item FROM position');
     if (stored?.owner === ownerKey(owner)) return new LedgerStore(db, owner.householdId, stored);
-    if (stored) await erase(db);
+    if (stored) {
+      await beforeErase?.(stored);
+      await erase(db);
+    }
     const start = { ...START, owner: ownerKey(owner), clockOffset: 0, hasSetAside: false };
     return new LedgerStore(db, owner.householdId, start);
   }

@@ -9,7 +9,7 @@ import { createSyncStatus } from '../sync/status';
 import { SyncEngine } from '../sync/sync-engine';
 import { SyncLoop } from '../sync/sync-loop';
 import type { Database } from './database';
-import { LedgerStore, type Owner, ownerKey } from './ledger-store';
+import { LedgerStore, type Owner, ownerKey, type Position } from './ledger-store';
 import { LedgerView } from './ledger-view';
 import { LedgerWriter } from './ledger-writer';
 
@@ -23,6 +23,8 @@ export interface Device {
   rates(): RateBook;
   now(): number;
   newId(): string;
+  /** Rejects to keep the ledger that someone else left in `db`. */
+  beforeErase?: (left: Position) => Promise<void>;
 }
 
 /** Opens one member's copy of the ledger. It needs no network, and syncs once its loop is started. */
@@ -34,7 +36,7 @@ export async function openLedger(owner: Owner, device: Device) {
     device.inTurn(() => (closed ? Promise.reject(new Error('The ledger is closed')) : task()));
 
   const [store, queue] = await Promise.all([
-    inTurn(() => LedgerStore.open(db, owner)),
+    inTurn(() => LedgerStore.open(db, owner, device.beforeErase)),
     WriteQueue.open(storage, ownerKey(owner)),
   ]);
   const queued = queue.waiting.map(({ change }) => change);

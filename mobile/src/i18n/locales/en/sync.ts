@@ -19,6 +19,10 @@ export const sync = {
   otherTabTitle: 'Already open in another tab',
   otherTabMessage: 'The ledger works in one tab at a time. What you saved there is kept.',
   useHere: 'Use it here',
+  otherLedgerTitle: "Another account's ledger is here",
+  otherLedgerMessage:
+    'If the server was restored from a backup, some of its records may exist only on this device. To keep them, sign out and let that account sign in first.',
+  eraseOther: 'Delete it and continue',
   failedTitle: "The ledger couldn't be opened",
   failedMessage: 'Check that this device has free space and the latest app. Your unsent changes are kept.',
   downloadAgain: 'Download the ledger again',

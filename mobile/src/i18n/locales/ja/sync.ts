@@ -19,6 +19,10 @@ export const sync: Translation<'sync'> = {
   otherTabTitle: '別のタブで開いています',
   otherTabMessage: '家計簿は一度に1つのタブでのみ使えます。そのタブで保存した内容は残っています。',
   useHere: 'このタブで使う',
+  otherLedgerTitle: '別のアカウントの家計簿があります',
+  otherLedgerMessage:
+    'サーバーがバックアップから復元された場合、一部の項目はこの端末にしかない可能性があります。残すには、ログアウトして先にそのアカウントでログインしてください。',
+  eraseOther: '削除して続ける',
   failedTitle: '家計簿を開けませんでした',
   failedMessage: '端末の空き容量と、アプリが最新かどうかを確認してください。未送信の変更は残っています。',
   downloadAgain: '家計簿を取得し直す',

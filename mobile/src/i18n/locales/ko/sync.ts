@@ -19,6 +19,10 @@ export const sync: Translation<'sync'> = {
   otherTabTitle: '다른 탭에서 열려 있어요',
   otherTabMessage: '가계부는 한 번에 한 탭에서만 쓸 수 있어요. 그 탭에서 저장한 내용은 그대로 있어요.',
   useHere: '여기서 사용하기',
+  otherLedgerTitle: '다른 계정의 가계부가 있어요',
+  otherLedgerMessage:
+    '서버가 백업에서 복원되었다면 일부 항목은 이 기기에만 있을 수 있어요. 그 항목을 남기려면 로그아웃하고 그 계정으로 먼저 로그인해 주세요.',
+  eraseOther: '삭제하고 계속하기',
   failedTitle: '가계부를 열지 못했어요',
   failedMessage: '저장 공간이 남아 있는지, 앱이 최신인지 확인해 주세요. 보내지 못한 변경 사항은 그대로 있어요.',
   downloadAgain: '가계부 다시 받기',
