@@ -6,6 +6,7 @@ import { LedgerGate } from '../src/screens/sync/LedgerGate';
 import { http } from '../src/services/api/backend';
 import type { FakeUser } from '../src/services/fake/fake-accounts';
 import type { FakeBackend } from '../src/services/fake/fake-backend';
+import { deletePhoneDatabase } from '../src/services/ledger/phone-database';
 import { queryClient } from '../src/services/query-client';
 import { storedSession } from '../src/services/storage/stored-session';
 import { useSessionStore } from '../src/stores/session';
@@ -19,7 +20,7 @@ afterEach(() => queryClient.clear());
 /** Makes this a fresh phone that talks to the fake, and is signed in as `user` if one is given. */
 export async function preparePhone(backend: FakeBackend, user?: FakeUser): Promise<void> {
   http.defaults.adapter = backend.adapter;
-  await AsyncStorage.clear();
+  await Promise.all([AsyncStorage.clear(), deletePhoneDatabase()]);
   useSessionStore.setState(useSessionStore.getInitialState());
   if (user) await storedSession.write({ tokens: backend.accounts.issue(user.id), householdId: user.householdId });
 }

@@ -15,8 +15,9 @@ import { LedgerGate, UnsentChangesScreen } from '.';
 const ledger = () => useSyncStore.getState().ledger;
 const save = (row) => act(() => ledger().writer.save([[{ entity: 'transaction', row }]]));
 
-async function launch(family, user = family.me) {
+async function launch(family, user = family.me, damage?) {
   await preparePhone(family.backend, user);
+  await damage?.(await phoneDatabase());
   render(
     <DataProvider>
       <LedgerGate>
@@ -68,8 +69,8 @@ test('after a restore a member on a new phone waits for the owner', async () => 
 });
 
 test('a store that will not open can be downloaded again', async () => {
-  await (await phoneDatabase()).execAsync('PRAGMA user_version = 999');
-  await launch(createFamily());
+  const family = createFamily();
+  await launch(family, family.me, (db) => db.execAsync('PRAGMA user_version = 999'));
   fireEvent.press(await screen.findByText('Download the ledger again'));
   await screen.findByText('Totals');
 });
