@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { downloadAgain, eraseOtherLedger, retryOpening, takeOverFromOtherTab, useSyncStore } from '../stores/sync';
+import { downloadAgain, retryOpening, takeOverFromOtherTab, useSyncStore } from '../stores/sync';
 import { useLedger } from './ledger';
 
 /** The signed-in member's ledger, or why it is not open and what can be done about that. */
@@ -8,7 +8,6 @@ export const useOpening = () => ({
   ...useSyncStore(),
   retry: retryOpening,
   downloadAgain,
-  eraseOtherLedger,
   takeOver: takeOverFromOtherTab,
 });
 

@@ -60,7 +60,7 @@ function run(ledger: OpenLedger): () => void {
   return () => stops.forEach((stop) => stop());
 }
 
-async function open({ eraseOther = false } = {}): Promise<void> {
+async function open(): Promise<void> {
   const session = useSessionStore.getState();
   const [owner, api] = [ownerOf(session), session.api];
   if (!owner || !api || useSyncStore.getState().ledger) return;
@@ -73,7 +73,7 @@ async function open({ eraseOther = false } = {}): Promise<void> {
     const opened = await openLedger(owner, {
       ...device,
       rates: () => rates.state.getState().book,
-      beforeErase: eraseOther ? undefined : (left) => spareOnlyCopies(left, owner.userId, api),
+      beforeErase: (left) => spareOnlyCopies(left, owner.userId, api),
     });
     const entries = new EntryCache(queryClient, opened.view);
     // With its months at hand, Home is drawn once, figures and all.
@@ -150,16 +150,8 @@ export function followSession(): () => void {
 
 export const retryOpening = (): Promise<void> => inTurn(() => reopen(open));
 
-/** For a store that is damaged. The queue is kept elsewhere, so nothing is lost. */
-export const downloadAgain = (): Promise<void> =>
-  inTurn(() =>
-    deletePhoneDatabase().then(
-      () => open(),
-      () => reopen(open),
-    ),
-  );
-
-export const eraseOtherLedger = (): Promise<void> => inTurn(() => open({ eraseOther: true }));
+/** Deletes a store that is damaged or another user's. Queues are kept elsewhere, and stay. */
+export const downloadAgain = (): Promise<void> => inTurn(() => deletePhoneDatabase().then(open, () => reopen(open)));
 
 export async function takeOverFromOtherTab(): Promise<void> {
   await tabLock.takeOver();

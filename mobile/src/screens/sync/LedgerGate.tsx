@@ -16,7 +16,7 @@ function Opened({ children }: { children: ReactNode }) {
 /** Draws its children once the member's whole ledger is on the phone, and until then says what it is waiting for. */
 export function LedgerGate({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
-  const { phase, ledger, retry, downloadAgain, eraseOtherLedger, takeOver } = useOpening();
+  const { phase, ledger, retry, downloadAgain, takeOver } = useOpening();
   const takingOver = useMutation({ mutationFn: takeOver });
   if (ledger) {
     return (
@@ -46,7 +46,7 @@ export function LedgerGate({ children }: { children: ReactNode }) {
         message={t('sync.otherLedgerMessage')}
         testID="other-ledger"
       >
-        <Button variant="danger" label={t('sync.eraseOther')} onPress={() => void eraseOtherLedger()} />
+        <Button variant="danger" label={t('sync.eraseOther')} onPress={() => void downloadAgain()} />
       </Notice>
     );
   }

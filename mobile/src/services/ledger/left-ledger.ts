@@ -7,6 +7,7 @@ export class OnlyCopiesLeft extends Error {}
 export async function spareOnlyCopies(left: Position, userId: string, api: SyncRoutes): Promise<void> {
   // The user's own copy is of a household that they have left.
   if (left.owner.startsWith(`${userId}/`)) return;
+  if (left.hasSetAside) throw new OnlyCopiesLeft();
   const page = await api.pull(left.since, 0).catch(() => undefined);
-  if (left.hasSetAside || page?.epoch !== left.epoch) throw new OnlyCopiesLeft();
+  if (page?.epoch !== left.epoch) throw new OnlyCopiesLeft();
 }
