@@ -12,8 +12,9 @@ const forbidImports = (files, ...patterns) => ({
   ignores: TESTS,
   rules: { 'no-restricted-imports': ['error', { patterns }] },
 });
-const folders = (names, message) => ({ regex: `^(\\.\\./)+(${names.join('|')})(/|$)`, message });
-const ONE_WAY = 'Imports run one way: screens, then components and hooks, then services and stores, then core.';
+const folders = (names, message) => ({ regex: `^(@/|(\\.\\./)+)(${names.join('|')})(/|$)`, message });
+const ONE_WAY =
+  'Imports run one way: screens, then features, then components and hooks, then services and stores, then core.';
 const FAKE = { regex: '/fake/', message: 'The fake backend is for tests.' };
 
 const WORDS = '/[a-z\\u3040-\\ud7a3]/i';
@@ -27,7 +28,7 @@ const LITERAL_TEXT = [
   `${SHOWN} > TemplateLiteral > TemplateElement[value.raw=${WORDS}]`,
 ];
 
-const features = readdirSync(new URL('mobile/src/screens', import.meta.url));
+const screenFolders = readdirSync(new URL('mobile/src/screens', import.meta.url));
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/dist-*', '**/.expo', '.cache', 'test-results', 'mobile/ios', 'mobile/android']),
@@ -79,17 +80,18 @@ export default defineConfig(
   forbidImports(['backend/src/**'], folders(['mobile', 'core'], 'The backend imports only the core package.')),
   forbidImports(
     ['mobile/src/{services,stores}/**'],
-    folders(['screens', 'navigation', 'components', 'hooks'], ONE_WAY),
+    folders(['screens', 'navigation', 'features', 'components', 'hooks'], ONE_WAY),
     FAKE,
   ),
-  forbidImports(['mobile/src/hooks/**'], folders(['screens', 'components'], ONE_WAY), FAKE),
-  forbidImports(['mobile/src/components/**'], folders(['screens'], ONE_WAY), FAKE),
-  features.map((feature) => {
-    const others = features.filter((other) => other !== feature);
-    const message = 'What two features share goes in components or hooks.';
+  forbidImports(['mobile/src/hooks/**'], folders(['screens', 'features', 'components'], ONE_WAY), FAKE),
+  forbidImports(['mobile/src/components/**'], folders(['screens', 'features'], ONE_WAY), FAKE),
+  forbidImports(['mobile/src/features/**'], folders(['screens'], ONE_WAY), FAKE),
+  screenFolders.map((folder) => {
+    const others = screenFolders.filter((other) => other !== folder);
+    const message = 'What two folders of screens share goes in features, components or hooks.';
     return forbidImports(
-      [`mobile/src/screens/${feature}/*`],
-      { regex: `^\\.\\./(${others.join('|')})(/|$)`, message },
+      [`mobile/src/screens/${folder}/**`],
+      { regex: `^@/screens/(${others.join('|')})(/|$)`, message },
       FAKE,
     );
   }),

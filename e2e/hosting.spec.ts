@@ -2,11 +2,9 @@ import { expect, test } from './support';
 
 test('the app runs under its security policy, and asks no other host for anything', async ({ demo, openPhone }) => {
   const { owner } = await demo.sampleCouple();
-  const [[trip], [card], [account]] = [
-    await owner.rows('trip'),
-    await owner.rows('card'),
-    await owner.rows('asset_account'),
-  ];
+  const [trip] = await owner.rows('trip');
+  const [card] = await owner.rows('card');
+  const [account] = await owner.rows('asset_account');
   const hosts = new Set<string>();
   const { page, faults } = await openPhone(owner, {
     serviceWorkers: 'allow',

@@ -18,7 +18,8 @@ async function expectRows(page: Page, ...texts: string[]) {
 async function household(backend: Backend) {
   const { owner, partner } = await backend.couple();
   const card = await owner.add('card', { name: 'Blue', billing_day: 15 });
-  const [food, cafe] = [await owner.categoryId('food'), await owner.categoryId('cafe')];
+  const food = await owner.categoryId('food');
+  const cafe = await owner.categoryId('cafe');
   await owner.spend({ amount: '12000', occurred_on: '2026-11-20', note: 'Lunch', category_id: food, card_id: card.id });
   await partner.spend({ amount: '4500', occurred_on: '2026-11-19', note: 'Latte', category_id: cafe });
   await partner.spend({
@@ -185,7 +186,8 @@ test('a list that shrinks while its rows are being measured raises no error', as
 
   // react-native-web reports a size from a timer. Held back, it comes after the row has gone, as on a busy page.
   const held = await page.evaluateHandle(() => {
-    const [wait, reports] = [window.setTimeout, [] as (() => void)[]];
+    const wait = window.setTimeout;
+    const reports = [] as (() => void)[];
     const setTimeout = (run: () => void, ms?: number) =>
       String(run).includes('isConnected') ? reports.push(run) : wait(run, ms);
     Object.assign(window, { setTimeout });

@@ -12,10 +12,8 @@ test('entries added offline survive a reload, and the partner sees each exactly 
   openPhone,
 }) => {
   const { owner, partner } = await backend.couple();
-  const [{ page, context }, other] = [
-    await openPhone(owner, { serviceWorkers: 'allow' }),
-    await openPhone(partner, { path: '/ledger' }),
-  ];
+  const { page, context } = await openPhone(owner, { serviceWorkers: 'allow' });
+  const other = await openPhone(partner, { path: '/ledger' });
   await expect(page.getByTestId('home-expense')).toHaveText('₩0');
   await filesAreKept(page);
   await context.setOffline(true);

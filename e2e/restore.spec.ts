@@ -25,7 +25,8 @@ test('after a restore, phones send what the backup lacks, and a member waits for
   await backend.command('backup', backup);
   await backend.resume();
 
-  const [mina, jun] = [await openPhone(owner), await openPhone(partner)];
+  const mina = await openPhone(owner);
+  const jun = await openPhone(partner);
   await addExpense(mina.page, '20');
   await expect(jun.page.getByTestId('home-expense')).toHaveText('₩21');
   await backend.kill('SIGTERM');
@@ -98,11 +99,13 @@ test("another user's sign-in asks before it erases entries that the backup lacks
 }) => {
   test.slow();
   const backend = await startBackend({ rates: 'starter' });
-  const [owner, guest] = [await backend.owner(), await backend.owner()];
+  const owner = await backend.owner();
+  const guest = await backend.owner();
   const backup = join(backend.folder, 'backup');
   await backend.command('backup', backup);
   await owner.spend({ amount: '500' });
-  const [erased, kept] = [await openPhone(owner), await openPhone(owner)];
+  const erased = await openPhone(owner);
+  const kept = await openPhone(owner);
   for (const { page } of [erased, kept]) await expect(page.getByTestId('home-expense')).toHaveText('₩500');
   await backend.kill('SIGTERM');
   await backend.command('restore', backup, '--replace');

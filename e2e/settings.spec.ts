@@ -27,7 +27,8 @@ test('the owner copies, shares and replaces the invite code', async ({ backend, 
 
 test('only the owner removes a member, whose phone then lets go of the ledger', async ({ backend, openPhone }) => {
   const { owner, partner } = await backend.couple();
-  const [owners, partners] = [(await openPhone(owner, { path })).page, (await openPhone(partner, { path })).page];
+  const owners = (await openPhone(owner, { path })).page;
+  const partners = (await openPhone(partner, { path })).page;
   await expect(partners.getByTestId('settings-member')).toHaveCount(2);
   await expect(partners.getByTestId(/member-remove|invite-regenerate/)).toHaveCount(0);
 
@@ -80,7 +81,8 @@ test('the export is a UTF-8 file in which a formula stays text', async ({ backen
 
 test('an owner must be alone to leave or delete their account, and is told so', async ({ backend, openPhone }) => {
   const { owner, partner } = await backend.couple();
-  const [owners, partners] = [(await openPhone(owner, { path })).page, (await openPhone(partner, { path })).page];
+  const owners = (await openPhone(owner, { path })).page;
+  const partners = (await openPhone(partner, { path })).page;
   for (const exit of ['settings-leave', 'settings-delete-account']) {
     await owners.getByTestId(exit).click();
     await expect(owners.getByRole('dialog')).toContainText('remove the other members first');

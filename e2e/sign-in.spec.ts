@@ -6,7 +6,8 @@ const newAddress = () => `${randomUUID()}@example.com`;
 
 test('a wrong address is kept with its error, and a full-width one is accepted', async ({ backend, openPhone }) => {
   const { page } = await openPhone(backend);
-  const [field, email] = [page.getByTestId('sign-in-email'), newAddress()];
+  const field = page.getByTestId('sign-in-email');
+  const email = newAddress();
   await field.fill('mina@');
   await page.getByTestId('sign-in-send').click();
   await expect(page.getByRole('alert')).toHaveText('Enter a valid email address.');
@@ -60,7 +61,8 @@ test("another user's link says that it replaces the session, and shows none of t
   backend,
   openPhone,
 }) => {
-  const [first, second] = [await backend.owner(), await backend.owner()];
+  const first = await backend.owner();
+  const second = await backend.owner();
   await first.spend({ amount: '12000' });
   const { page } = await openPhone(first);
   await expect(page.getByTestId('home-expense')).toHaveText('₩12,000');
@@ -72,7 +74,8 @@ test("another user's link says that it replaces the session, and shows none of t
 });
 
 test("Onboarding suggests the region's currency, and takes a code in any width", async ({ backend, openPhone }) => {
-  const [owner, newcomer] = [await backend.owner(), await backend.signIn()];
+  const owner = await backend.owner();
+  const newcomer = await backend.signIn();
   const { invite_code } = await owner.household();
   const { page } = await openPhone(newcomer, { locale: 'en-SG' });
   await expect(page.getByTestId('onboarding-currency')).toContainText('SGD');

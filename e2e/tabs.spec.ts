@@ -41,7 +41,8 @@ test('clearing a forgotten PIN in one tab signs the other out', async ({ backend
 });
 
 test("another user's sign-in in a new tab closes the first user's ledger", async ({ backend, openPhone }) => {
-  const [first, second] = [await backend.owner(), await backend.owner()];
+  const first = await backend.owner();
+  const second = await backend.owner();
   await first.spend({ amount: '12000' });
   const phone = await openPhone(first);
   await expect(phone.page.getByTestId('home-expense')).toHaveText('₩12,000');

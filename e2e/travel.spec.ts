@@ -134,7 +134,9 @@ for (const locale of ['en-US', 'ko-KR', 'ja-JP']) {
     const trip = await addTrip(owner);
     const card = await owner.add('card', { name: 'Platinum miles card', billing_day: 25 });
     const { page } = await openPhone(owner, {
-      ...{ locale, viewport: { width: 375, height: 667 }, preferences: { lastCardId: card.id } },
+      locale,
+      viewport: { width: 375, height: 667 },
+      preferences: { lastCardId: card.id },
       path: `/travel/trip/${trip.id}`,
     });
     for (const segment of ['on_trip', 'flight', 'statement']) {
@@ -144,7 +146,8 @@ for (const locale of ['en-US', 'ko-KR', 'ja-JP']) {
         () =>
           [...document.querySelectorAll('*')].filter((box) => {
             const { overflowX, overflowY } = getComputedStyle(box);
-            const [across, down] = [box.scrollWidth - box.clientWidth, box.scrollHeight - box.clientHeight];
+            const across = box.scrollWidth - box.clientWidth;
+            const down = box.scrollHeight - box.clientHeight;
             return (overflowX === 'auto' && across > 1) || (overflowY === 'auto' && down > 1);
           }).length,
       );

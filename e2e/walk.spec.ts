@@ -45,7 +45,8 @@ for (const language of LANGUAGES) {
 
   test(`the way in, an empty ledger and the lock read well in ${language}`, async ({ backend, openPhone }) => {
     test.setTimeout(300_000);
-    const [newcomer, owner] = [await backend.signIn(), await backend.owner()];
+    const newcomer = await backend.signIn();
+    const owner = await backend.owner();
     const walker = new Walker({ language, written: [newcomer.email, ...(await writtenBy(owner))] });
 
     const visitor = (await openPhone(backend, options)).page;

@@ -32,7 +32,8 @@ test('two members live a whole trip, and every figure is the one worked out befo
   await owner.add('budget', { category_id: food, month: '2026-11-01', amount: '300000' });
   await owner.spend({ amount: '50000', category_id: food, occurred_on: '2026-11-02' });
   const options = { now: noonOn('2026-10-05'), path: '/travel' };
-  const [mina, jun] = [await openPhone(owner, options), await openPhone(partner, options)];
+  const mina = await openPhone(owner, options);
+  const jun = await openPhone(partner, options);
 
   await test.step('planning: flights in three installments, and lodging in yen', async () => {
     await tap(mina.page, 'trip-new');

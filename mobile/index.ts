@@ -5,7 +5,7 @@ import { registerRootComponent } from 'expo';
 import { App } from './App';
 import { loadIconFonts } from './src/components';
 import { startCrashReports } from './src/services/crash/crash-reports';
-import { afterWarmUp } from './src/services/ledger/warm-up';
+import { afterWarmUp } from './src/services/browser-tabs/warm-up';
 
 // Keep all work out of the top level. react-native-web throws and catches errors as it loads, and for a stack trace
 // that reaches this frame Chromium parses the whole bundle again.

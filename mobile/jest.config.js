@@ -1,5 +1,7 @@
 const moduleNameMapper = {
   '^@family-ledger/core$': '<rootDir>/../core/src/index.ts',
+  '^@/(.*)$': '<rootDir>/src/$1',
+  '^@test/(.*)$': '<rootDir>/test/$1',
   '^uuid$': require.resolve('uuid'),
   '\\.css$': '<rootDir>/test/empty.js',
 };

@@ -13,6 +13,7 @@ export function groupBy<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) =>
 export const ascending =
   <Item>(keyOf: (item: Item) => string) =>
   (a: Item, b: Item): number => {
-    const [first, second] = [keyOf(a), keyOf(b)];
+    const first = keyOf(a);
+    const second = keyOf(b);
     return first < second ? -1 : first > second ? 1 : 0;
   };

@@ -3,7 +3,8 @@ import { addExpense } from '../support/spending';
 
 test("check 2: A's expense is in B's Ledger within 5 s, with A's avatar", async ({ backend, openPhone }) => {
   const { owner, partner } = await backend.couple();
-  const [a, b] = [await openPhone(owner), await openPhone(partner)];
+  const a = await openPhone(owner);
+  const b = await openPhone(partner);
   await b.page.getByTestId('tab-ledger').click();
   await expect(b.page.getByTestId('ledger-expense')).toHaveText('₩0');
 

@@ -4,7 +4,8 @@ test('check 12: a user from another household gets no row for a known transactio
   backend,
   openPhone,
 }) => {
-  const [owner, stranger] = [await backend.owner(), await backend.owner()];
+  const owner = await backend.owner();
+  const stranger = await backend.owner();
   const { id } = await owner.spend({ amount: '12000', note: 'Private' });
   expect(await owner.request('GET', `/transactions/${id}`)).toMatchObject({ status: 200, body: { note: 'Private' } });
 

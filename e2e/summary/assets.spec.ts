@@ -2,7 +2,8 @@ import { dailyRates, expect, ROUND_RATES, test } from '../support';
 
 test('an account is added, updated by a partner and closed, and Home follows', async ({ backend, openPhone }) => {
   const { owner, partner } = await backend.couple();
-  const [{ page }, { page: other }] = [await openPhone(owner), await openPhone(partner, { path: '/assets' })];
+  const { page } = await openPhone(owner);
+  const { page: other } = await openPhone(partner, { path: '/assets' });
   await page.getByTestId('home-net-worth').click();
   await page.getByTestId('assets-add').click();
   await page.getByTestId('account-name').fill('Deposit');
@@ -41,7 +42,8 @@ test("a foreign account takes each month-end's rate, and the chart is read by a 
   const { id: account_id } = await owner.add('asset_account', { name: 'Yen', currency: 'JPY' });
   await owner.add('asset_snapshot', { account_id, as_of: '2024-02-01', balance: '10000000' });
   const { page } = await openPhone(owner, { path: '/assets', now: '2024-05-10T12:00:00+09:00' });
-  const [chart, total] = [page.getByTestId('assets-chart'), page.getByTestId('assets-total')];
+  const chart = page.getByTestId('assets-chart');
+  const total = page.getByTestId('assets-total');
   await expect(total).toHaveText('₩90,625,000');
 
   const { x = 0, y = 0, width = 0 } = (await chart.boundingBox()) ?? {};

@@ -16,7 +16,8 @@ export interface ExtremeHousehold {
 
 /** Six members, eight cards, 40-character names and 13-digit figures. */
 export async function extremeHousehold(backend: Backend): Promise<ExtremeHousehold> {
-  const [day, month] = [today(), monthOf(today())];
+  const day = today();
+  const month = monthOf(today());
   const owner = await backend.owner({ home_currency: 'IDR', display_name: longName(0) });
   const members = [owner];
   for (let index = 1; index < 6; index++) members.push(await owner.invite(longName(index)));

@@ -17,9 +17,11 @@ for (const offset of [0, -1]) {
     const { owner, partner } = await demo.sampleCouple();
     const { page } = await openPhone(owner);
     if (offset < 0) await page.getByTestId('month-previous').click();
-    const [day, all] = [today(), await owner.rows('transaction')];
+    const day = today();
+    const all = await owner.rows('transaction');
     const expenses = all.filter(({ type }) => type === 'expense');
-    const [first, last] = [dayIn(day, offset, 1), dayIn(day, offset, 31)];
+    const first = dayIn(day, offset, 1);
+    const last = dayIn(day, offset, 31);
     const spent = between(expenses, first, last);
     const earned = sum(between(all, first, last).filter(({ type }) => type === 'income'));
     expect(spent.length).toBeGreaterThan(0);
@@ -43,7 +45,8 @@ for (const offset of [0, -1]) {
 
     const upTo = offset === 0 ? Number(day.slice(8)) : 31;
     const soFar = (month: number) => sum(between(expenses, dayIn(day, month, 1), dayIn(day, month, upTo)));
-    const [now, before] = [soFar(offset), soFar(offset - 1)];
+    const now = soFar(offset);
+    const before = soFar(offset - 1);
     const remark = page.getByTestId('home-comparison');
     await expect(remark).toContainText(`${won(Math.abs(now - before))} ${now < before ? 'less' : 'more'} than`);
     await remark.click();
@@ -87,7 +90,8 @@ for (const offset of [0, -1]) {
 test("the trip's total and the daily allowance add up", async ({ demo, openPhone }) => {
   const { owner } = await demo.sampleCouple();
   const { page } = await openPhone(owner);
-  const [day, all] = [today(), await owner.rows('transaction')];
+  const day = today();
+  const all = await owner.rows('transaction');
   const ofType = (wanted: string) => all.filter(({ type }) => type === wanted);
 
   const left = await budgetLeft(owner, between(ofType('expense'), dayIn(day, 0, 1), dayIn(day, 0, 31)), day);

@@ -30,7 +30,8 @@ test('the total says what of it is upcoming, which the comparison leaves out unt
   for (const [occurred_on, amount] of Object.entries(spent)) await owner.spend({ amount, occurred_on });
   await owner.spend({ amount: '900000', occurred_on: '2026-11-25', type: 'income' });
   const { page } = await openPhone(owner, { now: '2026-11-20T23:55:00+09:00' });
-  const [included, comparison] = [page.getByTestId('home-includes-upcoming'), page.getByTestId('home-comparison')];
+  const included = page.getByTestId('home-includes-upcoming');
+  const comparison = page.getByTestId('home-comparison');
   await expect(page.getByTestId('home-expense')).toHaveText('₩62,000');
   await expect(included).toHaveText('(includes ₩50,000 upcoming)');
   await expect(comparison).toHaveText('₩18,000 less than by Oct 20');
@@ -51,7 +52,8 @@ test("a month's end turns Home over, unless another month was being read", async
   await owner.spend({ amount: '30000', occurred_on: '2026-10-05' });
   await owner.spend({ amount: '12000', occurred_on: '2026-11-01' });
   const now = '2026-11-30T23:55:00+09:00';
-  const [{ page: current }, { page: reading }] = [await openPhone(owner, { now }), await openPhone(owner, { now })];
+  const { page: current } = await openPhone(owner, { now });
+  const { page: reading } = await openPhone(owner, { now });
   await reading.getByTestId('month-previous').click();
   await expect(current.getByTestId('home-expense')).toHaveText('₩12,000');
 
@@ -74,7 +76,8 @@ test("the scroll position holds through a partner's entry, and through an edit",
   const figure = page.getByTestId(`home-member-${partner.userId}`);
   await expect(page.getByTestId('home-latest-row')).toHaveCount(5);
   await figure.evaluate((element) => element.scrollIntoView({ block: 'center' }));
-  const [drawn, place] = [await figure.elementHandle(), await figure.boundingBox()];
+  const drawn = await figure.elementHandle();
+  const place = await figure.boundingBox();
   await expect(page.getByTestId('home-expense')).not.toBeInViewport();
 
   await partner.spend({ amount: '2000', note: 'Noodles', category_id: await owner.categoryId('food') });

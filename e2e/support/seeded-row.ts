@@ -18,11 +18,21 @@ export function seededRow<E extends WritableEntity>(
   household: Household,
   userId: string,
 ): Rows[E] {
-  const [now, day] = [new Date().toISOString(), today()];
+  const now = new Date().toISOString();
+  const day = today();
   const usual = {
-    ...{ household_id: household.id, member_id: userId, owner_id: userId, created_at: now, updated_at: now },
-    ...{ currency: household.home_currency, home_currency: household.home_currency, type: 'expense' },
-    ...{ occurred_on: day, as_of: day, month: firstDay(monthOf(day)), start_month: firstDay(monthOf(day)) },
+    household_id: household.id,
+    member_id: userId,
+    owner_id: userId,
+    created_at: now,
+    updated_at: now,
+    currency: household.home_currency,
+    home_currency: household.home_currency,
+    type: 'expense',
+    occurred_on: day,
+    as_of: day,
+    month: firstDay(monthOf(day)),
+    start_month: firstDay(monthOf(day)),
   };
   const blank = newRow(entity, {});
   const row = { ...blank, ...Object.fromEntries(Object.entries(usual).filter(([field]) => field in blank)), ...fields };

@@ -16,7 +16,8 @@ function patternsOf(screens: Screens, base = ''): [name: string, pattern: string
 async function sampleIds(member: Client): Promise<Record<string, (string | undefined)[]>> {
   const ids = (rows: { id: string }[]) => rows.map((row) => row.id);
   const entries = await member.rows('transaction');
-  const [trips, cards] = [ids(await member.rows('trip')), ids(await member.rows('card'))];
+  const trips = ids(await member.rows('trip'));
+  const cards = ids(await member.rows('card'));
   const accounts = ids(await member.rows('asset_account'));
   const foreign = entries.find((entry) => entry.trip_id && entry.currency !== entry.home_currency);
   return {

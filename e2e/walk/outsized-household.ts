@@ -7,7 +7,8 @@ const long = (kind: string) => `${kind} with a name that goes on and on and on`.
 export async function outsizedHousehold(backend: Backend): Promise<Client> {
   const owner = await backend.owner({ name: long('Household'), display_name: long('Owner') });
   const partner = await owner.invite(long('Partner'));
-  const [day, amount] = [today(), '888888888'];
+  const day = today();
+  const amount = '888888888';
   const month = firstDay(monthOf(day));
 
   const category = await owner.add('category', { name: long('Category'), kind: 'expense', icon: 'cart', color: 'red' });

@@ -51,12 +51,14 @@ export function readScreen(scale: number): { texts: ShownText[]; spoken: string[
   }
 
   function linesOf(node: Text): Line[] {
-    const [range, lines] = [new Range(), [] as Line[]];
+    const range = new Range();
+    const lines = [] as Line[];
     for (let at = 0; at < node.length; at++) {
       range.setStart(node, at);
       range.setEnd(node, at + 1);
       const { left, right, top, bottom, height } = range.getBoundingClientRect();
-      const [letter, line] = [node.data.charAt(at), lines.at(-1)];
+      const letter = node.data.charAt(at);
+      const line = lines.at(-1);
       if (line && /\s/.test(letter)) line.text += letter;
       else if (line && top < line.top + height / 2) Object.assign(line, { text: line.text + letter, right });
       // A line's box is taller than its ink.

@@ -9,7 +9,7 @@ import {
   type Transaction,
   type WritableEntity,
 } from '@family-ledger/core';
-import { FakeBackend } from '../src/services/fake/fake-backend';
+import { FakeBackend } from '@/services/fake/fake-backend';
 
 export const SPEC_RATES = { base: 'EUR', asOf: '2025-01-10', rates: { KRW: 1450, JPY: 160 } } as const;
 
@@ -27,8 +27,14 @@ export function createFamily(home: Currency = 'KRW') {
     const now = toTimestamp(Date.now());
     const blank = newRow(entity, {});
     const usual = {
-      ...{ id: randomUUID(), household_id: household.id, updated_at: now, created_at: now },
-      ...{ member_id: me.id, owner_id: me.id, home_currency: home, currency: home },
+      id: randomUUID(),
+      household_id: household.id,
+      updated_at: now,
+      created_at: now,
+      member_id: me.id,
+      owner_id: me.id,
+      home_currency: home,
+      currency: home,
     };
     return { ...blank, ...Object.fromEntries(Object.entries(usual).filter(([field]) => field in blank)), ...fields };
   }
@@ -47,7 +53,14 @@ export function createFamily(home: Currency = 'KRW') {
   }
 
   return {
-    ...{ backend, ledger, household, me, partner, build, buildEntry, put },
+    backend,
+    ledger,
+    household,
+    me,
+    partner,
+    build,
+    buildEntry,
+    put,
     putEntry: (fields?: Partial<Transaction>) => put('transaction', buildEntry(fields)),
     category: (key: DefaultCategoryKey) => ledger.rows('category').find((row) => row.translation_key === key),
   };

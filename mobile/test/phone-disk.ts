@@ -1,5 +1,5 @@
-import type { Database } from '../src/services/ledger/database';
-import type { KeyValueStorage } from '../src/services/storage/key-value';
+import type { Database } from '@/services/store/database';
+import type { KeyValueStorage } from '@/services/storage/key-value';
 
 export class Killed extends Error {}
 

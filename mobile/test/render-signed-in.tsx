@@ -1,16 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { render, renderHook, waitFor } from '@testing-library/react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { DataProvider, useSession } from '../src/hooks';
-import { LedgerGate } from '../src/screens/sync/LedgerGate';
-import { http } from '../src/services/api/backend';
-import type { FakeUser } from '../src/services/fake/fake-accounts';
-import type { FakeBackend } from '../src/services/fake/fake-backend';
-import { deletePhoneDatabase } from '../src/services/ledger/phone-database';
-import { queryClient } from '../src/services/query-client';
-import { storedSession } from '../src/services/storage/stored-session';
-import { useSessionStore } from '../src/stores/session';
-import { useSyncStore } from '../src/stores/sync';
+import { DataProvider, useSession } from '@/hooks';
+import { LedgerGate } from '@/screens/sync/LedgerGate';
+import { http } from '@/services/api/backend';
+import type { FakeUser } from '@/services/fake/fake-accounts';
+import type { FakeBackend } from '@/services/fake/fake-backend';
+import { deletePhoneDatabase } from '@/services/store/phone-database';
+import { queryClient } from '@/services/cache/query-client';
+import { storedSession } from '@/services/storage/stored-session';
+import { useSessionStore } from '@/stores/session';
+import { useLedgerLifecycle } from '@/stores/ledger-lifecycle';
 import { createFamily, type Family } from './family';
 
 export { createFamily, SPEC_RATES } from './family';
@@ -26,7 +26,9 @@ export async function preparePhone(backend: FakeBackend, user?: FakeUser): Promi
 }
 
 export const ledgerIsReady = () =>
-  waitFor(() => expect(useSyncStore.getState().ledger?.status.getState().complete).toBe(true), { timeout: 30_000 });
+  waitFor(() => expect(useLedgerLifecycle.getState().ledger?.status.getState().complete).toBe(true), {
+    timeout: 30_000,
+  });
 
 function Gate({ children }: { children: ReactNode }) {
   return useSession().householdId ? <LedgerGate>{children}</LedgerGate> : null;

@@ -1,5 +1,5 @@
 import initSqlJs from 'sql.js';
-import type { Database, SqlValue } from '../src/services/ledger/database';
+import type { Database, SqlValue } from '@/services/store/database';
 
 const sqlite = initSqlJs();
 

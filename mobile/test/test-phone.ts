@@ -1,19 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { RateBook, type Tokens, type Transaction } from '@family-ledger/core';
-import { authorize } from '../src/services/api/authorize';
-import { createHttp, type Send, sendThrough } from '../src/services/api/http';
-import { memberRoutes } from '../src/services/api/routes';
-import type { FakeBackend } from '../src/services/fake/fake-backend';
-import type { Owner } from '../src/services/ledger/ledger-store';
-import { type Ledger, openLedger } from '../src/services/ledger/open-ledger';
-import { createSerial } from '../src/services/serial';
+import { authorize } from '@/services/api/authorize';
+import { createHttp, type Send, sendThrough } from '@/services/api/http';
+import { memberRoutes } from '@/services/api/routes';
+import type { FakeBackend } from '@/services/fake/fake-backend';
+import type { Owner } from '@/services/store/ledger-store';
+import { type PhoneLedger, openLedger } from '@/services/ledger/open-ledger';
+import { createSerial } from '@/services/serial';
 import type { Family } from './family';
 import { PhoneDisk } from './phone-disk';
 import { openSqlDatabase } from './sql-database';
 
 /** The app's real store, queue and sync engine on a disk and a clock that a test controls. It syncs when told to. */
 export class TestPhone {
-  ledger: Ledger;
+  ledger: PhoneLedger;
   /** How far this phone's clock is ahead, in milliseconds. */
   skew = 0;
   rates = new RateBook();
@@ -41,7 +41,10 @@ export class TestPhone {
     };
     const keeper = { read: async () => this.tokens, write: keep, expire: () => keep(null) };
     this.ledger = await openLedger(this.owner, {
-      ...{ db, storage, inTurn: this.inTurn, newId: this.newId },
+      db,
+      storage,
+      inTurn: this.inTurn,
+      newId: this.newId,
       api: memberRoutes(authorize(send, keeper)),
       rates: () => this.rates,
       now: () => Date.now() + this.skew,

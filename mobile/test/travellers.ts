@@ -1,5 +1,5 @@
 import { addDays, localDay, priceOn, purchaseRows, RateBook, type Transaction, type Trip } from '@family-ledger/core';
-import { usePreferences } from '../src/stores/preferences';
+import { usePreferences } from '@/stores/preferences';
 import { createFamily, SPEC_RATES } from './family';
 import { openApp } from './open-app';
 

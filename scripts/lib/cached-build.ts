@@ -51,7 +51,8 @@ export async function buildIfStale(build: Build): Promise<void> {
 }
 
 async function replace(output: string, build: Build, stamp: Stamp): Promise<void> {
-  const [next, old] = [`${output}-next`, `${output}-old`];
+  const next = `${output}-next`;
+  const old = `${output}-old`;
   for (const folder of [next, old]) rmSync(folder, { recursive: true, force: true });
   process.stderr.write(`Building ${build.title}…\n`);
   await build.make(next);

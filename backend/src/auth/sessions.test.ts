@@ -50,7 +50,8 @@ test('an access token lasts 15 minutes, and only this backend can make one', asy
 });
 
 test('a session ends after 180 days without use, and is then swept away', async () => {
-  const [used, idle] = [await backend.signIn(), await backend.signIn()];
+  const used = await backend.signIn();
+  const idle = await backend.signIn();
   const pass = (days) => backend.query(`update sessions set expires_at = expires_at - interval '${days} days'`);
   await pass(179);
   const renewed = await refresh(used.tokens);

@@ -7,7 +7,8 @@ const mailbox = new Mailbox();
 let backend: TestBackend;
 
 beforeAll(async () => {
-  const [PUBLIC_URL, MAIL_FROM] = ['https://ledger.example.com', 'Ledger <ledger@example.com>'];
+  const PUBLIC_URL = 'https://ledger.example.com';
+  const MAIL_FROM = 'Ledger <ledger@example.com>';
   backend = await TestBackend.start({ SMTP_URL: await mailbox.open(), PUBLIC_URL, MAIL_FROM, LOG_LEVEL: 'silent' });
 });
 afterAll(() => Promise.all([backend.stop(), mailbox.close()]));
@@ -60,7 +61,8 @@ test.each([
 
 test('an address is one account in any case or width, and a newer link leaves an older one working', async () => {
   const tokens = [await tokenFor('jun@example.com'), await tokenFor(' Ｊｕｎ＠Example.com ')];
-  const [first, second] = [await verify(tokens[0]), await verify(tokens[1])];
+  const first = await verify(tokens[0]);
+  const second = await verify(tokens[1]);
   expect([first.status, second.body.user_id]).toEqual([200, first.body.user_id]);
 });
 

@@ -25,8 +25,10 @@ const keyOf = (masterKey: Buffer) => deriveKey(masterKey, 'backups');
 /** The file appears only once it is whole and on disk. */
 export async function writeChunks(file: string, masterKey: Buffer, chunks: AsyncIterable<Chunk>): Promise<void> {
   if (existsSync(file)) throw new OperatorError(`${file} exists. Name a new file: a backup never replaces another.`);
-  const [key, id] = [keyOf(masterKey), randomUUID()];
-  const [header, draft] = [`${TITLE} ${FORMAT} ${id}`, `${file}.${id}.partial`];
+  const key = keyOf(masterKey);
+  const id = randomUUID();
+  const header = `${TITLE} ${FORMAT} ${id}`;
+  const draft = `${file}.${id}.partial`;
   const handle = await openFile(draft, 'wx', `Cannot write ${file}`);
   try {
     let place = 0;

@@ -41,7 +41,8 @@ test('a restore brings back the ledger, under a new epoch, with sessions ended a
   expect(await restoreBackup(target.settings, file)).toEqual({ households: 1, entries: 1204 });
   await TestBackend.on(target, async (backend) => {
     expect(await family.owner.at(backend).outcome('GET', '/sync')).toBe('401 unauthorized');
-    const [owner, partner] = [await backend.signIn(family.owner.email), await backend.signIn(family.partner.email)];
+    const owner = await backend.signIn(family.owner.email);
+    const partner = await backend.signIn(family.partner.email);
     const after = await owner.pull();
     expect(ledgerRows(after)).toEqual(ledgerRows(before));
     expect(after.epoch).not.toBe(before.epoch);
@@ -72,7 +73,8 @@ test('a database in use or with accounts is not replaced unasked, and no bad fil
 
   const otherKey = { ...target.settings, masterKey: randomBytes(32) };
   await expect(restore(file, { replace: true }, otherKey)).rejects.toThrow('another key');
-  const [lines, bad] = [readFileSync(file, 'utf8').trimEnd().split('\n'), join(target.folder, 'bad.backup')];
+  const lines = readFileSync(file, 'utf8').trimEnd().split('\n');
+  const bad = join(target.folder, 'bad.backup');
   await expect(restore(bad, { replace: true })).rejects.toThrow('Cannot read');
   for (const [badLines, reason] of [
     [lines.slice(0, -1), 'damaged or incomplete'],

@@ -9,7 +9,8 @@ import { rotateMasterKey } from './rotate-key';
 const newScratch = useScratch();
 
 test('after a rotation only the new key opens the ledger, and sessions, addresses and invite codes still work', async () => {
-  const [scratch, newKey] = [await newScratch(), randomBytes(32)];
+  const scratch = await newScratch();
+  const newKey = randomBytes(32);
   const { owner, household, before } = await TestBackend.on(scratch, async (backend) => {
     const couple = await backend.couple();
     await furnish(couple.owner);

@@ -15,7 +15,8 @@ const newKey = () => randomBytes(32).toString('base64');
 
 describe('refuses to start, in one line', () => {
   test('when the port is in use', async () => {
-    const [{ env }, other] = [await newScratch(), await serveOnLoopback()];
+    const { env } = await newScratch();
+    const other = await serveOnLoopback();
     const outcome = await command({ ...env, PORT: other.port }, 'serve').finally(other.close);
     expect(outcome).toEqual(refusal(`Port ${other.port} is in use`));
   });

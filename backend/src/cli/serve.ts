@@ -9,7 +9,7 @@ import { MailService } from '../mail/mail.service';
 import { RatesFeed } from '../rates/rates.feed';
 import { createApp } from '../server/create-app';
 import { checkPort, drain, listen } from '../server/listen';
-import { takeErrands } from './errands';
+import { acceptJobs } from './server-jobs';
 
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
 
@@ -31,10 +31,10 @@ export async function serve(settings: Settings, prepare?: Preparation): Promise<
     await listen(app.getHttpServer(), settings);
     say([greeting(settings), ...lines].join('\n'));
     checkMailAndRates(app);
-    const errands = takeErrands(app);
+    const jobs = acceptJobs(app);
     await stopped;
     app.get(Log).info('stopping');
-    await Promise.all([drain(app.getHttpServer()), errands]);
+    await Promise.all([drain(app.getHttpServer()), jobs]);
   } finally {
     await app.close();
   }

@@ -43,7 +43,8 @@ test('a backup made beside the running server restores elsewhere', async () => {
 
 test('a mistyped DATA_DIR gives no empty backup', async () => {
   const { env, folder } = await newScratch();
-  const [DATA_DIR, file] = [join(folder, 'mistyped'), join(folder, 'ledger.backup')];
+  const DATA_DIR = join(folder, 'mistyped');
+  const file = join(folder, 'ledger.backup');
   expect(await command({ LEDGER_KEY: env.LEDGER_KEY, DATA_DIR }, 'backup', file)).toEqual(
     refusal('There is no database'),
   );
@@ -59,7 +60,8 @@ test('a database that no server has used gives no backup', async () => {
 
 test("a backup is refused to someone without the running server's key", async () => {
   const { env, folder } = await newScratch();
-  const [LEDGER_KEY_FILE, file] = [join(folder, 'ledger.key'), join(folder, 'ledger.backup')];
+  const LEDGER_KEY_FILE = join(folder, 'ledger.key');
+  const file = join(folder, 'ledger.backup');
   await serve(env);
   const otherKey = (await command({}, 'key', 'new')).stdout;
   for (const LEDGER_KEY of ['', otherKey])

@@ -7,15 +7,15 @@ import { OperatorError } from '../common/operator-error';
 import { counted, say } from '../common/terminal';
 import { parseMasterKey, replaceKeyFile } from '../config/master-key';
 import type { Settings } from '../config/settings';
-import { hereOrByServer, markOf } from './errands';
+import { hereOrByServer, markOf } from './server-jobs';
 
 const describe = ({ households, entries }: Contents) =>
   `${counted(households, 'household', 'households')} and ${counted(entries, 'entry', 'entries')}`;
 
 export async function backup(settings: Settings, file: string): Promise<void> {
   const backupFile = resolve(file);
-  const errand = { backupFile, keyMark: markOf(settings.masterKey) };
-  const contents = await hereOrByServer(settings, () => writeBackup(settings, backupFile), errand);
+  const job = { backupFile, keyMark: markOf(settings.masterKey) };
+  const contents = await hereOrByServer(settings, () => writeBackup(settings, backupFile), job);
   say(`Backed up ${describe(contents)} to ${backupFile}. It opens only with the current master key.`);
 }
 

@@ -15,7 +15,9 @@ test(
   async () => {
     const scratch = await newScratch();
     const { owner } = await TestBackend.on(scratch, (backend) => backend.couple());
-    const [acknowledged, unanswered, pulled] = [[], [], new Set()];
+    const acknowledged = [];
+    const unanswered = [];
+    const pulled = new Set();
     let since;
 
     const renewed = async (backend) =>

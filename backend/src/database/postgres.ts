@@ -4,7 +4,7 @@ import { type ClientConfig, Pool } from 'pg';
 import { faultCode } from '../common/faults';
 import { OperatorError } from '../common/operator-error';
 import { type ChangeListener, type Connection, MIGRATIONS, type OpenOptions } from './connection';
-import { Presence } from './presence';
+import { ListeningConnection } from './listening-connection';
 
 const POOL_SIZE = 10;
 const MIGRATION_LOCK = "hashtext('family-ledger migration')";
@@ -17,13 +17,13 @@ export async function openPostgres(url: string, onChange: ChangeListener, option
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
   };
-  const presence = new Presence(config, onChange, options);
+  const listening = new ListeningConnection(config, onChange, options);
   const pool = new Pool({ ...config, max: POOL_SIZE });
   // A lost connection fails its query and is replaced. Unheard, the event would also end the process.
   pool.on('error', () => undefined).on('connect', (client) => client.on('error', () => undefined));
-  const close = async () => void (await Promise.all([presence.close(), pool.end()]));
+  const close = async () => void (await Promise.all([listening.close(), pool.end()]));
   try {
-    await presence.open();
+    await listening.open();
     await migrateInTurn(pool);
   } catch (error) {
     await close();

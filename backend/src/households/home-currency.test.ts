@@ -25,7 +25,8 @@ test('₩12,000 plus ¥1,000 is ₩21,063; in JPY it is ¥2,324; back in KRW it 
 
 test('budgets, goals, trips and purchases are restated, and switching back restores every row exactly', async () => {
   const { owner } = await backend.couple();
-  const [pets, blue] = [category(), await owner.save(card(owner))];
+  const pets = category();
+  const blue = await owner.save(card(owner));
   await owner.save(
     pets,
     budget(pets),

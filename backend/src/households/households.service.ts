@@ -65,7 +65,8 @@ export class HouseholdsService {
     const rates = await this.rates.book();
     return this.ledgers.write(caller, async (ledger) => {
       const before = await ownedHousehold(ledger, caller);
-      const [name, home_currency] = [edit.name ?? before.name, edit.home_currency ?? before.home_currency];
+      const name = edit.name ?? before.name;
+      const home_currency = edit.home_currency ?? before.home_currency;
       const currencies = homeCurrencyEdit(before, home_currency, toTimestamp(Date.now()));
       const household = ledger.edit('household', before, { name, ...currencies });
       if (home_currency !== before.home_currency) await restateLedger(ledger, home_currency, rates);

@@ -33,7 +33,8 @@ test.each([
 });
 
 test('a user has one household, even after two taps at once', async () => {
-  const [user, { household }] = [await backend.signIn(), await backend.couple()];
+  const user = await backend.signIn();
+  const { household } = await backend.couple();
   const outcomes = await Promise.all([1, 2].map(() => user.outcome('POST', '/households', NEW)));
   expect(outcomes.sort()).toEqual(['201', '409 already_in_household']);
   expect(await user.outcome(...joining(household.invite_code))).toBe('409 already_in_household');
@@ -51,7 +52,8 @@ test('an invite code is taken in any case or width, with spaces', async () => {
 });
 
 test('past the limit of wrong codes, even the right one is refused', async () => {
-  const [{ household }, guesser] = [await backend.couple(), await backend.signIn()];
+  const { household } = await backend.couple();
+  const guesser = await backend.signIn();
   for (let guess = 0; guess < LIMITS.joinByUser.attempts; guess++)
     expect(await guesser.outcome(...joining('000000'))).toBe('404 invite_not_found');
   expect(await guesser.outcome(...joining(household.invite_code))).toBe('429 too_many_attempts');
@@ -67,14 +69,16 @@ test('a full household takes no one more, however many ask at once', async () =>
 });
 
 test('a replaced invite code stops working', async () => {
-  const [{ household, owner }, user] = [await backend.couple(), await backend.signIn()];
+  const { household, owner } = await backend.couple();
+  const user = await backend.signIn();
   const { invite_code } = await owner.call('POST', '/households/current/invite-code');
   expect(await user.outcome(...joining(household.invite_code))).toBe('404 invite_not_found');
   expect(await user.outcome(...joining(invite_code))).toBe('200');
 });
 
 test('a code that another household has is drawn again', async () => {
-  const [first, second] = [await backend.couple(), await backend.couple()];
+  const first = await backend.couple();
+  const second = await backend.couple();
   const draw = jest.spyOn(backend.app.get(InviteCodes), 'draw');
   draw.mockReturnValueOnce(first.household.invite_code).mockReturnValueOnce('ABCDEF');
   expect(await second.owner.call('POST', '/households/current/invite-code')).toMatchObject({ invite_code: 'ABCDEF' });

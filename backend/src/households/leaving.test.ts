@@ -41,7 +41,8 @@ test('of writes that race with a removal, none lands after it', async () => {
 
 test("a former member's entries stay under their name, and their recurring rules stop", async () => {
   const { owner, partner } = await backend.couple();
-  const [spent, rent] = [await partner.save(entry(partner)), await partner.save(rule(partner))];
+  const spent = await partner.save(entry(partner));
+  const rent = await partner.save(rule(partner));
   await owner.save(rule(owner));
   expect(await partner.outcome('DELETE', member(partner))).toBe('204');
 
@@ -61,7 +62,8 @@ test('someone who left can join again, and keeps their cards', async () => {
 });
 
 test("an owner cannot remove another household's member", async () => {
-  const [{ owner }, { partner }] = [await backend.couple(), await backend.couple()];
+  const { owner } = await backend.couple();
+  const { partner } = await backend.couple();
   expect(await owner.outcome('DELETE', member(partner))).toBe('404 not_found');
   expect(await partner.outcome('GET', '/sync')).toBe('200');
 });
@@ -76,7 +78,8 @@ test('an owner with other members can neither leave nor delete their account', a
 });
 
 test('a deleted account has no name in its household, or in one that it left before', async () => {
-  const [{ owner, partner }, later] = [await backend.couple(), await backend.couple()];
+  const { owner, partner } = await backend.couple();
+  const later = await backend.couple();
   await partner.call('DELETE', member(partner));
   await partner.join(later.household);
   expect(await partner.outcome('DELETE', '/me')).toBe('204');

@@ -33,7 +33,12 @@ export async function admit(ledger: Ledger, { userId }: Caller, display_name: st
   const isFree = (tone: string) => others.every(({ color }) => color !== tone);
   const now = toTimestamp(Date.now());
   const row: Member = {
-    ...{ id: userId, user_id: userId, household_id: ledger.id, updated_at: now, deleted_at: null, display_name },
+    id: userId,
+    user_id: userId,
+    household_id: ledger.id,
+    updated_at: now,
+    deleted_at: null,
+    display_name,
     color: TONES.find(isFree) ?? TONES[others.length % TONES.length] ?? 'gray',
     role: (await ledger.household()).owner_id === userId ? 'owner' : 'member',
     joined_at: now,

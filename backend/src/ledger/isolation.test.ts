@@ -41,7 +41,8 @@ test.each(ENTITIES)('a stranger can neither read nor overwrite a %s', async (ent
   expect(JSON.stringify(await stranger.pull())).not.toContain(row.id);
   expect(await stranger.push(change({ entity, row }))).toMatchObject([{ status: 403, rows: [] }]);
 
-  const [table, theirs] = [getTableName(ENTITY_TABLES[entity]), `household_id = '${family.household.id}'`];
+  const table = getTableName(ENTITY_TABLES[entity]);
+  const theirs = `household_id = '${family.household.id}'`;
   expect(await queryAs(family.partner, `select id from ${table} where ${theirs}`)).toContainEqual({ id: row.id });
   expect(await queryAs(stranger, `select id from ${table} where ${theirs}`)).toEqual([]);
   expect(await queryAs(stranger, `update ${table} set sealed = '' where ${theirs} returning id`)).toEqual([]);

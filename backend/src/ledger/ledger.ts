@@ -5,6 +5,7 @@ import {
   groupBy,
   type Household,
   type RowKey,
+  rowKey,
   type Rows,
   type StoredLedger,
   type Transaction,
@@ -13,8 +14,6 @@ import { type SQL, sql } from 'drizzle-orm';
 import { isAnyOf, type LedgerTables, type Selection } from './ledger-tables';
 
 type EntryLink = 'installment_id' | 'trip_id';
-
-const keyOf = (entity: string, id: string) => `${entity}/${id}`;
 
 /** One household's rows during one transaction. It reads each row once, and shows its own writes before they are stored. */
 export class Ledger implements StoredLedger {
@@ -30,19 +29,19 @@ export class Ledger implements StoredLedger {
 
   /** Fetches these rows, and the shares of the purchases among them, in one statement. */
   async prefetch(keys: RowKey[]): Promise<void> {
-    const unknown = keys.filter(({ entity, id }) => !this.known.has(keyOf(entity, id)));
+    const unknown = keys.filter(({ entity, id }) => !this.known.has(rowKey(entity, id)));
     const selections = [...groupBy(unknown, (key) => key.entity)].flatMap(([entity, group]): Selection[] => {
       const ids = [...new Set(group.map((key) => key.id))];
       const byId: Selection = [entity, isAnyOf('id', ids)];
       return entity === 'installment' ? [byId, this.linked('installment_id', ids)] : [byId];
     });
     await this.load(...selections);
-    for (const key of unknown.map(({ entity, id }) => keyOf(entity, id))) this.known.set(key, this.known.get(key));
+    for (const key of unknown.map(({ entity, id }) => rowKey(entity, id))) this.known.set(key, this.known.get(key));
   }
 
   async find<E extends Entity>(entity: E, id: string): Promise<Rows[E] | undefined> {
-    if (!this.known.has(keyOf(entity, id))) await this.prefetch([{ entity, id }]);
-    return this.known.get(keyOf(entity, id))?.row as Rows[E] | undefined;
+    if (!this.known.has(rowKey(entity, id))) await this.prefetch([{ entity, id }]);
+    return this.known.get(rowKey(entity, id))?.row as Rows[E] | undefined;
   }
 
   async household(): Promise<Household> {
@@ -66,7 +65,7 @@ export class Ledger implements StoredLedger {
 
   /** Writes a row as it is, with its `updated_at` untouched. */
   put(item: EntityRow): void {
-    const key = keyOf(item.entity, item.row.id);
+    const key = rowKey(item.entity, item.row.id);
     this.known.set(key, item);
     this.unsaved.set(key, item);
   }
@@ -84,12 +83,12 @@ export class Ledger implements StoredLedger {
   }
 
   private linked(link: EntryLink, ids: string[]): Selection {
-    for (const id of ids) this.knownLinks.add(keyOf(link, id));
+    for (const id of ids) this.knownLinks.add(`${link}/${id}`);
     return ['transaction', isAnyOf(link, ids)];
   }
 
   private async entriesWith(link: EntryLink, id: string): Promise<Transaction[]> {
-    if (!this.knownLinks.has(keyOf(link, id))) await this.load(this.linked(link, [id]));
+    if (!this.knownLinks.has(`${link}/${id}`)) await this.load(this.linked(link, [id]));
     const entries: Transaction[] = [];
     for (const item of this.known.values())
       if (item?.entity === 'transaction' && item.row[link] === id) entries.push(item.row);
@@ -98,7 +97,7 @@ export class Ledger implements StoredLedger {
 
   private async load(...selections: Selection[]): Promise<EntityRow[]> {
     return (await this.tables.select(...selections)).map((stored) => {
-      const key = keyOf(stored.entity, stored.row.id);
+      const key = rowKey(stored.entity, stored.row.id);
       const item = this.known.get(key) ?? stored;
       this.known.set(key, item);
       return item;

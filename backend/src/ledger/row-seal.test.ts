@@ -11,7 +11,9 @@ const backend = useBackend();
 const newKey = () => createSecretKey(randomBytes(32));
 
 test('a sealed row opens only unchanged, in its own place, with its own key', () => {
-  const [household_id, id, key] = [randomUUID(), randomUUID(), newKey()];
+  const household_id = randomUUID();
+  const id = randomUUID();
+  const key = newKey();
   const item = { entity: 'card', row: newRow('card', { id, household_id, name: 'Blue' }) };
   const seal = new RowSeal(household_id, key);
   const stored = { entity: 'card', id, sealed: seal.seal(item) };

@@ -56,7 +56,8 @@ test('a phone a year ahead does not block the edits of others', async () => {
 
 test('an invalid change is refused alone, and no part of it is stored', async () => {
   const { owner, household } = await backend.couple();
-  const [pets, lost] = [category(), category({ name: 'Lost' })];
+  const pets = category();
+  const lost = category({ name: 'Lost' });
   const results = await owner.push(
     change(pets),
     change(lost, entry(owner, { amount: '0' })),
@@ -74,7 +75,8 @@ test('an invalid change is refused alone, and no part of it is stored', async ()
 
 test('a card is edited by its member or the owner, and anyone may pay with it', async () => {
   const { owner, partner } = await backend.couple();
-  const [owners, partners] = [await owner.save(card(owner)), await partner.save(card(partner))];
+  const owners = await owner.save(card(owner));
+  const partners = await partner.save(card(partner));
   const results = await partner.push(
     change(edited(owners, { name: 'Mine' })),
     change(entry(partner, { card_id: owners.row.id })),
@@ -115,7 +117,8 @@ test('two phones generate one entry for a month, and a deleted month stays delet
   const { owner, partner } = await backend.couple();
   const { row: rent } = await owner.save(rule(owner));
   const month = (occurred_on) => entry(owner, { recurring_id: rent.id, updated_at: rent.updated_at, occurred_on });
-  const [january, february] = [month('2025-01-25'), month('2025-02-25')];
+  const january = month('2025-01-25');
+  const february = month('2025-02-25');
   const generate = (user, item) => user.push({ ...change(item), if_absent: true });
   const [[{ rows }]] = await Promise.all([generate(owner, february), generate(partner, february)]);
   await owner.edit(rows[0], { deleted_at: now() });

@@ -11,7 +11,8 @@ const FOR_EVER = 3_600_000;
 afterEach(() => jest.restoreAllMocks());
 
 test("a held poll is answered by its own household's next change, and by no other's", async () => {
-  const [{ owner, partner }, neighbours] = [await backend.couple(), await backend.couple()];
+  const { owner, partner } = await backend.couple();
+  const neighbours = await backend.couple();
   const { answer } = await heldPoll(backend, partner);
   await neighbours.owner.save(entry(neighbours.owner));
   const saved = await owner.save(entry(owner));
@@ -46,7 +47,8 @@ test('when its time is up, a poll keeps its place', async () => {
 test('a change made while a poll is being checked is not missed', async () => {
   const { owner, partner } = await backend.couple();
   const since = Date.parse((await partner.pull()).next_since);
-  const [polls, ledgers] = [backend.app.get(HeldPolls), backend.app.get(SystemLedgers)];
+  const polls = backend.app.get(HeldPolls);
+  const ledgers = backend.app.get(SystemLedgers);
   const outdated = await ledgers.standings([partner.id]);
   jest.spyOn(ledgers, 'standings').mockImplementationOnce(async () => {
     await owner.save(entry(owner));

@@ -53,7 +53,8 @@ test('no route answers a malformed request with a 500', async () => {
   const id = fc.constantFrom(randomUUID(), 'x', '%00', '%E0%A4%A', "'%20or%201=1");
 
   for (const [method, path] of routes) {
-    const [{ owner }, loner] = [await backend.couple(), await backend.signIn()];
+    const { owner } = await backend.couple();
+    const loner = await backend.signIn();
     const requests = fc.record({ signedInAlone: fc.boolean(), id, fields, body, contentType });
     const property = fc.asyncProperty(requests, async (sent) => {
       const url = `${path.replace(/{.*}/, sent.id)}?${queryOf(sent.fields)}`;

@@ -15,7 +15,8 @@ test('an entry sent as pending is priced on arrival when a rate is known, howeve
 });
 
 test('loading rates fills every household, a purchase as a whole, and leaves updated_at alone', async () => {
-  const [{ owner }, { partner }] = [await backend.couple(), await backend.couple()];
+  const { owner } = await backend.couple();
+  const { partner } = await backend.couple();
   const pending = await owner.save(entry(owner, { amount: '1000', currency: 'JPY' }));
   expect(pending.row).toMatchObject({ home_amount: null, rate_to_home: null });
   await partner.save(...purchase(partner, await partner.save(card(partner)), 3, { amount: '100000', currency: 'JPY' }));

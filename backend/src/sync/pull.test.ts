@@ -38,7 +38,8 @@ test('pages follow each other across entities, and say how many rows remain', as
 test('a reader beside concurrent writers gets every row exactly once', async () => {
   const { owner, partner } = await backend.couple();
   let { next_since } = await partner.pull();
-  const [written, read] = [[], []];
+  const written = [];
+  const read = [];
   const write = async (user) => {
     for (let round = 0; round < 15; round++) {
       const items = round % 3 ? [entry(user)] : [category(), ...times(20, () => entry(user))];

@@ -47,7 +47,9 @@ export function purchase(user, { row: { id, household_id, home_currency } }, mon
 
 /** Stores at least one row of every entity that members write. */
 export async function furnish(user, fields = {}) {
-  const [pets, blue, savings] = [category(), await user.save(card(user)), account(user)];
+  const pets = category();
+  const blue = await user.save(card(user));
+  const savings = account(user);
   await user.save(pets, budget(pets), savings, snapshot(savings), trip(), rule(user));
   await user.save(...purchase(user, blue, 3));
   return user.save(entry(user, fields));

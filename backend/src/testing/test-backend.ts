@@ -65,7 +65,8 @@ export class TestBackend {
 
   /** A new household of two. It forgets earlier attempts, since every test joins from the same address. */
   async couple(fields = {}) {
-    const [owner, partner] = [await this.signIn(), await this.signIn()];
+    const owner = await this.signIn();
+    const partner = await this.signIn();
     await this.query('delete from attempts');
     return { owner, partner, household: await partner.join(await owner.createHousehold(fields)) };
   }

@@ -2,7 +2,8 @@ import { budgetRow, budgetsIn, budgetSummary, monthSummary } from '..';
 import { TRIP } from '../testing/arbitraries';
 import { category, entry } from '../testing/rows';
 
-const [food, cafe] = [category(), category()];
+const food = category();
+const cafe = category();
 const set = (month, amount) => budgetRow(food, month, amount, 'KRW');
 
 function summary(entries) {

@@ -73,7 +73,9 @@ export function budgetSummary(
       return { category, spent, allowance: limit === undefined ? null : allowanceOf(limit, spent.amount, daysLeft) };
     });
 
-  const [budgeted, elsewhere, uncategorized] = [emptyTotal(), emptyTotal(), emptyTotal()];
+  const budgeted = emptyTotal();
+  const elsewhere = emptyTotal();
+  const uncategorized = emptyTotal();
   for (const [categoryId, spent] of byCategory) {
     const line = lines.find(({ category }) => category.id === categoryId);
     for (const total of line ? [line.allowance ? budgeted : elsewhere] : [elsewhere, uncategorized]) {

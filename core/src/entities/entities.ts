@@ -71,6 +71,11 @@ export interface RowKey {
   id: string;
 }
 
+/** Names a row among those of every entity. */
+export const rowKey = (entity: Entity, id: string): string => `${entity}/${id}`;
+
+export const keyOf = ({ entity, row }: EntityRow): string => rowKey(entity, row.id);
+
 const fieldOf = (row: object, field: PropertyKey): unknown => Reflect.get(row, field);
 
 export function referencesOf({ entity, row }: { entity: WritableEntity; row: object }): RowKey[] {

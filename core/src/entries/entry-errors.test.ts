@@ -24,7 +24,8 @@ test('a closed trip takes new entries only under Card statements, and its old on
 });
 
 test('an entry that is already in the ledger joins a closed trip under any segment', () => {
-  const [closed, hotel] = [trip(), entry()];
+  const closed = trip();
+  const hotel = entry();
   expect(errors({ ...hotel, trip_id: closed.id, trip_segment: 'lodging' }, { trip: closed, previous: hotel })).toEqual(
     {},
   );

@@ -42,7 +42,8 @@ test('a rate more than a week away is approximate', () => {
 });
 
 test('only an approximate entry with a closer rate is offered an update, with its difference', () => {
-  const [near, far] = [yen(), yen({ occurred_on: '2027-04-20' })];
+  const near = yen();
+  const far = yen({ occurred_on: '2027-04-20' });
   expect(repricings([near, far], SPEC_RATES)).toEqual([]);
   const closer = book({ '2027-03-20': { KRW: 1500, JPY: 150 }, '2027-04-19': { KRW: 1500, JPY: 150 } });
   expect(repricings([near, far], closer)).toMatchObject([

@@ -64,7 +64,8 @@ export const wholeEntries = (entries: Iterable<Transaction>): Transaction[] => g
 export function spreadPrice(whole: Transaction, shares: Transaction[]): Transaction[] {
   const { home_currency, rate, rate_to_home, statement_checked, estimate } = whole;
   const split = (amount?: string | null) => (amount ? splitAmount(amount, home_currency, shares.length) : []);
-  const [homeAmounts, estimates] = [split(whole.home_amount), split(estimate?.home_amount)];
+  const homeAmounts = split(whole.home_amount);
+  const estimates = split(estimate?.home_amount);
   return shares.map((share, index) => ({
     ...share,
     home_currency,

@@ -19,7 +19,8 @@ export function fraction(decimal: string): Fraction {
 /** Whether two decimal strings are one number, however many zeros they end in. */
 export function isSameDecimal(a: unknown, b: unknown): boolean {
   if (!isDecimal(a) || !isDecimal(b)) return false;
-  const [first, second] = [fraction(a), fraction(b)];
+  const first = fraction(a);
+  const second = fraction(b);
   return first.n * second.d === second.n * first.d;
 }
 

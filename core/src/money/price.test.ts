@@ -47,11 +47,13 @@ test('every pair of the 17 currencies converts to the nearest unit, a tie going 
   for (const from of CURRENCIES) {
     for (const to of CURRENCIES.filter((other) => other !== from)) {
       const property = fc.property(fc.bigInt(1n, 999_999_999n), quote, quote, (minor, a, b) => {
-        const [spent, home] = [from === 'EUR' ? 100_000 : a, to === 'EUR' ? 100_000 : b];
+        const spent = from === 'EUR' ? 100_000 : a;
+        const home = to === 'EUR' ? 100_000 : b;
         const rates = book({ [DAY]: { [from]: spent / 100_000, [to]: home / 100_000 } });
         const result = BigInt(homeAmount(fromMinor(minor, from), from, to, rates).replace('.', ''));
         // result − ½ ≤ exact < result + ½, multiplied out so that nothing is divided.
-        const [exact, scale] = [2n * minor * BigInt(home) * unit(to), BigInt(spent) * unit(from)];
+        const exact = 2n * minor * BigInt(home) * unit(to);
+        const scale = BigInt(spent) * unit(from);
         expect((2n * result - 1n) * scale <= exact && exact < (2n * result + 1n) * scale).toBe(true);
       });
       fc.assert(property, { numRuns: 25 });

@@ -62,7 +62,8 @@ export class RateBook {
   }
 
   private countUpTo(day: Day): number {
-    let [low, high] = [0, this.tables.length];
+    let low = 0;
+    let high = this.tables.length;
     while (low < high) {
       const middle = (low + high) >> 1;
       if ((this.tables[middle]?.asOf ?? '') <= day) low = middle + 1;

@@ -82,7 +82,8 @@ export interface WorthChange {
 /** The two parts add up to the difference in net worth, apart from accounts that need a rate in either month. */
 export function netWorthChange(before: NetWorth, after: NetWorth): WorthChange {
   const earlier = new Map(before.holdings.filter(({ snapshot }) => snapshot).map((held) => [held.account.id, held]));
-  let [change, newlyRecorded] = [0n, 0n];
+  let change = 0n;
+  let newlyRecorded = 0n;
   for (const { account, value } of after.holdings) {
     const was = earlier.get(account.id)?.value;
     if (value === null || was === null) continue;

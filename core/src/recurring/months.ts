@@ -50,7 +50,15 @@ export function recurringEntry(rule: RecurringRule, month: Month, { home, rates,
   const { household_id, member_id, type, amount, currency, category_id, card_id, updated_at } = rule;
   const occurred_on = clampedDay(month, rule.day_of_month);
   return newRow('transaction', {
-    ...{ household_id, member_id, type, amount, currency, category_id, card_id, updated_at, occurred_on },
+    household_id,
+    member_id,
+    type,
+    amount,
+    currency,
+    category_id,
+    card_id,
+    updated_at,
+    occurred_on,
     ...priceOn(rule, home, occurred_on, rates),
     id: recurringEntryId(rule.id, month),
     recurring_id: rule.id,

@@ -46,7 +46,8 @@ function rateOn(day: Day, from: Currency, { home, rates }: Restatement): Rate {
 }
 
 function restatePrice(whole: Transaction, price: Pick<Price, 'home_amount' | 'rate'>, to: Restatement): Price {
-  const [day, from] = [purchaseDay(whole), whole.home_currency];
+  const day = purchaseDay(whole);
+  const from = whole.home_currency;
   if (price.home_amount === null || whole.currency === to.home) return priceOn(whole, to.home, day, to.rates);
   if (price.rate && price.rate.source !== 'table') {
     // What a member really paid is converted, not priced afresh.

@@ -70,7 +70,8 @@ test('what is still to come holds later entries and rules whose day has not come
 });
 
 test('a month that was made offline is not still to come once its rule moves to a later day', () => {
-  const [rent, pricing] = [rule({ day_of_month: 5 }), { home: 'KRW', rates: SPEC_RATES }];
+  const rent = rule({ day_of_month: 5 });
+  const pricing = { home: 'KRW', rates: SPEC_RATES };
   const entries = [recurringEntry(rent, MONTH, { ...pricing, now: rent.updated_at })];
   expect(upcomingIn(MONTH, '2027-03-20', { ...pricing, entries, rules: [{ ...rent, day_of_month: 25 }] })).toEqual([]);
 });

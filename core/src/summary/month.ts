@@ -65,7 +65,8 @@ export function comparisonWithMonthBefore(
   const previous: EntryFilter = { month: before, type: 'expense', ...(partial && { to: until }) };
   if (month > monthOf(today) || !entries.some(matcherFor({ month: before, type: 'expense' }))) return null;
   const spent = (filter: EntryFilter) => flowOf(entries.filter(matcherFor(filter)), home).expense;
-  const [now, then] = [spent(current), spent(previous)];
+  const now = spent(current);
+  const then = spent(previous);
   return {
     difference: now.amount - then.amount,
     pending: now.pending + then.pending,

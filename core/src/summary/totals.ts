@@ -35,7 +35,8 @@ export interface Flow {
 
 /** Transfers count in no total. */
 export function flowOf(entries: Iterable<Transaction>, home: Currency): Flow {
-  const [expense, income] = [emptyTotal(), emptyTotal()];
+  const expense = emptyTotal();
+  const income = emptyTotal();
   for (const entry of entries) {
     if (isLive(entry) && entry.type !== 'transfer')
       addTo(entry.type === 'expense' ? expense : income, homeMinor(entry, home));

@@ -27,7 +27,8 @@ describe('a row that names no home currency', () => {
     const ledger = storedLedger();
     switchTo(ledger, 'EUR', 5);
     await ledger.save('transaction', bare(yen(), { updated_at: later(4) }));
-    const [queued, fresh] = [card(), card({ goal: '300' })];
+    const queued = card();
+    const fresh = card({ goal: '300' });
     await ledger.save('card', bare(queued, { updated_at: later(4) }));
     await ledger.save('card', bare(fresh));
     expect(column(ledger.live(), 'home_amount')).toEqual(['6.25']);

@@ -46,7 +46,10 @@ export function impliedFields(
   const home = homeCurrencyOf(sent, household);
   const kept = stored ? Object.entries(keptFields(sent, stored, sent.home_currency ?? home)) : [];
   return {
-    ...{ household_id: household.id, home_currency: home, updated_at: now, created_at: now },
+    household_id: household.id,
+    home_currency: home,
+    updated_at: now,
+    created_at: now,
     ...(entity !== 'transaction' && { currency: home }),
     ...Object.fromEntries(kept.filter(([field]) => sent[field] === undefined)),
   };

@@ -1,9 +1,7 @@
 import type { Day } from '../calendar/days';
-import type { Entity, EntityRow, Rows, WritableEntity } from '../entities/entities';
+import { type Entity, type EntityRow, rowKey, type Rows, type WritableEntity } from '../entities/entities';
 import type { Restatement } from '../restating/restate';
 import type { MergeContext } from './context';
-
-export const keyOf = (entity: Entity, id: string): string => `${entity}/${id}`;
 
 /** The rows that a change is about to write, laid over the stored ledger. */
 export class MergeDraft {
@@ -20,19 +18,19 @@ export class MergeDraft {
   }
 
   put<E extends WritableEntity>(entity: E, row: Rows[E]): void {
-    this.written.set(keyOf(entity, row.id), { entity, row } as EntityRow<WritableEntity>);
+    this.written.set(rowKey(entity, row.id), { entity, row } as EntityRow<WritableEntity>);
   }
 
   remove(entity: WritableEntity, id: string): void {
-    this.written.delete(keyOf(entity, id));
+    this.written.delete(rowKey(entity, id));
   }
 
   has(entity: Entity, id: string): boolean {
-    return this.written.has(keyOf(entity, id));
+    return this.written.has(rowKey(entity, id));
   }
 
   async find<E extends Entity>(entity: E, id: string): Promise<Rows[E] | undefined> {
-    return (this.written.get(keyOf(entity, id))?.row as Rows[E] | undefined) ?? this.context.find(entity, id);
+    return (this.written.get(rowKey(entity, id))?.row as Rows[E] | undefined) ?? this.context.find(entity, id);
   }
 
   all(): EntityRow<WritableEntity>[] {

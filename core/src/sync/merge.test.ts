@@ -10,7 +10,8 @@ describe('who wins', () => {
     const minutes = fc.uniqueArray(fc.nat(500), { minLength: 1 });
     await fc.assert(
       fc.asyncProperty(minutes, async (edits) => {
-        const [ledger, row] = [storedLedger(), entry()];
+        const ledger = storedLedger();
+        const row = entry();
         for (const minute of edits)
           await ledger.save('transaction', { ...row, note: `${minute}`, updated_at: later(minute) });
         expect(ledger.live()).toMatchObject([{ note: `${Math.max(...edits)}` }]);
@@ -29,7 +30,8 @@ describe('who wins', () => {
   });
 
   test('a stamp from next year is capped, so it blocks no one', async () => {
-    const [ledger, row] = [storedLedger(), entry({ updated_at: '2028-03-20T09:00:00.000Z' })];
+    const ledger = storedLedger();
+    const row = entry({ updated_at: '2028-03-20T09:00:00.000Z' });
     await ledger.save('transaction', row, { now: NOW });
     expect((await ledger.save('transaction', { ...row, updated_at: later(1) })).status).toBe(200);
   });
@@ -71,7 +73,9 @@ describe('what is refused', () => {
   });
 
   test('a card or account is edited by its member or the owner, but anyone may use it', async () => {
-    const [mine, theirs, savings] = [card(), card({ owner_id: PARTNER }), account()];
+    const mine = card();
+    const theirs = card({ owner_id: PARTNER });
+    const savings = account();
     const ledger = storedLedger({ card: mine, asset_account: savings });
     ledger.put('card', theirs);
     const status = async (entity, row, userId) =>
@@ -94,7 +98,8 @@ describe('prices', () => {
   });
 
   test('an edit that still says pending keeps the price, unless the amount changed', async () => {
-    const [pending, ledger] = [yen(NO_RATES), storedLedger()];
+    const pending = yen(NO_RATES);
+    const ledger = storedLedger();
     const rates = book({ '2027-03-20': { KRW: 1500, JPY: 150 } });
     await ledger.save('transaction', pending);
     await ledger.save('transaction', { ...pending, note: 'Ramen', updated_at: later(1) }, { rates });
@@ -109,7 +114,8 @@ describe('prices', () => {
   });
 
   test('a write queued in the old home currency is restated on arrival, and switches back exactly', async () => {
-    const [ledger, row] = [storedLedger(), entry()];
+    const ledger = storedLedger();
+    const row = entry();
     ledger.household.home_currency = 'JPY';
     await ledger.save('transaction', row);
     expect(ledger.live()).toMatchObject([{ amount: '12000', home_amount: '1324', home_currency: 'JPY' }]);

@@ -1,11 +1,11 @@
 import { addDays, latestEntryDay } from '../calendar/days';
-import { type EntityRow, mayEdit, referencesOf, type RowKey, type WritableEntity } from '../entities/entities';
+import { type EntityRow, mayEdit, referencesOf, type RowKey, rowKey, type WritableEntity } from '../entities/entities';
 import { isLive } from '../entities/ledger-row';
 import { type ErrorCode, Refusal } from '../errors';
 import { purchaseDay } from '../installments/shares';
 import { moneyError } from '../money/money';
 import type { MergeContext } from './context';
-import { keyOf, MergeDraft } from './merge-draft';
+import { MergeDraft } from './merge-draft';
 import { settlePrices } from './merge-prices';
 import { settlePurchases } from './merge-purchases';
 import { regenerateOutdated, settleRules } from './merge-recurring';
@@ -87,7 +87,7 @@ export async function currentRows(keys: RowKey[], ledger: Pick<MergeContext, 'fi
   const rows = new Map<string, EntityRow>();
   for (const { entity, id } of keys) {
     const row = await ledger.find(entity, id);
-    if (row) rows.set(keyOf(entity, id), { entity, row } as EntityRow);
+    if (row) rows.set(rowKey(entity, id), { entity, row } as EntityRow);
   }
   return [...rows.values()];
 }

@@ -4,6 +4,7 @@ import {
   type EntityRow,
   isEntity,
   isWritable,
+  keyOf,
   referencesOf,
   type RowKey,
   type WritableEntity,
@@ -12,7 +13,6 @@ import { readRow } from '../entities/validate';
 import { Refusal } from '../errors';
 import type { MergeContext } from './context';
 import { impliedFields } from './implied-fields';
-import { keyOf } from './merge-draft';
 import { type Change, MAX_ROWS_PER_CHANGE } from './protocol';
 
 function itemsOf(input: unknown) {
@@ -57,7 +57,6 @@ export async function readChange(input: unknown, context: MergeContext): Promise
 
   const rows: EntityRow<WritableEntity>[] = [];
   for (const { entity, row } of items) rows.push(await readItem(entity, row, context));
-  if (new Set(rows.map(({ entity, row }) => keyOf(entity, row.id))).size < rows.length)
-    throw new Refusal('invalid_value');
+  if (new Set(rows.map(keyOf)).size < rows.length) throw new Refusal('invalid_value');
   return { rows, if_absent: ifAbsent };
 }

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { addDays, ENTRY_TYPES, purchaseRows, TRIP_SEGMENTS } from '..';
 import { entriesIn, entry, id, NOW, OWNER, PARTNER } from './rows';
 
-export const [CARD, TRIP] = [id('card'), id('trip')];
+export const CARD = id('card');
+export const TRIP = id('trip');
 
 export const anyDay = (from = '2023-01-01', days = 2500) => fc.nat(days).map((count) => addDays(from, count));
 

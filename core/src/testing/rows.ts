@@ -3,7 +3,8 @@ import { DEFAULT_CATEGORIES, newRow, priceOn, RateBook } from '..';
 
 export const id = (name) => v5(name, v5.URL);
 export const HOUSEHOLD = id('household');
-export const [OWNER, PARTNER] = [id('owner'), id('partner')];
+export const OWNER = id('owner');
+export const PARTNER = id('partner');
 export const NOW = '2027-03-20T09:00:00.000Z';
 
 export const book = (tables) =>

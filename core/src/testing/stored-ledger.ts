@@ -27,7 +27,10 @@ export function storedLedger(given = {}) {
   }
 
   return {
-    ...{ household, put, get, apply },
+    household,
+    put,
+    get,
+    apply,
     items: () => [...items.values()],
     live: () => rows('transaction').filter((row) => row.deleted_at === null),
     save: (entity, row, circumstances) => apply({ rows: [{ entity, row }] }, circumstances),

@@ -48,7 +48,8 @@ const isClose = (billed: Minor, logged: Minor) => abs(billed - logged) * 20n <= 
 /** How far the charge is from the entry's home amount: below zero for the same local amount, and null beyond 5%. */
 function gapBetween(charge: Transaction, entry: Transaction): Minor | null {
   if (sameAmount(charge, entry)) return -1n;
-  const [billed, logged] = [homeMinor(charge, charge.home_currency), homeMinor(entry, charge.home_currency)];
+  const billed = homeMinor(charge, charge.home_currency);
+  const logged = homeMinor(entry, charge.home_currency);
   if (billed === null || logged === null) return null;
   return isClose(billed, logged) ? abs(billed - logged) : null;
 }
@@ -74,7 +75,8 @@ export function likelyMatches(charge: Transaction, entries: readonly Transaction
 function isShareOf(charge: Transaction, entry: Transaction, months: number): boolean {
   const figureOf = (row: Transaction) =>
     charge.currency === entry.currency ? toMinor(row.amount, row.currency) : homeMinor(row, charge.home_currency);
-  const [share, whole] = [figureOf(charge), figureOf(entry)];
+  const share = figureOf(charge);
+  const whole = figureOf(entry);
   return share !== null && whole !== null && isClose(share * BigInt(months), whole);
 }
 

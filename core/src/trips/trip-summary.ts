@@ -76,7 +76,12 @@ export function tripSummary(trip: Trip, rows: readonly Transaction[], today: Day
   const checked = entries.filter((entry) => entry.statement_checked && entry.home_currency === home);
   const budget = trip.budget !== null && trip.home_currency === home ? toMinor(trip.budget, home) : null;
   return {
-    ...{ entries, total, segments, days, checked, ...parts },
+    entries,
+    total,
+    segments,
+    days,
+    checked,
+    ...parts,
     allowance: budget === null ? null : allowanceOf(budget, total.amount, tripDaysLeft(trip, today)),
     dailyAverage: soFar.length > 0 ? roundHalfUp({ n: spentSoFar, d: BigInt(soFar.length) }, 0) : null,
     unchecked: entries.filter(awaitsStatement),

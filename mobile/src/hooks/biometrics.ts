@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { hasBiometrics } from '../services/device/biometrics';
+import { hasBiometrics } from '@/services/device/biometrics';
 
 /** Whether this device has a face or finger enrolled. */
 export const useHasBiometrics = (): boolean =>

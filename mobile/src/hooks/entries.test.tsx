@@ -1,9 +1,9 @@
 import { addMonths, localDay, monthOf, purchaseRows } from '@family-ledger/core';
 import { act, waitFor } from '@testing-library/react-native';
-import { createFamily } from '../../test/family';
-import { renderLedgerHook } from '../../test/render-signed-in';
-import { queryClient } from '../services/query-client';
-import { useSyncStore } from '../stores/sync';
+import { createFamily } from '@test/family';
+import { renderLedgerHook } from '@test/render-signed-in';
+import { queryClient } from '@/services/cache/query-client';
+import { useLedgerLifecycle } from '@/stores/ledger-lifecycle';
 import { useEntries, useEntry, useHasEntries, useLatestEntries, useMonthEntries, useTripEntries } from './entries';
 import { useRemove, useSave } from './writes';
 
@@ -98,7 +98,7 @@ test('an idle poll redraws nothing', async () => {
   });
   await waitFor(() => expect(result.current).toEqual([[], []]));
   const before = draws;
-  await act(() => useSyncStore.getState().ledger.loop.syncNow());
+  await act(() => useLedgerLifecycle.getState().ledger.loop.syncNow());
   expect(draws).toBe(before);
 });
 

@@ -11,8 +11,8 @@ import {
 import { hashKey, useQueries, useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { useFormat } from '../i18n';
-import { type EntryQuery, matcherOf } from '../services/ledger/entry-query';
+import { useFormat } from '@/i18n';
+import { type EntryQuery, matcherOf } from '@/services/store/entry-query';
 import { useLedger } from './ledger';
 import { useCategories, useRowsById } from './tables';
 import { useToday } from './today';

@@ -1,8 +1,8 @@
 import type { Household, JoinRequest, NewHousehold } from '@family-ledger/core';
 import { useMutation } from '@tanstack/react-query';
-import { errorCode } from '../services/api/request-error';
-import type { HouseholdEdit, MemberRoutes } from '../services/api/routes';
-import { findHousehold, setHousehold, signedIn } from '../stores/session';
+import { errorCode } from '@/services/api/request-error';
+import type { HouseholdEdit, MemberRoutes } from '@/services/api/routes';
+import { findHousehold, setHousehold, signedIn } from '@/stores/session';
 import { useLedger } from './ledger';
 
 async function enter(request: Promise<Household>): Promise<void> {

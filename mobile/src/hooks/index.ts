@@ -1,5 +1,5 @@
-export { errorCode } from '../services/api/request-error';
-export type { Undo, Written } from '../services/ledger/ledger-writer';
+export { errorCode } from '@/services/api/request-error';
+export type { Undo, Written } from '@/services/writing/ledger-writer';
 export * from './DataProvider';
 export * from './entries';
 export * from './household';

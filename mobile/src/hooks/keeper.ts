@@ -1,6 +1,6 @@
 import { mayEdit } from '@family-ledger/core';
 
-import type { Written } from '../services/ledger/ledger-writer';
+import type { Written } from '@/services/writing/ledger-writer';
 import { useHousehold, useMe } from './tables';
 
 /** Whether this member may edit a card, account or rule: its own member may, and the household's owner. */

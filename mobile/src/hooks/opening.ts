@@ -1,11 +1,11 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { downloadAgain, retryOpening, takeOverFromOtherTab, useSyncStore } from '../stores/sync';
+import { downloadAgain, retryOpening, takeOverFromOtherTab, useLedgerLifecycle } from '@/stores/ledger-lifecycle';
 import { useLedger } from './ledger';
 
 /** The signed-in member's ledger, or why it is not open and what can be done about that. */
 export const useOpening = () => ({
-  ...useSyncStore(),
+  ...useLedgerLifecycle(),
   retry: retryOpening,
   downloadAgain,
   takeOver: takeOverFromOtherTab,

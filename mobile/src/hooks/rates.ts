@@ -2,9 +2,9 @@ import type { Day } from '@family-ledger/core';
 import { queryOptions, useQueries, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { isAnswer } from '../services/api/request-error';
-import { type CachedRates, MAX_CACHED_TABLES } from '../services/rates/rate-cache';
-import type { OpenLedger } from '../stores/sync';
+import { isAnswer } from '@/services/api/request-error';
+import { type CachedRates, MAX_CACHED_TABLES } from '@/services/rates/rate-cache';
+import type { OpenLedger } from '@/stores/ledger-lifecycle';
 import { useLedger } from './ledger';
 import { useToday } from './today';
 

@@ -17,7 +17,7 @@ import {
   type Transaction,
 } from '@family-ledger/core';
 import { useIsFetching, useQueries } from '@tanstack/react-query';
-import { errorCode } from '../services/api/request-error';
+import { errorCode } from '@/services/api/request-error';
 import { useEntriesBetween } from './entries';
 import { useLedger } from './ledger';
 import { useRates } from './rates';
@@ -44,8 +44,11 @@ function useWithAllShares(found: Transaction[] | undefined): Transaction[] | und
 
 /** What a few familiar figures would become in another home currency, by the rules that the backend will apply. */
 export function useRestatingPreview(home: Currency): RestatingPreview {
-  const [current, today, budgets] = [useHomeCurrency(), useToday(), useBudgets()];
-  const [thisMonth, lastMonth] = [monthOf(today), addMonths(monthOf(today), -1)];
+  const current = useHomeCurrency();
+  const today = useToday();
+  const budgets = useBudgets();
+  const thisMonth = monthOf(today);
+  const lastMonth = addMonths(monthOf(today), -1);
   const entries = useWithAllShares(useEntriesBetween(firstDay(lastMonth), lastDay(thisMonth)));
   const to = { home, today, rates: useRates(entries?.map(purchaseDay)).book };
   const fetchingRates = useIsFetching({ queryKey: ['rates'] }) > 0;

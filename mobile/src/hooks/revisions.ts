@@ -1,7 +1,7 @@
 import { groupShares, isLive, purchaseOf, revisionRows, type Transaction } from '@family-ledger/core';
 import { useCallback } from 'react';
 
-import type { Undo } from '../services/ledger/ledger-writer';
+import type { Undo } from '@/services/writing/ledger-writer';
 import { useLedger } from './ledger';
 
 /**

@@ -1,9 +1,9 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useShallow } from 'zustand/react/shallow';
-import { signInApi } from '../services/api/backend';
-import type { AppleCredential } from '../services/api/routes';
-import { signedIn, signIn, signOut, useSessionStore } from '../stores/session';
-import { forgetLedger } from '../stores/sync';
+import { signInApi } from '@/services/api/backend';
+import type { AppleCredential } from '@/services/api/routes';
+import { signedIn, signIn, signOut, useSessionStore } from '@/stores/session';
+import { forgetLedger } from '@/stores/ledger-lifecycle';
 
 export const useSession = () =>
   useSessionStore(

@@ -1,13 +1,13 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import type { QueuedChange } from '../services/queue/write-queue';
-import type { SyncStatus } from '../services/sync/status';
+import type { QueuedChange } from '@/services/queue/write-queue';
+import type { SyncStatus } from '@/services/sync/status';
 import { useLedger } from './ledger';
 
 export type { QueuedChange };
 
-const summarize = ({ trouble, unsent, refused, stranded }: SyncStatus) => ({
-  stranded,
+const summarize = ({ trouble, unsent, refused, setAside }: SyncStatus) => ({
+  setAside,
   trouble,
   /** Changes are waiting, and the last attempt to send them failed. */
   failed: trouble !== null && unsent.length > 0,
@@ -27,7 +27,7 @@ export function useUnsentChanges() {
   const { status, outbox, loop, writer, engine, owner } = useLedger();
   const state = useStore(
     status,
-    useShallow(({ unsent, refused, stranded, trouble }) => ({ unsent, refused, stranded, trouble })),
+    useShallow(({ unsent, refused, setAside, trouble }) => ({ unsent, refused, setAside, trouble })),
   );
   return {
     ...state,
@@ -37,8 +37,8 @@ export function useUnsentChanges() {
       await writer.save([item.change.rows]);
       await outbox.dismiss(item);
     },
-    adoptStranded() {
-      engine.adoptStranded(owner.userId);
+    adoptSetAside() {
+      engine.adoptSetAside(owner.userId);
       return loop.syncNow();
     },
     /** Resolves with whether the backend could be reached. */

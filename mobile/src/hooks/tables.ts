@@ -1,7 +1,7 @@
 import type { Currency, Household, Member, Rows } from '@family-ledger/core';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import type { SmallEntity, Table } from '../services/ledger/tables';
+import type { SmallEntity, Table } from '@/services/ledger/tables';
 import { useLedger } from './ledger';
 
 function useTable<E extends SmallEntity>(entity: E): Table<Rows[E]> {

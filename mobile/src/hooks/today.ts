@@ -1,4 +1,4 @@
 import type { Day } from '@family-ledger/core';
-import { useTodayStore } from '../stores/today';
+import { useTodayStore } from '@/stores/today';
 
 export const useToday = (): Day => useTodayStore((state) => state.today);

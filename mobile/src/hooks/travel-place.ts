@@ -1,8 +1,8 @@
 import { tripsByStatus } from '@family-ledger/core';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
-import type { TravelRoutes } from '../navigation/routes';
-import { usePreferences } from '../stores/preferences';
+import type { TravelRoutes } from '@/navigation/routes';
+import { usePreferences } from '@/stores/preferences';
 import { useTrips } from './tables';
 import { useToday } from './today';
 

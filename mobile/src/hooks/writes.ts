@@ -1,7 +1,7 @@
 import type { LedgerRow, Timestamp } from '@family-ledger/core';
 import { useCallback } from 'react';
-import { newId } from '../services/ids';
-import type { Undo, Written } from '../services/ledger/ledger-writer';
+import { newId } from '@/services/ids';
+import type { Undo, Written } from '@/services/writing/ledger-writer';
 import { useLedger } from './ledger';
 
 /** Saves rows as one change. It resolves once they are safely queued, and rejects with a Refusal if they are not. */

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 
-import { chooseLanguage, usePreferences } from '../stores/preferences';
+import { chooseLanguage, usePreferences } from '@/stores/preferences';
 import { LanguageProvider, useFormat } from '.';
 
 const mockDevice = { tags: ['en-US'], calendar: {}, listeners: new Set() };

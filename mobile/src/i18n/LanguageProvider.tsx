@@ -1,7 +1,7 @@
 import { useLayoutEffect, type PropsWithChildren } from 'react';
 import { create } from 'zustand';
 
-import { usePreferences } from '../stores/preferences';
+import { usePreferences } from '@/stores/preferences';
 import { markDocumentLanguage } from './document-language';
 import { i18n } from './instance';
 import { useDeviceLocale } from './use-device-locale';

@@ -2,8 +2,8 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PortalHost } from '../components';
-import { useColors, useScheme } from '../theme';
+import { PortalHost } from '@/components';
+import { useColors, useScheme } from '@/theme';
 import type { RootRoutes } from './routes';
 
 /** React Navigation in the app's colours. A phone draws sheets at its PortalHost, where they can still navigate. */

@@ -1,17 +1,17 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 
-import { usePreloadedCalendar } from '../components';
-import { useTravelToReopen } from '../hooks/travel-place';
-import { AccountFormScreen, AccountScreen } from '../screens/assets';
-import { CategoriesScreen } from '../screens/budgets';
-import { CardFormScreen, CardScreen, CardsScreen } from '../screens/cards';
-import { EntryScreen } from '../screens/entry';
-import { PinScreen } from '../screens/lock';
-import { RuleFormScreen, RulesScreen } from '../screens/recurring';
-import { RefusalToast, UnsentChangesScreen } from '../screens/sync';
-import { TravelWorkspace } from '../screens/travel';
-import { openingLink } from '../services/device/links';
+import { usePreloadedCalendar } from '@/components';
+import { useTravelToReopen } from '@/hooks/travel-place';
+import { AccountFormScreen, AccountScreen } from '@/screens/assets';
+import { CategoriesScreen } from '@/screens/budgets';
+import { CardFormScreen, CardScreen, CardsScreen } from '@/screens/cards';
+import { EntryScreen } from '@/screens/entry';
+import { PinScreen } from '@/screens/lock';
+import { RuleFormScreen, RulesScreen } from '@/screens/recurring';
+import { RefusalToast, UnsentChangesScreen } from '@/screens/sync';
+import { TravelWorkspace } from '@/screens/travel';
+import { openingLink } from '@/services/device/links';
 import { Container } from './Container';
 import { linking } from './linking';
 import type { RootRoutes } from './routes';

@@ -1,12 +1,12 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 
-import { withdrawQuestion } from '../components/overlays/Dialog';
-import { dismissToast } from '../components/overlays/Toast';
-import { useSession } from '../hooks';
-import { OnboardingScreen } from '../screens/onboarding';
-import { SignInScreen } from '../screens/sign-in';
-import { LedgerGate } from '../screens/sync';
+import { withdrawQuestion } from '@/components/overlays/Dialog';
+import { dismissToast } from '@/components/overlays/Toast';
+import { useSession } from '@/hooks';
+import { OnboardingScreen } from '@/screens/onboarding';
+import { SignInScreen } from '@/screens/sign-in';
+import { LedgerGate } from '@/screens/sync';
 import { Container } from './Container';
 import { LedgerStack } from './LedgerStack';
 import type { RootRoutes } from './routes';

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useContext, useEffect, type ReactNode } from 'react';
 
-import { Concealed } from '../components';
-import { withdrawQuestion } from '../components/overlays/Dialog';
+import { Concealed } from '@/components';
+import { withdrawQuestion } from '@/components/overlays/Dialog';
 import { Resting } from './Resting';
 
 /** Wraps each screen. Behind another one, it shows no sheet, asks no question and takes no keys. */

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, Text, Touchable } from '../components';
+import { Icon, Text, Touchable } from '@/components';
 import type { TabRoutes } from './routes';
 import { useOwnParams } from './use-own-params';
 

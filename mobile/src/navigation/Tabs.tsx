@@ -1,11 +1,11 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
-import { AssetsScreen } from '../screens/assets';
-import { BudgetsScreen } from '../screens/budgets';
-import { HomeScreen } from '../screens/home';
-import { LedgerScreen } from '../screens/ledger';
-import { SettingsScreen } from '../screens/settings';
+import { AssetsScreen } from '@/screens/assets';
+import { BudgetsScreen } from '@/screens/budgets';
+import { HomeScreen } from '@/screens/home';
+import { LedgerScreen } from '@/screens/ledger';
+import { SettingsScreen } from '@/screens/settings';
 import type { TabRoutes } from './routes';
 import { Scene } from './Scene';
 import { STACK_OPTIONS } from './stack';

@@ -1,9 +1,9 @@
 import { getPathFromState, getStateFromPath } from '@react-navigation/native';
 import { screen } from '@testing-library/react-native';
 
-import { createFamily } from '../../test/family';
-import { eventually, find, findText, press, pressText, shows, typeIn } from '../../test/gestures';
-import { openApp } from '../../test/open-app';
+import { createFamily } from '@test/family';
+import { eventually, find, findText, press, pressText, shows, typeIn } from '@test/gestures';
+import { openApp } from '@test/open-app';
 import { linking } from './linking';
 
 test('the app starts on Home, and each tab opens its screen', async () => {

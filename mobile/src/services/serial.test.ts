@@ -1,8 +1,8 @@
-import { createSerial, sharingTurns } from './serial';
+import { createSerial, batchWaitingTasks } from './serial';
 
 test('reads that wait together run together, and a write never runs beside them', async () => {
   const inTurn = createSerial();
-  const inReadingTurn = sharingTurns(inTurn);
+  const inReadingTurn = batchWaitingTasks(inTurn);
   const events = [];
   const task = (name) => async () => {
     events.push(`${name} starts`);

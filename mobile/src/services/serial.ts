@@ -11,7 +11,7 @@ export function createSerial(): Serial {
 }
 
 /** Tasks that are waiting at the same time share one turn of `inTurn`, and run together. */
-export function sharingTurns(inTurn: Serial): Serial {
+export function batchWaitingTasks(inTurn: Serial): Serial {
   let next: { started: Promise<void>; results: Promise<unknown>[] } | undefined;
   return (task) => {
     const results = next?.results ?? [];

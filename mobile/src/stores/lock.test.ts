@@ -1,8 +1,8 @@
-import { secureStorage } from '../services/storage/secure-storage';
+import { secureStorage } from '@/services/storage/secure-storage';
 import { eraseLock, loadLock, noteAppState, setPin, tryPin, turnLockOff, unloadLock, unlock, useLock } from './lock';
 
 const mockSecrets = new Map();
-jest.mock('../services/storage/secure-storage', () => ({
+jest.mock('@/services/storage/secure-storage', () => ({
   secureStorage: {
     get: async (key) => mockSecrets.get(key) ?? null,
     set: async (key, value) => void mockSecrets.set(key, value),

@@ -6,8 +6,8 @@ import {
   watchLockSettings,
   writeLockSettings,
   type LockSettings,
-} from '../services/lock/lock-settings';
-import { hashPin, matchesPin } from '../services/lock/pin-hash';
+} from '@/services/lock/lock-settings';
+import { hashPin, matchesPin } from '@/services/lock/pin-hash';
 
 const LOCK_AFTER_MS = 60_000;
 const LOCKOUT_MS = 60_000;

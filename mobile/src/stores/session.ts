@@ -1,10 +1,10 @@
 import { Refusal, type Tokens } from '@family-ledger/core';
 import { create } from 'zustand';
-import { authorize } from '../services/api/authorize';
-import { send, signInApi } from '../services/api/backend';
-import { type MemberRoutes, memberRoutes } from '../services/api/routes';
-import { lastHousehold } from '../services/storage/last-household';
-import { storedSession } from '../services/storage/stored-session';
+import { authorize } from '@/services/api/authorize';
+import { send, signInApi } from '@/services/api/backend';
+import { type MemberRoutes, memberRoutes } from '@/services/api/routes';
+import { lastHousehold } from '@/services/storage/last-household';
+import { storedSession } from '@/services/storage/stored-session';
 
 export interface Session {
   status: 'loading' | 'signedOut' | 'signedIn';

@@ -2,7 +2,7 @@ import { colorScheme, vars } from 'nativewind';
 import { createContext, useContext, useEffect, useMemo, type ReactNode } from 'react';
 import { useColorScheme, View, type ViewProps } from 'react-native';
 
-import { usePreferences } from '../stores/preferences';
+import { usePreferences } from '@/stores/preferences';
 import { PALETTES, TRAVEL_PALETTES, variableOf, type Palette, type Scheme } from './tokens';
 
 const PaletteContext = createContext(PALETTES.light);

@@ -11,8 +11,8 @@ import {
   monthOf,
   newestFirst,
 } from '@family-ledger/core';
-import { entriesIn } from '../../src/services/ledger/overlay';
-import { SMALL_ENTITIES } from '../../src/services/ledger/tables';
+import { entriesIn } from '@/services/ledger/overlay';
+import { SMALL_ENTITIES } from '@/services/ledger/tables';
 import type { TestPhone } from '../test-phone';
 import { subjectOf, typedIn, type Witness } from './witness';
 

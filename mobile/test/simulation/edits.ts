@@ -20,7 +20,7 @@ import {
   withRate,
   type WritableEntity,
 } from '@family-ledger/core';
-import type { Written } from '../../src/services/ledger/ledger-writer';
+import type { Written } from '@/services/writing/ledger-writer';
 import type { TestPhone } from '../test-phone';
 import type { Dice } from './dice';
 
@@ -30,7 +30,9 @@ const one = <E extends WritableEntity>(entity: E, row: Rows[E]) => [{ entity, ro
 export async function randomEdit(phone: TestPhone, dice: Dice, serial: number): Promise<Written[]> {
   const { view, writer, owner } = phone.ledger;
   const tables = view.tables.getState();
-  const [now, today, name] = [writer.now(), localDay(new Date()), `edit ${serial}`];
+  const now = writer.now();
+  const today = localDay(new Date());
+  const name = `edit ${serial}`;
   const home_currency = tables.household.rows[0].home_currency;
   const base = () => ({ id: view.noteNew(dice.id()), household_id: owner.householdId, updated_at: now });
   const amount = () => String(100 + dice.below(500_000));
@@ -58,7 +60,12 @@ export async function randomEdit(phone: TestPhone, dice: Dice, serial: number): 
 
   function spend(): Written[] {
     const entry = newRow('transaction', {
-      ...{ ...base(), home_currency, member_id: owner.userId, created_at: now, type: 'expense', amount: amount() },
+      ...base(),
+      home_currency,
+      member_id: owner.userId,
+      created_at: now,
+      type: 'expense',
+      amount: amount(),
       currency: dice.chance(70) ? home_currency : dice.pick(CURRENCIES),
       occurred_on: addDays(today, -dice.below(70)),
       category_id: maybe(tables.category.rows),
@@ -77,7 +84,11 @@ export async function randomEdit(phone: TestPhone, dice: Dice, serial: number): 
     newRow('trip', { ...base(), name, home_currency, start_on: today, end_on: today, local_currency: 'JPY' });
   const newRule = () =>
     newRow('recurring_rule', {
-      ...{ ...base(), name, member_id: owner.userId, amount: amount(), currency: home_currency },
+      ...base(),
+      name,
+      member_id: owner.userId,
+      amount: amount(),
+      currency: home_currency,
       day_of_month: 1 + dice.below(31),
       start_month: firstDay(addMonths(monthOf(today), -dice.below(4))),
     });

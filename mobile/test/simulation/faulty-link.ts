@@ -1,6 +1,6 @@
 import type { AxiosRequestConfig } from 'axios';
-import type { Send } from '../../src/services/api/http';
-import { RequestError } from '../../src/services/api/request-error';
+import type { Send } from '@/services/api/http';
+import { RequestError } from '@/services/api/request-error';
 import type { Dice } from './dice';
 
 /** One phone's connection to the backend, which loses, repeats and delays what it carries. */

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { type ChangeResult, type EntityRow, RateBook, Refusal } from '@family-ledger/core';
 import type { Backend, Client } from '../../../e2e/support';
-import { createHttp, type Send, sendThrough } from '../../src/services/api/http';
-import { signInRoutes } from '../../src/services/api/routes';
-import type { Undo } from '../../src/services/ledger/ledger-writer';
+import { createHttp, type Send, sendThrough } from '@/services/api/http';
+import { signInRoutes } from '@/services/api/routes';
+import type { Undo } from '@/services/writing/ledger-writer';
 import { Killed, PhoneDisk } from '../phone-disk';
 import { openSqlDatabase } from '../sql-database';
 import { TestPhone } from '../test-phone';

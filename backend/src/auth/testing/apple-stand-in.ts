@@ -4,7 +4,9 @@ import { exportJWK, type JWTPayload, jwtVerify, SignJWT } from 'jose';
 import { type LoopbackServer, serveOnLoopback } from '../../common/testing/loopback';
 
 const ISSUER = 'https://appleid.apple.com';
-const [CLIENT_ID, TEAM_ID, KEY_ID] = ['app.familyledger', 'TEAM123456', 'KEY1234567'];
+const CLIENT_ID = 'app.familyledger';
+const TEAM_ID = 'TEAM123456';
+const KEY_ID = 'KEY1234567';
 
 export const newSigningKey = () => generateKeyPairSync('rsa', { modulusLength: 2048 });
 
@@ -36,7 +38,8 @@ export class AppleStandIn {
 
   /** What the phone gets from Apple's sheet, and posts to /auth/apple. */
   async credential(claims: JWTPayload & { sub: string }, key?: KeyObject) {
-    const [nonce, authorization_code] = [randomUUID(), randomUUID()];
+    const nonce = randomUUID();
+    const authorization_code = randomUUID();
     this.codes.set(authorization_code, claims.sub);
     return { identity_token: await this.identityToken({ nonce, ...claims }, key), authorization_code, nonce };
   }

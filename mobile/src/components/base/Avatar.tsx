@@ -1,8 +1,8 @@
 import type { Member } from '@family-ledger/core';
 import { View } from 'react-native';
 
-import { useFormat } from '../../i18n';
-import { TONE_COLORS } from '../../theme';
+import { useFormat } from '@/i18n';
+import { TONE_COLORS } from '@/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 

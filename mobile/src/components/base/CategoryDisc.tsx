@@ -1,7 +1,7 @@
 import type { Category } from '@family-ledger/core';
 import { View } from 'react-native';
 
-import { TONE_COLORS, useColors } from '../../theme';
+import { TONE_COLORS, useColors } from '@/theme';
 import { isGlyph } from './glyphs';
 import { CategoryGlyph } from './icon-fonts';
 

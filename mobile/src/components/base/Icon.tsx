@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { View } from 'react-native';
 
-import { useColors, type ColorRole } from '../../theme';
+import { useColors, type ColorRole } from '@/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 

@@ -1,8 +1,8 @@
 import type { Currency, Minor } from '@family-ledger/core';
 import { useWindowDimensions } from 'react-native';
 
-import { useFormat } from '../../i18n';
-import { COLUMN_WIDTH, MAX_FONT_SCALE, TYPE_SCALE, type TextSize } from '../../theme';
+import { useFormat } from '@/i18n';
+import { COLUMN_WIDTH, MAX_FONT_SCALE, TYPE_SCALE, type TextSize } from '@/theme';
 import { fitFigure } from './fit-figure';
 import { Text, type TextProps } from './Text';
 

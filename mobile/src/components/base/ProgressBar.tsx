@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
-import { useColors, type ColorRole } from '../../theme';
+import { useColors, type ColorRole } from '@/theme';
 import { EasedWidth } from '../platform/motion';
 
 const NEAR_PERCENT = 80;

@@ -1,6 +1,6 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
-import { FONT_FAMILY, MAX_FONT_SCALE, type TextSize } from '../../theme';
+import { FONT_FAMILY, MAX_FONT_SCALE, type TextSize } from '@/theme';
 
 const SIZES: Record<TextSize, string> = {
   display: 'text-display',

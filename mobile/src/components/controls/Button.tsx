@@ -1,7 +1,7 @@
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import { ActivityIndicator } from 'react-native';
 
-import { FLOATING_SHADOW, useColors } from '../../theme';
+import { FLOATING_SHADOW, useColors } from '@/theme';
 import { Icon, type IconName } from '../base/Icon';
 import { Text, type TextTone } from '../base/Text';
 import { Touchable, type TouchableProps } from './Touchable';

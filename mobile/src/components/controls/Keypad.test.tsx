@@ -1,7 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
-import '../../i18n/instance';
+import '@/i18n/instance';
 import { Concealed } from '../overlays/layers';
 import { Keypad } from './Keypad';
 

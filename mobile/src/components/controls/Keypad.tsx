@@ -3,7 +3,7 @@ import { memo, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { tapFeedback } from '../../services/device/haptics';
+import { tapFeedback } from '@/services/device/haptics';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
 import { Concealed, useTopLayer } from '../overlays/layers';

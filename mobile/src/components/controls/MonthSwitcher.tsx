@@ -1,7 +1,7 @@
 import { addMonths, type Month } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 
-import { useFormat } from '../../i18n';
+import { useFormat } from '@/i18n';
 import { Text } from '../base/Text';
 import { Stepper } from './Stepper';
 

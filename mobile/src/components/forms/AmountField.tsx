@@ -1,6 +1,6 @@
 import { decimalsOf, parseAmount, type Currency } from '@family-ledger/core';
 
-import { useFormat } from '../../i18n';
+import { useFormat } from '@/i18n';
 import { Text } from '../base/Text';
 import { TextField, type TextFieldProps } from './TextField';
 

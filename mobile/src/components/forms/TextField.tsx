@@ -1,7 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { FONT_FAMILY, MAX_FONT_SCALE, useColors } from '../../theme';
+import { FONT_FAMILY, MAX_FONT_SCALE, useColors } from '@/theme';
 import { Field, inputBox, type FieldProps } from './Field';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'onChange' | 'defaultValue'> {

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 
-import { i18n } from '../../i18n';
+import { i18n } from '@/i18n';
 import { confirm } from '../overlays/Dialog';
 import { dismissConfirmation } from '../overlays/Toast';
 

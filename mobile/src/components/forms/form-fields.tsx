@@ -11,7 +11,7 @@ import {
   type Path,
 } from 'react-hook-form';
 
-import { useFormat } from '../../i18n';
+import { useFormat } from '@/i18n';
 import { AmountField, type AmountFieldProps } from './AmountField';
 import { type Linked, withOwnEdits } from './own-edits';
 import { TextField, type TextFieldProps } from './TextField';

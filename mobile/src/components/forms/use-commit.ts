@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-import { useSave, type Undo, type Written } from '../../hooks';
+import { useSave, type Undo, type Written } from '@/hooks';
 import { toast } from '../overlays/Toast';
 import { useFailureToast } from '../overlays/use-failure-toast';
 import { useSavedToast } from '../overlays/use-saved-toast';

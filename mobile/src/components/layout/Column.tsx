@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { COLUMN_WIDTH } from '../../theme';
+import { COLUMN_WIDTH } from '@/theme';
 
 /** The whole of a phone's window, and a centred column in a wider one. */
 export function Column({ children }: { children: ReactNode }) {

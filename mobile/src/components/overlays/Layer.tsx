@@ -1,7 +1,7 @@
 import { useContext, useEffect, useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PaletteScope, useColors } from '../../theme';
+import { PaletteScope, useColors } from '@/theme';
 import { AboveKeyboard } from '../platform/keyboard';
 import { Appear } from '../platform/motion';
 import { Portal } from '../platform/portal';

@@ -4,7 +4,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
-import { FLOATING_SHADOW } from '../../theme';
+import { FLOATING_SHADOW } from '@/theme';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
 import { Touchable } from '../controls/Touchable';

@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
-import '../../i18n/instance';
+import '@/i18n/instance';
 import { Text } from '../base/Text';
 import { Keypad } from '../controls/Keypad';
 import { PortalHost } from '../platform/portal';

@@ -1,5 +1,5 @@
-import { errorCode } from '../../hooks';
-import { useFormat } from '../../i18n';
+import { errorCode } from '@/hooks';
+import { useFormat } from '@/i18n';
 import { toast } from './Toast';
 
 /** Gives the function that says in a toast why something failed. */

@@ -2,7 +2,7 @@ import type { Card } from '@family-ledger/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormat } from '../../i18n';
+import { useFormat } from '@/i18n';
 import { OptionPicker, type Option, type PickerProps } from './OptionPicker';
 
 interface CardPickerProps extends PickerProps<string | null> {

@@ -1,7 +1,7 @@
 import { DEFAULT_CATEGORIES, type Category, type CategoryKind } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 
-import { useFormat, type Format } from '../../i18n';
+import { useFormat, type Format } from '@/i18n';
 import { CategoryDisc } from '../base/CategoryDisc';
 import { GridPicker } from './GridPicker';
 import type { PickerProps } from './OptionPicker';

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFormat } from '../../i18n';
-import { rememberCurrency, usePreferences } from '../../stores/preferences';
+import { useFormat } from '@/i18n';
+import { rememberCurrency, usePreferences } from '@/stores/preferences';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
 import { TextField } from '../forms/TextField';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFormat } from '../../i18n';
+import { useFormat } from '@/i18n';
 import { Button } from '../controls/Button';
 import { Pill } from '../controls/Pill';
 import { Sheet } from '../overlays/Sheet';

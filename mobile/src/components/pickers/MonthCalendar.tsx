@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 
-import { useFormat } from '../../i18n';
-import { useColors } from '../../theme';
+import { useFormat } from '@/i18n';
+import { useColors } from '@/theme';
 import { Text } from '../base/Text';
 import { Stepper } from '../controls/Stepper';
 import { Touchable } from '../controls/Touchable';

@@ -2,7 +2,7 @@ import { addMonths, type Month } from '@family-ledger/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormat } from '../../i18n';
+import { useFormat } from '@/i18n';
 import { Text } from '../base/Text';
 import { Stepper } from '../controls/Stepper';
 import { GridPicker } from './GridPicker';

@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
-import '../../i18n/instance';
+import '@/i18n/instance';
 import { OverlayHost } from '../overlays/OverlayHost';
 import { CurrencySheet } from './CurrencySheet';
 import { DatePicker, RangePicker } from './DatePicker';

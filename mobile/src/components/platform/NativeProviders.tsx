@@ -4,7 +4,7 @@ import { useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
-import { useColors, useScheme } from '../../theme';
+import { useColors, useScheme } from '@/theme';
 
 export function NativeProviders({ children }: { children: ReactNode }) {
   const { page } = useColors();

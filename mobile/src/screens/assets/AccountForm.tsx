@@ -10,9 +10,9 @@ import {
   useCommit,
   useDiscardGuard,
   useEntityForm,
-} from '../../components';
-import { useHomeCurrency, useMe, useNewRow, useSave, useSnapshots, useToday, type Written } from '../../hooks';
-import { useMayEdit } from '../../hooks/keeper';
+} from '@/components';
+import { useHomeCurrency, useMe, useNewRow, useSave, useSnapshots, useToday, type Written } from '@/hooks';
+import { useMayEdit } from '@/hooks/keeper';
 import { CurrencyField, KindField, OwnerField } from './account-fields';
 
 /** A new account can be given its first balance at once. */

@@ -1,10 +1,10 @@
 import { ASSET_KINDS } from '@family-ledger/core';
 import { type RouteProp, useRoute } from '@react-navigation/native';
 
-import { GoneScreen } from '../../components';
-import { useRowsById } from '../../hooks';
-import { useMayEdit } from '../../hooks/keeper';
-import type { RootRoutes } from '../../navigation/routes';
+import { GoneScreen } from '@/components';
+import { useRowsById } from '@/hooks';
+import { useMayEdit } from '@/hooks/keeper';
+import type { RootRoutes } from '@/navigation/routes';
 import { AccountForm } from './AccountForm';
 
 export function AccountFormScreen() {

@@ -3,10 +3,10 @@ import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Money, RowGroup, SectionTitle } from '../../components';
-import { NeedsRateMark } from '../../components/sync';
-import { useHomeCurrency, useToday } from '../../hooks';
-import { useFormat } from '../../i18n';
+import { Button, Money, RowGroup, SectionTitle } from '@/components';
+import { NeedsRateMark } from '@/features/sync';
+import { useHomeCurrency, useToday } from '@/hooks';
+import { useFormat } from '@/i18n';
 import { AccountRow } from './AccountRow';
 
 /** The accounts as they stood in one month, by kind. Archived ones that hold nothing are put away at the end. */

@@ -3,11 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, Figure, Icon, Money, Text, Touchable } from '../../components';
-import { KindTile } from '../../components/assets';
-import { UnsentMark } from '../../components/sync';
-import { useMembersById } from '../../hooks';
-import { useFormat } from '../../i18n';
+import { Avatar, Figure, Icon, Money, Text, Touchable } from '@/components';
+import { KindTile } from '@/features/assets';
+import { UnsentMark } from '@/features/sync';
+import { useMembersById } from '@/hooks';
+import { useFormat } from '@/i18n';
 import { useBalanceAge } from './use-balance-age';
 import { useHomeValue } from './use-home-value';
 

@@ -3,10 +3,10 @@ import { type RouteProp, useNavigation, useRoute } from '@react-navigation/nativ
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, GoneScreen, Header, IconButton, Screen, Text } from '../../components';
-import { useRowsById, useSnapshots } from '../../hooks';
-import { useMayEdit } from '../../hooks/keeper';
-import type { RootRoutes } from '../../navigation/routes';
+import { Button, GoneScreen, Header, IconButton, Screen, Text } from '@/components';
+import { useRowsById, useSnapshots } from '@/hooks';
+import { useMayEdit } from '@/hooks/keeper';
+import type { RootRoutes } from '@/navigation/routes';
 import { AccountStanding } from './AccountStanding';
 import { ArchiveControls } from './ArchiveControls';
 import { BalanceHistory } from './BalanceHistory';

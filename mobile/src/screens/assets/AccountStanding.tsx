@@ -3,11 +3,11 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, Card, Divider, Figure, Text } from '../../components';
-import { Sparkline } from '../../components/charts';
-import { UnsentMark } from '../../components/sync';
-import { useHomeCurrency, useMembersById, useNetWorth, useRates, useToday } from '../../hooks';
-import { useFormat } from '../../i18n';
+import { Avatar, Card, Divider, Figure, Text } from '@/components';
+import { Sparkline } from '@/features/charts';
+import { UnsentMark } from '@/features/sync';
+import { useHomeCurrency, useMembersById, useNetWorth, useRates, useToday } from '@/hooks';
+import { useFormat } from '@/i18n';
 import { useBalanceAge } from './use-balance-age';
 import { useHomeValue } from './use-home-value';
 

@@ -2,9 +2,9 @@ import { type AssetAccount, type AssetSnapshot, snapshotRow, toMinor } from '@fa
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button, choose, useCommit } from '../../components';
-import { useRemove, useToday, type Written } from '../../hooks';
-import { useFormat } from '../../i18n';
+import { Button, choose, useCommit } from '@/components';
+import { useRemove, useToday, type Written } from '@/hooks';
+import { useFormat } from '@/i18n';
 
 interface ArchiveControlsProps {
   account: AssetAccount;

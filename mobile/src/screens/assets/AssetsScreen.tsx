@@ -4,9 +4,9 @@ import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, Header, Pill, Screen } from '../../components';
-import { useAccounts, useNetWorth, useToday } from '../../hooks';
-import type { TabRoutes } from '../../navigation/routes';
+import { EmptyState, Header, Pill, Screen } from '@/components';
+import { useAccounts, useNetWorth, useToday } from '@/hooks';
+import type { TabRoutes } from '@/navigation/routes';
 import { AccountGroups } from './AccountGroups';
 import { viewFor } from './assets-view';
 import { KindFilter } from './KindFilter';

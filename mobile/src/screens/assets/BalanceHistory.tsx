@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, EmptyState, Money, RowGroup, SectionTitle, Text, Touchable } from '../../components';
-import { changeTone } from '../../components/assets';
-import { UnsentMark } from '../../components/sync';
-import { useFormat } from '../../i18n';
+import { Button, EmptyState, Money, RowGroup, SectionTitle, Text, Touchable } from '@/components';
+import { changeTone } from '@/features/assets';
+import { UnsentMark } from '@/features/sync';
+import { useFormat } from '@/i18n';
 
 const PAGE = 12;
 

@@ -13,9 +13,9 @@ import {
   useCommit,
   useEntityForm,
   useField,
-} from '../../components';
-import { useNow, useRemove, useToday, type Written } from '../../hooks';
-import { useFormat } from '../../i18n';
+} from '@/components';
+import { useNow, useRemove, useToday, type Written } from '@/hooks';
+import { useFormat } from '@/i18n';
 
 interface BalanceSheetProps {
   account: AssetAccount;

@@ -2,7 +2,7 @@ import type { AssetKind } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { Pill } from '../../components';
+import { Pill } from '@/components';
 
 interface KindFilterProps {
   kinds: readonly AssetKind[];

@@ -2,9 +2,9 @@ import type { Month } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Figure, Icon, Text, Touchable } from '../../components';
-import { useHomeCurrency, type WorthPoint } from '../../hooks';
-import { useFormat } from '../../i18n';
+import { Figure, Icon, Text, Touchable } from '@/components';
+import { useHomeCurrency, type WorthPoint } from '@/hooks';
+import { useFormat } from '@/i18n';
 
 interface MonthFiguresProps {
   line: readonly WorthPoint[];

@@ -2,12 +2,12 @@ import { type Month, monthOf, valuationDay } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Divider, Figure, Text } from '../../components';
-import { changeTone, useWorthChange } from '../../components/assets';
-import { MonthLine, useSpokenTotal } from '../../components/charts';
-import { NeedsRateMark } from '../../components/sync';
-import { useHomeCurrency, useToday, type WorthPoint } from '../../hooks';
-import { useFormat } from '../../i18n';
+import { Card, Divider, Figure, Text } from '@/components';
+import { changeTone, useWorthChange } from '@/features/assets';
+import { MonthLine, useSpokenTotal } from '@/features/charts';
+import { NeedsRateMark } from '@/features/sync';
+import { useHomeCurrency, useToday, type WorthPoint } from '@/hooks';
+import { useFormat } from '@/i18n';
 import { MonthFigures } from './MonthFigures';
 
 interface WorthCardProps {

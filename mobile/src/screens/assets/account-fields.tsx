@@ -3,9 +3,9 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, CurrencySheet, Field, OptionPicker, PickerField, Pill, Text, useField } from '../../components';
-import { useHomeCurrency, useMembers, useMembersById } from '../../hooks';
-import { useFormat } from '../../i18n';
+import { Avatar, CurrencySheet, Field, OptionPicker, PickerField, Pill, Text, useField } from '@/components';
+import { useHomeCurrency, useMembers, useMembersById } from '@/hooks';
+import { useFormat } from '@/i18n';
 
 interface Bound {
   control: Control<OpeningAccount>;

@@ -7,7 +7,7 @@ import {
   monthsBetween,
 } from '@family-ledger/core';
 
-import { monthParam } from '../../navigation/params';
+import { monthParam } from '@/navigation/params';
 
 export interface AssetsView {
   /** The kinds that have an account. */

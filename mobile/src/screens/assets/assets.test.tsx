@@ -1,10 +1,10 @@
 import { addMonths, firstDay, monthOf, snapshotRow } from '@family-ledger/core';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createFamily } from '../../../test/family';
-import { eventually, find, findText, press, pressText, shows, typeIn } from '../../../test/gestures';
-import { openApp } from '../../../test/open-app';
-import { inDays } from '../../../test/travellers';
+import { createFamily } from '@test/family';
+import { eventually, find, findText, press, pressText, shows, typeIn } from '@test/gestures';
+import { openApp } from '@test/open-app';
+import { inDays } from '@test/travellers';
 
 const monthsAgo = (count) => addMonths(monthOf(inDays(0)), -count);
 

@@ -1,8 +1,8 @@
 import { type Day, daysBetween, type Holding, monthsBetween } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 
-import { useToday } from '../../hooks';
-import { useFormat } from '../../i18n';
+import { useToday } from '@/hooks';
+import { useFormat } from '@/i18n';
 
 const MOST_DAYS = 60;
 /** A flat is valued about once a year; other balances move from month to month. */

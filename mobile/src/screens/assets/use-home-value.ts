@@ -1,8 +1,8 @@
 import type { Holding } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 
-import { useHomeCurrency } from '../../hooks';
-import { useFormat } from '../../i18n';
+import { useHomeCurrency } from '@/hooks';
+import { useFormat } from '@/i18n';
 
 const LONGEST_FIGURE = 14;
 

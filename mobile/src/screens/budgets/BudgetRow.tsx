@@ -2,10 +2,10 @@ import type { BudgetLine, Category } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CategoryDisc, Money, ProgressBar, Text, Touchable } from '../../components';
-import { NeedsRateMark } from '../../components/sync';
-import { useHomeCurrency } from '../../hooks';
-import { useFormat } from '../../i18n';
+import { CategoryDisc, Money, ProgressBar, Text, Touchable } from '@/components';
+import { NeedsRateMark } from '@/features/sync';
+import { useHomeCurrency } from '@/hooks';
+import { useFormat } from '@/i18n';
 
 interface BudgetRowProps extends Omit<BudgetLine, 'category'> {
   category?: Category;

@@ -13,9 +13,9 @@ import {
   Sheet,
   useCommit,
   useEntityForm,
-} from '../../components';
-import { useHomeCurrency, useNow } from '../../hooks';
-import { useFormat } from '../../i18n';
+} from '@/components';
+import { useHomeCurrency, useNow } from '@/hooks';
+import { useFormat } from '@/i18n';
 
 interface BudgetSheetProps {
   line: BudgetLine;

@@ -2,10 +2,10 @@ import type { BudgetSummary } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Divider, IconTile, Money, ProgressBar, Text } from '../../components';
-import { NeedsRateMark } from '../../components/sync';
-import { useHomeCurrency } from '../../hooks';
-import { useFormat } from '../../i18n';
+import { Card, Divider, IconTile, Money, ProgressBar, Text } from '@/components';
+import { NeedsRateMark } from '@/features/sync';
+import { useHomeCurrency } from '@/hooks';
+import { useFormat } from '@/i18n';
 
 export function BudgetTotal({ summary: { allowance, budgeted, elsewhere } }: { summary: BudgetSummary }) {
   const { t } = useTranslation();

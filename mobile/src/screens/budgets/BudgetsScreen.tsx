@@ -11,11 +11,11 @@ import { useNavigation, type RouteProp } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Header, inDisplayOrder, MonthSwitcher, Pill, RowGroup, Screen, SectionTitle } from '../../components';
-import { useBudgets, useCategories, useHomeCurrency, useMonthEntries, useToday } from '../../hooks';
-import { useFormat } from '../../i18n';
-import { monthParam } from '../../navigation/params';
-import type { TabRoutes } from '../../navigation/routes';
+import { Header, inDisplayOrder, MonthSwitcher, Pill, RowGroup, Screen, SectionTitle } from '@/components';
+import { useBudgets, useCategories, useHomeCurrency, useMonthEntries, useToday } from '@/hooks';
+import { useFormat } from '@/i18n';
+import { monthParam } from '@/navigation/params';
+import type { TabRoutes } from '@/navigation/routes';
 import { BudgetRow } from './BudgetRow';
 import { BudgetSheet } from './BudgetSheet';
 import { BudgetTotal } from './BudgetTotal';

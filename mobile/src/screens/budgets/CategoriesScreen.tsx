@@ -13,9 +13,9 @@ import {
   SectionTitle,
   Segmented,
   SettingsRow,
-} from '../../components';
-import { useCategories, useNewRow } from '../../hooks';
-import { useFormat } from '../../i18n';
+} from '@/components';
+import { useCategories, useNewRow } from '@/hooks';
+import { useFormat } from '@/i18n';
 import { CategorySheet } from './CategorySheet';
 
 export function CategoriesScreen() {
@@ -26,7 +26,8 @@ export function CategoriesScreen() {
   const [kind, setKind] = useState<CategoryKind>('expense');
   const [edited, setEdited] = useState<Category>();
   const shown = inDisplayOrder(categories, format).filter((category) => category.kind === kind);
-  const [inUse, archived] = [shown.filter((row) => !row.archived), shown.filter((row) => row.archived)];
+  const inUse = shown.filter((row) => !row.archived);
+  const archived = shown.filter((row) => row.archived);
 
   const add = () => setEdited(newRow('category', { ...blank(), kind, color: TONES[categories.length % TONES.length] }));
   const rows = (list: Category[]) => (

@@ -3,8 +3,8 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CATEGORY_GLYPHS, CategoryDisc, ChoiceGrid, Field, useField } from '../../components';
-import { TONE_COLORS } from '../../theme';
+import { CATEGORY_GLYPHS, CategoryDisc, ChoiceGrid, Field, useField } from '@/components';
+import { TONE_COLORS } from '@/theme';
 
 const ICONS = Object.keys(CATEGORY_GLYPHS) as (keyof typeof CATEGORY_GLYPHS)[];
 
@@ -24,7 +24,8 @@ export function CategoryLook({ control }: { control: Control<Category> }) {
     testID: `icon-${value}`,
     picture: <CategoryDisc category={{ icon: value, color: color.value }} size={36} />,
   }));
-  const [colorLabel, iconLabel] = [t('budgets.categories.color'), t('budgets.categories.icon')];
+  const colorLabel = t('budgets.categories.color');
+  const iconLabel = t('budgets.categories.icon');
   return (
     <>
       <Field label={colorLabel}>

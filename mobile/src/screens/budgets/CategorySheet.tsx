@@ -2,9 +2,9 @@ import { Category, foldText, monthOf } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, closeUnlessEdited, confirm, FormTextField, Sheet, useCommit, useEntityForm } from '../../components';
-import { useBudgets, useHomeCurrency, useRowsById, useToday, type Written } from '../../hooks';
-import { useFormat } from '../../i18n';
+import { Button, closeUnlessEdited, confirm, FormTextField, Sheet, useCommit, useEntityForm } from '@/components';
+import { useBudgets, useHomeCurrency, useRowsById, useToday, type Written } from '@/hooks';
+import { useFormat } from '@/i18n';
 import { archivingRows } from './archiving';
 import { CategoryLook } from './CategoryLook';
 

@@ -8,7 +8,7 @@ import {
   type Month,
 } from '@family-ledger/core';
 
-import type { Written } from '../../hooks';
+import type { Written } from '@/hooks';
 
 /** Archives a category, and clears its budget from this month on, along with any already set for a later one. */
 export function archivingRows(category: Category, budgets: readonly Budget[], month: Month, home: Currency): Written[] {

@@ -1,9 +1,9 @@
 import { addMonths, budgetRow, budgetsIn, localDay, monthOf } from '@family-ledger/core';
 import { screen } from '@testing-library/react-native';
 
-import { createFamily } from '../../../test/family';
-import { eventually, find, findText, press, pressText, shows, typeIn } from '../../../test/gestures';
-import { openApp } from '../../../test/open-app';
+import { createFamily } from '@test/family';
+import { eventually, find, findText, press, pressText, shows, typeIn } from '@test/gestures';
+import { openApp } from '@test/open-app';
 
 const month = monthOf(localDay(new Date()));
 

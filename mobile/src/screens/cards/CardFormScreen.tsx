@@ -20,11 +20,11 @@ import {
   useDiscardGuard,
   useEntityForm,
   useField,
-} from '../../components';
-import { useHomeCurrency, useMe, useNewRow, useRowsById, useToday } from '../../hooks';
-import { useMayEdit } from '../../hooks/keeper';
-import { useFormat } from '../../i18n';
-import type { RootRoutes } from '../../navigation/routes';
+} from '@/components';
+import { useHomeCurrency, useMe, useNewRow, useRowsById, useToday } from '@/hooks';
+import { useMayEdit } from '@/hooks/keeper';
+import { useFormat } from '@/i18n';
+import type { RootRoutes } from '@/navigation/routes';
 import { useCycleDates } from './cycle-dates';
 
 function BillingDayField({ control }: { control: Control<Card> }) {

@@ -11,21 +11,11 @@ import { type RouteProp, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  Avatar,
-  Card,
-  EmptyState,
-  FloatingButton,
-  Header,
-  IconTile,
-  Screen,
-  SectionTitle,
-  Text,
-} from '../../components';
-import { useCards, useEntriesBetween, useHomeCurrency, useMembersById, useToday } from '../../hooks';
-import { useFormat } from '../../i18n';
-import { monthParam } from '../../navigation/params';
-import type { RootRoutes } from '../../navigation/routes';
+import { Avatar, Card, EmptyState, FloatingButton, Header, IconTile, Screen, SectionTitle, Text } from '@/components';
+import { useCards, useEntriesBetween, useHomeCurrency, useMembersById, useToday } from '@/hooks';
+import { useFormat } from '@/i18n';
+import { monthParam } from '@/navigation/params';
+import type { RootRoutes } from '@/navigation/routes';
 import { useCycleDates } from './cycle-dates';
 import { CycleFigures } from './CycleFigures';
 

@@ -2,10 +2,10 @@ import type { CardSpend } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Money, ProgressBar, Text } from '../../components';
-import { NeedsRateMark } from '../../components/sync';
-import { useHomeCurrency } from '../../hooks';
-import { useFormat } from '../../i18n';
+import { Money, ProgressBar, Text } from '@/components';
+import { NeedsRateMark } from '@/features/sync';
+import { useHomeCurrency } from '@/hooks';
+import { useFormat } from '@/i18n';
 
 /** What a card spent in a cycle, and how far that is towards its goal. */
 export function CycleFigures({ spend: { spent, goal, progress }, hero }: { spend: CardSpend; hero?: boolean }) {

@@ -4,10 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Divider, Money, RowGroup, SectionTitle, Sheet, Text } from '../../components';
-import { EntryRow } from '../../components/entry';
-import { usePurchaseEntries, useRowsById } from '../../hooks';
-import { useFormat } from '../../i18n';
+import { Button, Divider, Money, RowGroup, SectionTitle, Sheet, Text } from '@/components';
+import { EntryRow } from '@/features/entry-list';
+import { usePurchaseEntries, useRowsById } from '@/hooks';
+import { useFormat } from '@/i18n';
 
 function Schedule({ current, title, onClose }: { current: Transaction; title: string; onClose: () => void }) {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { purchaseRows } from '@family-ledger/core';
 import { screen, within } from '@testing-library/react-native';
 
-import { createFamily } from '../../../test/family';
-import { eventually, find, findText, press, shows, typeIn } from '../../../test/gestures';
-import { openApp } from '../../../test/open-app';
+import { createFamily } from '@test/family';
+import { eventually, find, findText, press, shows, typeIn } from '@test/gestures';
+import { openApp } from '@test/open-app';
 
 test('a new card needs a name and a billing day, and without a goal shows no bar', async () => {
   const family = createFamily();

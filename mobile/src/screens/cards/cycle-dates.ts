@@ -1,7 +1,7 @@
 import type { Cycle } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 
-import { useFormat } from '../../i18n';
+import { useFormat } from '@/i18n';
 
 /** A cycle's first and last day. It lasts a month, so the years are left out even across New Year. */
 export function useCycleDates(): (cycle: Cycle) => string {

@@ -2,11 +2,11 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { reportCrash } from '../../services/crash/crash-reports';
+import { reportCrash } from '@/services/crash/crash-reports';
 import { CrashBoundary } from './CrashBoundary';
 
-jest.mock('../../services/crash/crash-reports');
-jest.mock('../../services/device/links');
+jest.mock('@/services/crash/crash-reports');
+jest.mock('@/services/device/links');
 
 test('a crash is reported, shows none of its message, and lets the member carry on', () => {
   jest.spyOn(console, 'error').mockImplementation(() => undefined);

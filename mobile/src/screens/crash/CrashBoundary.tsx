@@ -2,11 +2,11 @@ import { Component, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Screen } from '../../components';
-import { Heading } from '../../components/account';
-import { reportCrash } from '../../services/crash/crash-reports';
-import { forgetOpeningLink } from '../../services/device/links';
-import { rememberTravel } from '../../stores/preferences';
+import { Button, Screen } from '@/components';
+import { Heading } from '@/features/account';
+import { reportCrash } from '@/services/crash/crash-reports';
+import { forgetOpeningLink } from '@/services/device/links';
+import { rememberTravel } from '@/stores/preferences';
 
 function CrashPage({ onCarryOn }: { onCarryOn: () => void }) {
   const { t } = useTranslation();

@@ -3,12 +3,12 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, Header, IconButton, Screen, Text, useDiscardGuard } from '../../components';
-import { type DraftStart, EntryComposer, useEntryDraft } from '../../components/entry';
-import { useMatchOffer } from '../../components/statement';
-import { useMembersById } from '../../hooks';
-import { useFormat } from '../../i18n';
-import { rememberCard } from '../../stores/preferences';
+import { Avatar, Header, IconButton, Screen, Text, useDiscardGuard } from '@/components';
+import { type DraftStart, EntryComposer, useEntryDraft } from '@/features/entry-form';
+import { useMatchOffer } from '@/features/statement';
+import { useMembersById } from '@/hooks';
+import { useFormat } from '@/i18n';
+import { rememberCard } from '@/stores/preferences';
 import { TypeSwitch } from './TypeSwitch';
 import { useDeletePurchase } from './use-delete-purchase';
 import type { OpenPurchase } from './use-open-purchase';

@@ -1,10 +1,10 @@
 import { addDays, localDay, purchaseRows } from '@family-ledger/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { createFamily, SPEC_RATES } from '../../../test/family';
-import { eventually, find, findText, keyIn, press, pressText, shows, typeIn } from '../../../test/gestures';
-import { openApp } from '../../../test/open-app';
-import { rememberCard } from '../../stores/preferences';
+import { createFamily, SPEC_RATES } from '@test/family';
+import { eventually, find, findText, keyIn, press, pressText, shows, typeIn } from '@test/gestures';
+import { openApp } from '@test/open-app';
+import { rememberCard } from '@/stores/preferences';
 
 const today = localDay(new Date());
 const live = (family) => family.ledger.rows('transaction').filter((row) => row.deleted_at === null);

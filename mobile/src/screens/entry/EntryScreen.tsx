@@ -2,12 +2,12 @@ import { ENTRY_TYPES, isDay, likelySegment, TRIP_SEGMENTS } from '@family-ledger
 import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { GoneScreen, Header, Screen } from '../../components';
-import type { DraftStart } from '../../components/entry';
-import { useRowsById, useToday } from '../../hooks';
-import type { RootRoutes } from '../../navigation/routes';
-import { usePreferences } from '../../stores/preferences';
-import { TravelTheme } from '../../theme';
+import { GoneScreen, Header, Screen } from '@/components';
+import type { DraftStart } from '@/features/entry-form';
+import { useRowsById, useToday } from '@/hooks';
+import type { RootRoutes } from '@/navigation/routes';
+import { usePreferences } from '@/stores/preferences';
+import { TravelTheme } from '@/theme';
 import { EntryForm } from './EntryForm';
 import { useOpenPurchase } from './use-open-purchase';
 

@@ -2,7 +2,7 @@ import { ENTRY_TYPES, type EntryType } from '@family-ledger/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Segmented } from '../../components';
+import { Segmented } from '@/components';
 
 interface TypeSwitchProps {
   value: EntryType;

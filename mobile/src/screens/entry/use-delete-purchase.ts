@@ -1,13 +1,15 @@
 import { deletionRows, type Purchase } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 
-import { choose, useCommit } from '../../components';
-import { useNow, useToday } from '../../hooks';
+import { choose, useCommit } from '@/components';
+import { useNow, useToday } from '@/hooks';
 
 /** A single entry goes at once, with Undo. A purchase in installments asks how much of it should go. */
 export function useDeletePurchase() {
   const { t } = useTranslation();
-  const [today, now, commit] = [useToday(), useNow(), useCommit()];
+  const today = useToday();
+  const now = useNow();
+  const commit = useCommit();
 
   function askExtent({ shares }: Purchase) {
     const future = shares.filter((share) => share.occurred_on > today).length;

@@ -1,7 +1,7 @@
 import { type Purchase, purchaseOf, type Shares } from '@family-ledger/core';
 import { useMemo, useState } from 'react';
 
-import { useEntry } from '../../hooks';
+import { useEntry } from '@/hooks';
 
 export interface OpenPurchase {
   purchase: Purchase;

@@ -2,9 +2,9 @@ import { isHeld, type Month, totalsByKind } from '@family-ledger/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { KindTile } from '../../components/assets';
-import { Breakdown } from '../../components/charts';
-import { useAccounts, useHomeCurrency, useNetWorth } from '../../hooks';
+import { KindTile } from '@/features/assets';
+import { Breakdown } from '@/features/charts';
+import { useAccounts, useHomeCurrency, useNetWorth } from '@/hooks';
 import { Section } from './Section';
 import { useLinks } from './use-links';
 

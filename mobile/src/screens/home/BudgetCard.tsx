@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ProgressBar, Text } from '../../components';
-import { useSpokenTotal } from '../../components/charts';
-import { NeedsRateMark } from '../../components/sync';
-import { useFormat } from '../../i18n';
+import { ProgressBar, Text } from '@/components';
+import { useSpokenTotal } from '@/features/charts';
+import { NeedsRateMark } from '@/features/sync';
+import { useFormat } from '@/i18n';
 import { HowToStart, FigureTile } from './FigureTile';
 import { useLinks } from './use-links';
 import type { Overview } from './use-overview';

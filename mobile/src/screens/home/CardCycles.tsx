@@ -2,8 +2,8 @@ import { monthOf } from '@family-ledger/core';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Text, Touchable } from '../../components';
-import { useFormat } from '../../i18n';
+import { Text, Touchable } from '@/components';
+import { useFormat } from '@/i18n';
 import { CycleBar } from './CycleBar';
 import { Section } from './Section';
 import { HowToStart } from './FigureTile';

@@ -8,9 +8,9 @@ import {
 } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 
-import { Money, RowGroup, SettingsRow, Sheet } from '../../components';
-import { Breakdown } from '../../components/charts';
-import { useFormat } from '../../i18n';
+import { Money, RowGroup, SettingsRow, Sheet } from '@/components';
+import { Breakdown } from '@/features/charts';
+import { useFormat } from '@/i18n';
 import { useLinks } from './use-links';
 import type { Overview } from './use-overview';
 

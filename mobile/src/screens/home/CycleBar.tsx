@@ -2,10 +2,10 @@ import type { CardSpend, Currency } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Money, ProgressBar, Text, Touchable } from '../../components';
-import { useSpokenTotal } from '../../components/charts';
-import { NeedsRateMark } from '../../components/sync';
-import { useFormat } from '../../i18n';
+import { Money, ProgressBar, Text, Touchable } from '@/components';
+import { useSpokenTotal } from '@/features/charts';
+import { NeedsRateMark } from '@/features/sync';
+import { useFormat } from '@/i18n';
 
 interface CycleBarProps {
   spend: CardSpend;

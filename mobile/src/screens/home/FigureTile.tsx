@@ -2,9 +2,9 @@ import type { Minor } from '@family-ledger/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card, Icon, Money, Text } from '../../components';
-import { useHomeCurrency } from '../../hooks';
-import { useFormat } from '../../i18n';
+import { Card, Icon, Money, Text } from '@/components';
+import { useHomeCurrency } from '@/hooks';
+import { useFormat } from '@/i18n';
 
 /** A longer figure would have to shrink until it no longer matched its neighbour, so it takes its short form. */
 const LONGEST_FIGURE = 11;

@@ -4,9 +4,9 @@ import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FloatingButton, Header, MonthSwitcher, Screen } from '../../components';
-import { SyncMark } from '../../components/sync';
-import { useToday } from '../../hooks';
+import { FloatingButton, Header, MonthSwitcher, Screen } from '@/components';
+import { SyncMark } from '@/features/sync';
+import { useToday } from '@/hooks';
 import { BelowTheFold } from './BelowTheFold';
 import { BudgetCard } from './BudgetCard';
 import { CardCycles } from './CardCycles';

@@ -2,8 +2,8 @@ import type { Month } from '@family-ledger/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EntryRow } from '../../components/entry';
-import { useLatestEntries } from '../../hooks';
+import { EntryRow } from '@/features/entry-list';
+import { useLatestEntries } from '@/hooks';
 import { Section } from './Section';
 import { useLinks } from './use-links';
 

@@ -3,9 +3,9 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, Text, Touchable } from '../../components';
-import { useMembers } from '../../hooks';
-import { useFormat } from '../../i18n';
+import { Avatar, Text, Touchable } from '@/components';
+import { useMembers } from '@/hooks';
+import { useFormat } from '@/i18n';
 
 const MOST_DISCS = 3;
 

@@ -2,11 +2,11 @@ import { monthOf } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Divider, IconButton, Money, Text, Touchable } from '../../components';
-import { SplitBar, useSpokenTotal } from '../../components/charts';
-import { NeedsRateMark } from '../../components/sync';
-import { useFormat } from '../../i18n';
-import { useColors } from '../../theme';
+import { Card, Divider, IconButton, Money, Text, Touchable } from '@/components';
+import { SplitBar, useSpokenTotal } from '@/features/charts';
+import { NeedsRateMark } from '@/features/sync';
+import { useFormat } from '@/i18n';
+import { useColors } from '@/theme';
 import { MonthFigure } from './MonthFigure';
 import { MonthRemark } from './MonthRemark';
 import { useLinks } from './use-links';

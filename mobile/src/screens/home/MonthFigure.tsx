@@ -1,10 +1,10 @@
 import type { EntryFilter, Total } from '@family-ledger/core';
 import { View } from 'react-native';
 
-import { Icon, Money, Text, type TextTone, Touchable } from '../../components';
-import { useSpokenTotal } from '../../components/charts';
-import { NeedsRateMark } from '../../components/sync';
-import { useHomeCurrency } from '../../hooks';
+import { Icon, Money, Text, type TextTone, Touchable } from '@/components';
+import { useSpokenTotal } from '@/features/charts';
+import { NeedsRateMark } from '@/features/sync';
+import { useHomeCurrency } from '@/hooks';
 import { useLinks } from './use-links';
 
 interface MonthFigureProps {

@@ -4,9 +4,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Text, Touchable } from '../../components';
-import { useHasEntries } from '../../hooks';
-import { useFormat } from '../../i18n';
+import { Text, Touchable } from '@/components';
+import { useHasEntries } from '@/hooks';
+import { useFormat } from '@/i18n';
 import { ComparisonSheet } from './ComparisonSheet';
 import type { Overview } from './use-overview';
 
@@ -49,7 +49,9 @@ function Difference({ comparison, overview }: { comparison: Comparison; overview
             : sentence}
         </Text>
       </Touchable>
-      {open && <ComparisonSheet title={sentence} {...{ comparison, overview }} onClose={() => setOpen(false)} />}
+      {open && (
+        <ComparisonSheet title={sentence} comparison={comparison} overview={overview} onClose={() => setOpen(false)} />
+      )}
     </>
   );
 }

@@ -2,11 +2,11 @@ import type { Month } from '@family-ledger/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Text } from '../../components';
-import { changeTone, useWorthChange } from '../../components/assets';
-import { Sparkline, useSpokenTotal } from '../../components/charts';
-import { NeedsRateMark } from '../../components/sync';
-import { useAccounts, useHomeCurrency, useNetWorth } from '../../hooks';
+import { Text } from '@/components';
+import { changeTone, useWorthChange } from '@/features/assets';
+import { Sparkline, useSpokenTotal } from '@/features/charts';
+import { NeedsRateMark } from '@/features/sync';
+import { useAccounts, useHomeCurrency, useNetWorth } from '@/hooks';
 import { HowToStart, FigureTile } from './FigureTile';
 import { useLinks } from './use-links';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card, Icon, Text, Touchable } from '../../components';
+import { Card, Icon, Text, Touchable } from '@/components';
 
 interface SectionProps {
   title: string;

@@ -3,10 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, RowGroup, SettingsRow, Sheet } from '../../components';
-import { EntryRow } from '../../components/entry';
-import { useRates, useRules } from '../../hooks';
-import { useFormat } from '../../i18n';
+import { Button, RowGroup, SettingsRow, Sheet } from '@/components';
+import { EntryRow } from '@/features/entry-list';
+import { useRates, useRules } from '@/hooks';
+import { useFormat } from '@/i18n';
 import { Section } from './Section';
 import { useLinks } from './use-links';
 import type { Overview } from './use-overview';

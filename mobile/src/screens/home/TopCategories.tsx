@@ -1,9 +1,9 @@
 import { abs, NONE, ranked } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 
-import { CategoryDisc } from '../../components';
-import { Breakdown, type BreakdownRow } from '../../components/charts';
-import { useFormat } from '../../i18n';
+import { CategoryDisc } from '@/components';
+import { Breakdown, type BreakdownRow } from '@/features/charts';
+import { useFormat } from '@/i18n';
 import { Section } from './Section';
 import { useLinks } from './use-links';
 import type { Overview } from './use-overview';

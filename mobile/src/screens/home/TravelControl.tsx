@@ -14,10 +14,10 @@ import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Icon, Money, Text } from '../../components';
-import { useSpokenTotal } from '../../components/charts';
-import { NeedsRateMark } from '../../components/sync';
-import { useHomeCurrency, useToday, useTripEntries, useTrips } from '../../hooks';
+import { Card, Icon, Money, Text } from '@/components';
+import { useSpokenTotal } from '@/features/charts';
+import { NeedsRateMark } from '@/features/sync';
+import { useHomeCurrency, useToday, useTripEntries, useTrips } from '@/hooks';
 
 interface ControlProps {
   status: string;

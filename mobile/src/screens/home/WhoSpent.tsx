@@ -1,10 +1,10 @@
 import { emptyTotal, ranked } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar } from '../../components';
-import { Breakdown } from '../../components/charts';
-import { useMembers, useMembersById } from '../../hooks';
-import { useFormat } from '../../i18n';
+import { Avatar } from '@/components';
+import { Breakdown } from '@/features/charts';
+import { useMembers, useMembersById } from '@/hooks';
+import { useFormat } from '@/i18n';
 import { Section } from './Section';
 import { useLinks } from './use-links';
 import type { Overview } from './use-overview';

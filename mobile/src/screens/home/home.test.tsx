@@ -1,10 +1,10 @@
 import { addMonths, budgetRow, firstDay, monthOf, purchaseRows } from '@family-ledger/core';
 import { screen, within } from '@testing-library/react-native';
 
-import { createFamily } from '../../../test/family';
-import { eventually, find, findText, keyIn, press, pressText, shows } from '../../../test/gestures';
-import { openApp } from '../../../test/open-app';
-import { CLOSED, createTravellers, inDays } from '../../../test/travellers';
+import { createFamily } from '@test/family';
+import { eventually, find, findText, keyIn, press, pressText, shows } from '@test/gestures';
+import { openApp } from '@test/open-app';
+import { CLOSED, createTravellers, inDays } from '@test/travellers';
 
 const thisMonth = monthOf(inDays(0));
 const lastMonth = addMonths(thisMonth, -1);

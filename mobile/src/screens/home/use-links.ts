@@ -1,7 +1,7 @@
 import { type AssetKind, type EntryFilter, type Month, monthOf } from '@family-ledger/core';
 import { useNavigation } from '@react-navigation/native';
 
-import { useToday } from '../../hooks';
+import { useToday } from '@/hooks';
 
 /** The other tabs, opened on what one of Home's figures is made of. */
 export function useLinks() {

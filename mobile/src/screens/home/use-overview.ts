@@ -31,7 +31,7 @@ import {
   useHomeCurrency,
   useMonthEntries,
   useToday,
-} from '../../hooks';
+} from '@/hooks';
 
 export interface Overview {
   month: Month;
@@ -67,7 +67,12 @@ export function useOverview(month: Month): Overview | undefined {
       .filter((card) => !card.archived)
       .map((card) => cardSpend(card, cycleForMonth(month, today, card.billing_day), entries, home));
     return {
-      ...{ month, today, home, entries, summary, cycles },
+      month,
+      today,
+      home,
+      entries,
+      summary,
+      cycles,
       upcoming: flowOf(own.filter(matcherFor(upcomingFilter(month, today))), home).expense,
       comparison: comparisonWithMonthBefore(entries, month, today, home),
       budget: budgetSummary(month, today, { categories, budgets, byCategory: summary.byCategory, home }),

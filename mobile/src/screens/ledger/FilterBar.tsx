@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { Pill } from '../../components';
+import { Pill } from '@/components';
 import { FILTER_NAMES, FilterPicker, type PickedFilter } from './FilterPicker';
 import { useActiveFilters } from './use-active-filters';
-import type { LedgerView } from './use-ledger-view';
+import type { LedgerListing } from './use-ledger-listing';
 
 /** The filters in force, each removed with a tap, and then those that can be added. */
-export function FilterBar({ view: { filter, setFilter, thisMonth, text } }: { view: LedgerView }) {
+export function FilterBar({ view: { filter, setFilter, thisMonth, text } }: { view: LedgerListing }) {
   const { t } = useTranslation();
   const [picking, setPicking] = useState<PickedFilter | null>(null);
   const active = useActiveFilters(filter, thisMonth, text.trim() !== '');

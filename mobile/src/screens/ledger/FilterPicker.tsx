@@ -1,9 +1,9 @@
 import { NONE } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, CategoryDisc, inDisplayOrder, type Option, OptionPicker } from '../../components';
-import { useAllMembers, useCards, useCategories } from '../../hooks';
-import { useFormat } from '../../i18n';
+import { Avatar, CategoryDisc, inDisplayOrder, type Option, OptionPicker } from '@/components';
+import { useAllMembers, useCards, useCategories } from '@/hooks';
+import { useFormat } from '@/i18n';
 
 export const FILTER_NAMES = {
   member_id: 'common.member',
@@ -22,7 +22,9 @@ interface FilterPickerProps {
 export function FilterPicker({ field, ...picker }: FilterPickerProps) {
   const { t } = useTranslation();
   const format = useFormat();
-  const [members, categories, cards] = [useAllMembers(), useCategories(), useCards()];
+  const members = useAllMembers();
+  const categories = useCategories();
+  const cards = useCards();
   const archivedLast = <Row extends { archived: boolean }>(rows: Row[]) =>
     rows.sort((a, b) => Number(a.archived) - Number(b.archived));
   const detail = ({ archived }: { archived: boolean }) => (archived ? t('common.archived') : undefined);

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../components';
-import { useHasEntries } from '../../hooks';
-import { useFormat } from '../../i18n';
+import { EmptyState } from '@/components';
+import { useHasEntries } from '@/hooks';
+import { useFormat } from '@/i18n';
 import { isNarrowed } from './ledger-filter';
-import type { LedgerView } from './use-ledger-view';
+import type { LedgerListing } from './use-ledger-listing';
 
 /** Says why the list is empty, and offers the step that fills it. */
-export function LedgerEmpty({ view, onAdd }: { view: LedgerView; onAdd: () => void }) {
+export function LedgerEmpty({ view, onAdd }: { view: LedgerListing; onAdd: () => void }) {
   const { t } = useTranslation();
   const format = useFormat();
   const hasEntries = useHasEntries();

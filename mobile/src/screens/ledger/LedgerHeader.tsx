@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Header, Icon, IconButton, MonthSwitcher, TextField } from '../../components';
+import { Header, Icon, IconButton, MonthSwitcher, TextField } from '@/components';
 import { inMonth, without } from './ledger-filter';
-import type { LedgerView } from './use-ledger-view';
+import type { LedgerListing } from './use-ledger-listing';
 
 /** The month switcher, or in its place the search field. */
-export function LedgerHeader({ view: { filter, setFilter, text, setText } }: { view: LedgerView }) {
+export function LedgerHeader({ view: { filter, setFilter, text, setText } }: { view: LedgerListing }) {
   const { t } = useTranslation();
   if (filter.text !== undefined) {
     const field = (

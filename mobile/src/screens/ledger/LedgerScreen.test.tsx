@@ -2,9 +2,9 @@ import { addDays, localDay } from '@family-ledger/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { createFamily } from '../../../test/family';
-import { eventually, findText, keyIn, press, shows, typeIn } from '../../../test/gestures';
-import { openApp } from '../../../test/open-app';
+import { createFamily } from '@test/family';
+import { eventually, findText, keyIn, press, shows, typeIn } from '@test/gestures';
+import { openApp } from '@test/open-app';
 
 const MARCH = { occurred_on: '2025-03-10' };
 const rowCount = (count) => eventually(() => expect(screen.queryAllByTestId('ledger-row')).toHaveLength(count));

@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, FloatingButton, Screen, Text } from '../../components';
-import { EntryList, EntryRow, RateUpdateOffer } from '../../components/entry';
-import { SyncMark } from '../../components/sync';
-import { useToday } from '../../hooks';
-import { useFormat } from '../../i18n';
+import { Button, FloatingButton, Screen, Text } from '@/components';
+import { EntryList, EntryRow, RateUpdateOffer } from '@/features/entry-list';
+import { SyncMark } from '@/features/sync';
+import { useToday } from '@/hooks';
+import { useFormat } from '@/i18n';
 import { FilterBar } from './FilterBar';
 import { inMonth } from './ledger-filter';
 import { LedgerEmpty } from './LedgerEmpty';
@@ -16,12 +16,12 @@ import { LedgerHeader } from './LedgerHeader';
 import { LedgerTotals } from './LedgerTotals';
 import { SwipeArea } from './SwipeArea';
 import { UpcomingFold, useUpcomingFold } from './UpcomingFold';
-import { type LedgerView, useLedgerView } from './use-ledger-view';
+import { type LedgerListing, useLedgerListing } from './use-ledger-listing';
 
 const ledgerRow = (entry: Transaction) => <EntryRow entry={entry} testID="ledger-row" />;
 
 /** Part of a search's matches gets no total, which could be taken for that of them all. */
-function AboveList({ view, children }: { view: LedgerView; children: ReactNode }) {
+function AboveList({ view, children }: { view: LedgerListing; children: ReactNode }) {
   const { entries, shown, filter, setFilter, showAll } = view;
   const { t } = useTranslation();
   const format = useFormat();
@@ -50,7 +50,7 @@ export function LedgerScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const view = useLedgerView();
+  const view = useLedgerListing();
   const { filter, setFilter, shown } = view;
   const { listed, fold } = useUpcomingFold(view);
   const add = () => navigation.navigate('Entry', { day: dayWithin(filter, today) });

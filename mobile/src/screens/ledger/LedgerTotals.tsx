@@ -3,11 +3,11 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Figure, Text } from '../../components';
-import { emsOf } from '../../components/base/fit-figure';
-import { NeedsRateMark } from '../../components/sync';
-import { useHomeCurrency } from '../../hooks';
-import { useFormat } from '../../i18n';
+import { Card, Figure, Text } from '@/components';
+import { emsOf } from '@/components/base/fit-figure';
+import { NeedsRateMark } from '@/features/sync';
+import { useHomeCurrency } from '@/hooks';
+import { useFormat } from '@/i18n';
 
 const LABELS = { expense: 'common.expense', income: 'common.income', net: 'ledger.net' } as const;
 /** A column is at least as wide as its label. */

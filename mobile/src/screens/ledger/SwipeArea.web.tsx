@@ -7,7 +7,8 @@ import { type SwipeAreaProps, swipeStep } from './swipe-step';
 export function SwipeArea({ onSwipe, children }: SwipeAreaProps) {
   const start = useRef<{ pageX: number; pageY: number }>(undefined);
   const finish = ({ nativeEvent: { changedTouches } }: GestureResponderEvent) => {
-    const [from, to] = [start.current, changedTouches[0]];
+    const from = start.current;
+    const to = changedTouches[0];
     const step = from && to && swipeStep(to.pageX - from.pageX, to.pageY - from.pageY);
     if (step) onSwipe(step);
   };

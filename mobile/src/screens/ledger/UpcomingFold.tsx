@@ -2,10 +2,10 @@ import { flowOf, monthOf, type Transaction } from '@family-ledger/core';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Icon, Money, Text, Touchable } from '../../components';
-import { useHomeCurrency, useToday } from '../../hooks';
+import { Icon, Money, Text, Touchable } from '@/components';
+import { useHomeCurrency, useToday } from '@/hooks';
 import { isNarrowed } from './ledger-filter';
-import type { LedgerView } from './use-ledger-view';
+import type { LedgerListing } from './use-ledger-listing';
 
 /** Fewer than this leave today's entries in view by themselves. */
 const LEAST_FOLDED = 3;
@@ -17,7 +17,7 @@ interface Fold {
 }
 
 /** This month's list starts at today: what is dated later waits behind one line. A filter or a search hides nothing. */
-export function useUpcomingFold({ entries, shown }: LedgerView): { listed: LedgerView['entries']; fold?: Fold } {
+export function useUpcomingFold({ entries, shown }: LedgerListing): { listed: LedgerListing['entries']; fold?: Fold } {
   const today = useToday();
   const [open, setOpen] = useState(false);
   return useMemo(() => {

@@ -1,8 +1,8 @@
 import { cycleClosingIn, type EntryFilter, filterRange, type Month, NONE } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 
-import { useMembersById, useRowsById } from '../../hooks';
-import { useFormat } from '../../i18n';
+import { useMembersById, useRowsById } from '@/hooks';
+import { useFormat } from '@/i18n';
 import { inMonth, without } from './ledger-filter';
 
 interface ActiveFilter {
@@ -16,8 +16,10 @@ interface ActiveFilter {
 export function useActiveFilters(filter: EntryFilter, thisMonth: Month, searching: boolean): ActiveFilter[] {
   const { t } = useTranslation();
   const format = useFormat();
-  const [members, categories] = [useMembersById(), useRowsById('category')];
-  const [cards, trips] = [useRowsById('card'), useRowsById('trip')];
+  const members = useMembersById();
+  const categories = useRowsById('category');
+  const cards = useRowsById('card');
+  const trips = useRowsById('trip');
   const { month, cycle, from, to, type, scope, member_id, category_id, card_id, trip_id, pending } = filter;
 
   function period(): string | undefined {

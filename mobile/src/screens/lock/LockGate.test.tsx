@@ -4,12 +4,12 @@ import { preventScreenCaptureAsync } from 'expo-screen-capture';
 import { Platform, Text } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { eventually, findText } from '../../../test/gestures';
-import { createFamily, preparePhone } from '../../../test/render-signed-in';
-import { DataProvider } from '../../hooks';
-import { writeLockSettings } from '../../services/lock/lock-settings';
-import { hashPin } from '../../services/lock/pin-hash';
-import { noteAppState } from '../../stores/lock';
+import { eventually, findText } from '@test/gestures';
+import { createFamily, preparePhone } from '@test/render-signed-in';
+import { DataProvider } from '@/hooks';
+import { writeLockSettings } from '@/services/lock/lock-settings';
+import { hashPin } from '@/services/lock/pin-hash';
+import { noteAppState } from '@/stores/lock';
 import { LockGate } from './LockGate';
 
 jest.mock('expo-local-authentication', () => ({ isEnrolledAsync: jest.fn(), authenticateAsync: jest.fn() }));

@@ -1,10 +1,10 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { AppState, View } from 'react-native';
 
-import { Concealed, IconTile } from '../../components';
-import { useSession } from '../../hooks';
-import { hideFromAppSwitcher } from '../../services/device/app-switcher';
-import { followLock, loadLock, noteAppState, unloadLock, useLock } from '../../stores/lock';
+import { Concealed, IconTile } from '@/components';
+import { useSession } from '@/hooks';
+import { hideFromAppSwitcher } from '@/services/device/app-switcher';
+import { followLock, loadLock, noteAppState, unloadLock, useLock } from '@/stores/lock';
 import { LockScreen } from './LockScreen';
 
 /**

@@ -2,13 +2,13 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, View } from 'react-native';
 
-import { Button, ErrorText, IconButton, IconTile, Screen } from '../../components';
-import { Heading, RequestErrorText } from '../../components/account';
-import { useSignOut } from '../../hooks';
-import { useHasBiometrics } from '../../hooks/biometrics';
-import { passesBiometrics } from '../../services/device/biometrics';
-import { eraseLock, unlock, useLock } from '../../stores/lock';
-import { holdsOnlyCopies, useSyncStore } from '../../stores/sync';
+import { Button, ErrorText, IconButton, IconTile, Screen } from '@/components';
+import { Heading, RequestErrorText } from '@/features/account';
+import { useSignOut } from '@/hooks';
+import { useHasBiometrics } from '@/hooks/biometrics';
+import { passesBiometrics } from '@/services/device/biometrics';
+import { eraseLock, unlock, useLock } from '@/stores/lock';
+import { holdsUnrestoredRows, useLedgerLifecycle } from '@/stores/ledger-lifecycle';
 import { PinCheck } from './PinCheck';
 
 /** Android's Back leaves the app, rather than moving about in the screens under the lock. */
@@ -45,7 +45,7 @@ function useBiometricPrompt(): (() => void) | null {
 function ForgottenPin({ userId, onCancel }: { userId: string; onCancel: () => void }) {
   const { t } = useTranslation();
   const signOut = useSignOut();
-  const onlyCopies = useSyncStore(holdsOnlyCopies);
+  const onlyCopies = useLedgerLifecycle(holdsUnrestoredRows);
   // The lock goes only after the session has: a failure in between must leave the app shut.
   const start = () => signOut.mutateAsync().then(() => eraseLock(userId));
   return (

@@ -2,11 +2,12 @@ import { isPin } from '@family-ledger/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components';
-import { refusalFeedback } from '../../services/device/haptics';
+import { Button } from '@/components';
+import { refusalFeedback } from '@/services/device/haptics';
 import { PinPad } from './PinPad';
 
-const [SHORTEST, LONGEST] = [4, 6];
+const SHORTEST = 4;
+const LONGEST = 6;
 
 /** Asks for a PIN twice. If `onChosen` leaves it on screen, it starts again. */
 export function NewPin({ onChosen }: { onChosen: (pin: string) => Promise<unknown> }) {

@@ -1,10 +1,10 @@
 import { useEffect, useReducer, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { errorCode } from '../../hooks';
-import { useFormat } from '../../i18n';
-import { refusalFeedback } from '../../services/device/haptics';
-import { TRIES_BEFORE_LOCKOUT, tryPin, useLock } from '../../stores/lock';
+import { errorCode } from '@/hooks';
+import { useFormat } from '@/i18n';
+import { refusalFeedback } from '@/services/device/haptics';
+import { TRIES_BEFORE_LOCKOUT, tryPin, useLock } from '@/stores/lock';
 import { PinPad } from './PinPad';
 
 /** Counts down to a moment, and stays at 0 after it. */

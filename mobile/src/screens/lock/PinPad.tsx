@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { HardwareKeys, Icon, Text, Touchable, useClearOfToasts } from '../../components';
-import { tapFeedback } from '../../services/device/haptics';
+import { HardwareKeys, Icon, Text, Touchable, useClearOfToasts } from '@/components';
+import { tapFeedback } from '@/services/device/haptics';
 
 const ROWS = ['123', '456', '789'];
 

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Header, Screen, toast } from '../../components';
-import { useAttempt } from '../../components/account';
-import type { RootRoutes } from '../../navigation/routes';
-import { setPin, turnLockOff, useLock } from '../../stores/lock';
+import { Header, Screen, toast } from '@/components';
+import { useAttempt } from '@/features/account';
+import type { RootRoutes } from '@/navigation/routes';
+import { setPin, turnLockOff, useLock } from '@/stores/lock';
 import { NewPin } from './NewPin';
 import { PinCheck } from './PinCheck';
 

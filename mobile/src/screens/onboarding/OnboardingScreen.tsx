@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Card, Screen, Segmented, Text, useEntityForm } from '../../components';
-import { Heading, LanguageSwitch, SignedInAs, useAccountExits } from '../../components/account';
-import { useSession } from '../../hooks';
-import { useDeviceLocale, useFormat } from '../../i18n';
+import { Button, Card, Screen, Segmented, Text, useEntityForm } from '@/components';
+import { Heading, LanguageSwitch, SignedInAs, useAccountExits } from '@/features/account';
+import { useSession } from '@/hooks';
+import { useDeviceLocale, useFormat } from '@/i18n';
 import { CreateForm, JoinForm } from './household-forms';
 import { suggestedCurrency } from './suggested-currency';
 

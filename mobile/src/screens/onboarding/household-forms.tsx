@@ -2,10 +2,10 @@ import { normalizeInviteCode, type JoinRequest, type NewHousehold } from '@famil
 import type { Control, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, CurrencySheet, CurrencyTile, FormTextField, PickerField, useField } from '../../components';
-import { RequestErrorText } from '../../components/account';
-import { errorCode, useCreateHousehold, useJoinHousehold } from '../../hooks';
-import { useFormat } from '../../i18n';
+import { Button, CurrencySheet, CurrencyTile, FormTextField, PickerField, useField } from '@/components';
+import { RequestErrorText } from '@/features/account';
+import { errorCode, useCreateHousehold, useJoinHousehold } from '@/hooks';
+import { useFormat } from '@/i18n';
 
 function HomeCurrencyField({ control }: { control: Control<NewHousehold> }) {
   const { t } = useTranslation();

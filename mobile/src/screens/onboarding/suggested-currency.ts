@@ -1,6 +1,6 @@
 import type { Currency } from '@family-ledger/core';
 
-import type { Language } from '../../i18n';
+import type { Language } from '@/i18n';
 
 const EURO_AREA = 'AD AT BE BG CY DE EE ES FI FR GR HR IE IT LT LU LV MC ME MT NL PT SI SK SM VA XK'.split(' ');
 

@@ -14,9 +14,9 @@ import {
   Pill,
   Segmented,
   useField,
-} from '../../components';
-import { useCards, useCategories, useHomeCurrency } from '../../hooks';
-import { useFormat } from '../../i18n';
+} from '@/components';
+import { useCards, useCategories, useHomeCurrency } from '@/hooks';
+import { useFormat } from '@/i18n';
 
 /** What a rule enters each month. */
 export function MoneyFields({ control }: { control: Control<RecurringRule> }) {

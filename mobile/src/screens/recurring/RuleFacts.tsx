@@ -1,9 +1,9 @@
 import { monthOf, type RecurringRule } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Header, Money, RowGroup, Screen, SettingsRow, Text } from '../../components';
-import { useMembersById, useRowsById } from '../../hooks';
-import { useFormat } from '../../i18n';
+import { Card, Header, Money, RowGroup, Screen, SettingsRow, Text } from '@/components';
+import { useMembersById, useRowsById } from '@/hooks';
+import { useFormat } from '@/i18n';
 
 /** Another member's rule, which can be read but not changed. */
 export function RuleFacts({ rule }: { rule: RecurringRule }) {

@@ -14,19 +14,10 @@ import {
   useCommit,
   useDiscardGuard,
   useEntityForm,
-} from '../../components';
-import {
-  useHomeCurrency,
-  useMe,
-  useMembersById,
-  useNewRow,
-  useRemove,
-  useRowsById,
-  useSave,
-  useToday,
-} from '../../hooks';
-import { useMayEdit } from '../../hooks/keeper';
-import type { RootRoutes } from '../../navigation/routes';
+} from '@/components';
+import { useHomeCurrency, useMe, useMembersById, useNewRow, useRemove, useRowsById, useSave, useToday } from '@/hooks';
+import { useMayEdit } from '@/hooks/keeper';
+import type { RootRoutes } from '@/navigation/routes';
 import { MoneyFields } from './MoneyFields';
 import { RuleFacts } from './RuleFacts';
 import { SavingNotice } from './SavingNotice';

@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, CategoryDisc, Money, Text, Touchable } from '../../components';
-import { useMembersById, useRowsById, useToday } from '../../hooks';
-import { useFormat } from '../../i18n';
+import { Avatar, CategoryDisc, Money, Text, Touchable } from '@/components';
+import { useMembersById, useRowsById, useToday } from '@/hooks';
+import { useFormat } from '@/i18n';
 
 const TRANSFER = { icon: 'swap-horizontal', color: 'gray' } as const;
 

@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, FloatingButton, Header, RowGroup, Screen, SectionTitle } from '../../components';
-import { useRules, useToday } from '../../hooks';
-import { useFormat } from '../../i18n';
+import { EmptyState, FloatingButton, Header, RowGroup, Screen, SectionTitle } from '@/components';
+import { useRules, useToday } from '@/hooks';
+import { useFormat } from '@/i18n';
 import { RuleRow } from './RuleRow';
 
 const SECTIONS = [...ENTRY_TYPES, 'inactive'] as const;

@@ -2,8 +2,8 @@ import { dueMonths, monthsAddedBy, type RecurringRule } from '@family-ledger/cor
 import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Text } from '../../components';
-import { useToday } from '../../hooks';
+import { Text } from '@/components';
+import { useToday } from '@/hooks';
 
 interface SavingNoticeProps {
   control: Control<RecurringRule>;

@@ -3,8 +3,8 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Field, MonthPicker, NumberPicker, PickerField, Text, useField } from '../../components';
-import { useFormat } from '../../i18n';
+import { Button, Field, MonthPicker, NumberPicker, PickerField, Text, useField } from '@/components';
+import { useFormat } from '@/i18n';
 
 const DAYS_IN_EVERY_MONTH = 28;
 

@@ -1,9 +1,9 @@
 import { addMonths, firstDay, localDay, monthOf } from '@family-ledger/core';
 import { screen } from '@testing-library/react-native';
 
-import { createFamily } from '../../../test/family';
-import { eventually, findText, press, pressText, shows, typeIn } from '../../../test/gestures';
-import { openApp } from '../../../test/open-app';
+import { createFamily } from '@test/family';
+import { eventually, findText, press, pressText, shows, typeIn } from '@test/gestures';
+import { openApp } from '@test/open-app';
 
 const today = localDay(new Date());
 const lastMonth = firstDay(addMonths(monthOf(today), -1));

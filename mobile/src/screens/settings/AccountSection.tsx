@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { choose, confirm, RowGroup, SectionTitle, SettingsRow } from '../../components';
-import { SignedInAs, useAccountExits, useAttempt } from '../../components/account';
-import { useLeaveHousehold, useMe, useMembers, useRenameMe, useUnsentChanges } from '../../hooks';
-import { holdsOnlyCopies } from '../../stores/sync';
+import { choose, confirm, RowGroup, SectionTitle, SettingsRow } from '@/components';
+import { SignedInAs, useAccountExits, useAttempt } from '@/features/account';
+import { useLeaveHousehold, useMe, useMembers, useRenameMe, useUnsentChanges } from '@/hooks';
+import { holdsUnrestoredRows } from '@/stores/ledger-lifecycle';
 import { NameRow } from './NameRow';
 
 /** The three ways out, each with a question that says what it costs. */
@@ -21,7 +21,7 @@ function useExits() {
   return {
     signOut() {
       const costs = [
-        holdsOnlyCopies() && t('settings.signOut.onlyCopies'),
+        holdsUnrestoredRows() && t('settings.signOut.onlyCopies'),
         count > 0 && t('settings.signOut.unsent', { count }),
       ];
       return exits.signOut(costs.filter(Boolean).join('\n\n') || t('settings.signOut.body'));

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OptionPicker, RowGroup, SectionTitle, SettingsRow } from '../../components';
-import { LanguageSheet, useAttempt, useLanguageChoice } from '../../components/account';
-import { useSyncStatus } from '../../hooks';
-import { useHasBiometrics } from '../../hooks/biometrics';
-import { useFormat } from '../../i18n';
-import { allowBiometrics, useLock } from '../../stores/lock';
-import { chooseTheme, THEME_CHOICES, usePreferences } from '../../stores/preferences';
+import { OptionPicker, RowGroup, SectionTitle, SettingsRow } from '@/components';
+import { LanguageSheet, useAttempt, useLanguageChoice } from '@/features/account';
+import { useSyncStatus } from '@/hooks';
+import { useHasBiometrics } from '@/hooks/biometrics';
+import { useFormat } from '@/i18n';
+import { allowBiometrics, useLock } from '@/stores/lock';
+import { chooseTheme, THEME_CHOICES, usePreferences } from '@/stores/preferences';
 
 export function DeviceSection() {
   const { t } = useTranslation();
@@ -19,10 +19,10 @@ export function DeviceSection() {
   const theme = usePreferences((preferences) => preferences.theme);
   const lock = useLock((state) => state.settings);
   const hasBiometrics = useHasBiometrics();
-  const { unsentCount, refusedCount, stranded } = useSyncStatus();
+  const { unsentCount, refusedCount, setAside } = useSyncStatus();
   const [picking, setPicking] = useState<'language' | 'theme' | null>(null);
 
-  const waiting = unsentCount + refusedCount + stranded;
+  const waiting = unsentCount + refusedCount + setAside;
   const themes = THEME_CHOICES.map((value) => ({
     value,
     label: t(`settings.theme.choices.${value}`),

@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { SettingsRow, toast } from '../../components';
-import { useAttempt } from '../../components/account';
-import { useMembersById, useReadAllEntries, useRowsById, useToday } from '../../hooks';
-import { useFormat } from '../../i18n';
-import { shareCsv } from '../../services/device/share';
+import { SettingsRow, toast } from '@/components';
+import { useAttempt } from '@/features/account';
+import { useMembersById, useReadAllEntries, useRowsById, useToday } from '@/hooks';
+import { useFormat } from '@/i18n';
+import { shareCsv } from '@/services/device/share';
 import { ledgerCsv } from './ledger-csv';
 
 export function ExportRow() {

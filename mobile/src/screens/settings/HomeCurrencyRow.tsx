@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
-import { Button, CurrencySheet, ErrorText, Icon, Money, SettingsRow, Sheet, Text, toast } from '../../components';
-import { RequestErrorText } from '../../components/account';
-import { useHomeCurrency, useUpdateHousehold } from '../../hooks';
-import { useRestatingPreview } from '../../hooks/restating';
-import { useFormat } from '../../i18n';
-import { useColors } from '../../theme';
+import { Button, CurrencySheet, ErrorText, Icon, Money, SettingsRow, Sheet, Text, toast } from '@/components';
+import { RequestErrorText } from '@/features/account';
+import { useHomeCurrency, useUpdateHousehold } from '@/hooks';
+import { useRestatingPreview } from '@/hooks/restating';
+import { useFormat } from '@/i18n';
+import { useColors } from '@/theme';
 
 const FIGURES = ['thisMonth', 'lastMonth', 'budget'] as const;
 

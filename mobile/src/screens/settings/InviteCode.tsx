@@ -2,10 +2,10 @@ import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Card, confirm, IconButton, Text, toast } from '../../components';
-import { useAttempt } from '../../components/account';
-import { useHousehold, useMe, useRegenerateInviteCode } from '../../hooks';
-import { shareText } from '../../services/device/share';
+import { Button, Card, confirm, IconButton, Text, toast } from '@/components';
+import { useAttempt } from '@/features/account';
+import { useHousehold, useMe, useRegenerateInviteCode } from '@/hooks';
+import { shareText } from '@/services/device/share';
 
 function Regenerate() {
   const { t } = useTranslation();

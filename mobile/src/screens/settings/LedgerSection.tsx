@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { RowGroup, SectionTitle, SettingsRow } from '../../components';
-import { useHousehold, useMe, useUpdateHousehold } from '../../hooks';
+import { RowGroup, SectionTitle, SettingsRow } from '@/components';
+import { useHousehold, useMe, useUpdateHousehold } from '@/hooks';
 import { ExportRow } from './ExportRow';
 import { HomeCurrencyRow } from './HomeCurrencyRow';
 import { NameRow } from './NameRow';

@@ -2,16 +2,17 @@ import type { Member } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, Button, Card, confirm, IconButton, RowGroup, SettingsRow, Text } from '../../components';
-import { useAttempt } from '../../components/account';
-import { useConfirmMember, useMe, useMembers, useRemoveMember } from '../../hooks';
-import { useFormat } from '../../i18n';
+import { Avatar, Button, Card, confirm, IconButton, RowGroup, SettingsRow, Text } from '@/components';
+import { useAttempt } from '@/features/account';
+import { useConfirmMember, useMe, useMembers, useRemoveMember } from '@/hooks';
+import { useFormat } from '@/i18n';
 
 function OwnerControls({ member }: { member: Member }) {
   const { t } = useTranslation();
   const name = useFormat().memberName(member);
   const attempt = useAttempt();
-  const [removal, confirmation] = [useRemoveMember(), useConfirmMember()];
+  const removal = useRemoveMember();
+  const confirmation = useConfirmMember();
 
   async function remove() {
     const agreed = await confirm({
@@ -51,7 +52,8 @@ function OwnerControls({ member }: { member: Member }) {
 export function Members() {
   const { t } = useTranslation();
   const format = useFormat();
-  const [me, members] = [useMe(), useMembers()];
+  const me = useMe();
+  const members = useMembers();
   const owning = me.role === 'owner';
   const standing = (member: Member) =>
     [

@@ -11,8 +11,8 @@ import {
   Sheet,
   useEntityForm,
   type IconName,
-} from '../../components';
-import { RequestErrorText } from '../../components/account';
+} from '@/components';
+import { RequestErrorText } from '@/features/account';
 
 interface NameProps {
   label: string;

@@ -2,9 +2,9 @@ import { addMonths, budgetRow, localDay, monthOf, monthsLater, purchaseRows } fr
 import { screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
-import { eventually, findText, press, shows } from '../../../test/gestures';
-import { openApp } from '../../../test/open-app';
-import { createFamily, SPEC_RATES } from '../../../test/render-signed-in';
+import { eventually, findText, press, shows } from '@test/gestures';
+import { openApp } from '@test/open-app';
+import { createFamily, SPEC_RATES } from '@test/render-signed-in';
 
 test("any member hands the invitation to the phone's share sheet", async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });

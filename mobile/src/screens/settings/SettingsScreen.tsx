@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 
-import { Header, Screen, SectionTitle, Text } from '../../components';
+import { Header, Screen, SectionTitle, Text } from '@/components';
 import { AccountSection } from './AccountSection';
 import { DeviceSection } from './DeviceSection';
 import { InviteCode } from './InviteCode';

@@ -1,8 +1,8 @@
 import { DEFAULT_CATEGORIES } from '@family-ledger/core';
 import { parse } from 'papaparse';
 
-import { i18n } from '../../i18n';
-import { createFormat } from '../../i18n/formats';
+import { i18n } from '@/i18n';
+import { createFormat } from '@/i18n/formats';
 import { ledgerCsv } from './ledger-csv';
 
 const names = {

@@ -2,7 +2,7 @@ import { newestFirst, type Card, type Category, type Member, type Transaction, t
 import type { TFunction } from 'i18next';
 import { unparse } from 'papaparse';
 
-import type { Format } from '../../i18n';
+import type { Format } from '@/i18n';
 
 interface Names {
   members: ReadonlyMap<string, Member>;

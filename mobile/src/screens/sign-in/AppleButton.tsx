@@ -3,9 +3,9 @@ import { useQuery } from '@tanstack/react-query';
 import * as Apple from 'expo-apple-authentication';
 import { randomUUID } from 'expo-crypto';
 
-import { useAttempt } from '../../components/account';
-import { useAppleSignIn } from '../../hooks';
-import { useScheme } from '../../theme';
+import { useAttempt } from '@/features/account';
+import { useAppleSignIn } from '@/hooks';
+import { useScheme } from '@/theme';
 
 const { BLACK, WHITE } = Apple.AppleAuthenticationButtonStyle;
 

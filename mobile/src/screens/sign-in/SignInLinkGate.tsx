@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { useSession } from '../../hooks';
-import { forgetOpeningLink, openingLink, watchLinks } from '../../services/device/links';
+import { useSession } from '@/hooks';
+import { forgetOpeningLink, openingLink, watchLinks } from '@/services/device/links';
 import { tokenOf } from './link-token';
 import { SignInLinkPage } from './SignInLinkPage';
 

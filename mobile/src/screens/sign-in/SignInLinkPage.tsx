@@ -3,10 +3,10 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
-import { Button, Screen, Text } from '../../components';
-import { Heading, RequestErrorText } from '../../components/account';
-import { errorCode, useSession, useVerifySignInLink } from '../../hooks';
-import { useFormat } from '../../i18n';
+import { Button, Screen, Text } from '@/components';
+import { Heading, RequestErrorText } from '@/features/account';
+import { errorCode, useSession, useVerifySignInLink } from '@/hooks';
+import { useFormat } from '@/i18n';
 import { appLinkFor } from './link-token';
 
 /**

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Card, FormTextField, Screen, Text, toast, useEntityForm } from '../../components';
-import { Heading, LanguageSwitch, RequestErrorText } from '../../components/account';
-import { useSendSignInLink, useSession } from '../../hooks';
-import { useFormat } from '../../i18n';
+import { Button, Card, FormTextField, Screen, Text, toast, useEntityForm } from '@/components';
+import { Heading, LanguageSwitch, RequestErrorText } from '@/features/account';
+import { useSendSignInLink, useSession } from '@/hooks';
+import { useFormat } from '@/i18n';
 import { AppleButton } from './AppleButton';
 
 export function SignInScreen() {

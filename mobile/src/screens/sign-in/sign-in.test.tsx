@@ -5,11 +5,11 @@ import { addEventListener, getLinkingURL } from 'expo-linking';
 import { Text } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { eventually, find, findText } from '../../../test/gestures';
-import { createFamily, preparePhone } from '../../../test/render-signed-in';
-import { OverlayHost } from '../../components';
-import { DataProvider, useSession } from '../../hooks';
-import { signInApi } from '../../services/api/backend';
+import { eventually, find, findText } from '@test/gestures';
+import { createFamily, preparePhone } from '@test/render-signed-in';
+import { OverlayHost } from '@/components';
+import { DataProvider, useSession } from '@/hooks';
+import { signInApi } from '@/services/api/backend';
 import { SignInLinkGate, SignInScreen } from '.';
 import { appLinkFor } from './link-token';
 

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Money, Text } from '../../components';
-import type { QueuedChange } from '../../hooks';
-import { useFormat } from '../../i18n';
+import { Card, Money, Text } from '@/components';
+import type { QueuedChange } from '@/hooks';
+import { useFormat } from '@/i18n';
 import { useChangeDescription } from './describe-change';
 
 const joined = (parts: (string | false | undefined)[]) => parts.filter(Boolean).join(' · ');

@@ -2,11 +2,11 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
-import { Button, EasedWidth, Text } from '../../components';
-import { TROUBLE_TEXT } from '../../components/sync';
-import { useFirstSync } from '../../hooks';
-import { useFormat } from '../../i18n';
-import { useColors } from '../../theme';
+import { Button, EasedWidth, Text } from '@/components';
+import { TROUBLE_TEXT } from '@/features/sync';
+import { useFirstSync } from '@/hooks';
+import { useFormat } from '@/i18n';
+import { useColors } from '@/theme';
 import { Notice } from './Notice';
 
 const LOOKS = {

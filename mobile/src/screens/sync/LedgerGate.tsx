@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '../../components';
-import { useIsComplete, useOpening } from '../../hooks';
-import { LedgerContext } from '../../hooks/ledger';
+import { Button } from '@/components';
+import { useIsComplete, useOpening } from '@/hooks';
+import { LedgerContext } from '@/hooks/ledger';
 import { FirstSync } from './FirstSync';
 import { Notice } from './Notice';
 

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, IconTile, Screen, Text, type IconName } from '../../components';
-import { useAccountExits } from '../../components/account';
-import { useSignOut } from '../../hooks';
-import { holdsOnlyCopies } from '../../stores/sync';
+import { Button, IconTile, Screen, Text, type IconName } from '@/components';
+import { useAccountExits } from '@/features/account';
+import { useSignOut } from '@/hooks';
+import { holdsUnrestoredRows } from '@/stores/ledger-lifecycle';
 
 interface NoticeProps {
   icon: IconName;
@@ -21,7 +21,8 @@ export function Notice({ icon, title, message, children, signOut = true, testID 
   const { t } = useTranslation();
   const signingOut = useSignOut();
   const exits = useAccountExits();
-  const leave = () => (holdsOnlyCopies() ? void exits.signOut(t('settings.signOut.onlyCopies')) : signingOut.mutate());
+  const leave = () =>
+    holdsUnrestoredRows() ? void exits.signOut(t('settings.signOut.onlyCopies')) : signingOut.mutate();
   const footer = signOut && <Button variant="quiet" label={t('sync.signOut')} onPress={leave} />;
   return (
     <Screen testID={testID} footer={footer}>

@@ -3,9 +3,9 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, confirm, Divider, Icon, Text, useFailureToast, useSavedToast } from '../../components';
-import { type QueuedChange, useEntry, useUnsentChanges } from '../../hooks';
-import { useFormat } from '../../i18n';
+import { Button, confirm, Divider, Icon, Text, useFailureToast, useSavedToast } from '@/components';
+import { type QueuedChange, useEntry, useUnsentChanges } from '@/hooks';
+import { useFormat } from '@/i18n';
 
 /** The entry that "Use my version" would replace. */
 function WinningEntry({ id }: { id: string | undefined }) {

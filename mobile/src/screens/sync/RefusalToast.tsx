@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { toast } from '../../components';
-import { useLedger } from '../../hooks/ledger';
+import { toast } from '@/components';
+import { useLedger } from '@/hooks/ledger';
 
 /** Tells the member, on whichever screen, as soon as one of their changes is turned down. */
 export function RefusalToast() {

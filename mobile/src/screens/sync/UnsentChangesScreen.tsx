@@ -2,12 +2,12 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, EmptyState, Header, List, Screen, SectionTitle, Text, toast } from '../../components';
-import { TROUBLE_TEXT } from '../../components/sync';
-import { type QueuedChange, useUnsentChanges } from '../../hooks';
+import { Button, EmptyState, Header, List, Screen, SectionTitle, Text, toast } from '@/components';
+import { TROUBLE_TEXT } from '@/features/sync';
+import { type QueuedChange, useUnsentChanges } from '@/hooks';
 import { ChangeCard } from './ChangeCard';
 import { RefusalActions } from './RefusalActions';
-import { StrandedCard } from './StrandedCard';
+import { SetAsideCard } from './SetAsideCard';
 
 interface Heading {
   key: string;
@@ -35,7 +35,7 @@ function renderItem({ item }: { item: Heading | QueuedChange }) {
 
 export function UnsentChangesScreen() {
   const { t } = useTranslation();
-  const { unsent, refused, stranded, trouble, sendNow } = useUnsentChanges();
+  const { unsent, refused, setAside, trouble, sendNow } = useUnsentChanges();
   const sending = useMutation({
     mutationFn: sendNow,
     onSuccess: (reached) => reached || toast(t('sync.stillWaiting'), { kind: 'warning' }),
@@ -56,7 +56,7 @@ export function UnsentChangesScreen() {
   );
   return (
     <Screen scroll={false} testID="unsent-changes" header={<Header back title={t('sync.title')} />} footer={footer}>
-      {items.length + stranded === 0 ? (
+      {items.length + setAside === 0 ? (
         <EmptyState
           icon={trouble ? 'cloud-offline-outline' : 'cloud-done-outline'}
           message={t(trouble ? 'sync.nothingWaiting' : 'sync.allSent')}
@@ -68,7 +68,7 @@ export function UnsentChangesScreen() {
           keyExtractor={(item) => item.key}
           getItemType={(item) => ('change' in item ? 'change' : 'heading')}
           renderItem={renderItem}
-          ListHeaderComponent={stranded > 0 ? StrandedCard : null}
+          ListHeaderComponent={setAside > 0 ? SetAsideCard : null}
           contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 8 }}
         />
       )}

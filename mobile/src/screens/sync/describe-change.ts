@@ -9,8 +9,8 @@ import {
 } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 
-import { useHomeCurrency, useRowsById, type Written } from '../../hooks';
-import { useFormat } from '../../i18n';
+import { useHomeCurrency, useRowsById, type Written } from '@/hooks';
+import { useFormat } from '@/i18n';
 
 export interface ChangeDescription {
   entity: WritableEntity;
@@ -35,8 +35,10 @@ export function useChangeDescription({ rows }: Change): ChangeDescription | unde
   const { t } = useTranslation();
   const format = useFormat();
   const home = useHomeCurrency();
-  const [categories, cards] = [useRowsById('category'), useRowsById('card')];
-  const [accounts, trips] = [useRowsById('asset_account'), useRowsById('trip')];
+  const categories = useRowsById('category');
+  const cards = useRowsById('card');
+  const accounts = useRowsById('asset_account');
+  const trips = useRowsById('trip');
   const { subject, months } = subjectOf(rows);
   const categoryName = (id: string | null) => format.categoryName(categories.get(id ?? ''));
 

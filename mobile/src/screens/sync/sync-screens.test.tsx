@@ -3,16 +3,16 @@ import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
-import { createFamily, preparePhone, renderSignedIn } from '../../../test/render-signed-in';
-import { OverlayHost } from '../../components';
-import { SyncMark } from '../../components/sync';
-import { DataProvider } from '../../hooks';
-import { FakeHousehold } from '../../services/fake/fake-household';
-import { phoneDatabase } from '../../services/ledger/phone-database';
-import { useSyncStore } from '../../stores/sync';
+import { createFamily, preparePhone, renderSignedIn } from '@test/render-signed-in';
+import { OverlayHost } from '@/components';
+import { SyncMark } from '@/features/sync';
+import { DataProvider } from '@/hooks';
+import { FakeHousehold } from '@/services/fake/fake-household';
+import { phoneDatabase } from '@/services/store/phone-database';
+import { useLedgerLifecycle } from '@/stores/ledger-lifecycle';
 import { LedgerGate, UnsentChangesScreen } from '.';
 
-const ledger = () => useSyncStore.getState().ledger;
+const ledger = () => useLedgerLifecycle.getState().ledger;
 const save = (row) => act(() => ledger().writer.save([[{ entity: 'transaction', row }]]));
 
 async function launch(family, user = family.me, damage?) {

@@ -1,7 +1,7 @@
 import type { Allowance } from '@family-ledger/core';
 import { View } from 'react-native';
 
-import { ProgressBar } from '../../components';
+import { ProgressBar } from '@/components';
 
 /** Nothing without a budget. The figures beside it say what it shows. */
 export function BudgetBar({ allowance, className }: { allowance: Allowance | null | undefined; className: string }) {

@@ -1,8 +1,8 @@
 import type { Currency } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 
-import { CurrencySheet, PickerField } from '../../components';
-import { useFormat } from '../../i18n';
+import { CurrencySheet, PickerField } from '@/components';
+import { useFormat } from '@/i18n';
 
 interface CurrencyFieldProps {
   label: string;

@@ -1,4 +1,4 @@
-import { Card, Icon, type IconName, IconTile, Text } from '../../components';
+import { Card, Icon, type IconName, IconTile, Text } from '@/components';
 
 interface HintProps {
   icon: IconName;

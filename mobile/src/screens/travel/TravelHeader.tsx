@@ -2,7 +2,7 @@ import { CommonActions } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Header, Icon, Pill } from '../../components';
+import { Header, Icon, Pill } from '@/components';
 import { useTravelNavigation } from './navigation';
 
 interface TravelHeaderProps {

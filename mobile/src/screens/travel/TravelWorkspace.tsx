@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 
-import type { TravelRoutes } from '../../navigation/routes';
-import { sceneLayout, STACK_OPTIONS } from '../../navigation/stack';
-import { rememberTravel } from '../../stores/preferences';
-import { TravelTheme } from '../../theme';
+import type { TravelRoutes } from '@/navigation/routes';
+import { sceneLayout, STACK_OPTIONS } from '@/navigation/stack';
+import { rememberTravel } from '@/stores/preferences';
+import { TravelTheme } from '@/theme';
 import { AttachEntriesScreen } from './attach/AttachEntriesScreen';
 import { TripFormScreen } from './form/TripFormScreen';
 import { TripsScreen } from './list/TripsScreen';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, Screen } from '../../components';
+import { EmptyState, Screen } from '@/components';
 import { useTravelNavigation } from './navigation';
 import { TravelHeader } from './TravelHeader';
 

@@ -2,8 +2,8 @@ import { type CompositeScreenProps, useFocusEffect, useNavigation } from '@react
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useCallback } from 'react';
 
-import type { RootRoutes, TravelRoutes } from '../../navigation/routes';
-import { rememberTravel } from '../../stores/preferences';
+import type { RootRoutes, TravelRoutes } from '@/navigation/routes';
+import { rememberTravel } from '@/stores/preferences';
 
 export type TravelScreenProps<Route extends keyof TravelRoutes> = CompositeScreenProps<
   NativeStackScreenProps<TravelRoutes, Route>,

@@ -11,7 +11,7 @@ import {
 import type { TFunction } from 'i18next';
 import { type ReactElement, useMemo } from 'react';
 
-import { useHomeCurrency, useRowsById, useToday, useTripEntries } from '../../hooks';
+import { useHomeCurrency, useRowsById, useToday, useTripEntries } from '@/hooks';
 
 /** What each view of a trip is drawn from. `header` holds the totals, and scrolls with the view. */
 export interface TripParts {

@@ -1,6 +1,6 @@
 import type { NavigationAction, PartialState, Router, StackNavigationState } from '@react-navigation/native';
 
-import type { TravelRoutes } from '../../navigation/routes';
+import type { TravelRoutes } from '@/navigation/routes';
 
 type State = StackNavigationState<TravelRoutes>;
 type Routes = PartialState<State>['routes'];

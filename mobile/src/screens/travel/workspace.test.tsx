@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderLedgerHook } from '../../../test/render-signed-in';
-import { eventually, find, press, shows } from '../../../test/gestures';
-import { openApp } from '../../../test/open-app';
-import { CLOSED, createTravellers, inDays, openTrip } from '../../../test/travellers';
-import { useTravelToReopen } from '../../hooks/travel-place';
-import { rememberTravel, usePreferences } from '../../stores/preferences';
+import { renderLedgerHook } from '@test/render-signed-in';
+import { eventually, find, press, shows } from '@test/gestures';
+import { openApp } from '@test/open-app';
+import { CLOSED, createTravellers, inDays, openTrip } from '@test/travellers';
+import { useTravelToReopen } from '@/hooks/travel-place';
+import { rememberTravel, usePreferences } from '@/stores/preferences';
 
 const place = () => usePreferences.getState().travel;
 

@@ -1,6 +1,6 @@
 import { AxiosError } from 'axios';
-import { createFamily } from '../../../test/family';
-import { sendToFake, syncedPhone } from '../../../test/test-phone';
+import { createFamily } from '@test/family';
+import { sendToFake, syncedPhone } from '@test/test-phone';
 import { authorize } from './authorize';
 import { RequestError, toRequestError } from './request-error';
 import { memberRoutes } from './routes';

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_CATEGORIES, localDay, newRow, purchaseRows, toTimestamp } from '@family-ledger/core';
 import { Backend } from '../../../../e2e/support/backend';
-import { SPEC_RATES } from '../../../test/family';
-import { sendToFake } from '../../../test/test-phone';
-import { FakeBackend } from '../fake/fake-backend';
+import { SPEC_RATES } from '@test/family';
+import { sendToFake } from '@test/test-phone';
+import { FakeBackend } from '@/services/fake/fake-backend';
 import { authorize } from './authorize';
 import { createHttp, sendThrough } from './http';
 import { memberRoutes, signInRoutes } from './routes';
@@ -35,7 +35,8 @@ describe.each([
   afterAll(() => backend.stop());
 
   async function signIn() {
-    const [email, routes] = [`${randomUUID()}@example.com`, signInRoutes(backend.send)];
+    const email = `${randomUUID()}@example.com`;
+    const routes = signInRoutes(backend.send);
     const link = await backend.mailed(email, () => routes.sendLink({ email, language: 'en' }));
     const tokens = await routes.verifyLink(link);
     const keeper = { read: async () => tokens, write: async () => undefined, expire: async () => undefined };
@@ -44,7 +45,8 @@ describe.each([
   }
 
   async function couple() {
-    const [owner, partner] = [await signIn(), await signIn()];
+    const owner = await signIn();
+    const partner = await signIn();
     const household = await owner.createHousehold({ name: 'Home', home_currency: 'KRW', display_name: 'Mina' });
     await partner.joinHousehold({ invite_code: household.invite_code.toLowerCase(), display_name: 'Jun' });
     const now = toTimestamp(Date.now() - 1000);

@@ -1,10 +1,18 @@
-import { type Change, type EntityRow, isLive, newestFirst, type RowKey, type Transaction } from '@family-ledger/core';
+import {
+  type Change,
+  type EntityRow,
+  isLive,
+  newestFirst,
+  type RowKey,
+  type Transaction,
+  keyOf,
+} from '@family-ledger/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { type Serial, sharingTurns } from '../serial';
-import { type EntryPatch, type EntryQuery, matcherOf } from './entry-query';
-import type { LedgerStore, Position } from './ledger-store';
+import { type Serial, batchWaitingTasks } from '@/services/serial';
+import { type EntryPatch, type EntryQuery, matcherOf } from '@/services/store/entry-query';
+import type { LedgerStore, Position } from '@/services/store/ledger-store';
 import { entriesIn, Overlay, spendingIds } from './overlay';
-import { buildTables, keyOf, SMALL_ENTITIES, type Tables } from './tables';
+import { buildTables, SMALL_ENTITIES, type Tables } from './tables';
 
 /** Told which entries changed, or 'all' when everything read so far is out of date. */
 export type EntryListener = (patch: EntryPatch | 'all') => void;
@@ -28,7 +36,7 @@ export class LedgerView {
     private records: Map<string, EntityRow>,
     private queued: Overlay,
   ) {
-    this.inReadingTurn = sharingTurns(inTurn);
+    this.inReadingTurn = batchWaitingTasks(inTurn);
     this.tables = createStore(
       () => buildTables(SMALL_ENTITIES, [...records.values(), ...queued.rows.values()]) as Tables,
     );
@@ -93,7 +101,8 @@ export class LedgerView {
   /** Lays the queue, as it is when the turn comes, over the store. */
   showQueued(changes: () => Change[]): Promise<void> {
     return this.inTurn(async () => {
-      const [before, next] = [this.queued, new Overlay(changes())];
+      const before = this.queued;
+      const next = new Overlay(changes());
       const arrived = [...next.rows].filter(([key, item]) => before.rows.get(key) !== item).map(([, item]) => item);
       const left = [...before.rows].filter(([key]) => !next.rows.has(key)).map(([, item]) => item);
       const stored = asRows(await this.store.findEntries(spendingIds([...left, ...arrived])));

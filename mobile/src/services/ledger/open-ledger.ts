@@ -1,17 +1,17 @@
 import type { RateBook } from '@family-ledger/core';
-import type { SyncRoutes } from '../api/routes';
-import { Outbox } from '../queue/outbox';
-import { WriteQueue } from '../queue/write-queue';
-import type { Serial } from '../serial';
-import type { KeyValueStorage } from '../storage/key-value';
-import { BackendClock } from '../sync/clock';
-import { createSyncStatus } from '../sync/status';
-import { SyncEngine } from '../sync/sync-engine';
-import { SyncLoop } from '../sync/sync-loop';
-import type { Database } from './database';
-import { LedgerStore, type Owner, ownerKey, type Position } from './ledger-store';
+import type { SyncRoutes } from '@/services/api/routes';
+import { Outbox } from '@/services/queue/outbox';
+import { WriteQueue } from '@/services/queue/write-queue';
+import type { Serial } from '@/services/serial';
+import type { KeyValueStorage } from '@/services/storage/key-value';
+import { BackendClock } from '@/services/sync/clock';
+import { createSyncStatus } from '@/services/sync/status';
+import { SyncEngine } from '@/services/sync/sync-engine';
+import { SyncLoop } from '@/services/sync/sync-loop';
+import type { Database } from '@/services/store/database';
+import { LedgerStore, type Owner, ownerKey, type Position } from '@/services/store/ledger-store';
 import { LedgerView } from './ledger-view';
-import { LedgerWriter } from './ledger-writer';
+import { LedgerWriter } from '@/services/writing/ledger-writer';
 
 /** Everything that the ledger takes from the phone it runs on. */
 export interface Device {
@@ -64,4 +64,4 @@ export async function openLedger(owner: Owner, device: Device) {
   return { owner, view, status, outbox, writer, engine, loop, close };
 }
 
-export type Ledger = Awaited<ReturnType<typeof openLedger>>;
+export type PhoneLedger = Awaited<ReturnType<typeof openLedger>>;

@@ -1,5 +1,4 @@
-import type { Change, EntityRow, Transaction } from '@family-ledger/core';
-import { keyOf } from './tables';
+import { type Change, type EntityRow, type Transaction, keyOf } from '@family-ledger/core';
 
 export const entriesIn = (items: Iterable<EntityRow>): Transaction[] =>
   [...items].flatMap((item) => (item.entity === 'transaction' ? [item.row] : []));

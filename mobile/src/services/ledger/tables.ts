@@ -14,8 +14,6 @@ export type Tables = { [E in SmallEntity]: Table<Rows[E]> };
 
 export const SMALL_ENTITIES = ENTITIES.filter((entity): entity is SmallEntity => entity !== 'transaction');
 
-export const keyOf = ({ entity, row }: EntityRow): string => `${entity}/${row.id}`;
-
 /** Builds the named tables. Of two versions of a row, the later in `items` counts. */
 export function buildTables(entities: Iterable<SmallEntity>, items: EntityRow[]): Partial<Tables> {
   const tables = [...entities].map((entity) => {

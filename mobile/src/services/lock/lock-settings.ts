@@ -1,4 +1,4 @@
-import { secureStorage } from '../storage/secure-storage';
+import { secureStorage } from '@/services/storage/secure-storage';
 import type { PinHash } from './pin-hash';
 
 /** One user's lock on this device. It exists only while the lock is on, so there is never a lock without a PIN. */

@@ -1,7 +1,7 @@
 import { purchaseRows, toTimestamp } from '@family-ledger/core';
-import { createFamily } from '../../../test/family';
-import { syncedPhone } from '../../../test/test-phone';
-import { RequestError } from '../api/request-error';
+import { createFamily } from '@test/family';
+import { syncedPhone } from '@test/test-phone';
+import { RequestError } from '@/services/api/request-error';
 
 const refusals = (phone) =>
   phone.status.refused.map(({ refusal, change }) => [refusal, change.rows[0].row.note ?? change.rows[0].row.name]);

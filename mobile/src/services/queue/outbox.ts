@@ -1,7 +1,7 @@
 import type { Change, ChangeResult, Timestamp } from '@family-ledger/core';
-import type { LedgerView } from '../ledger/ledger-view';
-import { createSerial } from '../serial';
-import type { SyncStatusStore } from '../sync/status';
+import type { LedgerView } from '@/services/ledger/ledger-view';
+import { createSerial } from '@/services/serial';
+import type { SyncStatusStore } from '@/services/sync/status';
 import type { QueuedChange, WriteQueue } from './write-queue';
 
 /**

@@ -1,5 +1,5 @@
 import { type Change, type ErrorCode, Refusal, type Timestamp } from '@family-ledger/core';
-import type { KeyValueStorage } from '../storage/key-value';
+import type { KeyValueStorage } from '@/services/storage/key-value';
 
 export interface QueuedChange {
   key: string;

@@ -1,6 +1,6 @@
 import { addDays } from '@family-ledger/core';
-import { PhoneDisk } from '../../../test/phone-disk';
-import { openSqlDatabase } from '../../../test/sql-database';
+import { PhoneDisk } from '@test/phone-disk';
+import { openSqlDatabase } from '@test/sql-database';
 import { MAX_CACHED_TABLES, RateCache } from './rate-cache';
 
 const FETCHED = '2026-03-10T09:00:00.000Z';

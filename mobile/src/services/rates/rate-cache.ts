@@ -1,6 +1,6 @@
 import { type Day, RateBook, type RateTable, type Timestamp } from '@family-ledger/core';
 import { createStore } from 'zustand/vanilla';
-import type { KeyValueStorage } from '../storage/key-value';
+import type { KeyValueStorage } from '@/services/storage/key-value';
 
 const KEY = 'rates.v1';
 /** About 60 kB. */

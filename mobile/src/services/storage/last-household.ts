@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { Owner } from '../ledger/ledger-store';
+import type { Owner } from '@/services/store/ledger-store';
 
 const keyOf = (userId: string) => `household.v1/${userId}`;
 

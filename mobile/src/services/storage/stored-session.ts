@@ -1,5 +1,5 @@
 import type { Tokens } from '@family-ledger/core';
-import { createSerial } from '../serial';
+import { createSerial } from '@/services/serial';
 import { secureStorage } from './secure-storage';
 
 const KEY = 'session.v1';

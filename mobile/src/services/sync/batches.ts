@@ -1,6 +1,6 @@
 import { type Change, type ChangeResult, type ErrorCode, Refusal } from '@family-ledger/core';
-import { errorCode, isAnswer, RequestError } from '../api/request-error';
-import type { SyncRoutes } from '../api/routes';
+import { errorCode, isAnswer, RequestError } from '@/services/api/request-error';
+import type { SyncRoutes } from '@/services/api/routes';
 
 const ROWS_PER_BATCH = 200;
 

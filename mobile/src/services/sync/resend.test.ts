@@ -1,7 +1,7 @@
 import { isLive, purchaseRows } from '@family-ledger/core';
-import { createFamily } from '../../../test/family';
-import { syncedPhone } from '../../../test/test-phone';
-import { FakeHousehold } from '../fake/fake-household';
+import { createFamily } from '@test/family';
+import { syncedPhone } from '@test/test-phone';
+import { FakeHousehold } from '@/services/fake/fake-household';
 
 function restore(family, backup) {
   const ledger = new FakeHousehold(family.household.id);
@@ -61,7 +61,8 @@ test("a phone with an older version does not undo another's newer one", async ()
   const family = createFamily();
   const backup = family.ledger.all();
   const entry = family.putEntry({ note: 'Older' });
-  const [behind, ahead] = [await syncedPhone(family), await syncedPhone(family, family.partner)];
+  const behind = await syncedPhone(family);
+  const ahead = await syncedPhone(family, family.partner);
   await ahead.saveEntry({ ...entry, note: 'Newer' });
   await ahead.sync();
   const storedNotes = restore(family, backup);
@@ -72,10 +73,8 @@ test("a phone with an older version does not undo another's newer one", async ()
 test('an entry that names something still missing is kept, and sent once that is back', async () => {
   const family = createFamily();
   const isPartner = ({ row }) => row.id === family.partner.id;
-  const [partner, backup] = [
-    family.ledger.all().find(isPartner),
-    family.ledger.all().filter((item) => !isPartner(item)),
-  ];
+  const partner = family.ledger.all().find(isPartner);
+  const backup = family.ledger.all().filter((item) => !isPartner(item));
   family.putEntry({ note: "Jun's", member_id: family.partner.id });
   const phone = await syncedPhone(family);
   const storedNotes = restore(family, backup);
@@ -107,11 +106,11 @@ test("rows of a member whom the backup lacks are reported, and can be added in a
   const phone = await syncedPhone(family);
   const storedNotes = restore(family, backup);
   await (await phone.launch()).sync();
-  expect(phone.status.stranded).toBe(4);
+  expect(phone.status.setAside).toBe(4);
 
-  phone.ledger.engine.adoptStranded(family.me.id);
+  phone.ledger.engine.adoptSetAside(family.me.id);
   await phone.sync();
-  expect([storedNotes(), phone.status.stranded]).toEqual([["Jun's", 'On his card'], 0]);
+  expect([storedNotes(), phone.status.setAside]).toEqual([["Jun's", 'On his card'], 0]);
   expect(phone.ledger.view.tables.getState().recurring_rule.rows).toMatchObject([
     { member_id: family.me.id, active: false },
   ]);

@@ -1,8 +1,7 @@
-import { type Change, ENTITIES, isWritable, referencesOf, type RowKey } from '@family-ledger/core';
-import type { SyncRoutes } from '../api/routes';
-import type { LedgerView } from '../ledger/ledger-view';
-import type { Written } from '../ledger/ledger-writer';
-import { keyOf } from '../ledger/tables';
+import { type Change, ENTITIES, isWritable, referencesOf, type RowKey, keyOf } from '@family-ledger/core';
+import type { SyncRoutes } from '@/services/api/routes';
+import type { LedgerView } from '@/services/ledger/ledger-view';
+import type { Written } from '@/services/writing/ledger-writer';
 import { inBatches, pushBatch } from './batches';
 
 /** A purchase travels with its shares, and every other row alone. */
@@ -14,23 +13,23 @@ function unitOf(item: Written): string {
 // A purchase goes among the entries, since its shares may name any other row.
 const rankOf = ({ entity }: Written) => ENTITIES.indexOf(entity === 'installment' ? 'transaction' : entity);
 
-/** Puts a row of a member whom the backend does not know in the heir's name. As for any former member, a rule stops. */
-function inherited(item: Written, view: LedgerView, heir: string): Written {
+/** Puts a row of a member whom the backend does not know in the adopting member's name. As for any former member, a rule stops. */
+function reassigned(item: Written, view: LedgerView, adopterId: string): Written {
   const members = view.tables.getState().member.withDeleted;
   if (referencesOf(item).every(({ entity, id }) => entity !== 'member' || members.has(id))) return item;
-  const named = 'owner_id' in item.row ? { owner_id: heir } : { member_id: heir };
+  const named = 'owner_id' in item.row ? { owner_id: adopterId } : { member_id: adopterId };
   return { ...item, row: { ...item.row, ...named, ...('active' in item.row && { active: false }) } } as Written;
 }
 
 /**
  * After a restore, sends what the phone held and the backup lacks or has in an older version. Resolves with the rows
- * that name a member whom the backend does not know. They wait for that member to join again, or for an `heir`.
+ * that name a member whom the backend does not know. They wait for that member to join again, or for an `adopterId`.
  */
 export async function resendSetAside(
   view: LedgerView,
   api: SyncRoutes,
   newId: () => string,
-  heir?: string,
+  adopterId?: string,
 ): Promise<RowKey[]> {
   const held = (await view.readSetAside()).filter((item): item is Written => isWritable(item.entity));
   const restored = await view.findPulled(held);
@@ -42,7 +41,7 @@ export async function resendSetAside(
     const unit = unitOf(item);
     if (!lacking.has(unit)) continue;
     if (!changes.has(unit)) changes.set(unit, { change_id: newId(), rows: [] });
-    changes.get(unit)?.rows.push(heir ? inherited(item, view, heir) : item);
+    changes.get(unit)?.rows.push(adopterId ? reassigned(item, view, adopterId) : item);
   }
 
   const unresolved = new Set<string>();

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { Backend } from '../../../../e2e/support/backend';
-import { Simulation } from '../../../test/simulation/simulation';
-import { Overlay } from '../ledger/overlay';
-import { WriteQueue } from '../queue/write-queue';
+import { Simulation } from '@test/simulation/simulation';
+import { Overlay } from '@/services/ledger/overlay';
+import { WriteQueue } from '@/services/queue/write-queue';
 
 const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1);
 const SEEDS = Number(process.env.SEEDS ?? 10);

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Position } from '../ledger/ledger-store';
-import type { QueuedChange } from '../queue/write-queue';
+import type { Position } from '@/services/store/ledger-store';
+import type { QueuedChange } from '@/services/queue/write-queue';
 
 export interface SyncStatus {
   /** False until the phone holds the whole ledger. */
@@ -14,7 +14,7 @@ export interface SyncStatus {
   unsentIds: ReadonlySet<string>;
   refused: QueuedChange[];
   /** Rows that could not be sent again after a restore. */
-  stranded: number;
+  setAside: number;
 }
 
 export type SyncStatusStore = StoreApi<SyncStatus>;
@@ -28,5 +28,5 @@ export const createSyncStatus = ({ complete, pulled }: Position): SyncStatusStor
     unsent: [],
     unsentIds: new Set(),
     refused: [],
-    stranded: 0,
+    setAside: 0,
   }));

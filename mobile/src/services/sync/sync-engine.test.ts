@@ -1,7 +1,7 @@
 import { toTimestamp } from '@family-ledger/core';
-import { createFamily, SPEC_RATES } from '../../../test/family';
-import { Killed } from '../../../test/phone-disk';
-import { newPhone, syncedPhone } from '../../../test/test-phone';
+import { createFamily, SPEC_RATES } from '@test/family';
+import { Killed } from '@test/phone-disk';
+import { newPhone, syncedPhone } from '@test/test-phone';
 
 const HOUR = 3_600_000;
 const YEAR = 365 * 24 * HOUR;

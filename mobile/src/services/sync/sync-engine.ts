@@ -1,7 +1,7 @@
 import { Refusal, type SyncPage, type Timestamp } from '@family-ledger/core';
-import type { SyncRoutes } from '../api/routes';
-import type { LedgerView } from '../ledger/ledger-view';
-import type { Outbox } from '../queue/outbox';
+import type { SyncRoutes } from '@/services/api/routes';
+import type { LedgerView } from '@/services/ledger/ledger-view';
+import type { Outbox } from '@/services/queue/outbox';
 import { inBatches, pushBatch } from './batches';
 import type { BackendClock } from './clock';
 import { joinedWithNext } from './join-pages';
@@ -28,7 +28,7 @@ interface Parts {
 /** One round of sync at a time: send the queue, then pull to the end. It has no timers; `SyncLoop` repeats it. */
 export class SyncEngine {
   private caughtUp = false;
-  private heir?: string;
+  private adopterId?: string;
 
   constructor(private readonly parts: Parts) {}
 
@@ -54,9 +54,9 @@ export class SyncEngine {
     return sending || received;
   }
 
-  /** Has the next round send the stranded rows in this member's name. */
-  adoptStranded(userId: string): void {
-    this.heir = userId;
+  /** Has the next round send the set-aside rows in this member's name. */
+  adoptSetAside(userId: string): void {
+    this.adopterId = userId;
     this.caughtUp = false;
   }
 
@@ -66,11 +66,11 @@ export class SyncEngine {
     await this.pull();
     for (let sentTo = null; view.position.hasSetAside && sentTo !== view.position.epoch;) {
       sentTo = view.position.epoch;
-      const unresolved = await resendSetAside(view, api, newId, this.heir);
+      const unresolved = await resendSetAside(view, api, newId, this.adopterId);
       // What was sent is let go only once it has come back, from the same backend.
       await this.pull();
       if (sentTo === view.position.epoch) await view.keepSetAside(unresolved);
-      status.setState({ stranded: unresolved.length });
+      status.setState({ setAside: unresolved.length });
     }
     this.caughtUp = true;
   }

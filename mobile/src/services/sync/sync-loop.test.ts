@@ -1,5 +1,5 @@
-import { createFamily } from '../../../test/family';
-import { syncedPhone } from '../../../test/test-phone';
+import { createFamily } from '@test/family';
+import { syncedPhone } from '@test/test-phone';
 import { backoffDelay } from './backoff';
 
 const pass = (ms) => jest.advanceTimersByTimeAsync(ms);
@@ -8,7 +8,9 @@ let phone;
 async function running(asPartner = false) {
   const family = createFamily();
   phone = await syncedPhone(family, asPartner ? family.partner : family.me);
-  const [onRemoved, attempts, send] = [jest.fn(), [], phone.send];
+  const onRemoved = jest.fn();
+  const attempts = [];
+  const send = phone.send;
   phone.send = (request) => (attempts.push(request.url), send(request));
   jest.useFakeTimers();
   phone.ledger.loop.start(onRemoved);

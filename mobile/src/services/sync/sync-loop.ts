@@ -1,5 +1,5 @@
 import { MAX_SYNC_WAIT_MS } from '@family-ledger/core';
-import { errorCode } from '../api/request-error';
+import { errorCode } from '@/services/api/request-error';
 import { backoffDelay } from './backoff';
 import type { SyncStatus, SyncStatusStore } from './status';
 import type { SyncEngine } from './sync-engine';

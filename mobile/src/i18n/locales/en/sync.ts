@@ -41,9 +41,9 @@ export const sync = {
   keepMine: 'Use my version',
   discardTitle: 'Discard this change?',
   discardMessage: 'What you typed will be gone. The ledger stays as it is.',
-  stranded_one: "{{count}} record isn't in the restored ledger",
-  stranded_other: "{{count}} records aren't in the restored ledger",
-  strandedMessage:
+  setAside_one: "{{count}} record isn't in the restored ledger",
+  setAside_other: "{{count}} records aren't in the restored ledger",
+  setAsideMessage:
     'These belong to someone who joined after the backup was made. They are on this device, but in no total.',
   adopt: 'Add in my name',
   adoptMessage: "They will count again, shown as yours. Their recurring rules will be stopped. This can't be undone.",

@@ -1,4 +1,4 @@
-import type { Translation } from '../../translation';
+import type { Translation } from '@/i18n/translation';
 
 export const budgets: Translation<'budgets'> = {
   left: '残り予算',

@@ -1,4 +1,4 @@
-import type { Translation } from '../../translation';
+import type { Translation } from '@/i18n/translation';
 
 export const entry: Translation<'entry'> = {
   enterAmount: '金額を入力してください',

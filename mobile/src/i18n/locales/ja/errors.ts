@@ -1,4 +1,4 @@
-import type { Translation } from '../../translation';
+import type { Translation } from '@/i18n/translation';
 
 export const errors: Translation<'errors'> = {
   required: '入力してください。',

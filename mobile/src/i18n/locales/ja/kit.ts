@@ -1,4 +1,4 @@
-import type { Translation } from '../../translation';
+import type { Translation } from '@/i18n/translation';
 
 export const kit: Translation<'kit'> = {
   tabs: { Home: 'ホーム', Ledger: '明細', Budgets: '予算', Assets: '資産', Settings: '設定' },

@@ -1,4 +1,4 @@
-import type { Translation } from '../../translation';
+import type { Translation } from '@/i18n/translation';
 
 export const lock: Translation<'lock'> = {
   enterPin: '暗証番号を入力してください',

@@ -1,4 +1,4 @@
-import type { Translation } from '../../translation';
+import type { Translation } from '@/i18n/translation';
 
 export const signIn: Translation<'signIn'> = {
   tagline: '毎日の支出も、旅行も、資産も。\n家族でひとつの家計簿。',

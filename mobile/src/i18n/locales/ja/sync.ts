@@ -1,4 +1,4 @@
-import type { Translation } from '../../translation';
+import type { Translation } from '@/i18n/translation';
 
 export const sync: Translation<'sync'> = {
   offline: 'オフライン',
@@ -40,8 +40,8 @@ export const sync: Translation<'sync'> = {
   keepMine: '自分の内容で保存',
   discardTitle: 'この変更を破棄しますか？',
   discardMessage: '入力した内容は消えます。家計簿は変わりません。',
-  stranded_other: '復元後の家計簿にない項目 {{count}}件',
-  strandedMessage:
+  setAside_other: '復元後の家計簿にない項目 {{count}}件',
+  setAsideMessage:
     'バックアップの後に参加したメンバーの項目です。この端末には残っていますが、合計には含まれていません。',
   adopt: '自分の名前で追加',
   adoptMessage: '自分の項目として表示され、合計に反映されます。固定費・定期収入は停止されます。元には戻せません。',

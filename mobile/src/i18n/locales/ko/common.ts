@@ -1,4 +1,4 @@
-import type { Translation } from '../../translation';
+import type { Translation } from '@/i18n/translation';
 
 export const common: Translation<'common'> = {
   appName: '가족 가계부',

@@ -1,4 +1,4 @@
-import type { Translation } from '../../translation';
+import type { Translation } from '@/i18n/translation';
 
 export const entry: Translation<'entry'> = {
   enterAmount: '금액을 입력해 주세요',

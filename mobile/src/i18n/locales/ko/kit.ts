@@ -1,4 +1,4 @@
-import type { Translation } from '../../translation';
+import type { Translation } from '@/i18n/translation';
 
 export const kit: Translation<'kit'> = {
   tabs: { Home: '홈', Ledger: '내역', Budgets: '예산', Assets: '자산', Settings: '설정' },

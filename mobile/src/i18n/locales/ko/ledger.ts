@@ -1,4 +1,4 @@
-import type { Translation } from '../../translation';
+import type { Translation } from '@/i18n/translation';
 
 export const ledger: Translation<'ledger'> = {
   searchPlaceholder: '메모, 카테고리 검색',

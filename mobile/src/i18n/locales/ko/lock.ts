@@ -1,4 +1,4 @@
-import type { Translation } from '../../translation';
+import type { Translation } from '@/i18n/translation';
 
 export const lock: Translation<'lock'> = {
   enterPin: '잠금 비밀번호를 입력해 주세요',

@@ -1,4 +1,4 @@
-import type { Translation } from '../../translation';
+import type { Translation } from '@/i18n/translation';
 
 export const recurring: Translation<'recurring'> = {
   title: '고정 지출·수입',

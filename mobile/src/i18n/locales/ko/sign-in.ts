@@ -1,4 +1,4 @@
-import type { Translation } from '../../translation';
+import type { Translation } from '@/i18n/translation';
 
 export const signIn: Translation<'signIn'> = {
   tagline: '생활비부터 여행, 자산까지\n가족이 함께 쓰는 가계부',

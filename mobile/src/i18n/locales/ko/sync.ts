@@ -1,4 +1,4 @@
-import type { Translation } from '../../translation';
+import type { Translation } from '@/i18n/translation';
 
 export const sync: Translation<'sync'> = {
   offline: '오프라인',
@@ -40,8 +40,8 @@ export const sync: Translation<'sync'> = {
   keepMine: '내가 쓴 내용으로 저장',
   discardTitle: '이 변경 사항을 버릴까요?',
   discardMessage: '입력한 내용이 사라져요. 가계부는 바뀌지 않아요.',
-  stranded_other: '복원된 가계부에 없는 항목 {{count}}건',
-  strandedMessage: '백업 이후에 참여한 구성원의 항목이에요. 이 기기에는 남아 있지만 합계에는 빠져 있어요.',
+  setAside_other: '복원된 가계부에 없는 항목 {{count}}건',
+  setAsideMessage: '백업 이후에 참여한 구성원의 항목이에요. 이 기기에는 남아 있지만 합계에는 빠져 있어요.',
   adopt: '내 이름으로 추가',
   adoptMessage: '내 항목으로 표시되고 합계에 다시 반영돼요. 고정 지출·수입은 중지돼요. 되돌릴 수 없어요.',
   deletion: '삭제',

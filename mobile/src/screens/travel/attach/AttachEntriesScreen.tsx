@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, OptionPicker, PickerField, Screen, Segmented, Text, useCommit } from '../../../components';
-import { useToday } from '../../../hooks';
-import { useRevise } from '../../../hooks/revisions';
+import { Button, OptionPicker, PickerField, Screen, Segmented, Text, useCommit } from '@/components';
+import { useToday } from '@/hooks';
+import { useRevise } from '@/hooks/revisions';
 import { type TravelScreenProps, useTravelNavigation } from '../navigation';
 import { TravelHeader } from '../TravelHeader';
 import { useTrip } from '../trip-data';

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { eventually, press, pressText, shows, typeIn } from '../../../../test/gestures';
-import { openApp } from '../../../../test/open-app';
-import { CLOSED, createTravellers, inDays, openTrip } from '../../../../test/travellers';
+import { eventually, press, pressText, shows, typeIn } from '@test/gestures';
+import { openApp } from '@test/open-app';
+import { CLOSED, createTravellers, inDays, openTrip } from '@test/travellers';
 
 const AT_HOME = { trip_id: null, trip_segment: null, currency: 'KRW' };
 const choose = async (name) =>

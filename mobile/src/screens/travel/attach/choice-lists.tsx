@@ -3,9 +3,9 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { EmptyState, Icon, MonthSwitcher, TextField } from '../../../components';
-import { EntryList, EntryRow } from '../../../components/entry';
-import { useEntries, useToday } from '../../../hooks';
+import { EmptyState, Icon, MonthSwitcher, TextField } from '@/components';
+import { EntryList, EntryRow } from '@/features/entry-list';
+import { useEntries, useToday } from '@/hooks';
 import { useTripSummary } from '../trip-data';
 import type { Selection } from './selection';
 

@@ -4,9 +4,9 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { DatePicker, RangePicker, SelectField, useField } from '../../../components';
-import { useToday } from '../../../hooks';
-import { useFormat } from '../../../i18n';
+import { DatePicker, RangePicker, SelectField, useField } from '@/components';
+import { useToday } from '@/hooks';
+import { useFormat } from '@/i18n';
 
 /** Both dates come from one range calendar. After that the end can be moved alone, for a trip that runs longer. */
 export function TripDates({ control }: { control: Control<Trip> }) {

@@ -12,8 +12,8 @@ import {
   useDiscardGuard,
   useEntityForm,
   useField,
-} from '../../../components';
-import { useHomeCurrency, useNewRow, useRemove, useSave } from '../../../hooks';
+} from '@/components';
+import { useHomeCurrency, useNewRow, useRemove, useSave } from '@/hooks';
 import { CurrencyField } from '../CurrencyField';
 import { type TravelScreenProps, useTravelNavigation } from '../navigation';
 import { TravelHeader } from '../TravelHeader';

@@ -1,10 +1,10 @@
 import { monthsBetween } from '@family-ledger/core';
 import { screen } from '@testing-library/react-native';
 
-import { createFamily } from '../../../../test/render-signed-in';
-import { eventually, find, press, shows, typeIn } from '../../../../test/gestures';
-import { openApp } from '../../../../test/open-app';
-import { createTravellers, inDays, openTrip } from '../../../../test/travellers';
+import { createFamily } from '@test/render-signed-in';
+import { eventually, find, press, shows, typeIn } from '@test/gestures';
+import { openApp } from '@test/open-app';
+import { createTravellers, inDays, openTrip } from '@test/travellers';
 
 /** Pages the calendar from the month of `shown` to the day, and taps it. */
 async function tapDay(day, shown) {

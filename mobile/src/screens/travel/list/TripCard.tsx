@@ -2,10 +2,10 @@ import { type Trip, tripStatus, type TripStatus, type TripSummary } from '@famil
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Money, Text } from '../../../components';
-import { NeedsRateMark } from '../../../components/sync';
-import { useHomeCurrency, useToday } from '../../../hooks';
-import { useFormat } from '../../../i18n';
+import { Card, Money, Text } from '@/components';
+import { NeedsRateMark } from '@/features/sync';
+import { useHomeCurrency, useToday } from '@/hooks';
+import { useFormat } from '@/i18n';
 import { BudgetBar } from '../BudgetBar';
 import { useTravelNavigation } from '../navigation';
 import { statusText, useTripSummary } from '../trip-data';

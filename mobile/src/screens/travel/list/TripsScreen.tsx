@@ -3,8 +3,8 @@ import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { EmptyState, FLOATING_CLEARANCE, FloatingButton, List, Screen, SectionTitle } from '../../../components';
-import { useToday, useTrips } from '../../../hooks';
+import { EmptyState, FLOATING_CLEARANCE, FloatingButton, List, Screen, SectionTitle } from '@/components';
+import { useToday, useTrips } from '@/hooks';
 import { type TravelScreenProps, useRememberedPlace } from '../navigation';
 import { TravelHeader } from '../TravelHeader';
 import { TripCard } from './TripCard';

@@ -10,11 +10,11 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Pill, Screen, useDiscardGuard } from '../../../components';
-import { type DraftStart, EntryComposer, useEntryDraft } from '../../../components/entry';
-import { useMatchOffer } from '../../../components/statement';
-import { useCategories, useMe, useRowsById, useToday, useTripEntries } from '../../../hooks';
-import { rememberCard, usePreferences } from '../../../stores/preferences';
+import { Pill, Screen, useDiscardGuard } from '@/components';
+import { type DraftStart, EntryComposer, useEntryDraft } from '@/features/entry-form';
+import { useMatchOffer } from '@/features/statement';
+import { useCategories, useMe, useRowsById, useToday, useTripEntries } from '@/hooks';
+import { rememberCard, usePreferences } from '@/stores/preferences';
 import { type TravelScreenProps, useTravelNavigation } from '../navigation';
 import { TravelHeader } from '../TravelHeader';
 import { useTrip } from '../trip-data';

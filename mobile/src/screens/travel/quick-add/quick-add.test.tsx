@@ -1,11 +1,11 @@
 import { monthOf, toTimestamp } from '@family-ledger/core';
 import { act, screen } from '@testing-library/react-native';
 
-import { SPEC_RATES } from '../../../../test/family';
-import { eventually, findText, keyIn, press, shows } from '../../../../test/gestures';
-import { openApp } from '../../../../test/open-app';
-import { createTravellers, inDays, openTrip } from '../../../../test/travellers';
-import { useTodayStore } from '../../../stores/today';
+import { SPEC_RATES } from '@test/family';
+import { eventually, findText, keyIn, press, shows } from '@test/gestures';
+import { openApp } from '@test/open-app';
+import { createTravellers, inDays, openTrip } from '@test/travellers';
+import { useTodayStore } from '@/stores/today';
 
 test('an expense takes two taps and its digits, and Undo takes it back', async () => {
   const family = createTravellers();

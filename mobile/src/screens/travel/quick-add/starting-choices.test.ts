@@ -6,8 +6,13 @@ const trip = newRow('trip', { home_currency: 'KRW', local_currency: 'JPY' });
 const mina = { memberId: 'mina', lastCardId: 'groceries', isUsable: (id) => id !== 'archived' };
 const spent = (day, fields) =>
   newRow('transaction', {
-    ...{ type: 'expense', member_id: 'mina', trip_segment: 'on_trip', currency: 'JPY', home_currency: 'KRW' },
-    ...{ created_at: `2027-03-${day}T03:00:00.000Z`, ...fields },
+    type: 'expense',
+    member_id: 'mina',
+    trip_segment: 'on_trip',
+    currency: 'JPY',
+    home_currency: 'KRW',
+    created_at: `2027-03-${day}T03:00:00.000Z`,
+    ...fields,
   });
 
 test('a first flight starts in the home currency, and a later one in that of the last', () => {

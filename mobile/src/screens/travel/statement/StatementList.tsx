@@ -4,9 +4,9 @@ import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FLOATING_CLEARANCE, List, Pill, SectionTitle, Text } from '../../../components';
-import { BilledSheet, differenceText, StatementRow, useStatementChecks } from '../../../components/statement';
-import { useFormat } from '../../../i18n';
+import { FLOATING_CLEARANCE, List, Pill, SectionTitle, Text } from '@/components';
+import { BilledSheet, differenceText, StatementRow, useStatementChecks } from '@/features/statement';
+import { useFormat } from '@/i18n';
 import { Hint } from '../Hint';
 import type { TripParts } from '../trip-data';
 

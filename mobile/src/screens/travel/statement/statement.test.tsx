@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { eventually, find, keyIn, press, pressText, shows, typeIn } from '../../../../test/gestures';
-import { openApp } from '../../../../test/open-app';
-import { CLOSED, createTravellers, openTrip } from '../../../../test/travellers';
+import { eventually, find, keyIn, press, pressText, shows, typeIn } from '@test/gestures';
+import { openApp } from '@test/open-app';
+import { CLOSED, createTravellers, openTrip } from '@test/travellers';
 
 /** A closed trip with ¥10,000 on the card, logged as ₩90,625, and ¥1,600 in cash. */
 async function openStatements(months = 1) {

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AmountField, Button, closeUnlessEdited, Sheet, Text, useCommit } from '../../../components';
-import { useRates, useToday } from '../../../hooks';
-import { useFormat } from '../../../i18n';
+import { AmountField, Button, closeUnlessEdited, Sheet, Text, useCommit } from '@/components';
+import { useRates, useToday } from '@/hooks';
+import { useFormat } from '@/i18n';
 import { CurrencyField } from '../CurrencyField';
 
 export function CashRateSheet({ trip, onClose }: { trip: Trip; onClose: () => void }) {

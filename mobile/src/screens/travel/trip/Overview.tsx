@@ -2,17 +2,9 @@ import { NONE, tripStatus } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import {
-  Avatar,
-  Button,
-  Card,
-  CategoryDisc,
-  CurrencyTile,
-  FLOATING_CLEARANCE,
-  SectionTitle,
-} from '../../../components';
-import { Breakdown, type BreakdownRow } from '../../../components/charts';
-import { useHomeCurrency, useToday } from '../../../hooks';
+import { Avatar, Button, Card, CategoryDisc, CurrencyTile, FLOATING_CLEARANCE, SectionTitle } from '@/components';
+import { Breakdown, type BreakdownRow } from '@/features/charts';
+import { useHomeCurrency, useToday } from '@/hooks';
 import { Hint } from '../Hint';
 import type { TripParts } from '../trip-data';
 import { useBreakdowns } from './breakdowns';
@@ -58,21 +50,33 @@ export function Overview({ trip, summary, header, onCheck }: TripParts & { onChe
           {section(
             t('travel.trip.byCategory'),
             byCategory.map(({ id, label, total, category }) => ({
-              ...{ key: id ?? NONE, label, total, testID: 'trip-category-total', color: category?.color ?? 'gray' },
+              key: id ?? NONE,
+              label,
+              total,
+              testID: 'trip-category-total',
+              color: category?.color ?? 'gray',
               leading: <CategoryDisc category={category} size={36} />,
             })),
           )}
           {section(
             t('travel.trip.byMember'),
             byMember.map(({ id, label, total, member }) => ({
-              ...{ key: id, label, total, testID: 'trip-member-total', color: member?.color },
+              key: id,
+              label,
+              total,
+              testID: 'trip-member-total',
+              color: member?.color,
               leading: <Avatar member={member} size={36} />,
             })),
           )}
           {section(
             t('travel.trip.byCurrency'),
             byCurrency.map(({ id, label, total, spent }) => ({
-              ...{ key: id, label, total, testID: 'trip-currency-total', detail: id === home ? undefined : spent },
+              key: id,
+              label,
+              total,
+              testID: 'trip-currency-total',
+              detail: id === home ? undefined : spent,
               leading: <CurrencyTile currency={id} />,
             })),
           )}

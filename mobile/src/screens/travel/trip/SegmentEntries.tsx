@@ -2,8 +2,9 @@ import { type Transaction, type TripSegment, tripTakes } from '@family-ledger/co
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EntryList, EntryRow, useRoominess } from '../../../components/entry';
-import { useToday } from '../../../hooks';
+import { useRoominess } from '@/features/entry-form';
+import { EntryList, EntryRow } from '@/features/entry-list';
+import { useToday } from '@/hooks';
 import { Hint } from '../Hint';
 import type { TripParts } from '../trip-data';
 import { SpendingByDay } from './SpendingByDay';

@@ -2,10 +2,10 @@ import type { TripSegment, TripSummary } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Money, Text, Touchable } from '../../../components';
-import { NeedsRateMark } from '../../../components/sync';
-import { useHomeCurrency } from '../../../hooks';
-import type { TripView } from '../../../navigation/routes';
+import { Money, Text, Touchable } from '@/components';
+import { NeedsRateMark } from '@/features/sync';
+import { useHomeCurrency } from '@/hooks';
+import type { TripView } from '@/navigation/routes';
 
 const PAIRS = [
   ['flight', 'lodging'],

@@ -2,9 +2,9 @@ import type { TripSummary } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Divider, Money, Text } from '../../../components';
-import { DayChart } from '../../../components/charts';
-import { useHomeCurrency, useToday } from '../../../hooks';
+import { Card, Divider, Money, Text } from '@/components';
+import { DayChart } from '@/features/charts';
+import { useHomeCurrency, useToday } from '@/hooks';
 
 interface SpendingByDayProps {
   summary: TripSummary;

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { type IconName, Pill } from '../../../components';
-import { useToday } from '../../../hooks';
+import { type IconName, Pill } from '@/components';
+import { useToday } from '@/hooks';
 import type { TripParts } from '../trip-data';
 import { CashRateSheet } from './CashRateSheet';
 import { useShareRecap } from './recap';

@@ -2,10 +2,10 @@ import { isApproximate, tripStatus } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Money, Text } from '../../../components';
-import { NeedsRateMark } from '../../../components/sync';
-import { useHomeCurrency, useToday } from '../../../hooks';
-import { useFormat } from '../../../i18n';
+import { Card, Money, Text } from '@/components';
+import { NeedsRateMark } from '@/features/sync';
+import { useHomeCurrency, useToday } from '@/hooks';
+import { useFormat } from '@/i18n';
 import { BudgetBar } from '../BudgetBar';
 import { statusText, type TripParts } from '../trip-data';
 import { tripFacts } from './trip-facts';

@@ -2,11 +2,11 @@ import { likelySegment, type Trip, TRIP_SEGMENTS, tripStatus, tripTakes } from '
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FloatingButton, IconButton, Screen } from '../../../components';
-import { RateUpdateOffer } from '../../../components/entry';
-import { SyncMark } from '../../../components/sync';
-import { useToday } from '../../../hooks';
-import type { TripView } from '../../../navigation/routes';
+import { FloatingButton, IconButton, Screen } from '@/components';
+import { RateUpdateOffer } from '@/features/entry-list';
+import { SyncMark } from '@/features/sync';
+import { useToday } from '@/hooks';
+import type { TripView } from '@/navigation/routes';
 import { type TravelScreenProps, useRememberedPlace, useTravelNavigation } from '../navigation';
 import { StatementList } from '../statement/StatementList';
 import { TravelHeader } from '../TravelHeader';

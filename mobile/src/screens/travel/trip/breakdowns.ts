@@ -1,7 +1,7 @@
 import { ranked, type TripSummary } from '@family-ledger/core';
 
-import { useMembersById, useRowsById } from '../../../hooks';
-import { useFormat } from '../../../i18n';
+import { useMembersById, useRowsById } from '@/hooks';
+import { useFormat } from '@/i18n';
 
 /** A trip's totals by category, member and currency, largest first, named in the reader's language. */
 export function useBreakdowns({ byCategory, byMember, byCurrency, spentIn }: TripSummary) {

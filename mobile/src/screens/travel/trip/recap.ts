@@ -1,11 +1,11 @@
 import { type Trip, TRIP_SEGMENTS, tripStatus, type TripSummary } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 
-import { toast } from '../../../components';
-import { useSpokenTotal } from '../../../components/charts';
-import { useHomeCurrency, useToday } from '../../../hooks';
-import { useFormat } from '../../../i18n';
-import { shareText } from '../../../services/device/share';
+import { toast } from '@/components';
+import { useSpokenTotal } from '@/features/charts';
+import { useHomeCurrency, useToday } from '@/hooks';
+import { useFormat } from '@/i18n';
+import { shareText } from '@/services/device/share';
 import { useBreakdowns } from './breakdowns';
 import { tripFacts } from './trip-facts';
 

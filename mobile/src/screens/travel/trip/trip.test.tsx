@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
-import { eventually, find, keyIn, press, shows, typeIn } from '../../../../test/gestures';
-import { CLOSED, createTravellers, inDays, openTrip } from '../../../../test/travellers';
+import { eventually, find, keyIn, press, shows, typeIn } from '@test/gestures';
+import { CLOSED, createTravellers, inDays, openTrip } from '@test/travellers';
 
 test('a flight in installments counts in full, a refund lowers the total, and the budget is spread over the days left', async () => {
   const family = createTravellers({ budget: '1000000' });

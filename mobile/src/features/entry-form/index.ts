@@ -1,0 +1,3 @@
+export { EntryComposer } from './EntryComposer';
+export { useRoominess } from './use-roominess';
+export { type DraftStart, type EntryDraft, useEntryDraft } from './use-entry-draft';

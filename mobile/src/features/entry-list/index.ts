@@ -1,0 +1,3 @@
+export { EntryList } from './EntryList';
+export { EntryRow } from './EntryRow';
+export { RateUpdateOffer } from './RateUpdateOffer';

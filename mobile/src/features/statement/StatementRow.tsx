@@ -1,0 +1,27 @@
+import { awaitsStatement } from '@family-ledger/core';
+import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useRowsById } from '@/hooks';
+import { useFormat } from '@/i18n';
+import { EntryRow } from '@/features/entry-list';
+import { RowGroup } from '@/components/layout/Card';
+
+/** A whole entry in a card of its own, with what finds it on a statement: its date and its card. */
+export function StatementRow(row: Pick<ComponentProps<typeof EntryRow>, 'entry' | 'onPress' | 'below'>) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { home_amount, home_currency, occurred_on } = row.entry;
+  const card = useRowsById('card').get(row.entry.card_id ?? '');
+  const amount = awaitsStatement(row.entry) && home_amount && format.money(home_amount, home_currency);
+  return (
+    <RowGroup>
+      <EntryRow
+        {...row}
+        whole
+        detail={[format.monthDay(occurred_on), card?.name].filter(Boolean).join(' · ')}
+        subAmount={amount ? t('travel.statement.estimate', { amount }) : undefined}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useSyncStatus } from '@/hooks';
+import { Mark } from './Mark';
+
+export const TROUBLE_TEXT = {
+  offline: 'sync.offline',
+  unavailable: 'sync.unavailable',
+  awaiting_confirmation: 'sync.awaitingOwner',
+  storage_full: 'sync.storageFull',
+} as const;
+
+/** Nothing while sync works. Otherwise the most pressing trouble, which opens the unsent changes. */
+export function SyncMark({ className }: { className?: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { trouble, failed, refusedCount, setAside } = useSyncStatus();
+  const shared = { className, testID: 'sync-mark', onPress: () => navigation.navigate('UnsentChanges') };
+  if (refusedCount > 0) {
+    return (
+      <Mark {...shared} icon="alert-circle" tone="danger" label={t('sync.refusedCount', { count: refusedCount })} />
+    );
+  }
+  if (setAside > 0)
+    return <Mark {...shared} icon="alert-circle" tone="danger" label={t('sync.setAside', { count: setAside })} />;
+  if (failed) return <Mark {...shared} icon="cloud-upload-outline" tone="nearText" label={t('common.willRetry')} />;
+  return trouble && <Mark {...shared} icon="cloud-offline-outline" tone="muted" label={t(TROUBLE_TEXT[trouble])} />;
+}
