@@ -1,6 +1,6 @@
 import { JwtService } from '@nestjs/jwt';
 import { decodeJwt, SignJWT, UnsecuredJWT } from 'jose';
-import { useBackend } from '../testing/test-backend';
+import { TestBackend, useBackend } from '../testing/test-backend';
 import { TestUser } from '../testing/test-user';
 import { ExpirySweeper } from './expiry.sweeper';
 
@@ -61,4 +61,10 @@ test('a session ends after 180 days without use, and is then swept away', async 
   await backend.app.get(ExpirySweeper).sweep();
   expect(await backend.query('select user_id from sessions')).toEqual([{ user_id: used.id }]);
   expect(await refresh(renewed)).toMatchObject({ user_id: used.id });
+});
+
+test('a backend checks tokens by its own key and database, whatever others have run in the process', async () => {
+  const user = await backend.signIn();
+  await (await TestBackend.start()).stop();
+  expect(await user.outcome('GET', '/me')).toBe('200');
 });

@@ -1,27 +1,34 @@
-import { type ExecutionContext, Injectable } from '@nestjs/common';
+import { type CanActivate, type ExecutionContext, Injectable } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
-import { AuthGuard } from '@nestjs/passport';
+import type { Request, Response } from 'express';
+import passport from 'passport';
 import { ApiError } from '../common/api-error';
-import { PUBLIC_ROUTE } from './caller';
+import { AccessTokenStrategy } from './access-token.strategy';
+import { type Caller, PUBLIC_ROUTE } from './caller';
 
 @Injectable()
-export class SignedInGuard extends AuthGuard('jwt') {
-  constructor(private readonly reflector: Reflector) {
-    super();
-  }
+export class SignedInGuard implements CanActivate {
+  constructor(
+    private readonly reflector: Reflector,
+    private readonly strategy: AccessTokenStrategy,
+  ) {}
 
-  override canActivate(context: ExecutionContext) {
-    const isPublic = this.reflector.getAllAndOverride<boolean>(PUBLIC_ROUTE, [
-      context.getHandler(),
-      context.getClass(),
-    ]);
-    return isPublic || super.canActivate(context);
-  }
-
-  override handleRequest<Caller>(error: unknown, caller: Caller | false): Caller {
-    // A database fault must not look like an expired session, which would sign the member out.
-    if (error) throw error;
+  async canActivate(context: ExecutionContext): Promise<boolean> {
+    if (this.reflector.getAllAndOverride<boolean>(PUBLIC_ROUTE, [context.getHandler(), context.getClass()]))
+      return true;
+    const http = context.switchToHttp();
+    const request = http.getRequest<Request>();
+    const caller = await this.authenticate(request, http.getResponse<Response>());
     if (!caller) throw new ApiError(401, 'unauthorized', 'The access token is missing, expired or revoked.');
-    return caller;
+    request.user = caller;
+    return true;
+  }
+
+  /** Rejects on a database fault, which must not look like an expired session and sign the member out. */
+  private authenticate(request: Request, response: Response): Promise<Caller | false> {
+    return new Promise((resolve, reject) => {
+      const settle = (error: unknown, caller: Caller | false) => (error ? reject(error) : resolve(caller));
+      passport.authenticate(this.strategy, { session: false }, settle)(request, response, reject);
+    });
   }
 }

@@ -6,7 +6,7 @@ import { useScratch } from '../testing/scratch';
 import { TestBackend } from '../testing/test-backend';
 import { change, TestUser } from '../testing/test-user';
 
-const ROUNDS = process.env.CI ? 50 : 3;
+const ROUNDS = process.env.TEST_FULL ? 50 : 3;
 const WRITERS = 4;
 const newScratch = useScratch();
 
