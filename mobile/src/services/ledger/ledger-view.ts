@@ -11,6 +11,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { type Serial, batchWaitingTasks } from '@/services/serial';
 import { type EntryPatch, type EntryQuery, matcherOf } from '@/services/store/entry-query';
 import type { LedgerStore, Position } from '@/services/store/ledger-store';
+import { withDefaults } from '@/services/store/with-defaults';
 import { entriesIn, Overlay, spendingIds } from './overlay';
 import { buildTables, SMALL_ENTITIES, type Tables } from './tables';
 
@@ -117,9 +118,9 @@ export class LedgerView {
     return this.inTurn(async () => {
       const wasComplete = this.position.complete;
       await this.store.save(rows, position);
-      for (const item of rows) if (item.entity !== 'transaction') this.records.set(keyOf(item), item);
+      for (const item of rows) if (item.entity !== 'transaction') this.records.set(keyOf(item), withDefaults(item));
       if (!wasComplete) return this.position.complete ? this.publishAll() : undefined;
-      const visible = rows.filter((item) => !this.queued.hides(item));
+      const visible = rows.map(withDefaults).filter((item) => !this.queued.hides(item));
       this.publish(visible, entriesIn(visible));
     });
   }

@@ -16,3 +16,12 @@ export async function selectJson<Item>(db: Database, sql: string, params: SqlVal
   );
   return JSON.parse(`[${row?.items ?? ''}]`) as Item[];
 }
+
+/** Each row is its plain columns followed by its body. They travel as one string, and SQLite takes them apart. */
+export async function insertRows(db: Database, table: string, rows: unknown[][]): Promise<void> {
+  const [first] = rows;
+  if (!first) return;
+  const columns = first.map((_, index) => `value ${index === first.length - 1 ? '->' : '->>'} ${index}`);
+  const sql = `INSERT OR REPLACE INTO ${table} SELECT ${columns.join(', ')} FROM json_each(?)`;
+  await db.runAsync(sql, [JSON.stringify(rows)]);
+}

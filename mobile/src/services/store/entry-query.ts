@@ -34,7 +34,7 @@ type Condition = [sql: string, ...params: SqlValue[]];
 
 function wordCondition(word: string, categoryNames: Record<string, string>): Condition {
   const ids = Object.keys(categoryNames).filter((id) => foldText(categoryNames[id] ?? '').includes(word));
-  return [`(${['instr(note, ?)', ...ids.map(() => 'instr(body, ?)')].join(' OR ')})`, word, ...ids];
+  return [`(${['instr(search_text, ?)', ...ids.map(() => 'category_id = ?')].join(' OR ')})`, word, ...ids];
 }
 
 /** Narrows a read to a superset of the query's entries; `matcherOf` has the last word. */
@@ -43,13 +43,16 @@ export function whereOf(query: EntryQuery): { where: string; params: SqlValue[] 
   const given = (sql: string, value?: string): Condition[] => (value && value !== NONE ? [[sql, value]] : []);
   const words = foldText(query.text ?? '').match(/\S+/g) ?? [];
   const conditions: Condition[] = [
-    [query.approximate ? 'approximate = 1' : 'live'],
+    [query.approximate ? 'approximate = 1' : 'deleted_at IS NULL'],
     ...given('day >= ?', range?.from),
     ...given('day <= ?', range?.to),
     ...given('id = ?', query.id),
     ...given('trip_id = ?', query.trip_id),
     ...given('purchase_id = ?', query.installment_id),
-    ...[query.card_id, query.category_id, query.member_id].flatMap((id) => given('instr(body, ?)', id)),
+    ...given('type = ?', query.type),
+    ...given('card_id = ?', query.card_id),
+    ...given('category_id = ?', query.category_id),
+    ...given('member_id = ?', query.member_id),
     ...words.map((word) => wordCondition(word, query.categoryNames ?? {})),
   ];
   return { where: conditions.map(([sql]) => sql).join(' AND '), params: conditions.flatMap(([, ...params]) => params) };

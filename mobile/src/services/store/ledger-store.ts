@@ -1,18 +1,10 @@
-import {
-  type EntityRow,
-  foldText,
-  isApproximate,
-  isLive,
-  Refusal,
-  type RowKey,
-  type Timestamp,
-  type Transaction,
-} from '@family-ledger/core';
-import { type Database, selectJson, type SqlValue } from './database';
-import { decodeEntries, encodeEntry, placeOf, type StoredEntry } from './entry-codec';
-import { type EntryQuery, whereOf } from './entry-query';
+import { type EntityRow, Refusal, type RowKey, type Timestamp, type Transaction } from '@family-ledger/core';
 import { entriesIn } from '@/services/ledger/overlay';
+import { type Database, insertRows, selectJson, type SqlValue } from './database';
+import { type EntryQuery, whereOf } from './entry-query';
+import { ENTRY_OBJECT, insertEntries, selectEntries } from './entry-table';
 import { erase, migrate } from './schema';
+import { withDefaults } from './with-defaults';
 
 export interface Owner {
   userId: string;
@@ -33,30 +25,17 @@ export interface Position {
   /** The backend's clock minus the phone's, in milliseconds. */
   clockOffset: number;
   hasSetAside: boolean;
+  /** How far the entries have been fetched a second time, for a store whose earlier format dropped fields. */
+  refetch: { since: Timestamp | null } | null;
 }
 
-const START = { epoch: null, since: null, complete: false, pulled: 0 };
-const AS_ENTITY_ROW = `'{"entity":"' || entity || '","row":' || body || '}'`;
+const START = { epoch: null, since: null, complete: false, pulled: 0, refetch: null };
 
 /** Rows may still be set aside from an earlier restore. SQLite needs the WHERE to parse an upsert of a SELECT. */
-const keepingNewer = (stamp: string | number) =>
-  `WHERE true ON CONFLICT DO UPDATE SET body = excluded.body WHERE excluded.body ->> ${stamp} > body ->> ${stamp}`;
+const KEEPING_NEWER = `WHERE true ON CONFLICT DO UPDATE SET body = excluded.body
+  WHERE excluded.body ->> 'updated_at' > body ->> 'updated_at'`;
 
-function entryColumns(entry: Transaction) {
-  const live = isLive(entry);
-  return [
-    entry.occurred_on,
-    entry.id,
-    Number(live),
-    Number(live && isApproximate(entry)),
-    entry.trip_id,
-    entry.installment_id,
-    foldText(entry.note),
-    encodeEntry(entry),
-  ];
-}
-
-/** The phone's copy of what the backend has sent, tombstones included. Its caller runs one call at a time. */
+/** The phone's copy of what the backend has sent, with every field and tombstone. Its caller runs one call at a time. */
 export class LedgerStore {
   /** Ids that this phone has just made, and that no pull has brought back. Looking one up would only delay Save. */
   readonly unpulled = new Set<string>();
@@ -80,36 +59,34 @@ export class LedgerStore {
     return new LedgerStore(db, owner.householdId, start);
   }
 
-  /** Every row that is not an entry. */
+  /** Every row that is not an entry, of entities that this version does not know too. */
   readRecords(): Promise<EntityRow[]> {
-    return selectJson(this.db, `SELECT ${AS_ENTITY_ROW} AS item FROM records`);
+    return this.rows('records');
   }
 
   readEntries(query: EntryQuery): Promise<Transaction[]> {
     const { where, params } = whereOf(query);
-    const newest = query.limit ? `ORDER BY day DESC, body ->> ${placeOf('created_at')} DESC LIMIT ${query.limit}` : '';
-    return this.entries(`SELECT body AS item FROM entries WHERE ${where} ${newest}`, params);
+    const newest = query.limit ? `ORDER BY day DESC, body ->> 'created_at' DESC LIMIT ${query.limit}` : '';
+    return this.entries(`${where} ${newest}`, params);
   }
 
   /** The entries with these ids and the shares of these purchases, deleted ones too. */
   async findEntries(ids: string[]): Promise<Transaction[]> {
     if (ids.every((id) => this.unpulled.has(id))) return [];
     const among = 'IN (SELECT value FROM json_each(?1))';
-    return this.entries(`SELECT body AS item FROM entries WHERE id ${among} OR purchase_id ${among}`, [
-      JSON.stringify(ids),
-    ]);
+    return this.entries(`id ${among} OR purchase_id ${among}`, [JSON.stringify(ids)]);
   }
 
   save(rows: EntityRow[], position: Partial<Position>): Promise<void> {
-    const entries = rows.flatMap((item) => (item.entity === 'transaction' ? [entryColumns(item.row)] : []));
+    const entries = entriesIn(rows);
     const records = rows.flatMap(({ entity, row }) => (entity === 'transaction' ? [] : [[entity, row.id, row]]));
-    for (const { id, installment_id } of entriesIn(rows)) {
+    for (const { id, installment_id } of entries) {
       this.unpulled.delete(id);
       if (installment_id) this.unpulled.delete(installment_id);
     }
     return this.move(position, async () => {
-      await this.insert('records', 2, records);
-      await this.insert('entries', 7, entries);
+      await insertRows(this.db, 'records', records);
+      await insertEntries(this.db, entries);
     });
   }
 
@@ -117,18 +94,16 @@ export class LedgerStore {
   startOver(): Promise<void> {
     return this.move({ ...START, hasSetAside: true }, () =>
       this.db.execAsync(
-        `INSERT INTO set_aside SELECT entity, id, body FROM records ${keepingNewer("'updated_at'")};
-         INSERT INTO set_aside SELECT 'transaction', id, body FROM entries ${keepingNewer(placeOf('updated_at'))};
+        `INSERT INTO set_aside SELECT entity, id, body FROM records ${KEEPING_NEWER};
+         INSERT INTO set_aside SELECT 'transaction', id, ${ENTRY_OBJECT} FROM entries ${KEEPING_NEWER};
          DELETE FROM records; DELETE FROM entries;`,
       ),
     );
   }
 
-  async readSetAside(): Promise<EntityRow[]> {
-    const from = (entity: string) => `FROM set_aside WHERE entity ${entity} 'transaction'`;
-    const records = await selectJson<EntityRow>(this.db, `SELECT ${AS_ENTITY_ROW} AS item ${from('<>')}`);
-    const entries = await this.entries(`SELECT body AS item ${from('=')}`, []);
-    return [...records, ...entries.map((row) => ({ entity: 'transaction' as const, row }))];
+  readSetAside(): Promise<EntityRow[]> {
+    const body = "json_set(body, '$.household_id', ?)";
+    return this.rows(`(SELECT entity, ${body} AS body FROM set_aside)`, [this.householdId]);
   }
 
   keepSetAside(kept: RowKey[]): Promise<void> {
@@ -139,16 +114,13 @@ export class LedgerStore {
     );
   }
 
-  private async entries(sql: string, params: SqlValue[]): Promise<Transaction[]> {
-    return decodeEntries(await selectJson<StoredEntry>(this.db, sql, params), this.householdId);
+  private async rows(table: string, params: SqlValue[] = []): Promise<EntityRow[]> {
+    const item = `'{"entity":' || json_quote(entity) || ',"row":' || body || '}'`;
+    return (await selectJson<EntityRow>(this.db, `SELECT ${item} AS item FROM ${table}`, params)).map(withDefaults);
   }
 
-  /** Each row is its plain columns followed by its body. They travel as one string, and SQLite takes them apart. */
-  private async insert(table: string, plainColumns: number, rows: unknown[][]): Promise<void> {
-    if (rows.length === 0) return;
-    const plain = Array.from({ length: plainColumns }, (_, index) => `value ->> ${index}`).join(', ');
-    const sql = `INSERT OR REPLACE INTO ${table} SELECT ${plain}, value -> ${plainColumns} FROM json_each(?)`;
-    await this.db.runAsync(sql, [JSON.stringify(rows)]);
+  private entries(condition: string, params: SqlValue[]): Promise<Transaction[]> {
+    return selectEntries(this.db, this.householdId, `FROM entries WHERE ${condition}`, params);
   }
 
   private async move(fields: Partial<Position>, write: () => Promise<unknown>): Promise<void> {

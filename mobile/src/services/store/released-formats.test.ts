@@ -1,17 +1,19 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { PhoneDisk } from '@test/phone-disk';
+import { Killed, PhoneDisk } from '@test/phone-disk';
 import { openSqlDatabase } from '@test/sql-database';
 import { TestPhone } from '@test/test-phone';
 import { RateCache } from '@/services/rates/rate-cache';
+import { migrate } from './schema';
 
 // These files are what version 1.0 left on a phone. Never make them again: a new format gets new files beside them.
 const fixture = (name) => readFileSync(join(__dirname, '../../../test/fixtures', name));
 const { owner, items } = JSON.parse(fixture('storage-v1.json').toString());
 
-async function oldPhone(send?, who = owner) {
+async function oldPhone(send?, who = owner, beforeLaunch?) {
   const disk = new PhoneDisk(await openSqlDatabase(fixture('store-v1.sqlite')));
   for (const [key, value] of Object.entries(items)) disk.items.set(key, JSON.stringify(value));
+  await beforeLaunch?.(disk);
   return new TestPhone(disk, send, who, { user_id: who.userId, access_token: 'a', refresh_token: 'r' }).launch();
 }
 
@@ -70,4 +72,40 @@ test('anyone else who signs in gets none of it, and it is gone from the file', a
   const phone = await oldPhone(undefined, { ...owner, userId: 'someone-else' });
   expect([await phone.entries(), phone.status.unsent, phone.status.refused]).toEqual([[], [], []]);
   expect(Buffer.from(phone.disk.db.file()).includes('Sofa')).toBe(false);
+});
+
+test('it fetches the fields that it had dropped, page by page and across a restart, and stays whole meanwhile', async () => {
+  const server_time = new Date().toISOString();
+  const asked = [];
+  const phone = await oldPhone(async ({ params, data }) => {
+    if (data) return { results: data.changes.map(({ change_id }) => ({ change_id, status: 200 })) };
+    asked.push(params.since);
+    return { changes: [], has_more: false, epoch: 'first', server_time, ...pages[params.since] };
+  });
+  const [lunch, ramen] = (await phone.entries()).slice(2);
+  const again = (entry) => [{ entity: 'transaction', row: { ...entry, dropped: entry.note } }];
+  const pages = {
+    null: { changes: again(lunch), has_more: true, next_since: 'second' },
+    second: { changes: again(ramen) },
+  };
+  const dropped = async () => (await phone.entries()).flatMap((entry) => entry.dropped ?? []);
+  await phone.ledger.engine.round();
+  await phone.launch();
+  expect([phone.status.complete, (await phone.entries()).length, await dropped()]).toEqual([true, 5, ['점심']]);
+
+  await phone.sync();
+  expect(await dropped()).toEqual(['점심', 'ラーメン']);
+  expect(asked.filter((since) => since in pages)).toEqual([null, 'second']);
+});
+
+test('an upgrade that is killed at any write leaves the store as it was', async () => {
+  const whole = await (await oldPhone()).entries();
+  for (let writes = 0; writes < 5; writes++) {
+    const phone = await oldPhone(undefined, owner, (disk) => {
+      const { db } = disk.attach();
+      disk.writesLeft = writes;
+      return expect(migrate(db)).rejects.toThrow(Killed);
+    });
+    expect(await phone.entries()).toEqual(whole);
+  }
 });

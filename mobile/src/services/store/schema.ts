@@ -1,4 +1,12 @@
 import type { Database } from './database';
+import { CREATE_ENTRIES, rebuildEntries } from './entry-table';
+
+/** Version 1.0 stored an entry as an array of these fields. */
+const FIRST_FORMAT = `id created_at updated_at occurred_on member_id type amount currency note home_currency home_amount
+  rate_to_home statement_checked category_id card_id rate trip_id trip_segment recurring_id installment_id share_number
+  share_count purchased_on deleted_at estimate as_set`.split(/\s+/);
+const FIRST_FORMAT_AS_OBJECT = `json_object(${FIRST_FORMAT.map((field, place) => `'${field}', body -> ${place}`).join()})`;
+const ADDED_COLUMNS = ['type', 'member_id', 'category_id', 'card_id', 'deleted_at'];
 
 /** Append only: a phone runs the steps that it has not had yet. */
 const MIGRATIONS = [
@@ -19,14 +27,29 @@ const MIGRATIONS = [
 
    -- What the phone held when the backend was restored from a backup, until it has been sent again.
    CREATE TABLE set_aside (entity TEXT, id TEXT, body TEXT NOT NULL, PRIMARY KEY (entity, id)) WITHOUT ROWID;`,
+
+  `${ADDED_COLUMNS.map((column) => `ALTER TABLE entries ADD COLUMN ${column};`).join(' ')}
+   UPDATE entries SET body = ${FIRST_FORMAT_AS_OBJECT},
+     ${ADDED_COLUMNS.map((column) => `${column} = body ->> ${FIRST_FORMAT.indexOf(column)}`).join()};
+   UPDATE set_aside SET body = ${FIRST_FORMAT_AS_OBJECT} WHERE entity = 'transaction';
+
+   -- That format dropped the fields that it did not know, so the entries are fetched once more.
+   UPDATE position SET body = json_set(body, '$.refetch', json('{"since":null}'));`,
 ];
 
+const SELECT_FORMAT = `SELECT user_version AS version, (SELECT sql FROM sqlite_schema WHERE name = 'entries') AS entries
+  FROM pragma_user_version`;
+
+/** Brings the file to today's format in one transaction, so that a phone that is killed meanwhile starts again. */
 export async function migrate(db: Database): Promise<void> {
-  const version = (await db.getFirstAsync<{ user_version: number }>('PRAGMA user_version', []))?.user_version ?? 0;
+  const format = await db.getFirstAsync<{ version: number; entries: string | null }>(SELECT_FORMAT, []);
+  const version = format?.version ?? 0;
   if (version > MIGRATIONS.length) throw new Error('The ledger on this device was written by a newer app');
-  for (const [offset, step] of MIGRATIONS.slice(version).entries()) {
-    await db.withTransactionAsync(() => db.execAsync(`${step}; PRAGMA user_version = ${version + offset + 1};`));
-  }
+  if (version === MIGRATIONS.length && format?.entries === CREATE_ENTRIES) return;
+  await db.withTransactionAsync(async () => {
+    await db.execAsync(`${MIGRATIONS.slice(version).join('\n')} PRAGMA user_version = ${MIGRATIONS.length};`);
+    await rebuildEntries(db);
+  });
 }
 
 /** Leaves no trace of a ledger, in the tables or in the file's free pages. */

@@ -49,9 +49,10 @@ export class SyncEngine {
       if (error instanceof Refusal && error.code !== 'offline') await this.pull();
       throw error;
     }
-    const received = await this.pull(sending || outbox.awaitsPull ? undefined : hold);
+    const refetched = await this.refetchPage();
+    const received = await this.pull(sending || refetched || outbox.awaitsPull ? undefined : hold);
     if (received) await generateDue();
-    return sending || received;
+    return sending || refetched || received;
   }
 
   /** Has the next round send the set-aside rows in this member's name. */
@@ -81,6 +82,19 @@ export class SyncEngine {
       const changes = batch.map(({ change }) => change);
       await outbox.record(batch, await pushBatch(api, changes));
     }
+  }
+
+  /** One page a round, beside the usual cursor, so that the ledger stays whole and in use meanwhile. */
+  private async refetchPage(): Promise<boolean> {
+    const { view } = this.parts;
+    const { refetch, epoch } = view.position;
+    if (!refetch) return false;
+    const page = await this.request(refetch.since);
+    // The pull that follows starts over with a backend that was restored.
+    if (page.epoch !== epoch) return true;
+    const entries = page.changes.filter(({ entity }) => entity === 'transaction');
+    await view.savePulled(entries, { refetch: page.has_more ? { since: page.next_since } : null });
+    return true;
   }
 
   private async pull(hold?: Hold): Promise<boolean> {

@@ -1,0 +1,114 @@
+import { foldText, homeMinor, isApproximate, isLive, newRow, type Transaction } from '@family-ledger/core';
+import { type Database, insertRows, selectJson, type SqlValue } from './database';
+
+/** The fields that are kept in a column instead of in `body`. Changing this list takes a step in `schema.ts`. */
+const FIELD_COLUMNS = {
+  day: 'occurred_on',
+  id: 'id',
+  type: 'type',
+  member_id: 'member_id',
+  category_id: 'category_id',
+  card_id: 'card_id',
+  trip_id: 'trip_id',
+  purchase_id: 'installment_id',
+  deleted_at: 'deleted_at',
+} as const satisfies Record<string, keyof Transaction>;
+
+function homeAmountInMinorUnits(entry: Transaction): number | null {
+  const amount = homeMinor(entry, entry.home_currency);
+  return amount === null ? null : Number(amount);
+}
+
+/** What queries need worked out from an entry. A phone whose table has other columns rebuilds it when it opens. */
+const DERIVED_COLUMNS: Record<string, (entry: Transaction) => SqlValue> = {
+  home_currency: (entry) => entry.home_currency,
+  home_minor: homeAmountInMinorUnits,
+  approximate: (entry) => Number(isLive(entry) && isApproximate(entry)),
+  search_text: (entry) => foldText(entry.note),
+};
+
+/** Raise this when a derived column keeps its name and changes its meaning. */
+const DERIVED_REVISION = 1;
+
+const COLUMNS = [...Object.keys(FIELD_COLUMNS), ...Object.keys(DERIVED_COLUMNS)];
+const FIELDS = Object.values(FIELD_COLUMNS);
+const DERIVERS = Object.values(DERIVED_COLUMNS);
+const OUTSIDE_BODY = new Set<string>([...FIELDS, 'household_id']);
+const DEFAULTS: Record<string, unknown> = { ...newRow('transaction', {}) };
+const ROWS_PER_COPY = 5000;
+
+/** Clustered by day, so a month is one run of pages however long the history is. */
+export const CREATE_ENTRIES = `CREATE TABLE entries (${COLUMNS.join(', ')}, body TEXT NOT NULL,
+  PRIMARY KEY (day, id) /* revision ${DERIVED_REVISION} */) WITHOUT ROWID`;
+
+const CREATE_INDEXES = `
+  CREATE UNIQUE INDEX entries_by_id ON entries (id);
+  CREATE INDEX entries_by_trip ON entries (trip_id) WHERE trip_id IS NOT NULL;
+  CREATE INDEX entries_by_purchase ON entries (purchase_id) WHERE purchase_id IS NOT NULL;
+  CREATE INDEX entries_deleted ON entries (deleted_at) WHERE deleted_at IS NOT NULL;
+  CREATE INDEX entries_approximate ON entries (approximate) WHERE approximate = 1;`;
+
+/** SQL for a stored entry as one JSON object, less its household and the fields that have their default. */
+export const ENTRY_OBJECT = `json_set(body, ${Object.entries(FIELD_COLUMNS)
+  .map(([column, field]) => `'$.${field}', ${column}`)
+  .join(', ')})`;
+
+/** The same as a JSON array of the field columns and the body, which SQLite makes without parsing anything. */
+const ENTRY_ARRAY = `'[' || ${Object.keys(FIELD_COLUMNS)
+  .map((column) => `json_quote(${column}) || ','`)
+  .join(' || ')} || body || ']'`;
+
+/** Every other field, known to this version or not, unless it has its default. */
+function bodyOf(entry: Transaction): object {
+  const body: Record<string, unknown> = {};
+  for (const field in entry) {
+    const value = entry[field as keyof Transaction];
+    if (value !== DEFAULTS[field] && !OUTSIDE_BODY.has(field)) body[field] = value;
+  }
+  return body;
+}
+
+export function insertEntries(db: Database, entries: Transaction[]): Promise<void> {
+  const rows = entries.map((received) => {
+    const entry = { ...DEFAULTS, ...received };
+    return [...FIELDS.map((field) => entry[field]), ...DERIVERS.map((derive) => derive(entry)), bodyOf(entry)];
+  });
+  return insertRows(db, 'entries', rows);
+}
+
+/** `source` is the query from its FROM on. */
+export async function selectEntries(
+  db: Database,
+  householdId: string,
+  source: string,
+  params: SqlValue[],
+): Promise<Transaction[]> {
+  const rows = await selectJson<unknown[]>(db, `SELECT ${ENTRY_ARRAY} AS item ${source}`, params);
+  // A month names the same few members, categories and cards a thousand times: keep one copy of each value.
+  const copies = new Map<unknown, unknown>();
+  return rows.map((values) => {
+    const entry = Object.assign({ ...DEFAULTS }, values[FIELDS.length]);
+    entry.household_id = householdId;
+    FIELDS.forEach((field, index) => {
+      const value = values[index];
+      if (field !== 'id' && !copies.has(value)) copies.set(value, value);
+      entry[field] = copies.get(value) ?? value;
+    });
+    return entry as unknown as Transaction;
+  });
+}
+
+/** Copies the entries into a table with today's derived columns. Call it inside a transaction. */
+export async function rebuildEntries(db: Database): Promise<void> {
+  await db.execAsync(`ALTER TABLE entries RENAME TO outdated_entries; ${CREATE_ENTRIES}`);
+  const source = `FROM outdated_entries WHERE (day, id) > (?, ?) ORDER BY day, id LIMIT ${ROWS_PER_COPY}`;
+  let after = ['', ''];
+  for (;;) {
+    const entries = await selectEntries(db, '', source, after);
+    const last = entries.at(-1);
+    if (!last) break;
+    await insertEntries(db, entries);
+    after = [last.occurred_on, last.id];
+  }
+  await db.execAsync(`DROP TABLE outdated_entries; ${CREATE_INDEXES}`);
+}
