@@ -1,6 +1,7 @@
 export { Checked, isRecord, isUuid, NAME_LIMIT, NOTE_LIMIT } from './entities/checks';
 export * as checks from './entities/checks';
 export * from './budgets/budgets';
+export * from './calendar/clock-time';
 export * from './calendar/days';
 export * from './calendar/timestamps';
 export * from './cards/card-spend';
@@ -17,7 +18,9 @@ export * from './entities/recurring-rule';
 export * from './entities/transaction';
 export * from './entities/trip';
 export * from './entities/validate';
+export * from './entries/effect';
 export * from './entries/entry-errors';
+export * from './entries/entry-time';
 export * from './entries/filter';
 export * from './entries/pricing';
 export * from './errors';

@@ -1,3 +1,4 @@
+import { type ClockTime, isClockTime, NO_TIME } from '../calendar/clock-time';
 import type { Day } from '../calendar/days';
 import type { Timestamp } from '../calendar/timestamps';
 import type { Currency } from '../money/currencies';
@@ -40,6 +41,9 @@ export class Transaction extends LedgerRow {
   @Checked(money('entry')) amount: string = '';
   @Checked(currency) currency: Currency = NO_CURRENCY;
   @Checked(day) occurred_on: Day = '';
+  /** The clock time where it was spent, or `NO_TIME`. It is null on a row whose writer did not say. */
+  @Checked(optional(must((value) => value === NO_TIME || isClockTime(value))))
+  occurred_time: ClockTime | null = null;
   @Checked(note) note: string = '';
   @Checked(timestamp) created_at: Timestamp = '';
 
@@ -58,6 +62,11 @@ export class Transaction extends LedgerRow {
   @Checked(optional(uuid)) recurring_id: string | null = null;
   @Checked(optional(uuid)) trip_id: string | null = null;
   @Checked(optional(oneOf(TRIP_SEGMENTS))) trip_segment: TripSegment | null = null;
+
+  /** Marks income as money back for a purchase. `effectOf` says how it counts. */
+  @Checked(flag) refund: boolean = false;
+  /** The purchase that it refunds, by its first share. The refund counts whether or not that still exists. */
+  @Checked(optional(uuid)) refund_of: string | null = null;
 
   @Checked(optional(uuid)) installment_id: string | null = null;
   /** On a share: it is number `share_number` of `share_count`, counted from 1, of a purchase made on `purchased_on`. */

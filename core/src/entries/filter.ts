@@ -2,6 +2,8 @@ import { type Day, type DayRange, inRange, type Month, monthRange } from '../cal
 import { cycleClosingIn, cycleMonthOf, cycleSearchRange } from '../cards/cycle';
 import { isLive } from '../entities/ledger-row';
 import type { EntryType, Transaction } from '../entities/transaction';
+import { effectOf } from './effect';
+import { isUpcoming } from './entry-time';
 import { isPending } from './pricing';
 
 /** Stands for "no category" or "no card" in a filter. */
@@ -12,6 +14,7 @@ export interface EntryFilter {
   month?: Month;
   from?: Day;
   to?: Day;
+  /** The total that the entries count in, so 'expense' selects refunds too. */
   type?: EntryType;
   /** Travel is whatever belongs to a trip. */
   scope?: 'everyday' | 'travel';
@@ -23,6 +26,8 @@ export interface EntryFilter {
   cycle?: Month;
   billing_day?: number;
   pending?: boolean;
+  /** What is still to come as of this day. */
+  upcoming_on?: Day;
   text?: string;
 }
 
@@ -61,12 +66,13 @@ export function matcherFor(
   const is = (wanted: string | undefined, actual: string | null) => !wanted || wanted === (actual ?? NONE);
   return (entry) =>
     isLive(entry) &&
-    is(filter.type, entry.type) &&
+    is(filter.type, effectOf(entry).total) &&
     is(filter.scope, entry.trip_id ? 'travel' : 'everyday') &&
     is(filter.member_id, entry.member_id) &&
     is(filter.category_id, entry.category_id) &&
     is(filter.card_id, entry.card_id) &&
     is(filter.trip_id, entry.trip_id) &&
+    (!filter.upcoming_on || isUpcoming(entry, filter.upcoming_on)) &&
     (!range || inRange(entry.occurred_on, range)) &&
     (!filter.cycle || cycleMonthOf(entry, Number(filter.billing_day ?? 31)) === filter.cycle) &&
     (!filter.pending || isPending(entry)) &&

@@ -1,3 +1,4 @@
+import { NO_TIME } from '../calendar/clock-time';
 import { type Day, firstDay, monthOf, monthsLater } from '../calendar/days';
 import type { Timestamp } from '../calendar/timestamps';
 import type { Installment } from '../entities/card';
@@ -59,6 +60,7 @@ function splitPurchase(entry: Transaction, months: number, previous?: Purchase):
     id: previous?.shares[index]?.id ?? shareId(installment.id, index + 1),
     amount,
     occurred_on: monthsLater(entry.occurred_on, index),
+    occurred_time: index === 0 ? entry.occurred_time : NO_TIME,
     installment_id: installment.id,
     share_number: index + 1,
     share_count: installment.months,

@@ -4,6 +4,7 @@ import { anyEntries } from '../testing/arbitraries';
 import { entry, rule, SPEC_RATES } from '../testing/rows';
 
 const MONTH = '2027-03';
+const sumOf = (rows) => rows.reduce((sum, row) => sum + BigInt(row.home_amount ?? 0), 0n);
 const added = (totals) => ({
   amount: totals.reduce((sum, total) => sum + total.amount, 0n),
   pending: totals.reduce((sum, total) => sum + total.pending, 0),
@@ -24,14 +25,18 @@ test('transfers count in no total, and an entry with no rate is counted apart', 
   });
 });
 
-test('everyday and travel, the members, and the categories each add up to the expense', () => {
+test('everyday and travel, the members, the categories and the list each add up to the expenses less refunds', () => {
   fc.assert(
     fc.property(anyEntries, (entries) => {
       const { expense, everyday, travel, byMember, byCategory } = monthSummary(entries, MONTH, 'KRW');
-      const spent = entries.filter(
-        (row) => !row.deleted_at && row.type === 'expense' && row.occurred_on.startsWith(MONTH),
-      );
-      expect(expense.amount).toBe(spent.reduce((sum, row) => sum + BigInt(row.home_amount ?? 0), 0n));
+      const own = entries.filter((row) => !row.deleted_at && row.occurred_on.startsWith(MONTH));
+      const spent = own.filter((row) => row.type === 'expense');
+      const refunds = own.filter((row) => row.type === 'income' && (row.refund || row.trip_id));
+      expect(expense.amount).toBe(sumOf(spent) - sumOf(refunds));
+      expect(expense.pending).toBe([...spent, ...refunds].filter((row) => row.home_amount === null).length);
+      const listed = entries.filter(matcherFor({ month: MONTH, type: 'expense' }));
+      expect(new Set(listed)).toEqual(new Set([...spent, ...refunds]));
+      expect(flowOf(listed, 'KRW').expense).toEqual(expense);
       for (const parts of [[everyday, travel], [...byMember.values()], [...byCategory.values()]]) {
         expect(added(parts)).toEqual(expense);
       }

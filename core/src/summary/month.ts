@@ -1,8 +1,8 @@
 import { addMonths, type Day, lastDay, type Month, monthOf, monthsLater } from '../calendar/days';
 import { isLive } from '../entities/ledger-row';
 import type { Transaction } from '../entities/transaction';
+import { isSpending, spendingOf } from '../entries/effect';
 import { type EntryFilter, matcherFor } from '../entries/filter';
-import { homeMinor } from '../entries/pricing';
 import type { Currency } from '../money/currencies';
 import type { Minor } from '../money/money';
 import { addTo, addUnder, emptyTotal, type Flow, flowOf, type Total } from './totals';
@@ -26,8 +26,8 @@ export function monthSummary(entries: readonly Transaction[], month: Month, home
     byCategory: new Map(),
   };
   for (const entry of own) {
-    if (entry.type !== 'expense') continue;
-    const amount = homeMinor(entry, home);
+    if (!isSpending(entry)) continue;
+    const amount = spendingOf(entry, home);
     addTo(entry.trip_id ? summary.travel : summary.everyday, amount);
     addUnder(summary.byMember, entry.member_id, amount);
     addUnder(summary.byCategory, entry.category_id, amount);

@@ -1,5 +1,6 @@
 import { isLive } from '../entities/ledger-row';
 import type { Transaction } from '../entities/transaction';
+import { effectOf, spendingOf } from '../entries/effect';
 import { homeMinor } from '../entries/pricing';
 import type { Currency } from '../money/currencies';
 import { largestFirst, type Minor } from '../money/money';
@@ -27,6 +28,7 @@ export const ranked = <Key>(totals: Map<Key, Total>): [Key, Total][] =>
   [...totals].sort(([, a], [, b]) => largestFirst(a.amount, b.amount));
 
 export interface Flow {
+  /** Less refunds. */
   expense: Total;
   income: Total;
   /** Income minus expense. */
@@ -38,8 +40,10 @@ export function flowOf(entries: Iterable<Transaction>, home: Currency): Flow {
   const expense = emptyTotal();
   const income = emptyTotal();
   for (const entry of entries) {
-    if (isLive(entry) && entry.type !== 'transfer')
-      addTo(entry.type === 'expense' ? expense : income, homeMinor(entry, home));
+    if (!isLive(entry)) continue;
+    const { total } = effectOf(entry);
+    if (total === 'expense') addTo(expense, spendingOf(entry, home));
+    if (total === 'income') addTo(income, homeMinor(entry, home));
   }
   return {
     expense,

@@ -1,8 +1,9 @@
-import { addDays, type Day, type Month, monthOf } from '../calendar/days';
+import { type Day, type Month, monthOf } from '../calendar/days';
 import { ascending } from '../collections';
 import { isLive } from '../entities/ledger-row';
 import type { RecurringRule } from '../entities/recurring-rule';
 import type { Transaction } from '../entities/transaction';
+import { isUpcoming } from '../entries/entry-time';
 import type { EntryFilter } from '../entries/filter';
 import type { Currency } from '../money/currencies';
 import type { RateBook } from '../money/rates';
@@ -21,14 +22,13 @@ interface Sources {
   rates: RateBook;
 }
 
-/** Selects the month's entries that are dated after today. */
-export const upcomingFilter = (month: Month, today: Day): EntryFilter =>
-  month > monthOf(today) ? { month } : { month, from: addDays(today, 1) };
+/** Selects the month's entries that are still to come. */
+export const upcomingFilter = (month: Month, today: Day): EntryFilter => ({ month, upcoming_on: today });
 
 /** What is still to come in the month, soonest first: entries dated after today, and rules whose day has not come. */
 export function upcomingIn(month: Month, today: Day, { entries, rules, home, rates }: Sources): Upcoming[] {
   const dated = entries
-    .filter((entry) => entry.occurred_on > today && isLive(entry) && monthOf(entry.occurred_on) === month)
+    .filter((entry) => isUpcoming(entry, today) && isLive(entry) && monthOf(entry.occurred_on) === month)
     .map((entry) => ({ entry, rule: null }));
   const made = new Set(entries.filter((entry) => entry.recurring_id !== null).map(({ id }) => id));
   const expected = rules

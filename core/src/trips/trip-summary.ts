@@ -2,8 +2,8 @@ import { type Day, daysOf } from '../calendar/days';
 import { isLive } from '../entities/ledger-row';
 import type { Transaction, TripSegment } from '../entities/transaction';
 import type { Trip } from '../entities/trip';
+import { effectOf, isSpending, spendingOf } from '../entries/effect';
 import { newestFirst } from '../entries/filter';
-import { homeMinor } from '../entries/pricing';
 import { wholeEntries } from '../installments/shares';
 import type { Currency } from '../money/currencies';
 import { roundHalfUp } from '../money/fraction';
@@ -11,14 +11,6 @@ import { type Minor, sumOf, toMinor } from '../money/money';
 import { addTo, addUnder, type Allowance, allowanceOf, emptyTotal, type Total } from '../summary/totals';
 import { awaitsStatement, billedDifference } from './statement';
 import { tripDaysLeft } from './status';
-
-const signOf = (entry: Transaction) => (entry.type === 'expense' ? 1n : entry.type === 'income' ? -1n : 0n);
-
-/** What an entry adds to a trip: an expense counts, a refund counts against it, and a transfer not at all. */
-export function tripCost(entry: Transaction, home: Currency): Minor | null {
-  const amount = entry.type === 'transfer' ? 0n : homeMinor(entry, home);
-  return amount === null ? null : amount * signOf(entry);
-}
 
 export interface TripSummary {
   /** Whole entries, newest first: a purchase in installments appears once, in full. */
@@ -54,9 +46,9 @@ export function tripSummary(trip: Trip, rows: readonly Transaction[], today: Day
     spentIn: new Map(),
   };
   for (const entry of entries) {
-    if (entry.type === 'transfer') continue;
+    if (!isSpending(entry)) continue;
     const { currency } = entry;
-    const cost = tripCost(entry, home);
+    const cost = spendingOf(entry, home);
     const segment = entry.trip_segment ?? 'on_trip';
     addTo(total, cost);
     addTo(segments[segment], cost);
@@ -64,7 +56,8 @@ export function tripSummary(trip: Trip, rows: readonly Transaction[], today: Day
     addUnder(parts.byCategory, entry.category_id, cost);
     addUnder(parts.byMember, entry.member_id, cost);
     addUnder(parts.byCurrency, currency, cost);
-    parts.spentIn.set(currency, (parts.spentIn.get(currency) ?? 0n) + toMinor(entry.amount, currency) * signOf(entry));
+    const spent = toMinor(entry.amount, currency) * effectOf(entry).sign;
+    parts.spentIn.set(currency, (parts.spentIn.get(currency) ?? 0n) + spent);
   }
 
   const days = daysOf({ from: trip.start_on, to: trip.end_on }).map((day) => ({
@@ -85,6 +78,6 @@ export function tripSummary(trip: Trip, rows: readonly Transaction[], today: Day
     allowance: budget === null ? null : allowanceOf(budget, total.amount, tripDaysLeft(trip, today)),
     dailyAverage: soFar.length > 0 ? roundHalfUp({ n: spentSoFar, d: BigInt(soFar.length) }, 0) : null,
     unchecked: entries.filter(awaitsStatement),
-    statementDifference: sumOf(checked, (entry) => billedDifference(entry) * signOf(entry)),
+    statementDifference: sumOf(checked, (entry) => billedDifference(entry) * effectOf(entry).sign),
   };
 }

@@ -1,4 +1,4 @@
-import { flowOf, monthOf, type Transaction } from '@family-ledger/core';
+import { flowOf, isUpcoming, monthOf, type Transaction } from '@family-ledger/core';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -22,10 +22,10 @@ export function useUpcomingFold({ entries, shown }: LedgerListing): { listed: Le
   const [open, setOpen] = useState(false);
   return useMemo(() => {
     const folds = shown.month === monthOf(today) && !isNarrowed(shown);
-    const upcoming = (folds && entries?.filter((entry) => entry.occurred_on > today)) || [];
+    const upcoming = (folds && entries?.filter((entry) => isUpcoming(entry, today))) || [];
     if (upcoming.length < LEAST_FOLDED) return { listed: entries };
     return {
-      listed: open ? entries : entries?.slice(upcoming.length),
+      listed: open ? entries : entries?.filter((entry) => !isUpcoming(entry, today)),
       fold: { upcoming, open, toggle: () => setOpen(!open) },
     };
   }, [entries, shown, today, open]);

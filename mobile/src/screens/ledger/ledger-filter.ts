@@ -10,6 +10,7 @@ const VALID: Record<Field, (value: unknown) => boolean> = {
   cycle: isMonth,
   from: isDay,
   to: isDay,
+  upcoming_on: isDay,
   billing_day: (value) => Number.isInteger(value) && Number(value) >= 1 && Number(value) <= 31,
   type: (value) => ENTRY_TYPES.some((type) => type === value),
   scope: (value) => value === 'everyday' || value === 'travel',

@@ -40,6 +40,7 @@ export function useActiveFilters(filter: EntryFilter, thisMonth: Month, searchin
     category_id: category_id && format.categoryName(categories.get(category_id)),
     card_id: card_id && (card_id === NONE ? t('kit.noCard') : (cards.get(card_id)?.name ?? t('ledger.deletedFilter'))),
     trip_id: trip_id && (trips.get(trip_id)?.name ?? t('ledger.deletedFilter')),
+    upcoming_on: filter.upcoming_on && t('common.upcoming'),
     pending: pending && t('common.rateNeeded'),
   };
   const parts = (Object.keys(labels) as (keyof typeof labels)[]).flatMap((name) => {
