@@ -76,6 +76,7 @@ export const installments = entityTable('installments');
 export const recurringRules = entityTable('recurring_rules');
 export const assetAccounts = entityTable('asset_accounts');
 export const assetSnapshots = entityTable('asset_snapshots');
+export const typedRates = entityTable('typed_rates');
 
 export const members = pgTable('members', rowColumns(), (table) => [
   ...rowRules('members', table),
@@ -116,5 +117,6 @@ export const ENTITY_TABLES = {
   recurring_rule: recurringRules,
   asset_account: assetAccounts,
   asset_snapshot: assetSnapshots,
+  typed_rate: typedRates,
   transaction: transactions,
 } satisfies Record<Entity, unknown>;

@@ -17,6 +17,7 @@ import type { Caller } from '../auth/caller';
 import { ApiError } from '../common/api-error';
 import type { Ledger } from '../ledger/ledger';
 import { MemberLedgers } from '../ledger/member-ledgers';
+import { householdRates } from '../rates/household-rates';
 import { RatesService } from '../rates/rates.service';
 import { AppliedChanges } from './applied-changes';
 import { fillLedger } from './pending-filler';
@@ -68,7 +69,7 @@ async function mergeAll(ledger: Ledger, { userId }: Caller, changes: unknown[], 
   const context: MergeContext = {
     household: await ledger.household(),
     userId,
-    rates,
+    rates: await householdRates(ledger, rates),
     now: toTimestamp(Date.now()),
     find: (entity, id) => ledger.find(entity, id),
     sharesOf: (id) => ledger.sharesOf(id),

@@ -39,6 +39,9 @@ export const account = (user, fields?) => item('asset_account', { owner_id: user
 export const snapshot = ({ row }, fields?) =>
   item('asset_snapshot', { account_id: row.id, as_of: DAY, balance: '1000000' }, fields);
 
+export const typedRate = (fields?) =>
+  item('typed_rate', { currency: 'CHF', from: '1', to: '1700', as_of: DAY }, fields);
+
 /** An installment and its shares, on a stored card. */
 export function purchase(user, { row: { id, household_id, home_currency } }, months, fields = {}) {
   const whole = { ...entry(user).row, household_id, home_currency, card_id: id, updated_at: now(), created_at: now() };
@@ -50,7 +53,7 @@ export async function furnish(user, fields = {}) {
   const pets = category();
   const blue = await user.save(card(user));
   const savings = account(user);
-  await user.save(pets, budget(pets), savings, snapshot(savings), trip(), rule(user));
+  await user.save(pets, budget(pets), savings, snapshot(savings), trip(), rule(user), typedRate());
   await user.save(...purchase(user, blue, 3));
   return user.save(entry(user, fields));
 }

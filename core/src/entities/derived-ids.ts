@@ -9,6 +9,8 @@ export const budgetId = (categoryId: string, month: Month): string => derive('bu
 
 export const snapshotId = (accountId: string, day: Day): string => derive('snapshot', accountId, day);
 
+export const typedRateId = (currency: string, home: string, day: Day): string => derive('rate', currency, home, day);
+
 export const recurringEntryId = (ruleId: string, month: Month): string => derive('recurring', ruleId, month);
 
 /** The first share has the purchase's own id, so splitting an entry and editing it unsplit meet on one row. */

@@ -5,6 +5,7 @@ import type { Household, Member } from './household';
 import { RecurringRule } from './recurring-rule';
 import { Transaction } from './transaction';
 import { Trip } from './trip';
+import { TypedRate } from './typed-rate';
 
 export interface Rows {
   household: Household;
@@ -17,6 +18,7 @@ export interface Rows {
   recurring_rule: RecurringRule;
   asset_account: AssetAccount;
   asset_snapshot: AssetSnapshot;
+  typed_rate: TypedRate;
   transaction: Transaction;
 }
 
@@ -46,6 +48,7 @@ export const WRITABLE: { [E in WritableEntity]: Definition<Rows[E]> } = {
   },
   asset_account: { model: AssetAccount, references: { owner_id: 'member' }, keeper: 'owner_id' },
   asset_snapshot: { model: AssetSnapshot, references: { account_id: 'asset_account' } },
+  typed_rate: { model: TypedRate, references: {} },
   transaction: {
     model: Transaction,
     references: {

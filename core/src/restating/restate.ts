@@ -10,7 +10,7 @@ import type { Currency } from '../money/currencies';
 import { fraction, over, roundHalfUp, scaledToDecimal, times } from '../money/fraction';
 import { fromMinor, moneyError, toMinor } from '../money/money';
 import { type Price, priceAt, priceOn } from '../money/price';
-import { convert, type Rate, type RateBook } from '../money/rates';
+import { convert, isPaidRate, type Rate, type RateBook } from '../money/rates';
 
 /** The fields that are in the home currency, for each entity that has any. */
 export const FIGURES = {
@@ -49,7 +49,7 @@ function restatePrice(whole: Transaction, price: Pick<Price, 'home_amount' | 'ra
   const day = purchaseDay(whole);
   const from = whole.home_currency;
   if (price.home_amount === null || whole.currency === to.home) return priceOn(whole, to.home, day, to.rates);
-  if (price.rate && price.rate.source !== 'table') {
+  if (price.rate && isPaidRate(price.rate)) {
     // What a member really paid is converted, not priced afresh.
     const paid = convert(toMinor(price.home_amount, from), from, to.home, rateOn(day, from, to));
     if (paid > 0n) return priceAt(whole, to.home, { ...price.rate, from: whole.amount, to: fromMinor(paid, to.home) });

@@ -5,6 +5,7 @@ import {
   joinShares,
   monthOf,
   type Shares,
+  unitRate,
   type WritableEntity,
 } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
@@ -90,6 +91,11 @@ export function useChangeDescription({ rows }: Change): ChangeDescription | unde
         };
       case 'asset_account':
         return { title: row.name, details: [row.currency, row.archived && t('common.archived')] };
+      case 'typed_rate':
+        return {
+          title: format.rate(unitRate(row), row.currency, row.home_currency),
+          details: [format.date(row.as_of)],
+        };
       case 'asset_snapshot': {
         const account = accounts.get(row.account_id);
         const money = { amount: row.balance, currency: account?.currency ?? home };

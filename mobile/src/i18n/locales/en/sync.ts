@@ -58,6 +58,7 @@ export const sync = {
     trip: 'Trip',
     recurring_rule: 'Recurring',
     asset_account: 'Account',
+    typed_rate: 'Exchange rate',
     asset_snapshot: 'Balance',
   },
 } as const;
