@@ -60,7 +60,8 @@ export const timestamp = must(isTimestamp, 'date_invalid');
 export const day = must(isDay, 'date_invalid');
 export const monthStart = must((value) => isDay(value) && value.endsWith('-01'), 'date_invalid');
 export const currency = must(isCurrency, 'currency_unsupported');
-export const label = must((value) => typeof value === 'string' && fitsIn(value, 64));
+export const textUpTo = (limit: number) => must((value) => typeof value === 'string' && fitsIn(value, limit));
+export const label = textUpTo(64);
 export const note = must((value) => typeof value === 'string' && fitsIn(value, NOTE_LIMIT), 'note_too_long');
 export const name: Check = (value) =>
   typeof value === 'string' && VISIBLE.test(value) && fitsIn(value.trim(), NAME_LIMIT) ? null : 'name_length';

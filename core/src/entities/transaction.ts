@@ -10,6 +10,7 @@ import {
   currency,
   day,
   flag,
+  label,
   money,
   must,
   note,
@@ -17,6 +18,7 @@ import {
   optional,
   rate,
   shape,
+  textUpTo,
   timestamp,
   uuid,
 } from './checks';
@@ -34,6 +36,20 @@ export interface Estimate {
   rate: Rate | null;
 }
 
+/** The card message that an entry was made from, or found to be the same as. */
+export interface MessageTrace {
+  /** The same for the same message, so that it counts once. */
+  key: string;
+  /** How the message names its card. Later messages that name it so take this entry's card. */
+  card: string | null;
+  /** Installments that wait for the entry to be given a card. */
+  months: number | null;
+  /** The message lacked a shop or a date, so a fuller one of the same purchase may follow. */
+  partial: boolean;
+}
+
+export const MERCHANT_LIMIT = 100;
+
 /** An entry of the ledger. */
 export class Transaction extends LedgerRow {
   @Checked(uuid) member_id: string = '';
@@ -45,6 +61,7 @@ export class Transaction extends LedgerRow {
   @Checked(optional(must((value) => value === NO_TIME || isClockTime(value))))
   occurred_time: ClockTime | null = null;
   @Checked(note) note: string = '';
+  @Checked(optional(textUpTo(MERCHANT_LIMIT))) merchant: string | null = null;
   @Checked(timestamp) created_at: Timestamp = '';
 
   /** The home currency that the figures below are in. */
@@ -67,6 +84,11 @@ export class Transaction extends LedgerRow {
   @Checked(flag) refund: boolean = false;
   /** The purchase that it refunds, by its first share. The refund counts whether or not that still exists. */
   @Checked(optional(uuid)) refund_of: string | null = null;
+
+  @Checked(optional(shape({ key: uuid, card: optional(label), months: shareNumber, partial: flag })))
+  message: MessageTrace | null = null;
+  /** It came in through the inbox, and no member has looked at it yet. */
+  @Checked(flag) to_review: boolean = false;
 
   @Checked(optional(uuid)) installment_id: string | null = null;
   /** On a share: it is number `share_number` of `share_count`, counted from 1, of a purchase made on `purchased_on`. */
