@@ -30,6 +30,7 @@ export * from './money/calculator';
 export * from './money/currencies';
 export * from './money/fraction';
 export * from './money/money';
+export * from './money/plausible';
 export * from './money/price';
 export * from './money/rates';
 export * from './money/typed';

@@ -1,11 +1,14 @@
 import {
   checkedAgainstStatement,
   fillPending,
+  flowChange,
   isApproximate,
   purchaseRows,
   repricings,
   suggestedRate,
   withAmount,
+  withCard,
+  withRate,
 } from '..';
 import { CARD } from '../testing/arbitraries';
 import { book, column, entriesIn, entry, NO_RATES, NOW, SPEC_RATES, trip } from '../testing/rows';
@@ -46,7 +49,25 @@ test('only an approximate entry with a closer rate is offered an update, with it
   const far = yen({ occurred_on: '2027-04-20' });
   expect(repricings([near, far], SPEC_RATES)).toEqual([]);
   const closer = book({ '2027-03-20': { KRW: 1500, JPY: 150 }, '2027-04-19': { KRW: 1500, JPY: 150 } });
-  expect(repricings([near, far], closer)).toMatchObject([
-    { before: far, after: { home_amount: '10000' }, difference: 937n },
-  ]);
+  expect(repricings([near, far], closer)).toMatchObject([{ before: far, after: { home_amount: '10000' } }]);
+  expect(flowChange(repricings([near, far], closer), 'KRW')).toEqual({ expense: 937n, income: 0n });
+});
+
+test('a refund counts against the difference, and income beside it', () => {
+  const later = (fields) => yen({ occurred_on: '2027-04-20', ...fields });
+  const entries = [
+    later({ amount: '20000' }),
+    later({ amount: '15000', type: 'income', refund: true }),
+    later({ type: 'income' }),
+  ];
+  const closer = book({ '2027-04-19': { KRW: 1500, JPY: 150 } });
+  expect(flowChange(repricings(entries, closer), 'KRW')).toEqual({ expense: 4688n, income: 937n });
+});
+
+test("a cash entry that moves to a card takes its day's rate, and no other change of card reprices", () => {
+  const cash = withRate(yen(), { from: '30000', to: '270000', as_of: null, source: 'cash' });
+  expect(withCard(cash, CARD, SPEC_RATES)).toMatchObject({ card_id: CARD, home_amount: '9063' });
+  expect(withCard(cash, null, SPEC_RATES)).toEqual(cash);
+  const typed = withRate(yen(), { ...cash.rate, source: 'manual' });
+  expect(withCard(typed, CARD, SPEC_RATES)).toEqual({ ...typed, card_id: CARD });
 });

@@ -45,6 +45,13 @@ export function withAmount(entry: Transaction, amount: string, fallback: Rate | 
   return withRate({ ...entry, amount }, entry.statement_checked ? (entry.estimate?.rate ?? fallback) : entry.rate);
 }
 
+/** A cash rate says what the cash cost, so an entry that moves to a card takes its day's rate. Any other price stays. */
+export function withCard(entry: Transaction, cardId: string | null, rates: RateBook): Transaction {
+  const moved = { ...entry, card_id: cardId };
+  if (cardId === null || entry.card_id !== null || entry.rate?.source !== 'cash') return moved;
+  return withRate(moved, rates.rateOn(purchaseDay(entry), entry.currency, entry.home_currency));
+}
+
 /** The pending entries that `rates` can price, priced. `entries` must hold all the live shares of each purchase. */
 export const fillPending = (entries: Transaction[], rates: RateBook): Transaction[] =>
   groupShares(entries.filter(isLive)).flatMap((shares) => {
@@ -67,7 +74,6 @@ export const isApproximate = (entry: Transaction): boolean => daysOff(entry, ent
 export interface Repricing {
   before: Transaction;
   after: Transaction;
-  difference: Minor;
 }
 
 /** What updating would do to those whole entries that are approximate and now have a closer rate. */
@@ -76,6 +82,5 @@ export const repricings = (wholes: Transaction[], rates: RateBook): Repricing[] 
     const home = before.home_currency;
     const rate = rates.rateOn(purchaseDay(before), before.currency, home);
     if (!rate || daysOff(before, rate) >= daysOff(before, before.rate)) return [];
-    const after = withRate(before, rate);
-    return [{ before, after, difference: (homeMinor(after, home) ?? 0n) - (homeMinor(before, home) ?? 0n) }];
+    return [{ before, after: withRate(before, rate) }];
   });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { calculate, moneyError, OPERATORS, pressKey } from '..';
+import { calculate, moneyError, OPERATORS, pressKey, typeKey } from '..';
 
-const keyIn = (keys, currency) => [...keys].reduce((keyed, key) => pressKey(keyed, key, currency), '');
+const keyIn = (keys, currency, press = typeKey) => [...keys].reduce((keyed, key) => press(keyed, key, currency), '');
 
 test.each([
   ['1200+350×2', 'KRW', '1900'],
@@ -36,15 +36,28 @@ test.each([
   ['999999999999×999999999999×999999999999', 'amount_too_large'],
 ])('the keys %s are refused as %s', (keys, error) => expect(calculate(keyIn(keys, 'KRW'), 'KRW')).toEqual({ error }));
 
+test('a point on the screen never groups thousands', () => {
+  expect(calculate(keyIn('4.500.', 'USD', pressKey), 'USD')).toEqual({ value: '4.50' });
+});
+
+test.each([pressKey, typeKey])('after a switch to won, %p works on 12.50 as the ₩13 that is shown', (press) => {
+  expect(['0', 'backspace', '+'].map((key) => press('12.50', key, 'KRW'))).toEqual(['130', '1', '13+']);
+  expect(press('12.', '5', 'KRW')).toBe('125');
+  expect(press('100×1.5', '5', 'KRW')).toBe('100×1.55');
+});
+
 test('backspace takes the last digit that is shown', () => {
   expect(keyIn([...'1.239', 'backspace', '5'], 'USD')).toBe('1.25');
 });
 
 test('any keys give a valid amount or a reason', () => {
   const key = fc.constantFrom(...'0159.,', '00', 'backspace', ...OPERATORS);
+  const anyCurrency = fc.constantFrom('KRW', 'USD');
+  const stroke = fc.record({ key, unit: anyCurrency, press: fc.constantFrom(pressKey, typeKey) });
   fc.assert(
-    fc.property(fc.array(key, { maxLength: 40 }), fc.constantFrom('KRW', 'USD'), (keys, currency) => {
-      const { value, error } = calculate(keyIn(keys, currency), currency);
+    fc.property(fc.array(stroke, { maxLength: 40 }), anyCurrency, (strokes, currency) => {
+      const keyed = strokes.reduce((held, { key, unit, press }) => press(held, key, unit), '');
+      const { value, error } = calculate(keyed, currency);
       expect(error !== undefined || moneyError(value, 'entry', currency) === null).toBe(true);
     }),
   );

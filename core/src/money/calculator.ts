@@ -25,24 +25,49 @@ export const tokensOf = (keyed: string): string[] =>
 
 export const hasOperator = (keyed: string): boolean => OPERATOR.test(keyed);
 
-/**
- * What the keypad holds after one more key. A key that makes no sense there changes nothing. A keyboard's comma is the
- * point ("86,40") until a third digit shows that it grouped thousands ("1,200"). A point grouped them if three digits
- * and another separator follow ("1.200,50"), or just three digits in a currency without decimals.
- */
+/** The number being keyed, what stands before it, and how many decimals it may have. */
+function lastNumber(keyed: string, currency: Currency) {
+  const number = keyed.split(OPERATOR).pop() ?? '';
+  const before = keyed.slice(0, keyed.length - number.length);
+  // A factor or divisor is no amount, so it may have decimals in any currency.
+  return { number, before, decimals: /[×÷]$/.test(before) ? 4 : decimalsOf(currency) };
+}
+
+/** Decimals left from another currency are shown rounded, so the next key works on the rounded number. */
+function asShown(held: string, currency: Currency): string {
+  const { number, before, decimals } = lastNumber(splitSurplus(held)[0], currency);
+  if (decimals > 0 || !/[.,]/.test(number)) return held;
+  return before + String(roundHalfUp(fraction(number.replace(',', '.')), 0));
+}
+
+/** What the keypad holds after one more of its keys. A key that makes no sense there changes nothing. */
 export function pressKey(held: string, key: CalculatorKey, currency: Currency): string {
-  const [keyed, surplus] = splitSurplus(held);
+  const [keyed] = splitSurplus(asShown(held, currency));
   if (key === 'clear') return '';
   if (key === 'backspace') return keyed.slice(0, -1);
   if (key === '00') return pressKey(pressKey(held, '0', currency), '0', currency);
   if (keyed.length >= MAX_LENGTH) return keyed;
   if (OPERATOR.test(key)) return keyed && keyed.replace(/[+−×÷.,]$/, '') + key;
 
-  const number = keyed.split(OPERATOR).pop() ?? '';
-  const before = keyed.slice(0, keyed.length - number.length);
-  // A factor or divisor is no amount, so it may have decimals in any currency.
-  const decimals = /[×÷]$/.test(before) ? 4 : decimalsOf(currency);
+  const { number, before, decimals } = lastNumber(keyed, currency);
   const [whole = '', part] = number.split(/[.,]/);
+  if (key === '.' || key === ',') return part === undefined && decimals > 0 ? `${before}${whole || '0'}${key}` : keyed;
+  if (part !== undefined) return part.length < decimals ? keyed + key : keyed;
+  if (whole === '0') return before + key;
+  return whole.length < MAX_DIGITS ? keyed + key : keyed;
+}
+
+/**
+ * The same for a keyboard, on which people also group thousands. A comma is the point ("86,40") until a third digit
+ * shows that it grouped them ("1,200"). A point grouped them if three digits and another separator follow ("1.200,50"),
+ * or just three digits in a currency without decimals.
+ */
+export function typeKey(held: string, key: CalculatorKey, currency: Currency): string {
+  const shown = asShown(held, currency);
+  const [keyed, surplus] = splitSurplus(shown);
+  if (!/^[\d.,]$/.test(key) || keyed.length >= MAX_LENGTH) return pressKey(held, key, currency);
+
+  const { number, before, decimals } = lastNumber(keyed, currency);
   const typed = number + surplus + key;
   const ungrouped = before + typed.replace(/\D/g, '').slice(0, MAX_DIGITS);
   const waiting = keyed + SURPLUS + (surplus + key).slice(0, MAX_DIGITS);
@@ -50,10 +75,9 @@ export function pressKey(held: string, key: CalculatorKey, currency: Currency): 
   if (/^[1-9]\d*,\d{3}$/.test(typed)) return ungrouped;
   if (/^[1-9]\d{0,2}\.\d{3}[.,]$/.test(typed)) return `${ungrouped},`;
   if (decimals === 0 && /^[1-9]\d*\./.test(typed)) return waiting;
-  if (key === '.' || key === ',') return part === undefined && decimals > 0 ? `${before}${whole || '0'}${key}` : held;
-  if (part !== undefined) return part.length < decimals ? keyed + key : waiting;
-  if (whole === '0') return before + key;
-  return whole.length < MAX_DIGITS ? keyed + key : keyed;
+  const pressed = pressKey(keyed, key, currency);
+  if (pressed !== keyed) return pressed;
+  return /[.,]\d*\d$/.test(number + key) ? waiting : shown;
 }
 
 /** The amount keyed in so far: × and ÷ bind first, and the result is rounded once. A trailing operator is ignored. */

@@ -1,7 +1,7 @@
 import { isLive } from '../entities/ledger-row';
 import type { Transaction } from '../entities/transaction';
 import { effectOf, spendingOf } from '../entries/effect';
-import { homeMinor } from '../entries/pricing';
+import { homeMinor, type Repricing } from '../entries/pricing';
 import type { Currency } from '../money/currencies';
 import { largestFirst, type Minor } from '../money/money';
 
@@ -50,6 +50,18 @@ export function flowOf(entries: Iterable<Transaction>, home: Currency): Flow {
     income,
     net: { amount: income.amount - expense.amount, pending: income.pending + expense.pending },
   };
+}
+
+/** How much more is spent, and how much more comes in, once the entries are repriced. */
+export function flowChange(changes: readonly Repricing[], home: Currency): Record<'expense' | 'income', Minor> {
+  const flowAt = (side: keyof Repricing) =>
+    flowOf(
+      changes.map((change) => change[side]),
+      home,
+    );
+  const before = flowAt('before');
+  const after = flowAt('after');
+  return { expense: after.expense.amount - before.expense.amount, income: after.income.amount - before.income.amount };
 }
 
 export interface Progress {

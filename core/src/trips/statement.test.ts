@@ -5,9 +5,11 @@ import {
   checkedAgainstStatement,
   cycleOn,
   likelyMatches,
+  manualRate,
   monthSummary,
   tripSummary,
   withoutStatementCheck,
+  withRate,
 } from '..';
 import { CARD, TRIP } from '../testing/arbitraries';
 import { card, entry, id, NO_RATES, trip } from '../testing/rows';
@@ -39,23 +41,51 @@ test('a billed amount is far off beyond 20% of ₩90,625, either way', () => {
 
 test.each([
   [{ amount: '10000', currency: 'JPY', card_id: id('another card') }, true],
-  [{ amount: '95156' }, true],
-  [{ amount: '95157' }, false],
+  [{ amount: '96063' }, true],
+  [{ amount: '108750' }, true],
+  [{ amount: '108751' }, false],
+  [{ amount: '72499' }, false],
   [{ amount: '92400', card_id: id('another card') }, true],
   [{ amount: '92400', card_id: null }, true],
-  [{ amount: '95157', card_id: id('another card') }, false],
+  [{ amount: '108751', card_id: id('another card') }, false],
   [{ amount: '92400', type: 'income' }, false],
 ])('a charge of %p looks like the entry: %p', (fields, alike) => {
   expect(likelyMatches(paid({ ...fields, trip_segment: 'statement' }), [dinner])).toEqual(alike ? [dinner] : []);
 });
 
-test('the same local amount comes first, then what is close on the same card, then on another', () => {
+test.each([
+  ['an entry left on Cash', paid({ amount: '10000', currency: 'JPY', card_id: null }), true],
+  ['an entry checked with "Same amount"', checkedAgainstStatement(dinner, '90625'), true],
+  ['an entry checked at its own bill', checkedAgainstStatement(dinner, '91000'), false],
+  ['a forgotten purchase, added after the trip', { ...dinner, trip_segment: 'statement' }, true],
+  [
+    'a charge typed with its home amount',
+    withRate({ ...dinner, trip_segment: 'statement' }, manualRate('1', '9')),
+    false,
+  ],
+])('whether a charge of ₩92,400 may be the bill for %s', (_, logged, offered) => {
+  expect(likelyMatches(paid({ amount: '92400', trip_segment: 'statement' }), [logged])).toEqual(
+    offered ? [logged] : [],
+  );
+});
+
+test('a forgotten ¥8,000 is checked at ₩81,500 like any other entry', () => {
+  const forgotten = paid({ amount: '8000', currency: 'JPY', trip_segment: 'statement' });
+  const summaryOf = (row) => tripSummary(trip({ id: TRIP }), [row], '2027-04-20', 'KRW');
+  expect(summaryOf(forgotten).unchecked).toEqual([forgotten]);
+  expect(likelyMatches(paid({ amount: '81500', trip_segment: 'statement' }), [forgotten])).toEqual([forgotten]);
+  expect(summaryOf(checkedAgainstStatement(forgotten, '81500')).total.amount).toBe(81500n);
+});
+
+test('the same local amount comes first, then what is close on the same card, then on another, then what is further off', () => {
   const yen = (amount, card_id) => paid({ amount, currency: 'JPY', card_id });
   const likeliestFirst = [
     yen('10000', CARD),
     yen('10000', id('another card')),
     yen('10400', CARD),
     yen('10010', id('another card')),
+    yen('10001', null),
+    yen('11000', CARD),
   ];
   const charge = { ...dinner, trip_segment: 'statement' };
   expect(likelyMatches(charge, [...likeliestFirst].reverse())).toEqual(likeliestFirst);
@@ -65,9 +95,9 @@ test.each([
   ['an entry checked at that amount', checkedAgainstStatement(dinner, '92400'), true],
   ['an entry checked at a won more', checkedAgainstStatement(dinner, '92401'), false],
   ['a card payment of that amount in won', paid({ amount: '92400', trip_segment: 'flight' }), true],
-  ['a cash payment of that amount', paid({ amount: '92400', card_id: null }), false],
+  ['a cash payment of that amount', paid({ amount: '92400', card_id: null }), true],
   ['an earlier charge of that amount', paid({ amount: '92400', trip_segment: 'statement', card_id: null }), true],
-  ['an earlier charge in yen that is close', { ...dinner, trip_segment: 'statement' }, true],
+  ['an earlier charge in yen, which is still to check', { ...dinner, trip_segment: 'statement' }, false],
   ['an entry that is still to check', dinner, false],
 ])('whether a charge of ₩92,400 repeats %s', (_, logged, repeats) => {
   const charge = paid({ amount: '92400', trip_segment: 'statement' });

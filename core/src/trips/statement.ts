@@ -2,18 +2,22 @@ import type { Transaction } from '../entities/transaction';
 import { homeMinor, withRate } from '../entries/pricing';
 import { abs } from '../money/fraction';
 import { largestFirst, type Minor, toMinor } from '../money/money';
+import { isFarOff } from '../money/plausible';
 import { sameAmount } from '../money/price';
 import { manualRate, type RateBook } from '../money/rates';
 
 // Every function here takes whole entries: a purchase in installments is billed, and checked, as one.
 
-/** A foreign card entry that has not yet been compared with the card's statement. */
+const isOnStatement = (entry: Transaction) => entry.card_id !== null || entry.trip_segment === 'statement';
+
+const isForeign = (entry: Transaction) => entry.type !== 'transfer' && entry.currency !== entry.home_currency;
+
+/** A foreign card entry that has not yet been compared with the statement. A charge typed with its home amount has. */
 export const awaitsStatement = (entry: Transaction): boolean =>
-  entry.type !== 'transfer' &&
-  entry.card_id !== null &&
-  entry.currency !== entry.home_currency &&
-  entry.trip_segment !== 'statement' &&
-  !entry.statement_checked;
+  isForeign(entry) &&
+  isOnStatement(entry) &&
+  !entry.statement_checked &&
+  !(entry.trip_segment === 'statement' && entry.rate?.source === 'manual');
 
 /** The billed amount becomes the entry's home amount, and the old one its estimate. */
 export function checkedAgainstStatement(entry: Transaction, billed: string): Transaction {
@@ -38,36 +42,53 @@ export const billedDifference = (entry: Transaction): Minor =>
     ? toMinor(entry.home_amount, entry.home_currency) - toMinor(entry.estimate.home_amount, entry.home_currency)
     : 0n;
 
-/** More than 20% from the estimate, which rates and fees do not explain: likelier a slip of the finger. */
-export const billedFarOff = (checked: Transaction): boolean =>
-  checked.estimate !== null &&
-  abs(billedDifference(checked)) * 5n > toMinor(checked.estimate.home_amount, checked.home_currency);
+export const billedFarOff = ({ estimate, home_amount, home_currency: home }: Transaction): boolean =>
+  estimate !== null &&
+  home_amount !== null &&
+  isFarOff(toMinor(home_amount, home), toMinor(estimate.home_amount, home));
 
 const isClose = (billed: Minor, logged: Minor) => abs(billed - logged) * 20n <= logged;
 
-/** How far the charge is from the entry's home amount: below zero for the same local amount, and null beyond 5%. */
-function gapBetween(charge: Transaction, entry: Transaction): Minor | null {
-  if (sameAmount(charge, entry)) return -1n;
-  const billed = homeMinor(charge, charge.home_currency);
-  const logged = homeMinor(entry, charge.home_currency);
-  if (billed === null || logged === null) return null;
-  return isClose(billed, logged) ? abs(billed - logged) : null;
+/** How alike a charge and an entry are, likest first. */
+const LIKENESS = { same: 0, close: 1, possible: 2 } as const;
+
+interface Comparison {
+  likeness: keyof typeof LIKENESS;
+  /** Between the home amounts. */
+  gap: Minor;
 }
 
-/**
- * The unchecked entries that a new charge may be the bill for, likeliest first. Those that are merely close on another
- * card come last: either card may be a default that nobody looked at.
- */
+/** Null where the charge would be far off as the entry's bill. The same amount as spent is the same whatever it cost. */
+function compare(charge: Transaction, entry: Transaction): Comparison | null {
+  if (entry.type !== charge.type) return null;
+  if (sameAmount(charge, entry)) return { likeness: 'same', gap: 0n };
+  const billed = homeMinor(charge, charge.home_currency);
+  const logged = homeMinor(entry, charge.home_currency);
+  if (billed === null || logged === null || isFarOff(billed, logged)) return null;
+  return { likeness: isClose(billed, logged) ? 'close' : 'possible', gap: abs(billed - logged) };
+}
+
+/** Cash may be a default that nobody looked at, and "Same amount" may have been tapped before the bill came. */
+function mayBeBilled(entry: Transaction, { gap }: Comparison): boolean {
+  if (entry.statement_checked) return gap > 0n && entry.estimate !== null && billedDifference(entry) === 0n;
+  return awaitsStatement(entry) || (isForeign(entry) && !isOnStatement(entry));
+}
+
+/** Among entries that are equally alike: the charge's own card, another card, and then cash or an earlier check. */
+function doubtOf(charge: Transaction, entry: Transaction): number {
+  if (!awaitsStatement(entry)) return 2;
+  return entry.card_id === charge.card_id ? 0 : 1;
+}
+
+/** The entries that a new charge may be the bill for, likeliest first. */
 export function likelyMatches(charge: Transaction, entries: readonly Transaction[]): Transaction[] {
   return entries
-    .filter((entry) => awaitsStatement(entry) && entry.type === charge.type)
     .flatMap((entry) => {
-      const gap = gapBetween(charge, entry);
-      return gap === null
-        ? []
-        : [{ entry, gap, rank: (gap < 0n ? 0 : 2) + (entry.card_id === charge.card_id ? 0 : 1) }];
+      const compared = compare(charge, entry);
+      if (!compared || !mayBeBilled(entry, compared)) return [];
+      return [{ entry, gap: compared.gap, rank: LIKENESS[compared.likeness], doubt: doubtOf(charge, entry) }];
     })
-    .sort((a, b) => a.rank - b.rank || largestFirst(b.gap, a.gap))
+    .sort((a, b) => a.rank - b.rank || a.doubt - b.doubt || largestFirst(b.gap, a.gap))
     .map(({ entry }) => entry);
 }
 
@@ -81,18 +102,15 @@ function isShareOf(charge: Transaction, entry: Transaction, months: number): boo
 }
 
 /**
- * The entry that a new charge would repeat without being its bill: one checked at that amount, a card payment in the
- * home currency, an earlier charge, or a purchase in installments of which it is one share.
+ * The entry that a new charge would repeat without being its bill: one checked at that amount, a payment in the home
+ * currency, an earlier charge, or a purchase in installments of which it is one share.
  */
 export function alreadyCounted(charge: Transaction, entries: readonly Transaction[]): Transaction | undefined {
   const repeats = entries.filter((entry) => {
     if (entry.type !== charge.type) return false;
     if (entry.share_count !== null && isShareOf(charge, entry, entry.share_count)) return true;
-    const onStatement = entry.card_id !== null || entry.trip_segment === 'statement';
-    if (!onStatement || awaitsStatement(entry)) return false;
-    const estimated = entry.currency !== entry.home_currency && !entry.statement_checked;
-    const gap = gapBetween(charge, entry);
-    return gap !== null && (gap <= 0n || estimated);
+    const compared = compare(charge, entry);
+    return compared?.gap === 0n && !mayBeBilled(entry, compared);
   });
   return repeats.find((entry) => entry.card_id === charge.card_id) ?? repeats[0];
 }

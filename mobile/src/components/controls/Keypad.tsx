@@ -38,7 +38,7 @@ const keyTyped = (name: string) => (/^\d$/.test(name) ? (name as CalculatorKey) 
 interface KeypadProps {
   currency: Currency;
   /** Keep it stable, and a key press redraws only the amount. */
-  onKey: (key: CalculatorKey) => void;
+  onKey: (key: CalculatorKey, from?: 'keyboard') => void;
   /** Enter on a hardware keyboard. */
   onSubmit?: () => void;
   keySize?: number;
@@ -48,7 +48,7 @@ function AttachedKeyboard({ onKey, onSubmit }: Pick<KeypadProps, 'onKey' | 'onSu
   const uncovered = useTopLayer();
   const handle = (name: string) => {
     const key = keyTyped(name.normalize('NFKC'));
-    if (key) onKey(key);
+    if (key) onKey(key, 'keyboard');
     else if (name === 'Enter') onSubmit?.();
     return Boolean(key) || name === 'Enter';
   };

@@ -20,14 +20,15 @@ function useSideEffects({ entry, choices, months, previous }: EntryDraft): (stri
   ];
 }
 
-/** Under the amount: what changed behind the form, what else saving would change, and the rate that a new date offers. */
+/** Under the amount: what changed behind the form, what else saving would change, and the rate that a new date or cash offers. */
 export function DraftNotice({ draft, message }: { draft: EntryDraft; message?: string }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { entry, choices, previous, suggested } = draft;
   const text = [message, ...useSideEffects(draft)].filter(Boolean).join('\n');
   const moved = previous && choices.day !== previous.entry.occurred_on;
-  const rateDay = moved && entry.rate?.as_of && !sameRate(suggested, entry.rate) && suggested?.as_of;
+  const paidInCash = previous?.entry.card_id && suggested?.source === 'cash';
+  const offered = ((moved && entry.rate?.as_of) || paidInCash) && !sameRate(suggested, entry.rate) && suggested;
   return (
     <>
       {text ? (
@@ -37,11 +38,11 @@ export function DraftNotice({ draft, message }: { draft: EntryDraft; message?: s
           </Text>
         </View>
       ) : null}
-      {rateDay ? (
+      {offered ? (
         <Pill
           selected
           icon="refresh"
-          label={t('entry.rate.useDay', { date: format.date(rateDay) })}
+          label={offered.as_of ? t('entry.rate.useDay', { date: format.date(offered.as_of) }) : t('entry.rate.useCash')}
           testID="entry-reprice"
           className="self-center"
           onPress={() => draft.choose({ rate: { currency: entry.currency, home: entry.home_currency, rate: null } })}

@@ -18,6 +18,7 @@ import { Button } from '@/components/controls/Button';
 import { closeUnlessEdited } from '@/components/forms/discard';
 import { TextField } from '@/components/forms/TextField';
 import { Sheet } from '@/components/overlays/Sheet';
+import { useRateQuestion } from '@/features/rate-check';
 import { sameRate } from './draft';
 import type { EntryDraft } from './use-entry-draft';
 
@@ -41,6 +42,7 @@ const quoted = (rateToHome: string, currency: Currency, home: Currency, format: 
 export function RateSheet({ draft, onClose }: { draft: EntryDraft; onClose: () => void }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const isMeant = useRateQuestion();
   const { entry, suggested } = draft;
   const { currency, home_currency: home } = entry;
   const [typed, setTyped] = useState<Typed | null>(null);
@@ -55,7 +57,11 @@ export function RateSheet({ draft, onClose }: { draft: EntryDraft; onClose: () =
     draft.choose({ rate: { currency, home, rate } });
     onClose();
   };
-  const submit = () => (!read ? onClose() : read.value ? pick(read.value) : setSubmitted(true));
+  async function submit() {
+    if (!read) onClose();
+    else if (!read.value) setSubmitted(true);
+    else if (await isMeant(read.value, suggested, currency, home)) pick(read.value);
+  }
   const fieldProps = (field: Typed['field'], shown: string | null) => ({
     value: typed?.field === field ? typed.text : (shown ?? ''),
     error: submitted && typed?.field === field && read?.error ? format.error(read.error) : undefined,

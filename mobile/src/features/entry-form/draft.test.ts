@@ -89,3 +89,9 @@ describe('a saved entry', () => {
     expect(repriced).toMatchObject({ home_amount: '9063', statement_checked: false, estimate: null });
   });
 });
+
+test("a saved cash entry that moves to a card takes its day's rate", () => {
+  const cash = savedAt({ from: '55000', to: '500000', as_of: null, source: 'cash' });
+  expect(edited(cash, { cardId: 'blue' }).home_amount).toBe('9063');
+  expect(edited(cash, { note: 'Ramen' }).home_amount).toBe('9091');
+});

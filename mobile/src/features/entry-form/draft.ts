@@ -13,6 +13,7 @@ import {
   type Trip,
   type TripSegment,
   withAmount,
+  withCard,
   withRate,
 } from '@family-ledger/core';
 
@@ -74,7 +75,7 @@ interface Surroundings {
   previous?: Purchase;
 }
 
-/** Lays the choices over `base`. A saved entry keeps its rate until its currency changes or a rate is chosen. */
+/** Lays the choices over `base`. A saved entry keeps its rate until its currency changes, a rate is chosen, or it moves from cash to a card. */
 export function drafted(base: Transaction, choices: Choices, around: Surroundings): Drafted {
   const { rates, trip, cards, categories, previous } = around;
   const { type, currency } = choices;
@@ -96,7 +97,7 @@ export function drafted(base: Transaction, choices: Choices, around: Surrounding
   const chosen = choices.rate?.currency === currency && choices.rate.home === base.home_currency ? choices.rate : null;
   const keepsRate = previous && !chosen && currency === base.currency && base.home_amount !== null;
   const entry = keepsRate
-    ? withAmount(described, amount, suggested)
+    ? withAmount(withCard({ ...described, card_id: base.card_id }, cardId, rates), amount, suggested)
     : withRate({ ...described, amount }, chosen?.rate ?? suggested);
   return {
     entry,

@@ -10,6 +10,7 @@ import {
   type Purchase,
   purchaseRows,
   type TripSegment,
+  typeKey,
 } from '@family-ledger/core';
 import { useCallback, useMemo, useState } from 'react';
 
@@ -85,12 +86,12 @@ export function useEntryDraft(start: DraftStart, previous?: Purchase) {
     [base.type],
   );
   const press = useCallback(
-    (key: CalculatorKey) =>
+    (key: CalculatorKey, from?: 'keyboard') =>
       setEdits((held) => {
         const currency = held.currency ?? initial.currency;
         // A first digit replaces a saved amount; an operator or backspace works on it.
         const keyed = held.keyed ?? (hasOperator(key) || key === 'backspace' ? initial.keyed : '');
-        return { ...held, currency, keyed: pressKey(keyed, key, currency) };
+        return { ...held, currency, keyed: (from === 'keyboard' ? typeKey : pressKey)(keyed, key, currency) };
       }),
     [initial],
   );

@@ -1,4 +1,5 @@
 import {
+  flowChange,
   groupShares,
   type Purchase,
   purchaseDay,
@@ -6,7 +7,6 @@ import {
   type Repricing,
   repricings,
   revisionRows,
-  sumOf,
 } from '@family-ledger/core';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -95,8 +95,13 @@ export function RateUpdateOffer({ tripId, className = '' }: { tripId?: string; c
   const [reviewing, setReviewing] = useState(false);
   if (updates.length === 0) return null;
 
-  const sum = sumOf(updates, (update) => update.difference);
-  const difference = t('entry.update.difference', { amount: format.money(sum, home, { signed: true }) });
+  const { expense, income } = flowChange(updates, home);
+  const signed = (amount: bigint) => ({ amount: format.money(amount, home, { signed: true }) });
+  const differences = [
+    (expense !== 0n || income === 0n) && t('entry.update.difference', signed(expense)),
+    income !== 0n && t('entry.update.incomeDifference', signed(income)),
+  ];
+  const difference = differences.filter(Boolean).join(' · ');
   return (
     <Card tint="accent" testID="rates-offer" className={`flex-row items-center gap-3 py-3 ${className}`}>
       <View className="flex-1">

@@ -15,12 +15,14 @@ import { StatementRow } from './StatementRow';
 
 interface BilledSheetProps {
   entry: Transaction;
+  /** The card that billed it, for an entry that was logged as cash. */
+  cardId?: string | null;
   onClose: () => void;
   onSaved?: () => void;
 }
 
 /** Asks what the statement billed for a whole entry. */
-export function BilledSheet({ entry, onClose, onSaved = onClose }: BilledSheetProps) {
+export function BilledSheet({ entry, cardId, onClose, onSaved = onClose }: BilledSheetProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const { check } = useStatementChecks();
@@ -34,7 +36,7 @@ export function BilledSheet({ entry, onClose, onSaved = onClose }: BilledSheetPr
 
   async function save() {
     setTried(true);
-    if (billed.value && !problem && (await check(entry, billed.value))) onSaved();
+    if (billed.value && !problem && (await check(entry, billed.value, cardId))) onSaved();
   }
 
   return (

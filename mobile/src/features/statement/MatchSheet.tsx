@@ -13,7 +13,7 @@ import { StatementRow } from './StatementRow';
 const MOST_SHOWN = 3;
 
 export interface LookAlikes {
-  /** Still to check, likeliest first. */
+  /** What the charge may be the bill for, likeliest first. */
   matches: Transaction[];
   /** Already counted at this amount. */
   counted: Transaction | undefined;
@@ -29,7 +29,7 @@ interface MatchSheetProps extends LookAlikes {
 /** Offers to take a new charge as the bill for an entry that is already logged. */
 export function MatchSheet({ charge, matches, counted, onMatched, onAddAnyway, onClose }: MatchSheetProps) {
   const { t } = useTranslation();
-  const { check } = useStatementChecks();
+  const { check, moveToCard } = useStatementChecks();
   const [billing, setBilling] = useState<Transaction | null>(null);
   // A charge typed in the local currency, at our own rate, does not yet say what the card billed.
   const billed =
@@ -37,10 +37,17 @@ export function MatchSheet({ charge, matches, counted, onMatched, onAddAnyway, o
 
   async function match(entry: Transaction) {
     if (billed === null) setBilling(entry);
-    else if (await check(entry, billed)) onMatched();
+    else if (await check(entry, billed, charge.card_id)) onMatched();
   }
 
-  if (billing) return <BilledSheet entry={billing} onClose={() => setBilling(null)} onSaved={onMatched} />;
+  async function keep(entry: Transaction) {
+    const newCardId = entry.card_id === null ? charge.card_id : null;
+    if (newCardId === null || (await moveToCard(entry, newCardId))) onMatched();
+  }
+
+  if (billing) {
+    return <BilledSheet entry={billing} cardId={charge.card_id} onClose={() => setBilling(null)} onSaved={onMatched} />;
+  }
   return (
     <Sheet
       title={t('travel.statement.matchTitle')}
@@ -80,7 +87,7 @@ export function MatchSheet({ charge, matches, counted, onMatched, onAddAnyway, o
                 variant={matches.length > 0 ? 'secondary' : 'primary'}
                 label={t('travel.statement.counted')}
                 testID="match-counted"
-                onPress={onMatched}
+                onPress={() => keep(counted)}
               />
             </View>
           }

@@ -13,13 +13,14 @@ export function StatementRow(row: Pick<ComponentProps<typeof EntryRow>, 'entry' 
   const format = useFormat();
   const { home_amount, home_currency, occurred_on } = row.entry;
   const card = useRowsById('card').get(row.entry.card_id ?? '');
+  const cash = row.entry.trip_segment !== 'statement' && t('kit.noCard');
   const amount = awaitsStatement(row.entry) && home_amount && format.money(home_amount, home_currency);
   return (
     <RowGroup>
       <EntryRow
         {...row}
         whole
-        detail={[format.monthDay(occurred_on), card?.name].filter(Boolean).join(' · ')}
+        detail={[format.monthDay(occurred_on), card?.name ?? cash].filter(Boolean).join(' · ')}
         subAmount={amount ? t('travel.statement.estimate', { amount }) : undefined}
       />
     </RowGroup>

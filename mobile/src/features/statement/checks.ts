@@ -1,4 +1,4 @@
-import { checkedAgainstStatement, type Transaction, withoutStatementCheck } from '@family-ledger/core';
+import { checkedAgainstStatement, type Transaction, withCard, withoutStatementCheck } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 
 import { useRates } from '@/hooks';
@@ -13,12 +13,15 @@ export function useStatementChecks() {
   const commit = useCommit();
   const revise = useRevise();
   const { book } = useRates();
+  const onCard = (whole: Transaction, cardId: string | null) => withCard(whole, whole.card_id ?? cardId, book);
   return {
-    check: (entry: Transaction, billed: string) =>
+    /** An entry that was logged as cash moves to `billingCardId`. */
+    check: (entry: Transaction, billed: string, billingCardId: string | null = null) =>
       commit(
-        () => revise([entry], (whole) => checkedAgainstStatement(whole, billed)),
+        () => revise([entry], (whole) => checkedAgainstStatement(onCard(whole, billingCardId), billed)),
         t('travel.statement.checkedToast', { amount: format.money(billed, entry.home_currency) }),
       ),
+    moveToCard: (entry: Transaction, cardId: string) => commit(() => revise([entry], (whole) => onCard(whole, cardId))),
     uncheck: (entry: Transaction) =>
       commit(
         () => revise([entry], (whole) => withoutStatementCheck(whole, book)),

@@ -37,10 +37,17 @@ export const entry = {
     useCash: "Use the trip's cash rate",
     undoesCheck: 'This amount was checked against a card statement. Changing the rate undoes that check.',
   },
+  doubt: {
+    title: 'Is this right?',
+    rates: 'You typed {{typed}}.\nThe known rate is {{known}}.',
+    keep: 'Keep it',
+    correct: 'Correct it',
+  },
   update: {
     offer_one: '{{count}} approximate amount now has a closer rate.',
     offer_other: '{{count}} approximate amounts now have a closer rate.',
     difference: 'Difference {{amount}}',
+    incomeDifference: 'Income {{amount}}',
     review: 'Review',
     title: 'Update approximate amounts',
     was: 'was {{amount}}',

@@ -38,9 +38,16 @@ export const entry: Translation<'entry'> = {
     useCash: '旅行の両替レートを使う',
     undoesCheck: 'カード明細と照合済みの金額です。レートを変えると照合は取り消されます。',
   },
+  doubt: {
+    title: 'この内容で合っていますか？',
+    rates: '入力したレート：{{typed}}\n参考レート：{{known}}',
+    keep: 'このまま使う',
+    correct: '修正する',
+  },
   update: {
     offer_other: '概算の{{count}}件を、より近い日のレートに更新できます。',
     difference: '差額 {{amount}}',
+    incomeDifference: '収入 {{amount}}',
     review: '確認',
     title: '概算の金額を更新',
     was: '更新前 {{amount}}',

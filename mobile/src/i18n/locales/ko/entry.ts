@@ -38,9 +38,16 @@ export const entry: Translation<'entry'> = {
     useCash: '여행의 환전 환율 적용',
     undoesCheck: '카드 청구 금액을 확인한 내역이에요. 환율을 바꾸면 확인 전으로 돌아가요.',
   },
+  doubt: {
+    title: '이대로 맞나요?',
+    rates: '입력한 환율: {{typed}}\n알려진 환율: {{known}}',
+    keep: '그대로 쓰기',
+    correct: '고치기',
+  },
   update: {
     offer_other: '추정 금액 {{count}}건을 더 가까운 날짜의 환율로 바꿀 수 있어요.',
     difference: '차액 {{amount}}',
+    incomeDifference: '수입 {{amount}}',
     review: '확인',
     title: '추정 금액 갱신',
     was: '이전 {{amount}}',

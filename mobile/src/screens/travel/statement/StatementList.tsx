@@ -20,6 +20,8 @@ type Item = { kind: Kind; entry: Transaction } | { kind: 'title'; title: string 
 
 /** What is left to do comes first. Each section is oldest first, like the statement itself. */
 function itemsOf({ entries, unchecked, checked }: TripSummary, t: TFunction): Item[] {
+  const listed = new Set([...unchecked, ...checked]);
+  const charges = entries.filter((entry) => entry.trip_segment === 'statement' && !listed.has(entry));
   const section = (kind: Kind, members: Transaction[]): Item[] =>
     members.length === 0
       ? []
@@ -27,14 +29,7 @@ function itemsOf({ entries, unchecked, checked }: TripSummary, t: TFunction): It
           { kind: 'title', title: t(`travel.statement.${kind}`, { count: members.length }) },
           ...members.map((entry) => ({ kind, entry })).reverse(),
         ];
-  return [
-    ...section('unchecked', unchecked),
-    ...section(
-      'charges',
-      entries.filter((entry) => entry.trip_segment === 'statement'),
-    ),
-    ...section('checked', checked),
-  ];
+  return [...section('unchecked', unchecked), ...section('charges', charges), ...section('checked', checked)];
 }
 
 /** A checked row leaves at once, and the second half of a double tap would land on the one that takes its place. */

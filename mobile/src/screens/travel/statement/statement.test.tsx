@@ -81,7 +81,7 @@ test('confirming the amount changes no total', async () => {
   await shows('trip-total', '₩105,125');
 });
 
-test('a charge within 5% of an unchecked entry is offered as its match, and is counted once', async () => {
+test('a charge close to an unchecked entry is offered as its match, and is counted once', async () => {
   const family = await openStatements();
   await press('trip-quick-add');
   await keyIn('92400');
@@ -135,6 +135,30 @@ test('a charge for an amount that was already checked says so, and is not added'
   await press('entry-save', 'match-counted');
   await shows('trip-total', '₩105,125');
   expect(family.stored()).toHaveLength(2);
+});
+
+test('a charge for an entry that was left on Cash moves it to the card', async () => {
+  const family = await openStatements();
+  await press('trip-quick-add');
+  await keyIn('14800');
+  await press('entry-save', 'match-accept');
+  await shows('trip-total', '₩105,425');
+  await eventually(() =>
+    expect(family.stored()).toMatchObject([{ card_id: family.card.id }, { card_id: family.card.id }]),
+  );
+});
+
+test('the real bill replaces "Same amount", and a checked entry under Card statements is listed once', async () => {
+  const family = createTravellers(CLOSED);
+  family.spend('10000', { card_id: family.card.id, trip_segment: 'statement' });
+  await openTrip(family, '?segment=statement');
+  await press('statement-same');
+  await find('statement-checked');
+  expect(screen.getAllByTestId('entry-row')).toHaveLength(1);
+  await press('trip-quick-add');
+  await keyIn('92400');
+  await press('entry-save', 'match-accept');
+  await shows('trip-total', '₩92,400');
 });
 
 test('the ordinary entry form offers the match too', async () => {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AmountField, Button, closeUnlessEdited, Sheet, Text, useCommit } from '@/components';
+import { useRateQuestion } from '@/features/rate-check';
 import { useRates, useToday } from '@/hooks';
 import { useFormat } from '@/i18n';
 import { CurrencyField } from '../CurrencyField';
@@ -12,6 +13,7 @@ export function CashRateSheet({ trip, onClose }: { trip: Trip; onClose: () => vo
   const { t } = useTranslation();
   const format = useFormat();
   const commit = useCommit();
+  const isMeant = useRateQuestion();
   const today = useToday();
   const { book } = useRates();
   const { home_currency: home, cash_rate: held } = trip;
@@ -29,7 +31,7 @@ export function CashRateSheet({ trip, onClose }: { trip: Trip; onClose: () => vo
   const received = parseAmount(typed.received, currency, 'budget');
   const foreign = currency !== home;
   const rate = foreign && paid.value && received.value ? { currency, from: received.value, to: paid.value } : null;
-  const reference = foreign && book.rateOn(today, currency, home);
+  const reference = foreign ? book.rateOn(today, currency, home) : null;
   const quote = (figures: Pick<CashRate, 'from' | 'to'>) => format.rate(unitRate(figures), currency, home);
   const shown = (error: string | undefined) => (tried && error ? format.error(error) : undefined);
   const edited = (['currency', 'paid', 'received'] as const).some((field) => typed[field] !== initial[field]);
@@ -37,6 +39,11 @@ export function CashRateSheet({ trip, onClose }: { trip: Trip; onClose: () => vo
   async function keep(cash_rate: CashRate | null) {
     const message = cash_rate ? undefined : t('travel.cash.removed');
     if (await commit([{ entity: 'trip', row: { ...trip, cash_rate } }], message)) onClose();
+  }
+
+  async function save() {
+    if (!rate) setTried(true);
+    else if (await isMeant(rate, reference, currency, home)) await keep(rate);
   }
 
   const amountField = (field: 'paid' | 'received', unit: Currency, error: string | undefined) => (
@@ -61,12 +68,7 @@ export function CashRateSheet({ trip, onClose }: { trip: Trip; onClose: () => vo
           {held && (
             <Button variant="danger" label={t('common.remove')} testID="cash-remove" onPress={() => keep(null)} />
           )}
-          <Button
-            label={t('common.save')}
-            testID="cash-save"
-            onPress={() => (rate ? keep(rate) : setTried(true))}
-            className="flex-1"
-          />
+          <Button label={t('common.save')} testID="cash-save" onPress={save} className="flex-1" />
         </View>
       }
     >

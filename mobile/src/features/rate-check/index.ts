@@ -1,0 +1,1 @@
+export { useRateQuestion } from './use-rate-question';
