@@ -14,7 +14,7 @@ export function timeOf(entry: Transaction): ClockTime | null {
 }
 
 /** Clocks differ by up to 26 hours, so a partner's date can be this far ahead. */
-const MOST_DAYS_AHEAD = 2;
+export const MOST_DAYS_AHEAD = 2;
 
 /** Dated after today and not yet spent. One with a time was spent on its date, by someone further east. */
 export const isUpcoming = (entry: Transaction, today: Day): boolean =>

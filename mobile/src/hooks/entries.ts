@@ -1,11 +1,14 @@
 import {
+  addDays,
   type Day,
   type EntryFilter,
   filterRange,
   type Installment,
+  isUpcoming,
   type Month,
   monthsBetween,
   monthsOf,
+  MOST_DAYS_AHEAD,
   type Transaction,
 } from '@family-ledger/core';
 import { hashKey, useQueries, useQuery } from '@tanstack/react-query';
@@ -84,8 +87,19 @@ export const useTripEntries = (tripId: string | null | undefined): Entries =>
 export const usePurchaseEntries = (installmentId: string | null | undefined): Entries =>
   useRead(installmentId ? { installment_id: installmentId } : null);
 
-/** Dated up to today. */
-export const useLatestEntries = (count: number): Entries => useRead({ to: useToday(), limit: count });
+export const useRefundsOf = (purchaseId: string | undefined): Entries =>
+  useRead(purchaseId ? { refund_of: purchaseId } : null);
+
+/** Dated up to today, or just spent by a partner further east. */
+export function useLatestEntries(count: number): Entries {
+  const today = useToday();
+  const ahead = useEntriesBetween(addDays(today, 1), addDays(today, MOST_DAYS_AHEAD));
+  const past = useRead({ to: today, limit: count });
+  return useMemo(
+    () => ahead && past && [...ahead.filter((entry) => !isUpcoming(entry, today)), ...past].slice(0, count),
+    [ahead, past, today, count],
+  );
+}
 
 export const useApproximateEntries = (): Entries => useRead({ approximate: true });
 

@@ -6,6 +6,7 @@ import {
   type RowKey,
   type Transaction,
   keyOf,
+  withImpliedRefund,
 } from '@family-ledger/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { type Serial, batchWaitingTasks } from '@/services/serial';
@@ -140,9 +141,14 @@ export class LedgerView {
     return this.inTurn(() => this.store.keepSetAside(kept));
   }
 
-  /** The backend detaches the entries of a deleted trip. Until it has, they are shown as they will be. */
-  private present(entry: Transaction): Transaction {
-    const trip = entry.trip_id === null ? undefined : this.tables.getState().trip.withDeleted.get(entry.trip_id);
+  /**
+   * Entries as they count. An older row does not say that it is a refund, and the backend may not yet have detached the
+   * entries of a deleted trip.
+   */
+  private present(stored: Transaction): Transaction {
+    const tables = this.tables.getState();
+    const entry = withImpliedRefund(stored, tables.category.withDeleted.get(stored.category_id ?? ''));
+    const trip = entry.trip_id === null ? undefined : tables.trip.withDeleted.get(entry.trip_id);
     return trip && !isLive(trip) ? { ...entry, trip_id: null, trip_segment: null } : entry;
   }
 

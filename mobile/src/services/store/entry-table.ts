@@ -24,6 +24,7 @@ const DERIVED_COLUMNS: Record<string, (entry: Transaction) => SqlValue> = {
   home_currency: (entry) => entry.home_currency,
   home_minor: homeAmountInMinorUnits,
   approximate: (entry) => Number(isLive(entry) && isApproximate(entry)),
+  refund_of: (entry) => entry.refund_of,
   search_text: (entry) => foldText(entry.note),
 };
 
@@ -45,6 +46,7 @@ const CREATE_INDEXES = `
   CREATE UNIQUE INDEX entries_by_id ON entries (id);
   CREATE INDEX entries_by_trip ON entries (trip_id) WHERE trip_id IS NOT NULL;
   CREATE INDEX entries_by_purchase ON entries (purchase_id) WHERE purchase_id IS NOT NULL;
+  CREATE INDEX entries_by_refunded ON entries (refund_of) WHERE refund_of IS NOT NULL;
   CREATE INDEX entries_deleted ON entries (deleted_at) WHERE deleted_at IS NOT NULL;
   CREATE INDEX entries_approximate ON entries (approximate) WHERE approximate = 1;`;
 
