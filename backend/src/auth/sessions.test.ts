@@ -68,3 +68,9 @@ test('a backend checks tokens by its own key and database, whatever others have 
   await (await TestBackend.start()).stop();
   expect(await user.outcome('GET', '/me')).toBe('200');
 });
+
+test('requests that arrive together each keep their own caller', async () => {
+  const users = await Promise.all(Array.from({ length: 5 }, () => backend.signIn()));
+  const profiles = await Promise.all(users.map((user) => user.call('GET', '/me')));
+  expect(profiles.map(({ user_id }) => user_id)).toEqual(users.map(({ id }) => id));
+});

@@ -28,7 +28,9 @@ export class SignedInGuard implements CanActivate {
   private authenticate(request: Request, response: Response): Promise<Caller | false> {
     return new Promise((resolve, reject) => {
       const settle = (error: unknown, caller: Caller | false) => (error ? reject(error) : resolve(caller));
-      passport.authenticate(this.strategy, { session: false }, settle)(request, response, reject);
+      // Passport writes each request's callbacks onto the strategy that it is given, so each request needs its own.
+      const strategy = Object.create(this.strategy) as AccessTokenStrategy;
+      passport.authenticate(strategy, { session: false }, settle)(request, response, reject);
     });
   }
 }
