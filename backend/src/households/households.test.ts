@@ -1,8 +1,7 @@
-import { DEFAULT_CATEGORIES } from '@family-ledger/core';
+import { DEFAULT_CATEGORIES, MAX_MEMBERS } from '@family-ledger/core';
 import { LIMITS } from '../common/attempt-limiter';
 import { useBackend } from '../testing/test-backend';
 import { InviteCodes } from './invite-codes';
-import { MAX_MEMBERS } from './membership';
 
 const backend = useBackend();
 const NEW = { name: 'Home', home_currency: 'KRW', display_name: 'Mina' };

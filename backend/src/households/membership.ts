@@ -1,4 +1,15 @@
-import { type Household, isLive, type Member, TONES, toTimestamp } from '@family-ledger/core';
+import {
+  departureEdit,
+  type Household,
+  isFull,
+  isLive,
+  MAX_MEMBERS,
+  mayLeave,
+  type Member,
+  newMember,
+  rulesToStop,
+  toTimestamp,
+} from '@family-ledger/core';
 import { and, eq } from 'drizzle-orm';
 import type { Caller } from '../auth/caller';
 import { ApiError } from '../common/api-error';
@@ -6,8 +17,6 @@ import type { Ledger } from '../ledger/ledger';
 import { memberships } from '../ledger/ledger.schema';
 
 // A member is two rows, which change together here: one that the household reads, and one that grants access.
-
-export const MAX_MEMBERS = 20;
 
 const accessOf = (member: Member) =>
   and(eq(memberships.householdId, member.household_id), eq(memberships.userId, member.id));
@@ -28,22 +37,8 @@ export async function currentMember(ledger: Ledger, userId: string): Promise<Mem
 
 export async function admit(ledger: Ledger, { userId }: Caller, display_name: string): Promise<void> {
   const others = await currentMembers(ledger);
-  if (others.length >= MAX_MEMBERS)
-    throw new ApiError(409, 'household_full', `A household has at most ${MAX_MEMBERS} members.`);
-  const isFree = (tone: string) => others.every(({ color }) => color !== tone);
-  const now = toTimestamp(Date.now());
-  const row: Member = {
-    id: userId,
-    user_id: userId,
-    household_id: ledger.id,
-    updated_at: now,
-    deleted_at: null,
-    display_name,
-    color: TONES.find(isFree) ?? TONES[others.length % TONES.length] ?? 'gray',
-    role: (await ledger.household()).owner_id === userId ? 'owner' : 'member',
-    joined_at: now,
-    awaiting_confirmation: false,
-  };
+  if (isFull(others)) throw new ApiError(409, 'household_full', `A household has at most ${MAX_MEMBERS} members.`);
+  const row = newMember(await ledger.household(), others, { user_id: userId, display_name }, toTimestamp(Date.now()));
   ledger.put({ entity: 'member', row });
   await ledger.tables.tx.insert(memberships).values({ userId, householdId: ledger.id });
 }
@@ -55,16 +50,14 @@ export async function setConfirmed(ledger: Ledger, member: Member, confirmed: bo
 
 /** Their entries stay, and their recurring rules stop. */
 export async function dismiss(ledger: Ledger, member: Member): Promise<void> {
-  ledger.edit('member', member, { deleted_at: toTimestamp(Date.now()), awaiting_confirmation: false });
-  for (const rule of await ledger.all('recurring_rule')) {
-    if (rule.member_id === member.id && rule.active && isLive(rule))
-      ledger.edit('recurring_rule', rule, { active: false });
-  }
+  ledger.edit('member', member, departureEdit(toTimestamp(Date.now())));
+  for (const rule of rulesToStop(await ledger.all('recurring_rule'), member.id))
+    ledger.edit('recurring_rule', rule, { active: false });
   await ledger.tables.tx.delete(memberships).where(accessOf(member));
 }
 
 export async function checkMayLeave(ledger: Ledger, { userId }: Caller): Promise<void> {
-  if ((await ledger.household()).owner_id === userId && (await currentMembers(ledger)).length > 1)
+  if (!mayLeave(await ledger.household(), await currentMembers(ledger), userId))
     throw new ApiError(409, 'owner_has_members', 'The owner cannot leave while other members remain.');
 }
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DEFAULT_CATEGORIES, localDay, newRow, purchaseRows, toTimestamp } from '@family-ledger/core';
+import { DEFAULT_CATEGORIES, localDay, MAX_MEMBERS, newRow, purchaseRows, toTimestamp } from '@family-ledger/core';
 import { Backend } from '../../../../e2e/support/backend';
 import { SPEC_RATES } from '@test/family';
 import { sendToFake } from '@test/test-phone';
@@ -59,6 +59,15 @@ describe.each([
       partner,
       household,
       entry,
+      rule: (member_id) =>
+        newRow('recurring_rule', {
+          ...base(),
+          member_id,
+          name: 'Rent',
+          amount: '700000',
+          day_of_month: 25,
+          start_month: '2025-01-01',
+        }),
       card: newRow('card', { ...base(), owner_id: owner.id, name: 'Visa', billing_day: 15 }),
     };
   }
@@ -160,6 +169,37 @@ describe.each([
       404,
       'invite_not_found',
     );
+  });
+
+  test("a leaver's recurring rules stop, and no one else's", async () => {
+    const { owner, partner, rule } = await couple();
+    for (const user of [owner, partner]) await user.push([change([{ entity: 'recurring_rule', row: rule(user.id) }])]);
+    await partner.removeMember(partner.id);
+    const rules = rowsOf(await owner.pull(null, 0), 'recurring_rule');
+    expect(Object.fromEntries(rules.map((row) => [row.member_id, row.active]))).toEqual({
+      [owner.id]: true,
+      [partner.id]: false,
+    });
+  });
+
+  test('a full household admits no one until a member goes', async () => {
+    const { owner, partner } = await couple();
+    const join = async () => {
+      const { invite_code } = await owner.regenerateInviteCode();
+      return (await signIn()).joinHousehold({ invite_code, display_name: 'Guest' });
+    };
+    for (let members = 2; members < MAX_MEMBERS; members++) await join();
+    await refused(join(), 409, 'household_full');
+    await owner.removeMember(partner.id);
+    await join();
+  });
+
+  test('a household remembers its earlier home currencies', async () => {
+    const { owner } = await couple();
+    for (const home_currency of ['JPY', 'JPY', 'EUR']) await owner.updateHousehold({ home_currency });
+    expect(rowsOf(await owner.pull(null, 0), 'household')).toMatchObject([
+      { home_currency: 'EUR', earlier_currencies: [{ currency: 'KRW' }, { currency: 'JPY' }] },
+    ]);
   });
 
   test('a new home currency restates the entries, and rates come by day', async () => {
