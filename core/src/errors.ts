@@ -47,6 +47,7 @@ export const REQUEST_ERRORS = [
   'already_in_household',
   'invite_not_found',
   'household_full',
+  'ledger_full',
   'owner_only',
   'owner_has_members',
   'awaiting_confirmation',

@@ -1,17 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
 import { sessions, signInLinks, users } from '../auth/auth.schema';
 import { attempts } from '../common/attempts.schema';
 import { OperatorError } from '../common/operator-error';
 import { Secrets } from '../common/secrets';
 import type { Settings } from '../config/settings';
-import { type Db, insertJson } from '../database/connection';
+import { type Db } from '../database/connection';
 import { Database } from '../database/database';
 import { installation } from '../database/installation.schema';
 import { Keyring } from '../database/keyring';
 import { InviteCodes } from '../households/invite-codes';
 import { currentMembers, setConfirmed } from '../households/membership';
-import { ledgers } from '../ledger/ledger.schema';
+import { ENTITY_TABLES, holds, ledgers, stagedRows } from '../ledger/ledger.schema';
 import { runOnLedger } from '../ledger/open-ledger';
 import { BACKED_UP, type Contents, contentsOf } from './backed-up-tables';
 import { readChunks } from './backup-file';
@@ -22,16 +23,34 @@ export const restoreBackup = (settings: Settings, file: string, { replace = fals
     database.transaction(async (tx) => {
       if (!replace && (await tx.$count(users)) > 0)
         throw new OperatorError('This database is not empty. To put the backup in its place, add --replace.');
-      await tx.execute(sql`truncate ${sql.join([...BACKED_UP.values(), sessions, signInLinks, attempts], sql`, `)}`);
+      await tx.execute(
+        sql`truncate ${sql.join([...BACKED_UP.values(), sessions, signInLinks, attempts, holds, stagedRows], sql`, `)}`,
+      );
       for await (const { table: name, records } of readChunks(file, settings.masterKey)) {
         const table = BACKED_UP.get(name);
         if (!table) throw new OperatorError(`${file} needs a newer Family Ledger.`);
-        await tx.execute(insertJson(table, records));
+        await tx.execute(insertRecords(table, records));
       }
+      await countRows(tx);
       await startEpoch(tx, await Keyring.open(tx, settings));
       return contentsOf(tx);
     }),
   );
+
+/** A column that was added after the backup was made takes its default. */
+function insertRecords(table: PgTable, records: string): SQL {
+  const [first = {}] = JSON.parse(records) as object[];
+  const columns = sql.join(Object.keys(first).map(sql.identifier), sql`, `);
+  return sql`insert into ${table} (${columns})
+    select ${columns} from json_populate_recordset(null::${table}, ${records}::text::json)`;
+}
+
+async function countRows(tx: Db): Promise<void> {
+  const counts = Object.values(ENTITY_TABLES).map(
+    (table) => sql`(select count(*) from ${table} where household_id = ledgers.household_id)`,
+  );
+  await tx.update(ledgers).set({ rowCount: sql.join(counts, sql` + `) });
+}
 
 /** The backup may hold members and invite codes that were withdrawn since, so none of them is trusted. */
 async function startEpoch(tx: Db, keyring: Keyring): Promise<void> {

@@ -5,6 +5,7 @@ import type { ChangeListener, Connection, Db, OpenOptions } from './connection';
 import { hasEmbedded, openEmbedded } from './embedded';
 import { installation } from './installation.schema';
 import { openPostgres } from './postgres';
+import { withPatience } from './try-later';
 
 type Location = Pick<Settings, 'databaseUrl' | 'dataDir'>;
 
@@ -51,9 +52,12 @@ export class Database implements OnApplicationShutdown {
     }
   }
 
-  /** The embedded database has one connection: inside `work`, a query on `system` would wait for ever. */
+  /**
+   * The embedded database has one connection: inside `work`, a query on `system` would wait for ever.
+   * `work` starts again when it meets a household that long work holds.
+   */
   transaction<T>(work: (tx: Db) => Promise<T>): Promise<T> {
-    return this.connection.transaction(work);
+    return withPatience(() => this.connection.transaction(work));
   }
 
   onChange(listener: ChangeListener): void {

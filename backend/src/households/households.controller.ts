@@ -1,8 +1,9 @@
-import type { Household } from '@family-ledger/core';
-import { Body, Controller, HttpCode, Ip, Patch, Post } from '@nestjs/common';
+import type { Household, WorkProgress } from '@family-ledger/core';
+import { Body, Controller, Get, HttpCode, Ip, Patch, Post } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import { type Caller, CurrentCaller } from '../auth/caller';
 import { AttemptLimiter, LIMITS } from '../common/attempt-limiter';
+import { LongWork } from '../ledger/long-work';
 import { HouseholdEditDto, JoinDto, NewHouseholdDto } from './households.dto';
 import { HouseholdsService } from './households.service';
 
@@ -11,6 +12,7 @@ export class HouseholdsController {
   constructor(
     private readonly households: HouseholdsService,
     private readonly limiter: AttemptLimiter,
+    private readonly longWork: LongWork,
   ) {}
 
   @Post()
@@ -32,6 +34,14 @@ export class HouseholdsController {
   @ApiOperation({ summary: 'Rename the household, or change its home currency (owner only)' })
   update(@CurrentCaller() caller: Caller, @Body() body: HouseholdEditDto): Promise<Household> {
     return this.households.update(caller, body);
+  }
+
+  @Get('current/work')
+  @ApiOperation({
+    summary: 'How far a currency change, an import or other long work has come. `work` is null with none',
+  })
+  async work(@CurrentCaller() caller: Caller): Promise<{ work: WorkProgress | null }> {
+    return { work: await this.longWork.progress(caller) };
   }
 
   @Post('current/invite-code')

@@ -1,17 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import {
-  type Currency,
   DEFAULT_CATEGORIES,
-  type EntityRow,
-  FIGURES,
   homeCurrencyEdit,
   type Household,
   type JoinRequest,
   type NewHousehold,
   newRow,
-  type PricedEntity,
-  type RateBook,
-  restate,
   toTimestamp,
 } from '@family-ledger/core';
 import { Injectable } from '@nestjs/common';
@@ -19,12 +13,15 @@ import type { Caller } from '../auth/caller';
 import { ApiError } from '../common/api-error';
 import type { Db } from '../database/connection';
 import type { Ledger } from '../ledger/ledger';
+import { LongWork } from '../ledger/long-work';
 import { MemberLedgers } from '../ledger/member-ledgers';
 import { SystemLedgers } from '../ledger/system-ledgers';
+import { householdRates } from '../rates/household-rates';
 import { RatesService } from '../rates/rates.service';
 import type { HouseholdEditDto } from './households.dto';
 import { InviteCodes } from './invite-codes';
 import { admit, ownedHousehold } from './membership';
+import { restateLedger } from './restate-ledger';
 
 @Injectable()
 export class HouseholdsService {
@@ -33,6 +30,7 @@ export class HouseholdsService {
     private readonly system: SystemLedgers,
     private readonly codes: InviteCodes,
     private readonly rates: RatesService,
+    private readonly longWork: LongWork,
   ) {}
 
   create(caller: Caller, { name, home_currency, display_name }: NewHousehold): Promise<Household> {
@@ -62,14 +60,15 @@ export class HouseholdsService {
   }
 
   async update(caller: Caller, edit: HouseholdEditDto): Promise<Household> {
-    const rates = await this.rates.book();
-    return this.ledgers.write(caller, async (ledger) => {
-      const before = await ownedHousehold(ledger, caller);
-      const name = edit.name ?? before.name;
-      const home_currency = edit.home_currency ?? before.home_currency;
-      const currencies = homeCurrencyEdit(before, home_currency, toTimestamp(Date.now()));
-      const household = ledger.edit('household', before, { name, ...currencies });
-      if (home_currency !== before.home_currency) await restateLedger(ledger, home_currency, rates);
+    const home = edit.home_currency;
+    if (!home) return this.ledgers.write(caller, (ledger) => editHousehold(ledger, caller, edit));
+    const published = await this.rates.book();
+    return this.longWork.run(caller, 'restating', async (job) => {
+      const before = await job.step((ledger) => ledger.household());
+      const household = await job.step((ledger) => editHousehold(ledger, caller, edit));
+      const rates = await job.step((ledger) => householdRates(ledger, published));
+      const today = toTimestamp(Date.now()).slice(0, 10);
+      if (home !== before.home_currency) await restateLedger(job, { home, rates, today });
       return household;
     });
   }
@@ -89,10 +88,8 @@ export class HouseholdsService {
   }
 }
 
-async function restateLedger(ledger: Ledger, home: Currency, rates: RateBook): Promise<void> {
-  const today = toTimestamp(Date.now()).slice(0, 10);
-  for (const entity of Object.keys(FIGURES) as PricedEntity[]) {
-    const items = (await ledger.all(entity)).map((row) => ({ entity, row }) as EntityRow);
-    for (const item of restate(items, { home, rates, today })) ledger.put(item);
-  }
+async function editHousehold(ledger: Ledger, caller: Caller, edit: HouseholdEditDto): Promise<Household> {
+  const before = await ownedHousehold(ledger, caller);
+  const currencies = homeCurrencyEdit(before, edit.home_currency ?? before.home_currency, toTimestamp(Date.now()));
+  return ledger.edit('household', before, { name: edit.name ?? before.name, ...currencies });
 }

@@ -1,6 +1,15 @@
-import { ENTITIES, type Entity, type EntityRow, groupBy, isLive, isPending } from '@family-ledger/core';
+import {
+  ENTITIES,
+  type Entity,
+  type EntityRow,
+  groupBy,
+  isLive,
+  isPending,
+  MAX_HOUSEHOLD_ROWS,
+  Refusal,
+} from '@family-ledger/core';
 import { eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
-import { CHANGES_CHANNEL, type Db, insertJson, rowsOf } from '../database/connection';
+import { CHANGES_CHANNEL, type Db, READ_IN_INDEX_ORDER, rowsOf } from '../database/connection';
 import { ENTITY_TABLES, ledgers } from './ledger.schema';
 import type { RowSeal, SealedRow } from './row-seal';
 
@@ -19,6 +28,42 @@ const lookupColumns = (item: EntityRow) =>
     pending: isLive(item.row) && isPending(item.row),
   };
 
+/** Sealed and stamped rows of one entity, as a JSON array. One parameter is far quicker than thousands. */
+interface Batch {
+  entity: Entity;
+  firstStamp: number;
+  rows: number;
+  records: string;
+}
+
+const announcement = (householdId: string): SQL => sql`pg_notify(${CHANGES_CHANNEL}, ${householdId})`;
+
+/** Stores a batch's records, and gives how many of them are new. */
+export async function upsertRecords(tx: Db, entity: Entity, records: SQL): Promise<number> {
+  const table = ENTITY_TABLES[entity];
+  const replaced = Object.values(getTableColumns(table))
+    .filter((column) => column !== table.householdId && column !== table.id)
+    .map(({ name }) => `${name} = excluded.${name}`);
+  // A row that was inserted, and not updated, has no `xmax`.
+  const [stored] = await rowsOf<{ added: number }>(
+    tx,
+    sql`with stored as (
+        insert into ${table} select * from json_populate_recordset(null::${table}, ${records}::text::json)
+        on conflict (household_id, id) do update set ${sql.raw(replaced.join(', '))} returning xmax = 0 as added
+      ) select count(*)::int as added from stored where added`,
+  );
+  return stored?.added ?? 0;
+}
+
+/** Moves the household's stamp, and tells held polls at commit. */
+export async function announceStamp(tx: Db, householdId: string, stamp: number, addedRows: number): Promise<void> {
+  await tx
+    .update(ledgers)
+    .set({ stamp, rowCount: sql`${ledgers.rowCount} + ${addedRows}` })
+    .where(eq(ledgers.householdId, householdId))
+    .returning({ announced: announcement(householdId) });
+}
+
 /** The SQL for one household's sealed rows, inside one transaction. */
 export class LedgerTables {
   readonly householdId: string;
@@ -27,6 +72,7 @@ export class LedgerTables {
     readonly tx: Db,
     private readonly seal: RowSeal,
     private lastStamp: number,
+    readonly rowCount: number,
   ) {
     this.householdId = seal.householdId;
   }
@@ -51,27 +97,61 @@ export class LedgerTables {
     return { items: rows.map((row) => this.seal.open(row)), until: Number(rows.at(-1)?.stamp ?? since) };
   }
 
+  /** The first rows by id. `lastId` is where the next page starts, and undefined after the last. */
+  async page(entity: Entity, condition: SQL, limit: number): Promise<{ items: EntityRow[]; lastId?: string }> {
+    await this.tx.execute(READ_IN_INDEX_ORDER);
+    const rows = await rowsOf<SealedRow>(this.tx, this.union([[entity, sql`${condition} order by id limit ${limit}`]]));
+    return { items: rows.map((row) => this.seal.open(row)), lastId: rows[limit - 1]?.id };
+  }
+
+  /** How many of these rows are not stored yet. */
+  async countNew(items: EntityRow[]): Promise<number> {
+    let count = 0;
+    for (const [entity, group] of groupBy(items, (item) => item.entity)) {
+      const ids = sql.param(group.map(({ row }) => row.id));
+      const [found] = await rowsOf<{ count: number }>(
+        this.tx,
+        sql`select count(*)::int from unnest(${ids}::uuid[]) as put (id)
+          where (select 1 from ${ENTITY_TABLES[entity]} where household_id = ${this.householdId} and id = put.id) is null`,
+      );
+      count += found?.count ?? 0;
+    }
+    return count;
+  }
+
+  checkRoomFor(addedRows: number): void {
+    if (addedRows > 0 && this.rowCount + addedRows > MAX_HOUSEHOLD_ROWS) throw new Refusal('ledger_full');
+  }
+
   async countAfter(since: number): Promise<number> {
     const later = this.union(ENTITIES.map((entity) => [entity, sql`stamp > ${since}`]));
     const [counted] = await rowsOf<{ count: string }>(this.tx, sql`select count(*) from (${later}) as later`);
     return Number(counted?.count);
   }
 
-  /** Stamps and stores the rows in their order, and announces them at commit. The household must be locked. */
+  /** Seals the rows, and stamps them in their order, later than any stored row and than `after`. */
+  stamp(items: EntityRow[], after = 0): { batches: Batch[]; lastStamp: number } {
+    const first = Math.max(this.lastStamp + 1, after + 1, Date.now());
+    const stamped = items.map((item, index) => ({ item, stamp: first + index }));
+    const batches: Batch[] = [];
+    for (const [entity, group] of groupBy(stamped, ({ item }) => item.entity)) {
+      for (let start = 0; start < group.length; start += ROWS_PER_STATEMENT) {
+        const records = group.slice(start, start + ROWS_PER_STATEMENT).map((row) => this.record(row.item, row.stamp));
+        const firstStamp = records[0]?.stamp ?? first;
+        batches.push({ entity, firstStamp, rows: records.length, records: JSON.stringify(records) });
+      }
+    }
+    return { batches, lastStamp: first + items.length - 1 };
+  }
+
+  /** Stamps and stores the rows, and announces them at commit. The household must be locked. */
   async store(items: EntityRow[]): Promise<void> {
     if (items.length === 0) return;
-    const first = Math.max(this.lastStamp + 1, Date.now());
-    this.lastStamp = first + items.length - 1;
-    const stamped = items.map((item, index) => ({ item, stamp: first + index }));
-    for (const [entity, group] of groupBy(stamped, ({ item }) => item.entity)) {
-      for (let start = 0; start < group.length; start += ROWS_PER_STATEMENT)
-        await this.upsert(entity, group.slice(start, start + ROWS_PER_STATEMENT));
-    }
-    await this.tx
-      .update(ledgers)
-      .set({ stamp: this.lastStamp })
-      .where(eq(ledgers.householdId, this.householdId))
-      .returning({ announced: this.announcement() });
+    const { batches, lastStamp } = this.stamp(items);
+    let added = 0;
+    for (const { entity, records } of batches) added += await upsertRecords(this.tx, entity, sql`${records}`);
+    this.lastStamp = lastStamp;
+    await announceStamp(this.tx, this.householdId, lastStamp, added);
   }
 
   /** Deletes the household with its key, and every row of it. */
@@ -79,11 +159,7 @@ export class LedgerTables {
     await this.tx
       .delete(ledgers)
       .where(eq(ledgers.householdId, this.householdId))
-      .returning({ announced: this.announcement() });
-  }
-
-  private announcement(): SQL {
-    return sql`pg_notify(${CHANGES_CHANNEL}, ${this.householdId})`;
+      .returning({ announced: announcement(this.householdId) });
   }
 
   private union(selections: Selection[]): SQL {
@@ -95,21 +171,13 @@ export class LedgerTables {
     return sql.join(selects, sql` union all `);
   }
 
-  private async upsert(entity: Entity, stamped: { item: EntityRow; stamp: number }[]): Promise<void> {
-    const table = ENTITY_TABLES[entity];
-    const records = stamped.map(({ item, stamp }) => ({
+  private record(item: EntityRow, stamp: number) {
+    return {
       household_id: this.householdId,
       id: item.row.id,
       stamp,
       sealed: this.seal.seal(item),
       ...lookupColumns(item),
-    }));
-    const replaced = Object.values(getTableColumns(table))
-      .filter((column) => column !== table.householdId && column !== table.id)
-      .map(({ name }) => `${name} = excluded.${name}`);
-    await this.tx.execute(
-      sql`${insertJson(table, JSON.stringify(records))}
-        on conflict (household_id, id) do update set ${sql.raw(replaced.join(', '))}`,
-    );
+    };
   }
 }

@@ -1,6 +1,18 @@
-import type { Entity } from '@family-ledger/core';
+import type { Entity, WorkKind } from '@family-ledger/core';
 import { sql } from 'drizzle-orm';
-import { bigint, boolean, index, type PgColumn, pgPolicy, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  index,
+  integer,
+  type PgColumn,
+  pgPolicy,
+  pgTable,
+  primaryKey,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { users } from '../auth/auth.schema';
 
 /** The role that a member's transaction takes. The migrations create it, and the two functions below. */
@@ -18,6 +30,8 @@ export const ledgers = pgTable(
     inviteHash: text('invite_hash').unique(),
     /** The latest sync stamp, in milliseconds since 1970. */
     stamp: bigint('stamp', { mode: 'number' }).notNull().default(0),
+    /** Rows of every entity, tombstones included. */
+    rowCount: integer('row_count').notNull().default(0),
   },
   () => [membersOnly()],
 );
@@ -49,6 +63,37 @@ export const appliedChanges = pgTable(
   'applied_changes',
   { householdId: householdId(), id: uuid('id').notNull() },
   (table) => [primaryKey({ columns: [table.householdId, table.id] }), membersOnly()],
+);
+
+/** Long work under way on a household. While its row is here, no one else writes to that household. */
+export const holds = pgTable(
+  'holds',
+  {
+    householdId: householdId().primaryKey(),
+    id: uuid('id').notNull(),
+    kind: text('kind').$type<WorkKind>().notNull(),
+    done: integer('done').notNull().default(0),
+    total: integer('total').notNull().default(0),
+    /** The stamp of the last staged row, set once the work is certain to apply. */
+    decidedStamp: bigint('decided_stamp', { mode: 'number' }),
+    addedRows: integer('added_rows').notNull().default(0),
+    expiresAt: timestamp('expires_at', { withTimezone: true }).notNull(),
+  },
+  () => [membersOnly()],
+);
+
+/** Batches of sealed rows that long work has made, and that are not yet in the ledger. */
+export const stagedRows = pgTable(
+  'staged_rows',
+  {
+    householdId: householdId(),
+    firstStamp: bigint('first_stamp', { mode: 'number' }).notNull(),
+    entity: text('entity').$type<Entity>().notNull(),
+    rows: integer('rows').notNull(),
+    /** A JSON array of records for the entity's table. */
+    records: text('records').notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.householdId, table.firstStamp] }), membersOnly()],
 );
 
 // An id counts only within its household, so no reference can reach another household's row.
@@ -101,7 +146,7 @@ export const transactions = pgTable(
       .on(table.householdId, table.tripId)
       .where(sql`trip_id is not null`),
     index('transactions_pending')
-      .on(table.householdId)
+      .on(table.householdId, table.id)
       .where(sql`pending`),
   ],
 );

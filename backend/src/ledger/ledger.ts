@@ -78,8 +78,14 @@ export class Ledger implements StoredLedger {
   }
 
   async save(): Promise<void> {
-    await this.tables.store([...this.unsaved.values()]);
+    await this.tables.store(this.takeUnsaved());
+  }
+
+  /** What has been put and not yet stored. The caller stores it. */
+  takeUnsaved(): EntityRow[] {
+    const items = [...this.unsaved.values()];
     this.unsaved.clear();
+    return items;
   }
 
   private linked(link: EntryLink, ids: string[]): Selection {

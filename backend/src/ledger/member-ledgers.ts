@@ -5,8 +5,10 @@ import { ApiError } from '../common/api-error';
 import type { Db } from '../database/connection';
 import { Database } from '../database/database';
 import { Keyring } from '../database/keyring';
+import { TryLater } from '../database/try-later';
+import { checkHold, type Hold } from './holds';
 import { type LedgerHead, type LedgerWork, runOnLedger } from './open-ledger';
-import { ledgers, MEMBER_ROLE, memberships } from './ledger.schema';
+import { holds, ledgers, MEMBER_ROLE, memberships } from './ledger.schema';
 
 export const noHousehold = () => new ApiError(403, 'no_household', 'Create or join a household first.');
 
@@ -19,15 +21,22 @@ export class MemberLedgers {
   ) {}
 
   read<T>(caller: Caller, work: LedgerWork<T>): Promise<T> {
-    return this.as(caller, async (tx) => runOnLedger(tx, this.keyring, await this.headOf(tx, caller), work));
+    return this.as(caller, async (tx) => {
+      const head = await this.headOf(tx, caller);
+      // While long work moves its rows in, a reader would see only some of them.
+      if (head.hold?.decidedStamp) throw new TryLater();
+      return runOnLedger(tx, this.keyring, head, work);
+    });
   }
 
-  /** Holds the household's lock, and stores what `work` wrote. */
-  write<T>(caller: Caller, work: LedgerWork<T>): Promise<T> {
+  /** Holds the household's lock, and stores what `work` wrote. `holdId` is for the steps of long work. */
+  write<T>(caller: Caller, work: LedgerWork<T>, holdId?: string): Promise<T> {
     return this.as(caller, async (tx) => {
       // Membership is read once the lock is held, so a member who was removed while waiting for it is refused.
       await tx.execute(sql`select from ${ledgers} where household_id = (select caller_household()) for update`);
-      return runOnLedger(tx, this.keyring, await this.headOf(tx, caller), work);
+      const head = await this.headOf(tx, caller);
+      checkHold(head.hold, holdId);
+      return runOnLedger(tx, this.keyring, head, work);
     });
   }
 
@@ -40,15 +49,16 @@ export class MemberLedgers {
     });
   }
 
-  private async headOf(tx: Db, { userId }: Caller): Promise<LedgerHead> {
+  private async headOf(tx: Db, { userId }: Caller): Promise<LedgerHead & { hold: Hold | null }> {
     const [found] = await tx
-      .select({ confirmed: memberships.confirmed, head: ledgers })
+      .select({ confirmed: memberships.confirmed, head: ledgers, hold: holds })
       .from(memberships)
       .leftJoin(ledgers, eq(ledgers.householdId, memberships.householdId))
+      .leftJoin(holds, eq(holds.householdId, memberships.householdId))
       .where(eq(memberships.userId, userId));
     if (found && !found.confirmed)
       throw new ApiError(403, 'awaiting_confirmation', 'The ledger was restored. Its owner must confirm you first.');
     if (!found?.head) throw noHousehold();
-    return found.head;
+    return { ...found.head, hold: found.hold };
   }
 }

@@ -7,11 +7,13 @@ import { RowSeal } from './row-seal';
 
 export type LedgerHead = typeof ledgers.$inferSelect;
 export type LedgerWork<T> = (ledger: Ledger) => Promise<T>;
+/** Runs the work in a transaction of its own. */
+export type OpenLedger = <T>(work: LedgerWork<T>) => Promise<T>;
 
 export async function runOnLedger<T>(tx: Db, keyring: Keyring, head: LedgerHead, work: LedgerWork<T>): Promise<T> {
-  const { householdId, wrappedKey, stamp } = head;
+  const { householdId, wrappedKey, stamp, rowCount } = head;
   const seal = new RowSeal(householdId, keyring.wrapper.unwrap(householdId, wrappedKey));
-  const ledger = new Ledger(new LedgerTables(tx, seal, stamp));
+  const ledger = new Ledger(new LedgerTables(tx, seal, stamp, rowCount));
   const result = await work(ledger);
   await ledger.save();
   return result;

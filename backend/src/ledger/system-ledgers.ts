@@ -7,7 +7,8 @@ import { ApiError } from '../common/api-error';
 import type { Db } from '../database/connection';
 import { Database } from '../database/database';
 import { Keyring } from '../database/keyring';
-import { ledgers, members, memberships, transactions } from './ledger.schema';
+import { checkHold } from './holds';
+import { holds, ledgers, members, memberships, transactions } from './ledger.schema';
 import { type LedgerWork, runOnLedger } from './open-ledger';
 
 /**
@@ -35,14 +36,20 @@ export class SystemLedgers {
 
   async create<T>(tx: Db, work: LedgerWork<T>): Promise<T> {
     const householdId = randomUUID();
-    const head = { householdId, wrappedKey: this.keyring.wrapper.wrap(householdId), inviteHash: null, stamp: 0 };
+    const head = {
+      householdId,
+      wrappedKey: this.keyring.wrapper.wrap(householdId),
+      inviteHash: null,
+      stamp: 0,
+      rowCount: 0,
+    };
     await tx.insert(ledgers).values(head);
     return runOnLedger(tx, this.keyring, head, work);
   }
 
   /** Holds the household's lock, and stores what `work` wrote. Undefined when there is no such household. */
-  write<T>(tx: Db, householdId: string, work: LedgerWork<T>): Promise<T | undefined> {
-    return this.writeWhere(tx, eq(ledgers.householdId, householdId), work);
+  write<T>(tx: Db, householdId: string, work: LedgerWork<T>, holdId?: string): Promise<T | undefined> {
+    return this.writeWhere(tx, eq(ledgers.householdId, householdId), work, holdId);
   }
 
   writeByInvite<T>(tx: Db, inviteHash: string, work: LedgerWork<T>): Promise<T | undefined> {
@@ -79,8 +86,11 @@ export class SystemLedgers {
       .prepare('find_standings');
   }
 
-  private async writeWhere<T>(tx: Db, condition: SQL, work: LedgerWork<T>): Promise<T | undefined> {
+  private async writeWhere<T>(tx: Db, condition: SQL, work: LedgerWork<T>, holdId?: string): Promise<T | undefined> {
     const [head] = await tx.select().from(ledgers).where(condition).for('update');
-    return head && runOnLedger(tx, this.keyring, head, work);
+    if (!head) return undefined;
+    const [hold] = await tx.select({ id: holds.id }).from(holds).where(eq(holds.householdId, head.householdId));
+    checkHold(hold, holdId);
+    return runOnLedger(tx, this.keyring, head, work);
   }
 }

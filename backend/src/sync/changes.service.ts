@@ -16,6 +16,7 @@ import { Injectable } from '@nestjs/common';
 import type { Caller } from '../auth/caller';
 import { ApiError } from '../common/api-error';
 import type { Ledger } from '../ledger/ledger';
+import { LongWork } from '../ledger/long-work';
 import { MemberLedgers } from '../ledger/member-ledgers';
 import { householdRates } from '../rates/household-rates';
 import { RatesService } from '../rates/rates.service';
@@ -47,6 +48,7 @@ export class ChangesService {
   constructor(
     private readonly ledgers: MemberLedgers,
     private readonly rates: RatesService,
+    private readonly longWork: LongWork,
   ) {}
 
   /** Merges untrusted changes in their order, in one transaction. A refused one leaves the others alone. */
@@ -57,7 +59,7 @@ export class ChangesService {
     if (results.some(leavesPending)) {
       // Rates that were loaded meanwhile filled the pending entries before these were committed.
       const latest = await this.rates.book();
-      if (latest !== rates) await this.ledgers.write(caller, (ledger) => fillLedger(ledger, latest));
+      if (latest !== rates) await this.longWork.run(caller, 'filling', (job) => fillLedger(job, latest));
     }
     return results.map((result) => ({ ...result, rows: result.rows.map(withTripStatus) }));
   }

@@ -2,22 +2,22 @@ import { fillPending, type RateBook } from '@family-ledger/core';
 import { Injectable } from '@nestjs/common';
 import { sql } from 'drizzle-orm';
 import { Log } from '../common/log';
-import { Database } from '../database/database';
-import type { Ledger } from '../ledger/ledger';
+import type { Job } from '../ledger/job';
+import { LongWork } from '../ledger/long-work';
 import { SystemLedgers } from '../ledger/system-ledgers';
 import { RatesService } from '../rates/rates.service';
 
 /** A filled entry keeps its `updated_at`, so filling never undoes a member's edit. */
-export async function fillLedger(ledger: Ledger, rates: RateBook): Promise<void> {
-  for (const row of fillPending(await ledger.all('transaction', sql`pending`), rates))
-    ledger.put({ entity: 'transaction', row });
+export async function fillLedger(job: Job, rates: RateBook): Promise<void> {
+  for await (const entries of job.pages('transaction', sql`pending`))
+    await job.put(fillPending(entries, rates).map((row) => ({ entity: 'transaction', row })));
 }
 
 /** Prices the entries that wait for a rate: at start, and whenever rates are loaded. */
 @Injectable()
 export class PendingFiller {
   constructor(
-    private readonly database: Database,
+    private readonly longWork: LongWork,
     private readonly ledgers: SystemLedgers,
     private readonly rates: RatesService,
     private readonly log: Log,
@@ -30,8 +30,8 @@ export class PendingFiller {
     if (householdIds.length === 0) return;
     const rates = await this.rates.book();
     for (const id of householdIds) {
-      await this.database
-        .transaction((tx) => this.ledgers.write(tx, id, (ledger) => fillLedger(ledger, rates)))
+      await this.longWork
+        .runOn(id, 'filling', (job) => fillLedger(job, rates))
         .catch((error: unknown) => this.log.failure('filling failed', error));
     }
   }

@@ -45,6 +45,7 @@ export const errors = {
   no_household: "You aren't in a household.",
   already_in_household: 'You are already in a household.',
   invite_not_found: 'No household has this code. Check it with whoever invited you.',
+  ledger_full: 'This ledger has reached its size limit, so nothing new can be added.',
   household_full: 'This household has no room for more members.',
   owner_only: "Only the household's owner can do this.",
   owner_has_members: 'You own this household, so remove the other members first.',

@@ -45,6 +45,7 @@ export const errors: Translation<'errors'> = {
   no_household: '参加している家計簿がありません。',
   already_in_household: 'すでに家計簿に参加しています。',
   invite_not_found: 'このコードの家計簿は見つかりません。招待した人に確認してください。',
+  ledger_full: '家計簿が保存できる上限に達したため、新しく追加できません。',
   household_full: 'この家計簿は人数の上限に達しています。',
   owner_only: 'この操作は家計簿の管理者のみ行えます。',
   owner_has_members: '管理者は、先にほかのメンバーを全員削除してください。',

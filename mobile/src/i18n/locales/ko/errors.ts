@@ -45,6 +45,7 @@ export const errors: Translation<'errors'> = {
   no_household: '참여 중인 가계부가 없어요.',
   already_in_household: '이미 참여 중인 가계부가 있어요.',
   invite_not_found: '이 코드의 가계부를 찾을 수 없어요. 초대한 사람에게 확인해 주세요.',
+  ledger_full: '가계부가 저장 한도에 이르러 새 내용을 추가할 수 없어요.',
   household_full: '이 가계부는 인원이 다 찼어요.',
   owner_only: '가계부 관리자만 할 수 있어요.',
   owner_has_members: '관리자는 다른 구성원을 모두 내보낸 뒤에 가계부에서 나가거나 계정을 삭제할 수 있어요.',
