@@ -2,11 +2,15 @@ import fc from 'fast-check';
 import {
   addDays,
   addMonths,
+  Card,
   cardSpend,
+  correctedCard,
   cycleClosingIn,
   cycleMonthOf,
   cycleOn,
   cycleSearchRange,
+  editedCard,
+  fieldErrors,
   inRange,
   purchaseRows,
 } from '..';
@@ -57,4 +61,65 @@ test('each cycle holds exactly one share, and looks for it on the right dates', 
     });
   });
   fc.assert(property, { examples: [['2027-01-31', 30]] });
+});
+
+test.each([
+  ['418000', false, { state: 'toGo', gap: 82000n }],
+  ['500000', false, { state: 'reached', gap: 0n }],
+  ['600000', false, { state: 'reached', gap: 100000n }],
+  ['100000', true, { state: 'ok', gap: 400000n }],
+  ['418000', true, { state: 'near', gap: 82000n }],
+  ['600000', true, { state: 'over', gap: 100000n }],
+])('₩%s against ₩500,000, which is a limit: %s', (amount, goal_is_limit, standing) => {
+  expect(spendOn({ goal_is_limit }, [entry({ card_id: CARD, amount })]).standing).toEqual(standing);
+});
+
+describe('a new billing day and goal', () => {
+  const before = card({ id: CARD });
+  const after = editedCard(before, { ...before, billing_day: 5, goal: '300000' }, '2027-03-20');
+  const entries = ['2027-03-10', '2027-04-03', '2027-04-10'].map((occurred_on) =>
+    entry({ card_id: CARD, occurred_on }),
+  );
+  const spendIn = (month, row = after) => cardSpend(row, cycleClosingIn(month, row), entries, 'KRW');
+
+  test('hold from the open cycle on, and closed cycles keep their dates, entries and goal', () => {
+    expect(['2027-03', '2027-04', '2027-05'].map((month) => spendIn(month))).toMatchObject([
+      { cycle: { from: '2027-02-16', to: '2027-03-15' }, spent: { amount: 12000n }, goal: 500000n },
+      { cycle: { from: '2027-03-16', to: '2027-04-05' }, spent: { amount: 12000n }, goal: 300000n },
+      { cycle: { from: '2027-04-06', to: '2027-05-05' }, spent: { amount: 12000n }, goal: 300000n },
+    ]);
+    expect(fieldErrors(Card, after)).toEqual({});
+  });
+
+  test('leave no trace of a value that never closed a cycle', () => {
+    expect(editedCard(after, { ...after, billing_day: 6 }, '2027-03-21').earlier_terms).toEqual(after.earlier_terms);
+  });
+
+  test('reach closed cycles only as a correction', () => {
+    const corrected = correctedCard(after, '2027-03-20');
+    expect(spendIn('2027-03', corrected)).toMatchObject({ cycle: { to: '2027-03-05' }, goal: 300000n });
+  });
+});
+
+test('whenever the billing day changes, closed cycles stay and every day is in one cycle', () => {
+  const anyChange = fc.tuple(fc.integer({ min: 0, max: 70 }), anyBillingDay);
+  const property = fc.property(
+    anyDay(),
+    anyBillingDay,
+    fc.array(anyChange, { maxLength: 5 }),
+    (start, first, changes) => {
+      let today = start;
+      let current = card({ billing_day: first });
+      for (const [wait, billing_day] of changes) {
+        today = addDays(today, wait);
+        const closed = cycleClosingIn(addMonths(cycleOn(today, current).month, -1), current);
+        current = editedCard(current, { ...current, billing_day }, today);
+        const open = cycleOn(today, current);
+        expect(cycleClosingIn(closed.month, current)).toEqual(closed);
+        expect(inRange(today, open)).toBe(true);
+        expect(cycleClosingIn(addMonths(open.month, 1), current).from).toBe(addDays(open.to, 1));
+      }
+    },
+  );
+  fc.assert(property);
 });

@@ -20,3 +20,9 @@ export const isLive = (row: Pick<LedgerRow, 'deleted_at'>): boolean => row.delet
 
 /** A row's figures as a member last set them, kept by the backend while the home currency is a different one. */
 export type AsSet<Row, Figures extends keyof Row> = Pick<Row, Figures> & { home_currency: Currency };
+
+/** The same for figures that are set one by one. `set_in` names those that were set in yet another home currency. */
+export type EachAsSet<Row, Figures extends keyof Row> = Partial<Pick<Row, Figures>> & {
+  home_currency: Currency;
+  set_in?: Partial<Record<Figures, Currency>>;
+};

@@ -1,7 +1,7 @@
 import { type Day, daysBetween, isDay } from '../calendar/days';
 import type { Currency } from '../money/currencies';
 import { type Check, Checked, currency, day, money, name, notBefore, optional, rateFigure, shape } from './checks';
-import { type AsSet, LedgerRow, NO_CURRENCY } from './ledger-row';
+import { type EachAsSet, LedgerRow, NO_CURRENCY } from './ledger-row';
 
 export const MAX_TRIP_DAYS = 731;
 
@@ -25,5 +25,5 @@ export class Trip extends LedgerRow {
   @Checked(optional(money('budget', 'home_currency'))) budget: string | null = null;
   @Checked(optional(shape({ currency, from: rateFigure, to: rateFigure }))) cash_rate: CashRate | null = null;
   @Checked(currency) home_currency: Currency = NO_CURRENCY;
-  as_set: AsSet<Trip, 'budget' | 'cash_rate'> | null = null;
+  as_set: EachAsSet<Trip, 'budget' | 'cash_rate'> | null = null;
 }

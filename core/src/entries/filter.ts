@@ -1,5 +1,5 @@
 import { type Day, type DayRange, inRange, type Month, monthRange } from '../calendar/days';
-import { cycleClosingIn, cycleMonthOf, cycleSearchRange } from '../cards/cycle';
+import { type Billing, cycleClosingIn, cycleMonthOf, cycleSearchRange } from '../cards/cycle';
 import { isLive } from '../entities/ledger-row';
 import type { EntryType, Transaction } from '../entities/transaction';
 import { effectOf } from './effect';
@@ -25,10 +25,18 @@ export interface EntryFilter {
   /** The card cycle that closes in this month on `billing_day`, in place of `month`. */
   cycle?: Month;
   billing_day?: number;
+  /** The card's earlier billing days, each after the last cycle that had it: "2026-11.15_2027-02.5". */
+  earlier_days?: string;
   pending?: boolean;
   /** What is still to come as of this day. */
   upcoming_on?: Day;
   text?: string;
+}
+
+export function billingOf({ billing_day = 31, earlier_days }: EntryFilter): Billing {
+  const earlier = earlier_days?.split('_') ?? [];
+  const earlier_terms = earlier.map((text) => ({ last_cycle: text.slice(0, 7), billing_day: Number(text.slice(8)) }));
+  return { billing_day: Number(billing_day), earlier_terms };
 }
 
 /** The dates within which the filter's entries lie, or null for all time. */
@@ -41,7 +49,7 @@ export function filterRange({ cycle, month, from, to }: EntryFilter): DayRange |
 
 /** The day nearest to today on which a new entry falls in the filter's period. Undefined when today does. */
 export function dayWithin(filter: EntryFilter, today: Day): Day | undefined {
-  const range = filter.cycle ? cycleClosingIn(filter.cycle, filter.billing_day ?? 31) : filterRange(filter);
+  const range = filter.cycle ? cycleClosingIn(filter.cycle, billingOf(filter)) : filterRange(filter);
   if (!range || inRange(today, range)) return undefined;
   return today < range.from ? range.from : range.to;
 }
@@ -59,6 +67,7 @@ export function matcherFor(
   textOf: (entry: Transaction) => string = (entry) => entry.note,
 ): (entry: Transaction) => boolean {
   const range = filterRange(filter);
+  const billing = billingOf(filter);
   const words = foldText(filter.text ?? '')
     .split(/\s+/)
     .filter(Boolean);
@@ -74,7 +83,7 @@ export function matcherFor(
     is(filter.trip_id, entry.trip_id) &&
     (!filter.upcoming_on || isUpcoming(entry, filter.upcoming_on)) &&
     (!range || inRange(entry.occurred_on, range)) &&
-    (!filter.cycle || cycleMonthOf(entry, Number(filter.billing_day ?? 31)) === filter.cycle) &&
+    (!filter.cycle || cycleMonthOf(entry, billing) === filter.cycle) &&
     (!filter.pending || isPending(entry)) &&
     (words.length === 0 || hasWords(foldText(textOf(entry))));
 }

@@ -8,6 +8,7 @@ import type { Transaction } from '../entities/transaction';
 import type { Currency } from '../money/currencies';
 import { priceOn } from '../money/price';
 import type { RateBook } from '../money/rates';
+import { hasEnded } from './running';
 
 /** How far ahead of the backend's date a phone may generate. Past this its clock is wrong. */
 export const MAX_DAYS_EARLY = 31;
@@ -71,8 +72,8 @@ export function recurringEntry(rule: RecurringRule, month: Month, { home, rates,
 /** The rule after an edit. When the edit restarts a stopped or ended rule, the months in between stay empty. */
 export function editedRule(before: RecurringRule, edit: Partial<RecurringRule>, today: Day): RecurringRule {
   const after = { ...before, ...edit };
-  const ended = before.end_month !== null && monthOf(before.end_month) < monthOf(today);
-  const restarts = (!before.active && after.active) || (ended && after.end_month !== before.end_month);
+  const restarts =
+    (!before.active && after.active) || (hasEnded(before, today) && after.end_month !== before.end_month);
   return restarts ? { ...after, resumed_on: today } : after;
 }
 

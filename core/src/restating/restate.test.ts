@@ -1,11 +1,12 @@
 import fc from 'fast-check';
-import { budgetRow, checkedAgainstStatement, flowOf, restate } from '..';
+import { budgetRow, checkedAgainstStatement, flowOf, restate, restateLimits, settleLimits } from '..';
 import { anyEntries } from '../testing/arbitraries';
 import { book, card, category, entriesIn, entry, NO_RATES, SPEC_RATES, trip } from '../testing/rows';
 
 const asItems = (entries) => entries.map((row) => ({ entity: 'transaction', row }));
 const into = (home, items, rates = SPEC_RATES) => restate(items, { home, rates, today: '2027-03-20' });
 const expense = (items, home) => flowOf(entriesIn(items), home).expense.amount;
+const EARLIER = { last_cycle: '2026-12', billing_day: 5, goal: '111111', goal_is_limit: false };
 const byId = (items) => new Map(items.map(({ row }) => [row.id, row]));
 
 test('₩12,000 plus ¥1,000 is ₩21,063, then ¥2,324, then ₩21,063 again', () => {
@@ -26,7 +27,7 @@ test('without the rates it needs, the change is refused', () => {
 
 test('switching back restores every figure exactly, by any route', () => {
   const fixed = [
-    { entity: 'card', row: card({ goal: '333333' }) },
+    { entity: 'card', row: card({ goal: '333333', earlier_terms: [EARLIER] }) },
     { entity: 'budget', row: budgetRow(category(), '2027-03', '1', 'KRW') },
     { entity: 'trip', row: trip({ budget: '777777', cash_rate: { currency: 'JPY', from: '55000', to: '500000' } }) },
     ...asItems([checkedAgainstStatement(entry({ amount: '10000', currency: 'JPY' }), '92400')]),
@@ -39,4 +40,26 @@ test('switching back restores every figure exactly, by any route', () => {
       expect(byId(restored)).toEqual(byId(items));
     }),
   );
+});
+
+describe('a trip whose budget is edited while its own currency is the home currency', () => {
+  const to = (home) => ({ home, rates: SPEC_RATES, today: '2027-03-20' });
+  const cash_rate = { currency: 'JPY', from: '55000', to: '500000' };
+  const inYen = restateLimits({ entity: 'trip', row: trip({ budget: '777777', cash_rate }) }, to('JPY'));
+  const edited = settleLimits(
+    { ...inYen, row: { ...inYen.row, budget: '100001', as_set: null } },
+    inYen.row,
+    to('JPY'),
+  );
+  const through = (...homes) => homes.reduce((item, home) => restateLimits(item, to(home)), edited).row;
+
+  test('has its cash rate again after switching back', () => {
+    expect(edited.row).toMatchObject({ budget: '100001', cash_rate: null });
+    expect(through('KRW')).toMatchObject({ budget: '906259', cash_rate });
+  });
+
+  test('restores each figure exactly in the currency that it was set in', () => {
+    expect(through('EUR', 'KRW').cash_rate).toEqual(cash_rate);
+    expect(through('KRW', 'EUR', 'JPY').budget).toBe('100001');
+  });
 });

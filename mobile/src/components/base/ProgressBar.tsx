@@ -12,16 +12,19 @@ interface ProgressBarProps {
   over?: boolean;
   /** The colour while on track. */
   tone?: ColorRole;
+  /** The colour at any percent, where being full is no warning. */
+  color?: ColorRole;
   /** Without one the bar is decoration, for a row that already says its figures. */
   label?: string;
   height?: number;
 }
 
 /** On track, near the limit, or over it. */
-export function ProgressBar({ percent, over = percent > 100, tone = 'good', label, height = 6 }: ProgressBarProps) {
+export function ProgressBar(props: ProgressBarProps) {
+  const { percent, over = percent > 100, tone = 'good', color, label, height = 6 } = props;
   const colors = useColors();
   const filled = Math.max(0, Math.min(100, percent));
-  const color = colors[over ? 'danger' : percent >= NEAR_PERCENT ? 'near' : tone];
+  const fill = colors[color ?? (over ? 'danger' : percent >= NEAR_PERCENT ? 'near' : tone)];
   return (
     <View
       {...(label ? { role: 'progressbar', 'aria-label': label, 'aria-valuenow': filled } : { 'aria-hidden': true })}
@@ -30,7 +33,7 @@ export function ProgressBar({ percent, over = percent > 100, tone = 'good', labe
     >
       <EasedWidth percent={filled}>
         <Svg width="100%" height={height}>
-          <Rect width="100%" height={height} rx={height / 2} fill={color} />
+          <Rect width="100%" height={height} rx={height / 2} fill={fill} />
         </Svg>
       </EasedWidth>
     </View>

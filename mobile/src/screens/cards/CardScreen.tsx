@@ -61,7 +61,7 @@ function CardCycle({ card, month }: { card: CardRow; month: Month | undefined })
   const today = useToday();
   const home = useHomeCurrency();
   const editable = useMayEdit()({ entity: 'card', row: card });
-  const cycle = month ? cycleClosingIn(month, card.billing_day) : cycleOn(today, card.billing_day);
+  const cycle = month ? cycleClosingIn(month, card) : cycleOn(today, card);
   const entries = useEntries(cycleFilter(card, cycle));
   const shares = entries?.filter((entry) => entry.installment_id !== null) ?? [];
   const paidAtOnce = useMemo(() => entries?.filter((entry) => entry.installment_id === null), [entries]);

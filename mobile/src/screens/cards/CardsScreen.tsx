@@ -59,7 +59,7 @@ export function CardsScreen({ route }: { route: RouteProp<RootRoutes, 'Cards'> }
     cards
       .filter((card) => card.archived === archived)
       .map((card) => (
-        <CardTile key={card.id} spend={cardSpend(card, cycleForMonth(month, today, card.billing_day), entries, home)} />
+        <CardTile key={card.id} spend={cardSpend(card, cycleForMonth(month, today, card), entries, home)} />
       ));
   const add = { label: t('cards.add'), testID: 'card-add', onPress: () => navigation.navigate('CardForm') };
 

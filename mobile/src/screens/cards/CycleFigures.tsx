@@ -2,18 +2,21 @@ import type { CardSpend } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Money, ProgressBar, Text } from '@/components';
+import { Money, Text } from '@/components';
+import { GoalBar, useGoalWords } from '@/features/cards';
 import { NeedsRateMark } from '@/features/sync';
 import { useHomeCurrency } from '@/hooks';
 import { useFormat } from '@/i18n';
 
 /** What a card spent in a cycle, and how far that is towards its goal. */
-export function CycleFigures({ spend: { spent, goal, progress }, hero }: { spend: CardSpend; hero?: boolean }) {
+export function CycleFigures({ spend, hero }: { spend: CardSpend; hero?: boolean }) {
   const { t } = useTranslation();
   const format = useFormat();
   const home = useHomeCurrency();
-  const over = progress?.state === 'over';
-  const standing = progress
+  const { spent, goal, progress } = spend;
+  const words = useGoalWords(spend);
+  const over = spend.standing?.state === 'over';
+  const share = progress
     ? t('cards.ofGoal', { percent: format.percent(progress.percent), goal: format.money(goal, home) })
     : t('cards.noGoal');
   return (
@@ -28,10 +31,15 @@ export function CycleFigures({ spend: { spent, goal, progress }, hero }: { spend
           testID="card-spent"
         />
         <Text tabular size="support" tone={over ? 'danger' : 'muted'} testID="card-goal">
-          {standing}
+          {share}
         </Text>
       </View>
-      {progress && <ProgressBar percent={progress.percent} over={over} height={hero ? 8 : 6} label={t('cards.goal')} />}
+      <GoalBar spend={spend} height={hero ? 8 : 6} label={t('cards.goal')} />
+      {words && (
+        <Text tabular size="support" tone={words.tone} testID="card-standing" className={hero ? 'text-center' : ''}>
+          {words.text}
+        </Text>
+      )}
       <NeedsRateMark count={spent.pending} className={hero ? 'self-center' : ''} />
     </View>
   );

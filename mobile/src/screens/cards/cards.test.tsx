@@ -77,3 +77,38 @@ test('a goal set from the other side while the form is open survives a new name'
   await press('card-save');
   await eventually(() => expect(family.ledger.rows('card')).toMatchObject([{ name: 'Navy', goal: '1000000' }]));
 });
+
+test.each([
+  [false, '418000', '₩82,000 to go'],
+  [false, '600000', 'Goal reached'],
+  [true, '600000', '₩100,000 over'],
+])('with ₩500,000 as a limit (%s), ₩%s reads "%s"', async (goal_is_limit, amount, words) => {
+  const family = createFamily();
+  const card = family.put('card', { name: 'Blue', billing_day: 15, goal: '500000', goal_is_limit });
+  family.putEntry({ amount, card_id: card.id });
+  await openApp('cards', family);
+  await shows('card-standing', words);
+});
+
+test('a new billing day leaves the closed cycles as they were', async () => {
+  const family = createFamily();
+  const card = family.put('card', { name: 'Blue', billing_day: 15 });
+  family.putEntry({ amount: '7000', card_id: card.id, occurred_on: '2025-03-10' });
+  await openApp(`cards/${card.id}?cycle=2025-03`, family);
+  await press('card-edit', 'card-billing-day', 'number-5', 'card-save');
+  const saved = { billing_day: 5, earlier_terms: [{ billing_day: 15 }] };
+  await eventually(() => expect(family.ledger.rows('card')).toMatchObject([saved]));
+  await findText('Feb 16 – Mar 15');
+  await shows('card-spent', '₩7,000');
+});
+
+test('archiving a card names the rules that use it', async () => {
+  const family = createFamily();
+  const card = family.put('card', { name: 'Blue', billing_day: 15 });
+  const rule = { amount: '17000', day_of_month: 1, start_month: '2099-01-01', card_id: card.id };
+  family.put('recurring_rule', { ...rule, name: 'Streaming' });
+  family.put('recurring_rule', { ...rule, name: 'Old gym', active: false });
+  await openApp(`card-form/${card.id}`, family);
+  await press('card-archive');
+  await findText(/will go on without a card: Streaming$/);
+});

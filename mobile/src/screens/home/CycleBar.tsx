@@ -2,7 +2,8 @@ import type { CardSpend, Currency } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Money, ProgressBar, Text, Touchable } from '@/components';
+import { Money, Text, Touchable } from '@/components';
+import { GoalBar, useGoalWords } from '@/features/cards';
 import { useSpokenTotal } from '@/features/charts';
 import { NeedsRateMark } from '@/features/sync';
 import { useFormat } from '@/i18n';
@@ -14,11 +15,13 @@ interface CycleBarProps {
 }
 
 /** A card's spending in one cycle, against its goal if it has one. */
-export function CycleBar({ spend: { card, cycle, spent, goal, progress }, currency, onPress }: CycleBarProps) {
+export function CycleBar({ spend, currency, onPress }: CycleBarProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const spoken = useSpokenTotal(currency);
-  const over = progress?.state === 'over';
+  const { card, cycle, spent, goal, progress } = spend;
+  const words = useGoalWords(spend);
+  const over = spend.standing?.state === 'over';
   const facts = { name: card.name, spent: spoken(spent), date: format.monthDay(cycle.to) };
   const percent = progress && format.percent(progress.percent);
   return (
@@ -28,6 +31,7 @@ export function CycleBar({ spend: { card, cycle, spent, goal, progress }, curren
           ? t('home.cycle.spokenWithGoal', { ...facts, percent, goal: format.money(goal, currency) })
           : t('home.cycle.spoken', facts)
       }
+      accessibilityHint={words?.text}
       onPress={onPress}
       className="min-h-11 justify-center gap-1.5 py-1.5"
     >
@@ -48,12 +52,27 @@ export function CycleBar({ spend: { card, cycle, spent, goal, progress }, curren
           testID="cycle-spent"
         />
         {percent && (
-          <Text tabular size="caption" tone={over ? 'danger' : 'muted'} testID="cycle-percent">
+          <Text tabular size="caption" tone={words?.tone} testID="cycle-percent">
             {percent}
           </Text>
         )}
       </View>
-      {progress && <ProgressBar percent={progress.percent} over={over} />}
+      {words && (
+        <View className="flex-row items-center gap-2">
+          <View className="min-w-[40%] flex-1">
+            <GoalBar spend={spend} />
+          </View>
+          <Text
+            tabular
+            size="caption"
+            tone={words.tone}
+            testID="cycle-standing"
+            className="min-w-[38%] shrink text-right"
+          >
+            {words.text}
+          </Text>
+        </View>
+      )}
       <NeedsRateMark count={spent.pending} />
     </Touchable>
   );

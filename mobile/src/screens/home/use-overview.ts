@@ -65,7 +65,7 @@ export function useOverview(month: Month): Overview | undefined {
     const summary = monthSummary(own, month, home);
     const cycles = cards
       .filter((card) => !card.archived)
-      .map((card) => cardSpend(card, cycleForMonth(month, today, card.billing_day), entries, home));
+      .map((card) => cardSpend(card, cycleForMonth(month, today, card), entries, home));
     return {
       month,
       today,

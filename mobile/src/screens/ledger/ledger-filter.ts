@@ -12,6 +12,7 @@ const VALID: Record<Field, (value: unknown) => boolean> = {
   to: isDay,
   upcoming_on: isDay,
   billing_day: (value) => Number.isInteger(value) && Number(value) >= 1 && Number(value) <= 31,
+  earlier_days: (value) => typeof value === 'string' && /^(\d{4}-\d\d\.([1-9]|[12]\d|3[01])(_|$))+$/.test(value),
   type: (value) => ENTRY_TYPES.some((type) => type === value),
   scope: (value) => value === 'everyday' || value === 'travel',
   member_id: isUuid,
@@ -22,7 +23,7 @@ const VALID: Record<Field, (value: unknown) => boolean> = {
   text: (value) => typeof value === 'string',
 };
 
-const PERIOD: Field[] = ['month', 'cycle', 'billing_day', 'from', 'to'];
+const PERIOD: Field[] = ['month', 'cycle', 'billing_day', 'earlier_days', 'from', 'to'];
 
 const only = (filter: EntryFilter, keeps: (field: Field) => boolean): EntryFilter =>
   Object.fromEntries(Object.entries(filter).filter(([field]) => keeps(field as Field)));

@@ -1,4 +1,4 @@
-import { cycleClosingIn, type EntryFilter, filterRange, type Month, NONE } from '@family-ledger/core';
+import { billingOf, cycleClosingIn, type EntryFilter, filterRange, type Month, NONE } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 
 import { useMembersById, useRowsById } from '@/hooks';
@@ -24,7 +24,7 @@ export function useActiveFilters(filter: EntryFilter, thisMonth: Month, searchin
 
   function period(): string | undefined {
     if (cycle) {
-      const days = cycleClosingIn(cycle, filter.billing_day ?? 31);
+      const days = cycleClosingIn(cycle, billingOf(filter));
       return t('ledger.cycle', { range: format.dateRange(days.from, days.to) });
     }
     if (from && to) return format.dateRange(from, to);

@@ -1,0 +1,1 @@
+export { useRunningRuleNames } from './use-running-rules';
