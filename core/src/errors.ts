@@ -40,6 +40,8 @@ export const REQUEST_ERRORS = [
   'internal',
   'unavailable',
   'link_expired',
+  'code_wrong',
+  'invitation_needed',
   'session_expired',
   'mail_failed',
   'apple_failed',

@@ -1,5 +1,7 @@
 export { Checked, isRecord, isUuid, NAME_LIMIT, NOTE_LIMIT } from './entities/checks';
 export * as checks from './entities/checks';
+export * from './access/links';
+export * from './access/sign-in';
 export * from './budgets/budgets';
 export * from './calendar/clock-time';
 export * from './calendar/days';

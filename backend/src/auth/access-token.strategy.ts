@@ -2,12 +2,12 @@ import { Injectable } from '@nestjs/common';
 import { ExtractJwt, Strategy, type VerifiedCallback } from 'passport-jwt';
 import { Settings } from '../config/settings';
 import { type AccessClaims, accessTokenKey } from './access-token-key';
-import type { Caller } from './caller';
+import type { SessionCaller } from './caller';
 import { SessionsService } from './sessions.service';
 
 /** A token dies with its session: at sign-out, when the account is deleted, and when a backup is restored. */
-async function callerOf({ sub, sid }: AccessClaims, sessions: SessionsService): Promise<Caller | false> {
-  return (await sessions.isOpen(sid)) && { userId: sub };
+async function callerOf({ sub, sid }: AccessClaims, sessions: SessionsService): Promise<SessionCaller | false> {
+  return (await sessions.isOpen(sid)) && { userId: sub, sessionId: sid };
 }
 
 /** Not registered with Passport, whose list of strategies is shared by every backend in the process. */

@@ -1,8 +1,9 @@
-import { Body, Controller, HttpCode, Ip, Post } from '@nestjs/common';
+import type { SignInOptions } from '@family-ledger/core';
+import { Body, Controller, Get, HttpCode, Post } from '@nestjs/common';
 import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
-import { AppleSignInDto, LinkTokenDto, MagicLinkDto, SessionTokenDto, TokensDto } from './auth.dto';
+import { AppleSignInDto, InvitationDto, LinkProofDto, MagicLinkDto, SessionTokenDto, TokensDto } from './auth.dto';
 import { AuthService } from './auth.service';
-import { Public } from './caller';
+import { CurrentVisitor, Public, type Visitor } from './caller';
 import { SessionsService } from './sessions.service';
 
 @Public()
@@ -13,27 +14,40 @@ export class AuthController {
     private readonly sessions: SessionsService,
   ) {}
 
+  @Get('options')
+  @ApiOperation({ summary: 'The ways in which this server signs people in', security: [] })
+  options(): SignInOptions {
+    return this.auth.options();
+  }
+
+  @Post('invitation')
+  @HttpCode(200)
+  @ApiOperation({ summary: 'The name of the household that an invite code leads to', security: [] })
+  invitation(@CurrentVisitor() visitor: Visitor, @Body() body: InvitationDto): Promise<{ name: string }> {
+    return this.auth.invitation(visitor, body.invite_code);
+  }
+
   @Post('magic-link')
   @HttpCode(204)
-  @ApiOperation({ summary: 'Mail a sign-in link', security: [] })
-  sendLink(@Ip() ip: string, @Body() body: MagicLinkDto): Promise<void> {
-    return this.auth.sendLink(ip, body);
+  @ApiOperation({ summary: 'Mail a sign-in link and code', security: [] })
+  sendLink(@CurrentVisitor() visitor: Visitor, @Body() body: MagicLinkDto): Promise<void> {
+    return this.auth.sendLink(visitor, body);
   }
 
   @Post('magic-link/verify')
   @HttpCode(200)
-  @ApiOperation({ summary: "Spend a link's token", security: [] })
+  @ApiOperation({ summary: "Spend a link's token, or its code", security: [] })
   @ApiOkResponse({ type: TokensDto })
-  verifyLink(@Ip() ip: string, @Body() body: LinkTokenDto): Promise<TokensDto> {
-    return this.auth.signInWithLink(ip, body.token);
+  verifyLink(@CurrentVisitor() visitor: Visitor, @Body() { token, email, code }: LinkProofDto): Promise<TokensDto> {
+    return token ? this.auth.signInWithLink(visitor, token) : this.auth.signInWithCode(visitor, email, code);
   }
 
   @Post('apple')
   @HttpCode(200)
   @ApiOperation({ summary: 'Sign in with Apple', security: [] })
   @ApiOkResponse({ type: TokensDto })
-  apple(@Ip() ip: string, @Body() body: AppleSignInDto): Promise<TokensDto> {
-    return this.auth.signInWithApple(ip, body);
+  apple(@CurrentVisitor() visitor: Visitor, @Body() body: AppleSignInDto): Promise<TokensDto> {
+    return this.auth.signInWithApple(visitor, body);
   }
 
   @Post('refresh')

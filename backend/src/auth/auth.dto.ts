@@ -1,6 +1,14 @@
 import { SignInRequest } from '@family-ledger/core';
+import { applyDecorators } from '@nestjs/common';
 import { ApiProperty, ApiPropertyOptional } from '@nestjs/swagger';
-import { IsOptional, IsString, Length } from 'class-validator';
+import { IsOptional, IsString, Length, ValidateIf } from 'class-validator';
+
+const Invitation = () =>
+  applyDecorators(
+    ApiPropertyOptional({ type: String, description: 'Lets a newcomer make an account where SIGN_UP is `invite`.' }),
+    IsOptional(),
+    Length(0, 64),
+  );
 
 export class MagicLinkDto extends SignInRequest {
   @ApiProperty({ example: 'name@example.com' })
@@ -10,12 +18,35 @@ export class MagicLinkDto extends SignInRequest {
   @IsOptional()
   @IsString()
   language?: string | null;
+
+  @Invitation()
+  invite_code?: string | null;
 }
 
-export class LinkTokenDto {
-  @ApiProperty()
+const hasToken = (proof: LinkProofDto) => proof.token !== undefined;
+
+/** A link's token, or an address and its code. */
+export class LinkProofDto {
+  @ApiPropertyOptional()
+  @ValidateIf(hasToken)
   @Length(1, 4096)
-  token!: string;
+  token?: string;
+
+  @ApiPropertyOptional()
+  @ValidateIf((proof: LinkProofDto) => !hasToken(proof))
+  @Length(1, 254)
+  email!: string;
+
+  @ApiPropertyOptional({ description: 'Eight digits, in any width, with or without spaces.' })
+  @ValidateIf((proof: LinkProofDto) => !hasToken(proof))
+  @Length(1, 64)
+  code!: string;
+}
+
+export class InvitationDto {
+  @ApiProperty()
+  @Length(1, 64)
+  invite_code!: string;
 }
 
 export class SessionTokenDto {
@@ -36,6 +67,9 @@ export class AppleSignInDto {
   @ApiProperty({ description: 'Exactly as it was given to Apple.' })
   @Length(1, 4096)
   nonce!: string;
+
+  @Invitation()
+  invite_code?: string | null;
 }
 
 export class TokensDto {

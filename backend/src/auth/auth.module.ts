@@ -2,6 +2,8 @@ import { Module } from '@nestjs/common';
 import { APP_GUARD } from '@nestjs/core';
 import { JwtModule } from '@nestjs/jwt';
 import { Settings } from '../config/settings';
+import { InviteCodes } from '../households/invite-codes';
+import { LedgerModule } from '../ledger/ledger.module';
 import { MailModule } from '../mail/mail.module';
 import { accessTokenKey } from './access-token-key';
 import { AccessTokenStrategy } from './access-token.strategy';
@@ -9,28 +11,33 @@ import { IdentitiesService } from './identities.service';
 import { AppleClient } from './apple.client';
 import { AuthController } from './auth.controller';
 import { AuthService } from './auth.service';
+import { DevicesController } from './devices.controller';
 import { ExpirySweeper } from './expiry.sweeper';
 import { SessionsService } from './sessions.service';
 import { SignInLinksService } from './sign-in-links.service';
+import { SignUpService } from './sign-up.service';
 import { SignedInGuard } from './signed-in.guard';
 
 @Module({
   imports: [
+    LedgerModule,
     MailModule,
     JwtModule.registerAsync({
       inject: [Settings],
       useFactory: (settings: Settings) => ({ secret: accessTokenKey(settings), signOptions: { expiresIn: '15m' } }),
     }),
   ],
-  controllers: [AuthController],
+  controllers: [AuthController, DevicesController],
   providers: [
     AccessTokenStrategy,
     IdentitiesService,
     AppleClient,
     AuthService,
     ExpirySweeper,
+    InviteCodes,
     SessionsService,
     SignInLinksService,
+    SignUpService,
     { provide: APP_GUARD, useClass: SignedInGuard },
   ],
   exports: [IdentitiesService],

@@ -21,13 +21,24 @@ export const sessions = pgTable(
     tokenHash: text('token_hash').notNull().unique(),
     previousTokenHash: text('previous_token_hash').unique(),
     expiresAt: timestamp('expires_at', { withTimezone: true }).notNull(),
+    system: text('system'),
+    browser: text('browser'),
+    signedInAt: timestamp('signed_in_at', { withTimezone: true }),
   },
   (table) => [index('sessions_user').on(table.userId)],
 );
 
-export const signInLinks = pgTable('sign_in_links', {
-  tokenHash: text('token_hash').primaryKey(),
-  emailHash: text('email_hash').notNull(),
-  sealedEmail: text('sealed_email').notNull(),
-  expiresAt: timestamp('expires_at', { withTimezone: true }).notNull(),
-});
+export const signInLinks = pgTable(
+  'sign_in_links',
+  {
+    tokenHash: text('token_hash').primaryKey(),
+    codeHash: text('code_hash'),
+    emailHash: text('email_hash'),
+    sealedEmail: text('sealed_email'),
+    sealedInviteCode: text('sealed_invite_code'),
+    /** The session that made it for another device, whose user it signs in. */
+    sessionId: uuid('session_id').references(() => sessions.id, { onDelete: 'cascade' }),
+    expiresAt: timestamp('expires_at', { withTimezone: true }).notNull(),
+  },
+  (table) => [index('sign_in_links_code').on(table.codeHash)],
+);

@@ -1,8 +1,20 @@
 import { createParamDecorator, type ExecutionContext, SetMetadata } from '@nestjs/common';
+import type { Request } from 'express';
+import { type DeviceName, deviceName } from './device-name';
 
 /** The signed-in user behind a request. */
 export interface Caller {
   userId: string;
+}
+
+export interface SessionCaller extends Caller {
+  sessionId: string;
+}
+
+/** Someone who is signing in. Their attempts are counted against `ip`. */
+export interface Visitor {
+  ip: string;
+  device: DeviceName;
 }
 
 export const PUBLIC_ROUTE = Symbol('public route');
@@ -13,3 +25,8 @@ export const Public = () => SetMetadata(PUBLIC_ROUTE, true);
 export const CurrentCaller = createParamDecorator(
   (_: unknown, context: ExecutionContext): Caller => context.switchToHttp().getRequest<{ user: Caller }>().user,
 );
+
+export const CurrentVisitor = createParamDecorator((_: unknown, context: ExecutionContext): Visitor => {
+  const { ip = '', headers } = context.switchToHttp().getRequest<Request>();
+  return { ip, device: deviceName(headers['user-agent']) };
+});

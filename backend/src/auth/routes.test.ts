@@ -5,9 +5,11 @@ import { TestUser } from '../testing/test-user';
 const backend = useBackend();
 
 const PUBLIC = [
+  'GET /auth/options',
   'GET /health',
   'GET /rates',
   'POST /auth/apple',
+  'POST /auth/invitation',
   'POST /auth/magic-link',
   'POST /auth/magic-link/verify',
   'POST /auth/refresh',

@@ -1,16 +1,19 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import type { Tokens } from '@family-ledger/core';
+import { type Device, type Tokens, toTimestamp } from '@family-ledger/core';
 import { Injectable } from '@nestjs/common';
 import { JwtService } from '@nestjs/jwt';
-import { and, eq, gt, or, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, or, sql } from 'drizzle-orm';
 import { ApiError } from '../common/api-error';
 import { Secrets } from '../common/secrets';
 import { batchedLookup } from '../database/batched-lookup';
 import { Database } from '../database/database';
 import type { AccessClaims } from './access-token-key';
 import { sessions } from './auth.schema';
+import type { SessionCaller } from './caller';
+import type { DeviceName } from './device-name';
 
-const IDLE_EXPIRY = sql`now() + interval '180 days'`;
+const IDLE_MS = 180 * 24 * 60 * 60_000;
+const IDLE_EXPIRY = sql`now() + make_interval(secs => ${IDLE_MS / 1000})`;
 
 @Injectable()
 export class SessionsService {
@@ -23,12 +26,12 @@ export class SessionsService {
     private readonly jwt: JwtService,
   ) {}
 
-  async open(userId: string): Promise<Tokens> {
+  async open(userId: string, device?: DeviceName): Promise<Tokens> {
     const id = randomUUID();
     const token = randomBytes(32).toString('base64url');
     await this.database.system
       .insert(sessions)
-      .values({ id, userId, tokenHash: this.hash(token), expiresAt: IDLE_EXPIRY });
+      .values({ id, userId, tokenHash: this.hash(token), expiresAt: IDLE_EXPIRY, signedInAt: sql`now()`, ...device });
     return this.tokens({ sub: userId, sid: id }, token);
   }
 
@@ -49,6 +52,27 @@ export class SessionsService {
 
   async close(token: string): Promise<void> {
     await this.database.system.delete(sessions).where(this.heldBy(token));
+  }
+
+  /** The last used first. Use shows as a refresh, which a device in use makes every 15 minutes. */
+  async devicesOf({ userId, sessionId }: SessionCaller): Promise<Device[]> {
+    const open = await this.database.system
+      .select()
+      .from(sessions)
+      .where(and(eq(sessions.userId, userId), gt(sessions.expiresAt, sql`now()`)))
+      .orderBy(desc(eq(sessions.id, sessionId)), desc(sessions.expiresAt));
+    return open.map(({ id, system, browser, signedInAt, expiresAt }) => ({
+      id,
+      system,
+      browser,
+      signed_in_at: signedInAt && toTimestamp(signedInAt.getTime()),
+      last_used_at: toTimestamp(expiresAt.getTime() - IDLE_MS),
+      current: id === sessionId,
+    }));
+  }
+
+  async end({ userId }: SessionCaller, id: string): Promise<void> {
+    await this.database.system.delete(sessions).where(and(eq(sessions.id, id), eq(sessions.userId, userId)));
   }
 
   /** Runs on every signed-in request, so its statement is prepared once. */

@@ -9,7 +9,8 @@ let backend: TestBackend;
 beforeAll(async () => {
   const PUBLIC_URL = 'https://ledger.example.com';
   const MAIL_FROM = 'Ledger <ledger@example.com>';
-  backend = await TestBackend.start({ SMTP_URL: await mailbox.open(), PUBLIC_URL, MAIL_FROM, LOG_LEVEL: 'silent' });
+  const SMTP_URL = await mailbox.open();
+  backend = await TestBackend.start({ SMTP_URL, PUBLIC_URL, MAIL_FROM, SIGN_UP: 'open', LOG_LEVEL: 'silent' });
 });
 afterAll(() => Promise.all([backend.stop(), mailbox.close()]));
 beforeEach(() => backend.query('delete from attempts'));
@@ -118,4 +119,105 @@ test('a fumbling family of eight behind one address meets no limit', async () =>
       await expect(member.join({ invite_code: '000000' })).rejects.toThrow('invite_not_found');
     expect(await member.join(household)).toMatchObject({ id: household.id });
   }
+});
+
+describe('the typed code', () => {
+  const email = 'mina@example.com';
+  const type = (code, address = email) =>
+    backend.anonymous.outcome('POST', '/auth/magic-link/verify', { email: address, code });
+
+  async function mailed() {
+    const token = await tokenFor(email);
+    const [code] = /^\d{8}$/m.exec(mailbox.received.at(-1).text);
+    expect(mailbox.received.at(-1).html).toContain(`>${code}<`);
+    return { token, code };
+  }
+
+  test('works once, for its own address, and is spent with its link', async () => {
+    const first = await mailed();
+    const second = await mailed();
+    expect(await type(first.code, 'jun@example.com')).toBe('401 code_wrong');
+    expect(await type(`${first.code.slice(0, 4)} ${first.code.slice(4)}`, 'MINA@example.com')).toBe('200');
+    expect(await type(first.code)).toBe('401 code_wrong');
+    expect((await verify(first.token)).status).toBe(401);
+    expect((await verify(second.token)).status).toBe(200);
+    expect(await type(second.code)).toBe('401 code_wrong');
+  });
+
+  test("has its link's lifetime, and is not stored readable", async () => {
+    const { code } = await mailed();
+    expect(JSON.stringify(await backend.query('select * from sign_in_links'))).not.toContain(code);
+    await backend.query(`update sign_in_links set expires_at = expires_at - interval '15 minutes'`);
+    expect(await type(code)).toBe('401 code_wrong');
+  });
+
+  test('allows five wrong guesses at a time and twenty a day, whatever is mailed, and the link still works', async () => {
+    for (let round = 0; round < 4; round++) {
+      const outcomes = await Promise.all(Array.from({ length: 8 }, () => type('wrong')));
+      expect(outcomes.filter((outcome) => outcome === '401 code_wrong')).toHaveLength(5);
+      expect(await type((await mailed()).code)).toBe('429 too_many_attempts');
+      await backend.query(`update attempts set resets_at = resets_at - interval '15 minutes'`);
+    }
+    const { token, code } = await mailed();
+    expect(await type(code)).toBe('429 too_many_attempts');
+    expect((await verify(token)).status).toBe(200);
+  });
+
+  test.each([{}, { email }, { code: '12345678' }, { email, code: 12345678 }, { token: null }, { token: '' }])(
+    '%j is refused as malformed',
+    async (body) =>
+      expect(await backend.anonymous.outcome('POST', '/auth/magic-link/verify', body)).toBe('400 bad_request'),
+  );
+});
+
+describe('devices', () => {
+  const IPHONE =
+    'Mozilla/5.0 (iPhone; CPU iPhone OS 18_0 like Mac OS X) AppleWebKit/605.1.15 (KHTML, like Gecko) Version/18.0 Mobile/15E148 Safari/604.1';
+  const tokenIn = ({ link }) => link.split('#token=')[1];
+
+  async function addDevice(user, userAgent) {
+    const { code } = await user.call('POST', '/me/devices/code');
+    const headers = { 'user-agent': userAgent };
+    const { body } = await backend.anonymous.request(
+      'POST',
+      '/auth/magic-link/verify',
+      { email: user.email, code },
+      headers,
+    );
+    return new TestUser(backend, body);
+  }
+
+  test("a member's code signs them in elsewhere, and they can end that device but no one else's", async () => {
+    const mina = await backend.signIn();
+    const browser = await addDevice(mina, IPHONE);
+    const app = await addDevice(mina, 'okhttp/4.12.0');
+    const devices = await browser.call('GET', '/me/devices');
+    expect(devices).toMatchObject([
+      { system: 'iOS', browser: 'Safari', current: true },
+      { system: 'Android', browser: null, current: false },
+      { system: null, browser: null, current: false },
+    ]);
+    expect(devices[0].last_used_at).toBe(devices[0].signed_in_at);
+
+    await (await backend.signIn()).call('DELETE', `/me/devices/${devices[1].id}`);
+    const unused = await app.call('POST', '/me/devices/code');
+    await mina.call('DELETE', `/me/devices/${devices[1].id}`);
+    expect(await app.outcome('GET', '/me')).toBe('401 unauthorized');
+    expect(await app.outcome('POST', '/auth/refresh', app.tokens)).toBe('401 session_expired');
+    expect((await verify(tokenIn(unused))).status).toBe(401);
+    expect(await browser.call('GET', '/me')).toMatchObject({ user_id: mina.id });
+  });
+
+  test('its link lasts five minutes, ends the one before, and serves an account with no address', async () => {
+    const mina = await backend.signIn();
+    await backend.query(`update users set email_hash = null, sealed_email = null where id = '${mina.id}'`);
+    const replaced = await mina.call('POST', '/me/devices/code');
+    const newer = await mina.call('POST', '/me/devices/code');
+    expect((await verify(tokenIn(replaced))).status).toBe(401);
+    expect((await verify(tokenIn(newer))).body.user_id).toBe(mina.id);
+
+    const late = await mina.call('POST', '/me/devices/code');
+    await backend.query(`update sign_in_links set expires_at = expires_at - interval '5 minutes'`);
+    expect((await verify(tokenIn(late))).status).toBe(401);
+  });
 });

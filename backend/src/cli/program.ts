@@ -8,8 +8,25 @@ const upkeepSettings = () => loadSettings(process.env, { mayMakeKey: false });
 
 /** Each command loads its own code, so that help and a mistyped command answer at once. */
 export const program = new Command('family-ledger')
-  .description('The Family Ledger backend. Its settings are environment variables: see docs/hosting.md.')
+  .description('The Family Ledger backend. Start with "setup", and see docs/hosting.md for every setting.')
   .showHelpAfterError();
+
+program
+  .command('setup')
+  .description("ask for the main settings, save them, and show the owner's sign-in QR code")
+  .option('--url <url>', 'the address that members open')
+  .option('--email <email>', "the owner's email address")
+  .option('--smtp-url <url>', 'the mail server, or "none"')
+  .option('--mail-from <sender>', 'the sender of sign-in mail')
+  .option('--rates-feed <url>', 'a feed of exchange rates, "ecb" for the European Central Bank\'s, or "none"')
+  .option('-y, --yes', 'ask nothing: take the saved or default value for the rest')
+  .action(async (options) => (await import('./setup.js')).setup(process.env, options));
+
+program
+  .command('sign-in')
+  .description('make a sign-in link and code for someone, and their account if they have none')
+  .argument('<email>')
+  .action(async (email: string) => (await import('./sign-in.js')).signIn(settings(), email));
 
 program
   .command('serve')

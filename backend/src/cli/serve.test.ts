@@ -30,7 +30,7 @@ describe('refuses to start, in one line', () => {
   });
 
   test('in production without its settings', async () => {
-    expect(await command({ NODE_ENV: 'production' })).toEqual(refusal('LEDGER_KEY, SMTP_URL, an https PUBLIC_URL'));
+    expect(await command({ NODE_ENV: 'production' })).toEqual(refusal('LEDGER_KEY, an https PUBLIC_URL'));
   });
 
   test('with the wrong key', async () => {

@@ -1,5 +1,6 @@
 import type { RateTable } from '@family-ledger/core';
 import type { INestApplicationContext } from '@nestjs/common';
+import { AuthService } from '../auth/auth.service';
 import { backUp } from '../backup/backup';
 import { Log } from '../common/log';
 import { OperatorError } from '../common/operator-error';
@@ -12,7 +13,8 @@ import { RatesService } from '../rates/rates.service';
 import { answerRequests, askServer } from './request-folder';
 
 /** What a running server does on a command's behalf. */
-export type ServerJob = { rates: RateTable[] } | { backupFile: string; keyMark: string };
+export type ServerJob =
+  { rates: RateTable[] } | { backupFile: string; keyMark: string } | { signIn: string; keyMark: string };
 
 /** Tells master keys apart without giving one away. */
 export const markOf = (masterKey: Buffer): string => deriveKey(masterKey, 'key mark').export().toString('hex');
@@ -22,6 +24,7 @@ async function runJob(app: INestApplicationContext, job: ServerJob): Promise<unk
   const settings = app.get(Settings);
   if (job.keyMark !== markOf(settings.masterKey))
     throw new OperatorError("The running server has another master key. Set LEDGER_KEY to the server's key.");
+  if ('signIn' in job) return app.get(AuthService).passFromOperator(job.signIn);
   return backUp(app.get(Database), settings, job.backupFile);
 }
 

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { sql } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 import { Database } from '../database/database';
 import { ApiError } from './api-error';
 import { attempts } from './attempts.schema';
@@ -16,6 +16,9 @@ export const LIMITS = {
   linkByEmail: { name: 'link by email', attempts: 20, minutes: 15 },
   linkByAddress: { name: 'link by address', attempts: 300, minutes: 15 },
   signInByAddress: { name: 'sign-in by address', attempts: 600, minutes: 15 },
+  codeByEmail: { name: 'code by email', attempts: 5, minutes: 15 },
+  codeByEmailDaily: { name: 'code by email in a day', attempts: 20, minutes: 24 * 60 },
+  deviceCodeByUser: { name: 'device code by user', attempts: 20, minutes: 15 },
   joinByUser: { name: 'join by user', attempts: 10, minutes: 15 },
   joinByAddress: { name: 'join by address', attempts: 100, minutes: 15 },
 } satisfies Record<string, Limit>;
@@ -45,5 +48,10 @@ export class AttemptLimiter {
     if (spent && spent.count > limit.attempts) {
       throw new ApiError(429, 'too_many_attempts', `Too many attempts. Try again in ${limit.minutes} minutes.`);
     }
+  }
+
+  async forget(limits: Limit[], subject: string): Promise<void> {
+    const keys = limits.map(({ name }) => this.secrets.digest(name, subject));
+    await this.database.system.delete(attempts).where(inArray(attempts.key, keys));
   }
 }

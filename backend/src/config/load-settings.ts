@@ -6,28 +6,44 @@ import envPaths from 'env-paths';
 import { OperatorError } from '../common/operator-error';
 import { Environment } from './environment';
 import { ensureKeyFile, parseMasterKey } from './master-key';
+import { readSavedSettings, type SavedSettings } from './saved-settings';
 import type { AppleSettings, MailSettings, Settings } from './settings';
 
 const WEB = ['http', 'https'];
 const USER_FOLDERS = envPaths('family-ledger', { suffix: '' });
 const APPLE_NAMES = ['APPLE_CLIENT_ID', 'APPLE_TEAM_ID', 'APPLE_KEY_ID', 'APPLE_PRIVATE_KEY'];
 
-/** With `mayMakeKey` false a missing key is refused, for a command that a new key would be of no use to. */
-export function loadSettings(values: NodeJS.ProcessEnv, { mayMakeKey = true } = {}): Settings {
-  const env = new Environment(values);
+interface Loading {
+  /** With false a missing key is refused, for a command that a new key would be of no use to. */
+  mayMakeKey?: boolean;
+  /** In place of those that "family-ledger setup" saved. */
+  saved?: SavedSettings;
+}
+
+export const dataDirOf = (values: NodeJS.ProcessEnv): string =>
+  resolve(new Environment(values).text('DATA_DIR') ?? USER_FOLDERS.data);
+
+export const isLoopback = (url: string): boolean =>
+  /^((.+\.)?localhost|127(\.\d+){3}|\[::1\])$/.test(new URL(url).hostname);
+
+/** The environment wins over the saved settings. */
+export function loadSettings(values: NodeJS.ProcessEnv, { mayMakeKey = true, saved }: Loading = {}): Settings {
+  const dataDir = dataDirOf(values);
+  const given = Object.entries(values).filter(([, value]) => value?.trim());
+  const env = new Environment({ ...(saved ?? readSavedSettings(dataDir)), ...Object.fromEntries(given) });
   const production = env.text('NODE_ENV') === 'production';
   if (production) requireProductionSettings(env);
 
   const host = env.text('HOST') ?? '127.0.0.1';
   const port = env.integer('PORT', 1, 65535) ?? 3001;
   const publicUrl = readPublicUrl(env) ?? localUrl(host, port);
-  const dataDir = resolve(env.text('DATA_DIR') ?? USER_FOLDERS.data);
   const sentryDsn = env.url('EXPO_PUBLIC_SENTRY_DSN', WEB);
   return {
     production,
     host,
     port,
     publicUrl,
+    signUp: env.choice('SIGN_UP', ['open', 'invite'] as const) ?? (isLoopback(publicUrl) ? 'open' : 'invite'),
     trustedProxies: env.integer('TRUSTED_PROXIES', 0, 10) ?? 0,
     dataDir,
     databaseUrl: env.url('DATABASE_URL', ['postgres', 'postgresql']),
@@ -48,7 +64,7 @@ export function localUrl(host: string, port: number): string {
 }
 
 function requireProductionSettings(env: Environment): void {
-  const missing = ['LEDGER_KEY', 'SMTP_URL'].filter((name) => !env.text(name));
+  const missing = env.text('LEDGER_KEY') ? [] : ['LEDGER_KEY'];
   if (!/^https:\/\//i.test(env.text('PUBLIC_URL') ?? '')) missing.push('an https PUBLIC_URL');
   if (missing.length > 0) throw new OperatorError(`With NODE_ENV=production, set ${missing.join(', ')}.`);
 }

@@ -21,6 +21,8 @@ export abstract class Settings {
   abstract readonly port: number;
   /** Without a closing slash. */
   abstract readonly publicUrl: string;
+  /** With `invite`, only the first account is made without an invite code or the operator's command. */
+  abstract readonly signUp: 'open' | 'invite';
   abstract readonly trustedProxies: number;
   abstract readonly dataDir: string;
   abstract readonly databaseUrl?: string;

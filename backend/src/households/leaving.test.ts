@@ -52,13 +52,43 @@ test("a former member's entries stay under their name, and their recurring rules
   expect((await owner.edit(spent, { note: 'still ours to edit' })).row.member_id).toBe(partner.id);
 });
 
-test('someone who left can join again, and keeps their cards', async () => {
+test('someone who left can join again with the new code, and keeps their cards', async () => {
   const { owner, partner, household } = await backend.couple();
   const blue = await partner.save(card(partner));
   await partner.call('DELETE', member(partner));
-  await partner.join(household, 'Jun again');
+  await expect(partner.join(household)).rejects.toThrow('invite_not_found');
+  await partner.join((await owner.rows('household'))[0], 'Jun again');
   expect(await memberRow(owner, partner)).toMatchObject({ display_name: 'Jun again', deleted_at: null });
   expect(await partner.push(change(edited(blue, { name: 'Red' })))).toMatchObject([{ status: 200 }]);
+});
+
+test('deleting an account replaces the code that its user knew', async () => {
+  const { partner, household } = await backend.couple();
+  await partner.call('DELETE', '/me');
+  await expect((await backend.signIn(partner.email)).join(household)).rejects.toThrow('invite_not_found');
+});
+
+test('an owner who has handed the household over is a member, and may go without taking it along', async () => {
+  const { owner, partner } = await backend.couple();
+  const stranger = (await backend.couple()).partner;
+  expect(await partner.outcome('POST', `${member(partner)}/owner`)).toBe('403 owner_only');
+  expect(await owner.outcome('POST', `${member(stranger)}/owner`)).toBe('404 not_found');
+  expect(await owner.call('POST', `${member(owner)}/owner`)).toMatchObject({ owner_id: owner.id });
+  expect(await owner.call('POST', `${member(partner)}/owner`)).toMatchObject({ owner_id: partner.id });
+  expect(await memberRow(owner, partner)).toMatchObject({ role: 'owner' });
+  expect(await owner.outcome('DELETE', member(partner))).toBe('403 owner_only');
+
+  expect(await owner.outcome('DELETE', '/me')).toBe('204');
+  expect(await memberRow(partner, owner)).toMatchObject({ role: 'member', deleted_at: expect.any(String) });
+});
+
+test("only the owner sees current members' addresses", async () => {
+  const { owner, partner } = await backend.couple();
+  const path = '/households/current/members';
+  expect(await partner.outcome('GET', path)).toBe('403 owner_only');
+  expect(await owner.call('GET', path)).toContainEqual({ user_id: partner.id, email: partner.email });
+  await partner.call('DELETE', member(partner));
+  expect(await owner.call('GET', path)).toEqual([{ user_id: owner.id, email: owner.email }]);
 });
 
 test("an owner cannot remove another household's member", async () => {

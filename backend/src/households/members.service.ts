@@ -33,8 +33,7 @@ export class MembersService {
     if (userId === caller.userId) return this.leave(caller);
     return this.ledgers.write(caller, async (ledger) => {
       await ownedHousehold(ledger, caller);
-      await dismiss(ledger, await currentMember(ledger, userId));
-      await this.codes.replace(ledger);
+      await dismiss(ledger, await currentMember(ledger, userId), this.codes);
     });
   }
 
@@ -42,7 +41,7 @@ export class MembersService {
   private leave(caller: Caller): Promise<void> {
     return this.system.forUser(caller, async (tx, householdId) => {
       if (!householdId) throw noHousehold();
-      await this.system.write(tx, householdId, (ledger) => leave(ledger, caller));
+      await this.system.write(tx, householdId, (ledger) => leave(ledger, caller, this.codes));
     });
   }
 }

@@ -15,6 +15,7 @@ import type { Caller } from '../auth/caller';
 import { ApiError } from '../common/api-error';
 import type { Ledger } from '../ledger/ledger';
 import { memberships } from '../ledger/ledger.schema';
+import type { InviteCodes } from './invite-codes';
 
 // A member is two rows, which change together here: one that the household reads, and one that grants access.
 
@@ -48,11 +49,12 @@ export async function setConfirmed(ledger: Ledger, member: Member, confirmed: bo
   return ledger.edit('member', member, { awaiting_confirmation: !confirmed });
 }
 
-/** Their entries stay, and their recurring rules stop. */
-export async function dismiss(ledger: Ledger, member: Member): Promise<void> {
+/** Their entries stay, their recurring rules stop, and the invite code that they know stops working. */
+export async function dismiss(ledger: Ledger, member: Member, codes: InviteCodes): Promise<void> {
   ledger.edit('member', member, departureEdit(toTimestamp(Date.now())));
   for (const rule of rulesToStop(await ledger.all('recurring_rule'), member.id))
     ledger.edit('recurring_rule', rule, { active: false });
+  await codes.replace(ledger);
   await ledger.tables.tx.delete(memberships).where(accessOf(member));
 }
 
@@ -62,9 +64,9 @@ export async function checkMayLeave(ledger: Ledger, { userId }: Caller): Promise
 }
 
 /** When the owner leaves, who must be the last, the household is deleted for good. */
-export async function leave(ledger: Ledger, caller: Caller): Promise<void> {
+export async function leave(ledger: Ledger, caller: Caller, codes: InviteCodes): Promise<void> {
   await checkMayLeave(ledger, caller);
   const member = await ledger.find('member', caller.userId);
   if (member?.role === 'owner') await ledger.tables.erase();
-  else if (member && isLive(member)) await dismiss(ledger, member);
+  else if (member && isLive(member)) await dismiss(ledger, member, codes);
 }

@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import { IdentitiesService } from '../auth/identities.service';
 import { users } from '../auth/auth.schema';
 import type { Caller } from '../auth/caller';
+import { InviteCodes } from '../households/invite-codes';
 import { checkMayLeave, leave } from '../households/membership';
 import type { Ledger } from '../ledger/ledger';
 import { SystemLedgers } from '../ledger/system-ledgers';
@@ -18,6 +19,7 @@ export class MeService {
   constructor(
     private readonly identities: IdentitiesService,
     private readonly ledgers: SystemLedgers,
+    private readonly codes: InviteCodes,
   ) {}
 
   async profile({ userId }: Caller): Promise<Profile> {
@@ -33,14 +35,14 @@ export class MeService {
     await this.identities.revokeSignIns(caller.userId);
     await this.ledgers.forUser(caller, async (tx) => {
       for (const id of await this.ledgers.householdsKnowing(tx, caller))
-        await this.ledgers.write(tx, id, (ledger) => leaveNameless(ledger, caller));
+        await this.ledgers.write(tx, id, (ledger) => leaveNameless(ledger, caller, this.codes));
       await tx.delete(users).where(eq(users.id, caller.userId));
     });
   }
 }
 
-async function leaveNameless(ledger: Ledger, caller: Caller): Promise<void> {
-  await leave(ledger, caller);
+async function leaveNameless(ledger: Ledger, caller: Caller, codes: InviteCodes): Promise<void> {
+  await leave(ledger, caller, codes);
   const member = await ledger.find('member', caller.userId);
   if (member?.role === 'member') ledger.edit('member', member, { display_name: null });
 }

@@ -39,6 +39,8 @@ export const errors = {
   offline: 'This needs a connection. Check yours and try again.',
   storage_full: "Couldn't save. Free up space on this device and try again.",
   link_expired: 'This link has expired or was already used. Ask for a new one.',
+  code_wrong: 'This code is wrong, has expired or was already used.',
+  invitation_needed: 'You need a current invitation to make an account here.',
   session_expired: 'Your session has expired. Sign in again.',
   mail_failed: "The email couldn't be sent. Try again shortly.",
   apple_failed: "Apple couldn't confirm this. Try again.",

@@ -39,6 +39,8 @@ export const errors: Translation<'errors'> = {
   offline: '인터넷 연결이 필요해요. 연결을 확인하고 다시 시도해 주세요.',
   storage_full: '저장하지 못했어요. 기기의 저장 공간을 확보한 뒤 다시 시도해 주세요.',
   link_expired: '만료되었거나 이미 사용한 링크예요. 새 링크를 받아 주세요.',
+  code_wrong: '코드가 틀렸거나, 만료되었거나, 이미 사용됐어요.',
+  invitation_needed: '이 서버에 가입하려면 유효한 초대가 필요해요.',
   session_expired: '로그인이 만료됐어요. 다시 로그인해 주세요.',
   mail_failed: '메일을 보내지 못했어요. 잠시 후 다시 시도해 주세요.',
   apple_failed: 'Apple 인증에 실패했어요. 다시 시도해 주세요.',
