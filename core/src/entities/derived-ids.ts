@@ -5,6 +5,8 @@ import type { Day, Month } from '../calendar/days';
 const NAMESPACE = '6f0c5a52-8d1b-4c7e-9a44-2b7d3e91f6a8';
 const derive = (...key: (string | number)[]): string => v5(key.join('/'), NAMESPACE);
 
+export const isDerivedId = (id: string): boolean => id[14] === '5';
+
 export const budgetId = (categoryId: string, month: Month): string => derive('budget', categoryId, month);
 
 export const snapshotId = (accountId: string, day: Day): string => derive('snapshot', accountId, day);

@@ -3,6 +3,7 @@ import { toTimestamp } from '../calendar/timestamps';
 import { type FieldError, Refusal } from '../errors';
 import { isRecord } from './checks';
 import { type Rows, WRITABLE, type WritableEntity } from './entities';
+import { unknownFields } from './unknown-fields';
 
 export type FieldErrors<Row> = Partial<Record<keyof Row & string, FieldError>>;
 
@@ -36,5 +37,8 @@ export function readAs<Row extends object>(model: new () => Row, input: unknown,
   return Object.fromEntries(fields.map((field) => [field, tidy(field, instance[field])])) as Row;
 }
 
-export const readRow = <E extends WritableEntity>(entity: E, input: unknown, implied?: object): Rows[E] =>
-  readAs<Rows[E]>(WRITABLE[entity].model, input, implied);
+/** Like `readAs`, but it keeps the fields of a later release as they are. */
+export function readRow<E extends WritableEntity>(entity: E, input: unknown, implied: object = {}): Rows[E] {
+  const row = readAs<Rows[E]>(WRITABLE[entity].model, input, implied);
+  return { ...row, ...unknownFields(input as object, row) };
+}

@@ -1,17 +1,28 @@
+import type { Day } from '../calendar/days';
 import type { Timestamp } from '../calendar/timestamps';
+import type { Base } from '../edits/versions';
 import type { EntityRow, WritableEntity } from '../entities/entities';
 import type { ErrorCode } from '../errors';
+
+export * from '../edits';
 
 export const MAX_CHANGES_PER_REQUEST = 500;
 export const MAX_ROWS_PER_CHANGE = 500;
 export const MAX_SYNC_WAIT_MS = 3000;
+
+/** With `fields`, only those are edited. Without, the row is an edit of all that it holds. */
+export type ChangeRow = EntityRow<WritableEntity> & { fields?: string[]; base?: Base };
 
 /** Rows that apply together or not at all. */
 export interface Change {
   change_id: string;
   /** Marks a generated change, which applies only if its ids have never existed. */
   if_absent?: boolean;
-  rows: EntityRow<WritableEntity>[];
+  /** Marks an Undo, which gives way to any edit that its author had not seen. */
+  undo?: boolean;
+  /** The author's own date, on a change to a recurring rule. */
+  made_on?: Day;
+  rows: ChangeRow[];
 }
 
 export type ChangeStatus = 200 | 403 | 409 | 422;

@@ -16,6 +16,7 @@ export const useAccounts = () => useTable('asset_account').rows;
 export const useSnapshots = () => useTable('asset_snapshot').rows;
 export const useTrips = () => useTable('trip').rows;
 export const useRowsById = <E extends SmallEntity>(entity: E) => useTable(entity).byId;
+export const useRowWithDeleted = <E extends SmallEntity>(entity: E, id: string) => useTable(entity).withDeleted.get(id);
 
 function required<Row>(row: Row | undefined): Row {
   if (!row) throw new Error('The ledger lacks its household or its member');

@@ -38,7 +38,7 @@ export function useEntityForm<Row extends FieldValues>(
       (typed, event) => submit(current ? withOwnEdits({ opened, typed, current }, linked) : typed, event),
       onInvalid,
     );
-  return { ...form, handleSubmit };
+  return { ...form, handleSubmit, opened };
 }
 
 interface Bound<Row extends FieldValues> {

@@ -10,6 +10,8 @@ import {
   type Purchase,
   purchaseRows,
   type TripSegment,
+  versionsOf,
+  withVersions,
   typeKey,
 } from '@family-ledger/core';
 import { useCallback, useMemo, useState } from 'react';
@@ -96,10 +98,12 @@ export function useEntryDraft(start: DraftStart, previous?: Purchase) {
     [initial],
   );
 
+  // The member may be typing over a field while a partner's change to it arrives, so that one counts as unseen.
+  const [seenVersions] = useState(versionsOf(base));
   const [saved, setSaved] = useState(false);
   async function save(): Promise<boolean> {
     if (problem || saved) return false;
-    const stamped = previous ? entry : { ...entry, created_at: now() };
+    const stamped = previous ? withVersions(entry, seenVersions) : { ...entry, created_at: now() };
     const written = await commit(purchaseRows(stamped, months, now(), previous));
     if (written) setSaved(true);
     return written;

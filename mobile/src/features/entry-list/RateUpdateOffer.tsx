@@ -3,10 +3,12 @@ import {
   groupShares,
   type Purchase,
   purchaseDay,
+  madeOn,
   purchaseOf,
   type Repricing,
   repricings,
   revisionRows,
+  rowsOfPurchase,
 } from '@family-ledger/core';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -55,7 +57,9 @@ function UpdateSheet({ updates, difference, onClose }: UpdateSheetProps) {
   const commit = useCommit();
   const money = (amount: string | null) => format.money(amount ?? '0', home);
   async function update() {
-    const changes = updates.map(({ purchase, after }) => revisionRows(purchase, after, now()));
+    const changes = updates.map(({ purchase, after }) =>
+      madeOn(revisionRows(purchase, after, now()), rowsOfPurchase(purchase)),
+    );
     if (await commit(() => saveEach(changes), t('entry.update.done'))) onClose();
   }
   return (

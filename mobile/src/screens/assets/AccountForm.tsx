@@ -24,10 +24,9 @@ export function AccountForm({ account, kind }: { account: AssetAccount | undefin
   const mayEdit = useMayEdit();
   const newRow = useNewRow();
   const usual = { kind, owner_id: useMe().id, currency: useHomeCurrency() };
-  const { control, handleSubmit, formState, watch } = useEntityForm(
+  const { control, handleSubmit, formState, watch, opened } = useEntityForm(
     OpeningAccount,
     account ?? { ...newRow(), ...usual },
-    { current: account },
   );
   const leave = useDiscardGuard(formState.isDirty);
   const fixed = useSnapshots().some(({ account_id }) => account_id === account?.id) ? account?.currency : undefined;
@@ -36,7 +35,7 @@ export function AccountForm({ account, kind }: { account: AssetAccount | undefin
     const row = { ...fields, currency: fixed ?? fields.currency };
     const opening: Written[] =
       balance === null ? [] : [{ entity: 'asset_snapshot', row: snapshotRow(row, today, balance) }];
-    const saved: Written = { entity: 'asset_account', row };
+    const saved: Written = { entity: 'asset_account', row, opened };
     // Whoever hands an account to another member can no longer change it, so their Undo would be refused.
     const undoable = mayEdit(saved);
     if (await commit(() => write([saved, ...opening]).then((undo) => (undoable ? undo : undefined)))) leave();

@@ -20,7 +20,11 @@ export function ArchiveControls({ account, history: [latest] }: ArchiveControlsP
   const today = useToday();
   const commit = useCommit();
   const remove = useRemove();
-  const setTo = (archived: boolean): Written => ({ entity: 'asset_account', row: { ...account, archived } });
+  const setTo = (archived: boolean): Written => ({
+    entity: 'asset_account',
+    row: { ...account, archived },
+    opened: account,
+  });
 
   async function archive({ balance, as_of }: AssetSnapshot) {
     const closes =

@@ -1,4 +1,4 @@
-import { type AssetAccount, AssetSnapshot, debtOf, isInDebt, snapshotRow } from '@family-ledger/core';
+import { type AssetAccount, AssetSnapshot, debtOf, isInDebt, madeOn, snapshotRow } from '@family-ledger/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -29,7 +29,9 @@ const written = (row: AssetSnapshot): Written => ({ entity: 'asset_snapshot', ro
 const unsigned = (row: AssetSnapshot): AssetSnapshot => ({ ...row, balance: row.balance.replace('-', '') });
 
 /** A debt is typed as the amount owed, the way a statement gives it, and stays a debt until the member says otherwise. */
-export function BalanceSheet({ account, history, snapshot, onClose }: BalanceSheetProps) {
+export function BalanceSheet({ history, onClose, ...shown }: BalanceSheetProps) {
+  // What is typed stays in the currency, and stays a correction of the figure, that the sheet opened with.
+  const [{ account, snapshot }] = useState(shown);
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
@@ -53,7 +55,7 @@ export function BalanceSheet({ account, history, snapshot, onClose }: BalanceShe
     const row = snapshotRow(account, as_of, owed ? debtOf(balance, account.currency) : balance);
     // A balance's id comes from its day, so moving it to another day leaves a row to delete.
     const moved = snapshot && snapshot.id !== row.id ? [{ ...snapshot, deleted_at: now() }] : [];
-    if (await commit([...moved, row].map(written))) onClose();
+    if (await commit(madeOn([...moved, row].map(written), snapshot ? [written(snapshot)] : []))) onClose();
   });
   const discard = async (row: AssetSnapshot) => {
     if (await commit(() => remove([written(row)]), t('assets.balanceDeleted'))) onClose();

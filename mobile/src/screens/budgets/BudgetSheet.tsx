@@ -1,5 +1,6 @@
 import { Budget, budgetRow, fromMinor, type BudgetLine, type Month } from '@family-ledger/core';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,7 +15,7 @@ import {
   useCommit,
   useEntityForm,
 } from '@/components';
-import { useHomeCurrency, useNow } from '@/hooks';
+import { useHomeCurrency, useNow, useRowWithDeleted } from '@/hooks';
 import { useFormat } from '@/i18n';
 
 interface BudgetSheetProps {
@@ -28,19 +29,24 @@ export function BudgetSheet({ line: { category, spent, allowance }, month, onClo
   const format = useFormat();
   const navigation = useNavigation();
   const home = useHomeCurrency();
+  // What is typed stays in the currency that the sheet opened with, and the backend converts it.
+  const [typedIn] = useState(home);
   const now = useNow();
   const commit = useCommit();
-  const rowFor = (amount: string | null) => ({ ...budgetRow(category, month, amount, home), updated_at: now() });
-  const { control, handleSubmit, formState } = useEntityForm(
-    Budget,
-    rowFor(allowance ? fromMinor(allowance.limit, home) : ''),
-  );
+  const rowFor = (amount: string | null) => ({ ...budgetRow(category, month, amount, typedIn), updated_at: now() });
+  const {
+    control,
+    handleSubmit,
+    formState,
+    opened: blank,
+  } = useEntityForm(Budget, rowFor(allowance ? fromMinor(allowance.limit, home) : ''));
+  const [opened] = useState(useRowWithDeleted('budget', blank.id) ?? { ...blank, amount: '' });
   const since = { month: format.month(month) };
 
   async function write(amount: string | null, message?: string) {
-    if (await commit([{ entity: 'budget', row: rowFor(amount) }], message)) onClose();
+    if (await commit([{ entity: 'budget', row: rowFor(amount), opened }], message)) onClose();
   }
-  const save = handleSubmit(({ amount }) => write(amount));
+  const save = handleSubmit(({ amount }) => (formState.isDirty ? write(amount) : onClose()));
   const openEntries = closeUnlessEdited(formState.isDirty, () => {
     onClose();
     navigation.navigate('Tabs', { screen: 'Ledger', params: { month, type: 'expense', category_id: category.id } });
@@ -70,7 +76,7 @@ export function BudgetSheet({ line: { category, spent, allowance }, month, onClo
         control={control}
         name="amount"
         kind="budget"
-        currency={home}
+        currency={typedIn}
         label={t('budgets.amount')}
         hint={t('budgets.carries', since)}
         testID="budget-amount"

@@ -1,15 +1,15 @@
-import { Category, foldText, monthOf } from '@family-ledger/core';
+import { Category, foldText, havingSeen, monthOf } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, closeUnlessEdited, confirm, FormTextField, Sheet, useCommit, useEntityForm } from '@/components';
 import { useBudgets, useHomeCurrency, useRowsById, useToday, type Written } from '@/hooks';
 import { useFormat } from '@/i18n';
-import { archivingRows } from './archiving';
+import { clearedBudgets } from './archiving';
 import { CategoryLook } from './CategoryLook';
 
 /** Adds the category if the ledger does not have it yet. */
-export function CategorySheet({ category: opened, onClose }: { category: Category; onClose: () => void }) {
+export function CategorySheet({ category: given, onClose }: { category: Category; onClose: () => void }) {
   const { t } = useTranslation();
   const format = useFormat();
   const categories = useRowsById('category');
@@ -17,11 +17,11 @@ export function CategorySheet({ category: opened, onClose }: { category: Categor
   const home = useHomeCurrency();
   const today = useToday();
   const commit = useCommit();
-  const stored = categories.get(opened.id);
-  const category = stored ?? opened;
-  const shownName = format.categoryName(category);
-  const shown = { ...category, name: shownName };
-  const { control, handleSubmit, formState, setError } = useEntityForm(Category, shown, { current: shown });
+  const stored = categories.get(given.id);
+  const category = stored ?? given;
+  const shown = { ...category, name: format.categoryName(category) };
+  const { control, handleSubmit, formState, setError, ...form } = useEntityForm(Category, shown);
+  const opened = havingSeen(form.opened, stored, 'archived');
 
   async function write(rows: Written[], message?: string) {
     if (await commit(rows, message)) onClose();
@@ -38,17 +38,21 @@ export function CategorySheet({ category: opened, onClose }: { category: Categor
   const save = (archived: boolean) =>
     handleSubmit(async ({ icon, color, name: typed }) => {
       const name = typed.trim();
-      const renamed = name !== shownName;
+      const renamed = name !== opened.name;
       if (renamed && isTaken(name)) return setError('name', { type: 'text', message: t('budgets.categories.taken') });
-      const row = { ...category, icon, color, archived, ...(renamed && { name, translation_key: null }) };
-      if (!archived || category.archived) return write([{ entity: 'category', row }]);
+      const row = { ...opened, icon, color, archived, ...(renamed && { name, translation_key: null }) };
+      if (!archived || category.archived) return write([{ entity: 'category', row, opened }]);
       const agreed = await confirm({
         title: t('budgets.categories.archiveTitle', { name }),
         message: t('budgets.categories.archiveMessage'),
         confirmLabel: t('common.archive'),
         danger: true,
       });
-      if (agreed) await write(archivingRows(row, budgets, monthOf(today), home), t('common.archived'));
+      if (agreed)
+        await write(
+          [{ entity: 'category', row, opened }, ...clearedBudgets(row, budgets, monthOf(today), home)],
+          t('common.archived'),
+        );
     });
 
   const footer = (

@@ -1,4 +1,4 @@
-import { deletionRows, type Purchase } from '@family-ledger/core';
+import { deletionRows, madeOn, type Purchase, rowsOfPurchase } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 
 import { choose, useCommit } from '@/components';
@@ -30,6 +30,6 @@ export function useDeletePurchase() {
     const extent = purchase.shares.length > 1 ? await askExtent(purchase) : 'all';
     if (!extent) return false;
     const rows = deletionRows(purchase, now(), extent === 'future' ? today : undefined);
-    return commit(rows, t('entry.remove.done'));
+    return commit(madeOn(rows, rowsOfPurchase(purchase)), t('entry.remove.done'));
   };
 }

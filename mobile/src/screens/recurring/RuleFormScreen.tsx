@@ -1,4 +1,4 @@
-import { editedRule, firstDay, hasBegun, monthOf, newRow, RecurringRule } from '@family-ledger/core';
+import { editedRule, firstDay, hasBegun, havingSeen, monthOf, newRow, RecurringRule } from '@family-ledger/core';
 import type { RouteProp } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,14 +39,8 @@ function RuleForm({ stored }: { stored: RecurringRule | undefined }) {
   );
   const rule = stored ?? initial;
   const keeperLeft = Boolean(useMembersById().get(rule.member_id)?.deleted_at);
-  const { control, handleSubmit, formState } = useEntityForm(RecurringRule, initial, {
-    current: stored,
-    linked: [
-      ['currency', 'amount'],
-      ['type', 'category_id', 'card_id'],
-      ['start_month', 'end_month'],
-    ],
-  });
+  const { control, handleSubmit, formState } = useEntityForm(RecurringRule, initial);
+  const opened = havingSeen(initial, stored, 'active');
   const leave = useDiscardGuard(formState.isDirty);
 
   const mayStop = (name: string) =>
@@ -60,10 +54,10 @@ function RuleForm({ stored }: { stored: RecurringRule | undefined }) {
     handleSubmit(async (typed) => {
       const edit = { ...typed, name: typed.name.trim(), active };
       if (rule.active && !active && !(await mayStop(edit.name))) return;
-      const row = stored ? editedRule(stored, edit, today) : edit;
+      const row = stored ? editedRule(opened, edit, today) : edit;
       const message = active === rule.active ? undefined : t(active ? 'recurring.resumed' : 'recurring.stopped');
       // No Undo: it would take back the rule and leave the entries that it has just made.
-      if (await commit(async () => void (await write([{ entity: 'recurring_rule', row }])), message)) leave();
+      if (await commit(async () => void (await write([{ entity: 'recurring_rule', row, opened }])), message)) leave();
     });
 
   async function discard() {

@@ -44,7 +44,15 @@ export async function openLedger(owner: Owner, device: Device) {
   const status = createSyncStatus(store.position);
   const clock = new BackendClock(now, store.position.clockOffset);
   const outbox = new Outbox(queue, view, status);
-  const writer = new LedgerWriter({ view, outbox, clock, rates, newId, onSaved: () => loop.wake() });
+  const writer = new LedgerWriter({
+    userId: owner.userId,
+    view,
+    outbox,
+    clock,
+    rates,
+    newId,
+    onSaved: () => loop.wake(),
+  });
   const generateDue = () => writer.generateDue();
   const engine = new SyncEngine({
     householdId: owner.householdId,

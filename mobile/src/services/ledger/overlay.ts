@@ -1,4 +1,5 @@
 import { type Change, type EntityRow, type Transaction, keyOf } from '@family-ledger/core';
+import { withDefaults } from '@/services/store/with-defaults';
 
 export const entriesIn = (items: Iterable<EntityRow>): Transaction[] =>
   [...items].flatMap((item) => (item.entity === 'transaction' ? [item.row] : []));
@@ -6,6 +7,15 @@ export const entriesIn = (items: Iterable<EntityRow>): Transaction[] =>
 /** The ids of the entries and purchases among these rows. */
 export const spendingIds = (items: EntityRow[]): string[] =>
   items.flatMap(({ entity, row }) => (entity === 'transaction' || entity === 'installment' ? [row.id] : []));
+
+// A row stays the same object from one overlay to the next, which is how the view tells what has changed.
+const shownRows = new WeakMap<EntityRow, EntityRow>();
+
+function shown(item: EntityRow): EntityRow {
+  const known = shownRows.get(item) ?? withDefaults({ entity: item.entity, row: item.row } as EntityRow);
+  shownRows.set(item, known);
+  return known;
+}
 
 /**
  * The rows of the queued changes, as they will be once the backend has taken them all. As there, the latest version of
@@ -18,7 +28,7 @@ export class Overlay {
   /** `changes` are oldest first. */
   constructor(changes: Change[]) {
     for (const { rows } of [...changes].reverse()) {
-      for (const item of rows.filter((candidate) => !this.hides(candidate))) this.rows.set(keyOf(item), item);
+      for (const item of rows.filter((candidate) => !this.hides(candidate))) this.rows.set(keyOf(item), shown(item));
       for (const id of spendingIds(rows)) this.decided.add(id);
     }
   }

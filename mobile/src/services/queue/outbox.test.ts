@@ -143,7 +143,9 @@ test("a queued split into 2 hides all of a partner's split into 6, so the purcha
   family.ledger.put(...purchaseRows(entry, 6, entry.updated_at));
   const phone = await syncedPhone(family);
   const patches = [];
-  phone.ledger.view.onEntries((patch) => patches.push([...patch.values()].map((row) => row?.amount ?? 'gone').sort()));
+  phone.ledger.view.onEntries((patch) =>
+    patches.push([...patch.values()].map((row) => (row?.deleted_at === null ? row.amount : 'gone')).sort()),
+  );
   const amounts = async () => (await phone.entries()).map(({ amount }) => amount);
 
   await phone.ledger.writer.save([purchaseRows(entry, 2, entry.updated_at)]);

@@ -1,28 +1,31 @@
 import {
   type Change,
+  type ChangeRow,
+  type CurrentRows,
   dueMonths,
   editStamp,
-  type EntityRow,
-  isLive,
+  type FieldVersion,
+  keyOf,
+  planEdit,
+  planUndo,
   type RateBook,
   readRow,
   recurringEntry,
   Refusal,
   type Timestamp,
   toTimestamp,
-  type WritableEntity,
-  keyOf,
+  type Written,
 } from '@family-ledger/core';
 import type { Outbox } from '@/services/queue/outbox';
 import { createSerial } from '@/services/serial';
 import type { BackendClock } from '@/services/sync/clock';
 import type { LedgerView } from '@/services/ledger/ledger-view';
-import { entriesIn } from '@/services/ledger/overlay';
 
-export type Written = EntityRow<WritableEntity>;
+export type { Written };
 export type Undo = () => Promise<void>;
 
 interface Parts {
+  userId: string;
   view: LedgerView;
   outbox: Outbox;
   clock: BackendClock;
@@ -31,12 +34,14 @@ interface Parts {
   onSaved(): void;
 }
 
-const withFields = (item: Written, fields: { updated_at?: Timestamp; deleted_at?: Timestamp }) =>
-  ({ entity: item.entity, row: { ...item.row, ...fields } }) as Written;
+/** Works out the rows of the change that `rows` ask for, given the ledger's own. */
+type Plan = (rows: Written[], current: CurrentRows, version: FieldVersion) => ChangeRow[];
 
 const versionOf = ({ row }: Written) => `${row.id}/${row.updated_at}`;
 
-const validated = ({ entity, row }: Written) => ({ entity, row: readRow(entity, row) }) as Written;
+const validated = (item: ChangeRow) => ({ ...item, row: readRow(item.entity, item.row) }) as ChangeRow;
+
+const isRule = ({ entity }: ChangeRow) => entity === 'recurring_rule';
 
 /** Months that find no room are made in a later round, and must not hold up the queue that would free it. */
 function leaveForLater(error: unknown): void {
@@ -51,31 +56,19 @@ export class LedgerWriter {
 
   constructor(private readonly parts: Parts) {}
 
-  /** Each list of rows is one change. Rejects with a Refusal, having saved none of them. */
-  save(changes: Written[][]): Promise<Undo> {
-    return this.inTurn(async () => {
-      const { view, outbox, clock, newId, onSaved } = this.parts;
-      const editsRule = changes.flat().some(({ entity }) => entity === 'recurring_rule');
-      if (editsRule) await this.generate();
-
-      const before = await view.find(changes.flat());
-      const versionsOf = (item: Written) => [item.row.updated_at, before.get(keyOf(item))?.row.updated_at];
-      const stamped = changes
-        .filter((rows) => rows.length > 0)
-        .map((rows) => {
-          const updated_at = editStamp(clock.now(), ...rows.flatMap(versionsOf));
-          return { change_id: newId(), rows: rows.map((item) => validated(withFields(item, { updated_at }))) };
-        });
-      await outbox.add(stamped, this.now());
-      if (editsRule) await this.generate().catch(leaveForLater);
-      onSaved();
-
-      return async () => void (await this.save(stamped.map(({ rows }) => this.undoing(rows, before)).reverse()));
-    });
+  /** Each list of rows is one change, which holds what they alter. Rejects with a Refusal, having saved none of them. */
+  async save(changes: Written[][], plan: Plan = planEdit): Promise<Undo> {
+    const { queued, current: before } = await this.queue(changes, plan);
+    const inverse: Plan = (rows, current, version) => planUndo(rows, { before, current }, version);
+    return async () => {
+      const undone = await this.queue(queued.map(({ rows }) => rows).reverse(), inverse, { undo: true });
+      if (queued.length > 0 && undone.queued.length === 0) throw new Refusal('newer_edit');
+    };
   }
 
   remove(rows: Written[]): Promise<Undo> {
-    return this.save([rows.map((item) => this.tombstone(item))]);
+    const deleted_at = this.now();
+    return this.save([rows.map((item) => ({ ...item, row: { ...item.row, deleted_at } }) as Written)]);
   }
 
   generateDue(): Promise<void> {
@@ -86,28 +79,26 @@ export class LedgerWriter {
     return toTimestamp(this.parts.clock.now());
   }
 
-  /** A partner may have split the purchase further while the form was open, and Undo brings back all of that. */
-  private undoing(rows: Written[], before: Map<string, EntityRow>): Written[] {
-    const earlier = rows.map((item) => (before.get(keyOf(item)) as Written | undefined) ?? this.tombstone(item));
-    const named = new Set(earlier.map(keyOf));
-    const purchases = new Set(
-      entriesIn(earlier)
-        .filter(isLive)
-        .map(({ installment_id }) => installment_id),
-    );
-    const belongs = ({ entity, row }: EntityRow) =>
-      entity === 'transaction'
-        ? row.installment_id !== null && purchases.has(row.installment_id)
-        : entity === 'installment' && purchases.has(row.id);
-    const rest = [...before.values()].filter((item) => belongs(item) && isLive(item.row) && !named.has(keyOf(item)));
-    const settled = earlier.map((item) =>
-      item.entity === 'installment' && !belongs(item) ? this.tombstone(item) : item,
-    );
-    return [...settled, ...(rest as Written[])];
-  }
+  private queue(changes: Written[][], plan: Plan, marks?: Pick<Change, 'undo'>) {
+    return this.inTurn(async () => {
+      const { userId, view, outbox, clock, newId, onSaved } = this.parts;
+      const editsRule = changes.flat().some(isRule);
+      if (editsRule) await this.generate();
 
-  private tombstone(item: Written): Written {
-    return withFields(item, { deleted_at: this.now() });
+      const current = await view.find(changes.flat());
+      const stampsOf = (item: Written) => [item.row.updated_at, current.get(keyOf(item))?.row.updated_at];
+      const queued = changes.flatMap((items): Change[] => {
+        const version = { change_id: newId(), by: userId, at: editStamp(clock.now(), ...items.flatMap(stampsOf)) };
+        const rows = plan(items, current, version).map(validated);
+        const dated = rows.some(isRule) && { made_on: clock.today() };
+        return rows.length > 0 ? [{ change_id: version.change_id, ...marks, ...dated, rows }] : [];
+      });
+      if (queued.length === 0) return { queued, current };
+      await outbox.add(queued, this.now());
+      if (editsRule) await this.generate().catch(leaveForLater);
+      onSaved();
+      return { queued, current };
+    });
   }
 
   private async generate(): Promise<void> {

@@ -31,18 +31,12 @@ function TripForm({ initial }: { initial: Partial<Trip> & Pick<Trip, 'id' | 'hom
   const remove = useRemove();
   const commit = useCommit();
   const trip = useTrip(initial.id);
-  const { control, handleSubmit, formState } = useEntityForm(Trip, initial, {
-    current: trip,
-    linked: [
-      ['home_currency', 'budget', 'cash_rate'],
-      ['start_on', 'end_on'],
-    ],
-  });
+  const { control, handleSubmit, formState, opened } = useEntityForm(Trip, initial);
   const currency = useField({ control, name: 'local_currency' });
   const leave = useDiscardGuard(formState.isDirty);
 
   const submit = handleSubmit(async (values) => {
-    const write = () => save([{ entity: 'trip', row: values }]);
+    const write = () => save([{ entity: 'trip', row: values, opened }]);
     if (!(await commit(trip ? write : withoutUndo(write)))) return;
     leave();
     if (!initial.name) navigation.navigate('Trip', { id: values.id });

@@ -9,7 +9,9 @@ import { useRates, useToday } from '@/hooks';
 import { useFormat } from '@/i18n';
 import { CurrencyField } from '../CurrencyField';
 
-export function CashRateSheet({ trip, onClose }: { trip: Trip; onClose: () => void }) {
+export function CashRateSheet({ trip: shownTrip, onClose }: { trip: Trip; onClose: () => void }) {
+  // What is typed stays in the home currency that the sheet opened with.
+  const [trip] = useState(shownTrip);
   const { t } = useTranslation();
   const format = useFormat();
   const commit = useCommit();
@@ -38,7 +40,7 @@ export function CashRateSheet({ trip, onClose }: { trip: Trip; onClose: () => vo
 
   async function keep(cash_rate: CashRate | null) {
     const message = cash_rate ? undefined : t('travel.cash.removed');
-    if (await commit([{ entity: 'trip', row: { ...trip, cash_rate } }], message)) onClose();
+    if (await commit([{ entity: 'trip', row: { ...trip, cash_rate }, opened: trip }], message)) onClose();
   }
 
   async function save() {
