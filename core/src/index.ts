@@ -28,6 +28,7 @@ export * from './entries/entry-time';
 export * from './entries/filter';
 export * from './entries/merchants';
 export * from './entries/pricing';
+export * from './entries/refunds';
 export * from './entries/provisional';
 export * from './errors';
 export * from './export/export-layout';

@@ -87,8 +87,15 @@ export const useTripEntries = (tripId: string | null | undefined): Entries =>
 export const usePurchaseEntries = (installmentId: string | null | undefined): Entries =>
   useRead(installmentId ? { installment_id: installmentId } : null);
 
-export const useRefundsOf = (purchaseId: string | undefined): Entries =>
-  useRead(purchaseId ? { refund_of: purchaseId } : null);
+/** Every row on screen asks, so they share one read. */
+export function useRefundsOf(purchaseId: string | undefined): Entries {
+  const { entries } = useLedger();
+  const select = useCallback(
+    (refunds: Transaction[]) => refunds.filter((refund) => refund.refund_of === purchaseId),
+    [purchaseId],
+  );
+  return useQuery({ ...entries.options({ linked: true }), select }).data;
+}
 
 /** Dated up to today, or just spent by a partner further east. */
 export function useLatestEntries(count: number): Entries {

@@ -3,6 +3,7 @@ import { useEffect, useRef } from 'react';
 
 import { i18n } from '@/i18n';
 import { confirm } from '../overlays/Dialog';
+import { ignoreSecondTap } from '../overlays/TapShield';
 import { dismissConfirmation } from '../overlays/Toast';
 
 export const confirmDiscard = (): Promise<boolean> =>
@@ -29,6 +30,7 @@ export function useDiscardGuard(edited: boolean): () => void {
   return () => {
     if (finished.current) return;
     finished.current = true;
+    ignoreSecondTap();
     navigation.goBack();
   };
 }

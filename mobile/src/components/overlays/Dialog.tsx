@@ -7,8 +7,7 @@ import { Text } from '../base/Text';
 import { Button } from '../controls/Button';
 import { Appear } from '../platform/motion';
 import { Layer } from './Layer';
-
-const DOUBLE_TAP_MS = 500;
+import { DOUBLE_TAP_MS, ignoreSecondTap } from './TapShield';
 
 interface Question {
   title: string;
@@ -102,6 +101,7 @@ export function choose<Value>({
   withdrawQuestion();
   return new Promise((resolve) => {
     const answer = (value: Value | null) => () => {
+      ignoreSecondTap();
       useAsked.setState({ dialog: null });
       resolve(value);
     };

@@ -6,6 +6,7 @@ import { AboveKeyboard } from '../platform/keyboard';
 import { Appear } from '../platform/motion';
 import { Portal } from '../platform/portal';
 import { Concealed, LayerId, useOpenLayer } from './layers';
+import { TapShield } from './TapShield';
 import { dismissConfirmation, ToastHost } from './Toast';
 
 interface LayerProps {
@@ -32,6 +33,7 @@ function OpenLayer({ label, onClose, placement, children }: LayerProps) {
             </View>
           </AboveKeyboard>
           <ToastHost />
+          <TapShield />
         </PaletteScope>
       </LayerId>
     </Portal>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { PortalHost } from '../platform/portal';
 import { DialogHost } from './Dialog';
+import { TapShield } from './TapShield';
 import { ToastHost } from './Toast';
 
 /** Where the sheets, dialogs and toasts of everything inside it appear. */
@@ -11,6 +12,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
       {children}
       <DialogHost />
       <ToastHost />
+      <TapShield />
     </PortalHost>
   );
 }

@@ -8,6 +8,12 @@ import { TextField } from '@/components/forms/TextField';
 import { Sheet } from '@/components/overlays/Sheet';
 import type { EntryDraft } from './use-entry-draft';
 
+/** Of Hangul or kana, which are the widest. Past the most lines the field scrolls. */
+const CHARACTERS_A_LINE = 20;
+const MOST_LINES = 12;
+/** Enter still finishes the note. The web takes `blurOnSubmit` for that. */
+const WRAPPED = { multiline: true, submitBehavior: 'blurAndSubmit', blurOnSubmit: true } as const;
+
 /** However it is closed, the note is kept. */
 export function NoteSheet({ draft, onClose }: { draft: EntryDraft; onClose: () => void }) {
   const { t } = useTranslation();
@@ -27,6 +33,8 @@ export function NoteSheet({ draft, onClose }: { draft: EntryDraft; onClose: () =
       <TextField
         autoFocus
         hideLabel
+        {...WRAPPED}
+        numberOfLines={Math.min(MOST_LINES, 1 + Math.ceil(note.length / CHARACTERS_A_LINE))}
         label={t('common.note')}
         placeholder={t('entry.notePlaceholder')}
         enterKeyHint="done"

@@ -10,26 +10,24 @@ import { NeedsRateMark } from '@/features/sync';
 interface DayHeadingProps {
   day: Day;
   entries: readonly Transaction[];
-  lessRefunds?: boolean;
 }
 
-export function DayHeading({ day, entries, lessRefunds }: DayHeadingProps) {
+export function DayHeading({ day, entries }: DayHeadingProps) {
   const format = useFormat();
   const home = useHomeCurrency();
   // "Today" and "Yesterday" move on at midnight.
   useToday();
   const { expense, income, net } = flowOf(entries, home);
-  const spent = lessRefunds ? -net.amount : expense.amount;
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-x-2.5 px-1 pb-2 pt-4">
       <Text bold size="support" tone="muted" role="heading" aria-level={2} className="grow">
         {format.dayHeading(day)}
       </Text>
-      {!lessRefunds && income.amount > 0n && (
+      {income.amount > 0n && (
         <Money signed bold={false} size="support" tone="good" amount={income.amount} currency={home} />
       )}
-      {spent !== 0n && (
-        <Money bold={false} size="support" tone="muted" testID="day-total" amount={spent} currency={home} />
+      {expense.amount !== 0n && (
+        <Money bold={false} size="support" tone="muted" testID="day-total" amount={expense.amount} currency={home} />
       )}
       <NeedsRateMark count={net.pending} />
     </View>

@@ -17,8 +17,6 @@ interface EntryListProps {
   empty?: ReactElement;
   /** Keep it stable, or every row in view redraws with its screen. */
   renderRow?: (entry: Transaction) => ReactNode;
-  /** A day's total is its expenses minus its income, as on a trip. */
-  lessRefunds?: boolean;
   /** The list goes back to its top when this changes. */
   resetKey?: string;
   testID?: string;
@@ -33,7 +31,7 @@ const plainRow = (entry: Transaction) => <EntryRow entry={entry} />;
 
 /** A day's rows share one card, under the date and the day's total. */
 export function EntryList(props: EntryListProps) {
-  const { entries, header, footer, empty, renderRow = plainRow, lessRefunds, resetKey, testID } = props;
+  const { entries, header, footer, empty, renderRow = plainRow, resetKey, testID } = props;
   const list = useRef<FlashListRef<DayItem>>(null);
   const items = useMemo(() => dayItems(entries ?? []), [entries]);
   // At the top a new entry should come into view. Further down, what is being read should stay where it is.
@@ -48,7 +46,7 @@ export function EntryList(props: EntryListProps) {
 
   const renderItem = useCallback<ListRenderItem<DayItem>>(
     ({ item }) => {
-      if (item.kind === 'day') return <DayHeading day={item.day} entries={item.entries} lessRefunds={lessRefunds} />;
+      if (item.kind === 'day') return <DayHeading day={item.day} entries={item.entries} />;
       // FlashList places a row to within a pixel, so each reaches under the one above to leave no seam.
       const top = item.first ? 'mt-0 rounded-t-card border-t pt-0' : '-mt-0.5 rounded-t-none border-t-0 pt-0.5';
       const bottom = item.last ? 'rounded-b-card border-b' : 'rounded-b-none border-b-0';
@@ -59,7 +57,7 @@ export function EntryList(props: EntryListProps) {
         </View>
       );
     },
-    [renderRow, lessRefunds],
+    [renderRow],
   );
 
   return (

@@ -1,10 +1,10 @@
-import { isApproximate, type Transaction } from '@family-ledger/core';
+import { isApproximate, isRefund, isUpcoming, refundedPart, timeOf, type Transaction } from '@family-ledger/core';
 import { NavigationContext } from '@react-navigation/native';
 import { memo, type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useIsUnsent, useMembersById, useRowsById, useToday } from '@/hooks';
+import { useIsUnsent, useMembersById, useRefundsOf, useRowsById, useToday } from '@/hooks';
 import { useFormat } from '@/i18n';
 import { Avatar } from '@/components/base/Avatar';
 import { CategoryDisc } from '@/components/base/CategoryDisc';
@@ -50,10 +50,15 @@ function useRowText({ entry, dated, whole, detail, subAmount }: EntryRowProps) {
   const booking = segment === 'flight' || segment === 'lodging';
   const part = type === 'expense' && segment && (booking || !category) && t(`entry.segments.${segment}`);
   const segmentDisc = segment ? ({ icon: SEGMENT_GLYPHS[segment], color: 'gray' } as const) : undefined;
-  const time = format.time(entry.created_at);
-  const when = detail !== undefined ? [detail] : dated ? [format.relativeDate(entry.occurred_on), time] : [time];
+  const clock = timeOf(entry);
+  const time = clock ? [format.time(clock)] : [];
+  const when = detail !== undefined ? [detail] : dated ? [format.relativeDate(entry.occurred_on), ...time] : time;
+  const refunded = refundedPart(entry, useRefundsOf(entry.id) ?? []);
+  const refundMark = isRefund(entry)
+    ? t('common.refund')
+    : refunded > 0n && t('entry.refund.refunded', { amount: format.money(refunded, entry.currency) });
   const months = total && whole ? t('entry.installments.months', { count: total }) : null;
-  const upcoming = entry.occurred_on > useToday() && t('common.upcoming');
+  const upcoming = isUpcoming(entry, useToday()) && t('common.upcoming');
   const unsent = useIsUnsent(entry.id);
   const approximate = isApproximate(entry);
   const signed = type === 'income';
@@ -63,6 +68,7 @@ function useRowText({ entry, dated, whole, detail, subAmount }: EntryRowProps) {
   const spoken = [
     entry.note || part,
     kind,
+    refundMark,
     format.money(entry.amount, entry.currency, { signed }),
     subAmount ?? (pending || converted),
     approximate && t('common.approximate'),
@@ -74,12 +80,15 @@ function useRowText({ entry, dated, whole, detail, subAmount }: EntryRowProps) {
     upcoming,
     unsent && t('common.willRetry'),
   ];
+  const title = entry.note || part || kind;
+  const lead = when.length > 0 ? when : [format.memberName(member)];
+  const marks = [total && (months ?? `${number}/${total}`), refundMark !== title && refundMark];
   return {
     member,
     unsent,
     disc: type === 'transfer' ? TRANSFER_DISC : (category ?? segmentDisc),
-    title: entry.note || part || kind,
-    facts: total ? [...when, `· ${months ?? `${number}/${total}`}`] : when,
+    title,
+    facts: [...lead, ...marks.filter(Boolean).map((mark) => `· ${mark}`)],
     upcoming: detail === undefined && upcoming,
     under: subAmount ?? (pending || (converted && approximate ? `≈ ${converted}` : converted)),
     label: spoken.filter(Boolean).join(', '),
@@ -115,7 +124,7 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps) {
           <Avatar member={member} size={18} />
           <View className="flex-1 flex-row flex-wrap content-center items-center gap-x-1">
             {facts.map((fact, place) => (
-              <Text key={place} size="caption" tone="muted" className="max-w-full">
+              <Text key={place} size="caption" tone="muted" numberOfLines={2} className="max-w-full">
                 {fact}
               </Text>
             ))}

@@ -1,4 +1,4 @@
-import { daysBetween, localDay, toLocalDate } from '@family-ledger/core';
+import { type ClockTime, daysBetween, localDay, localTime, toLocalDate } from '@family-ledger/core';
 import type { TFunction } from 'i18next';
 
 import type { Language } from '../languages';
@@ -14,8 +14,6 @@ const partsOf = (text: string): WholeDate => ({
   day: Number(text.slice(8, 10)),
 });
 
-const twoDigits = (value: number) => String(value).padStart(2, '0');
-
 export function dateFormats(language: Language, conventions: Conventions, t: TFunction) {
   const style = DATE_STYLES[language](conventions.region);
   const { months, shortMonths, shortWeekdays } = style;
@@ -27,13 +25,12 @@ export function dateFormats(language: Language, conventions: Conventions, t: TFu
   const weekday = (day: string) => shortWeekdays[toLocalDate(day).getDay()] ?? '';
   const nearDayName = (day: string) => nearDayNames[daysBetween(day, localDay(new Date()))];
 
-  function time(timestamp: string): string {
-    const moment = new Date(timestamp);
-    const hour = moment.getHours();
-    const minutes = twoDigits(moment.getMinutes());
-    if (conventions.uses24HourClock) return `${twoDigits(hour)}:${minutes}`;
-    return style.twelveHour(`${hour % 12 || style.twelfthHour}:${minutes}`, hour >= 12);
+  function time(clock: ClockTime): string {
+    if (conventions.uses24HourClock) return clock;
+    const hour = Number(clock.slice(0, 2));
+    return style.twelveHour(`${hour % 12 || style.twelfthHour}${clock.slice(2)}`, hour >= 12);
   }
+  const dateAndTime = (day: string, clock: ClockTime) => style.withTime(date(day), time(clock));
 
   return {
     calendar: { firstWeekday: conventions.firstWeekday, shortWeekdays },
@@ -62,8 +59,9 @@ export function dateFormats(language: Language, conventions: Conventions, t: TFu
     month: (month: string) => style.monthOfYear(partsOf(month).year, partsOf(month).month),
     monthName: (month: string) => months[partsOf(month).month - 1] ?? '',
     shortMonth: (month: string) => shortMonths[partsOf(month).month - 1] ?? '',
-    /** A timestamp's time of day, in the viewer's zone. */
     time,
-    dateTime: (timestamp: string) => style.withTime(date(localDay(new Date(timestamp))), time(timestamp)),
+    dateAndTime,
+    /** A timestamp in the viewer's zone. */
+    dateTime: (timestamp: string) => dateAndTime(localDay(new Date(timestamp)), localTime(new Date(timestamp))),
   };
 }

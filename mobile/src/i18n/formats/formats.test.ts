@@ -167,8 +167,8 @@ describe('dates', () => {
     [12, '12:05 PM', '12:05', '오후 12:05', '午後0:05'],
     [19, '7:05 PM', '19:05', '오후 7:05', '午後7:05'],
   ])("hour %i follows the device's clock", (hour, ...texts) => {
-    const moment = new Date(2027, 2, 20, hour, 5).toISOString();
-    expect([en, british, ko, ja].map((f) => f.time(moment))).toEqual(texts);
+    const clock = `${String(hour).padStart(2, '0')}:05`;
+    expect([en, british, ko, ja].map((f) => f.time(clock))).toEqual(texts);
   });
 });
 

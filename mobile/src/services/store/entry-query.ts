@@ -14,7 +14,8 @@ import type { SqlValue } from './database';
 export interface EntryQuery extends EntryFilter {
   id?: string;
   installment_id?: string;
-  refund_of?: string;
+  /** The refunds that name their purchase. */
+  linked?: true;
   approximate?: true;
   /** By id, in the reader's language. `text` is looked for in an entry's category name as well as its note. */
   categoryNames?: Record<string, string>;
@@ -22,12 +23,12 @@ export interface EntryQuery extends EntryFilter {
   limit?: number;
 }
 
-export function matcherOf({ id, installment_id, refund_of, approximate, categoryNames = {}, ...filter }: EntryQuery) {
+export function matcherOf({ id, installment_id, linked, approximate, categoryNames = {}, ...filter }: EntryQuery) {
   const matchesFilter = matcherFor(filter, (entry) => `${entry.note} ${categoryNames[entry.category_id ?? ''] ?? ''}`);
   return (entry: Transaction): boolean =>
     (!id || entry.id === id) &&
     (!installment_id || entry.installment_id === installment_id) &&
-    (!refund_of || entry.refund_of === refund_of) &&
+    (!linked || entry.refund_of !== null) &&
     (!approximate || isApproximate(entry)) &&
     matchesFilter(entry);
 }
@@ -53,7 +54,7 @@ export function whereOf(query: EntryQuery): { where: string; params: SqlValue[] 
     ...given('purchase_id = ?', query.installment_id),
     // A refund is stored as income, and selected with the expenses.
     ...given(query.type === 'expense' ? "type IN (?, 'income')" : 'type = ?', query.type),
-    ...given('refund_of = ?', query.refund_of),
+    ...(query.linked ? [["refund_of > ''"] satisfies Condition] : []),
     ...given('card_id = ?', query.card_id),
     ...given('category_id = ?', query.category_id),
     ...given('member_id = ?', query.member_id),

@@ -27,6 +27,7 @@ export const common = {
   type: 'Type',
   expense: 'Expense',
   income: 'Income',
+  refund: 'Refund',
   transfer: 'Transfer',
   archive: 'Archive',
   restore: 'Restore',

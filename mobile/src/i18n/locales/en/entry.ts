@@ -37,6 +37,9 @@ export const entry = {
     useCash: "Use the trip's cash rate",
     undoesCheck: 'This amount was checked against a card statement. Changing the rate undoes that check.',
   },
+  refund: {
+    refunded: 'Refunded {{amount}}',
+  },
   doubt: {
     title: 'Is this right?',
     rates: 'You typed {{typed}}.\nThe known rate is {{known}}.',

@@ -29,6 +29,7 @@ export const common: Translation<'common'> = {
   type: '種類',
   expense: '支出',
   income: '収入',
+  refund: '返金',
   transfer: '振替',
   archive: 'アーカイブ',
   restore: 'アーカイブ解除',

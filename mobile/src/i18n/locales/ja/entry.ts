@@ -38,6 +38,9 @@ export const entry: Translation<'entry'> = {
     useCash: '旅行の両替レートを使う',
     undoesCheck: 'カード明細と照合済みの金額です。レートを変えると照合は取り消されます。',
   },
+  refund: {
+    refunded: '{{amount}}返金済み',
+  },
   doubt: {
     title: 'この内容で合っていますか？',
     rates: '入力したレート：{{typed}}\n参考レート：{{known}}',

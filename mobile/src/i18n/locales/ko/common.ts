@@ -29,6 +29,7 @@ export const common: Translation<'common'> = {
   type: '유형',
   expense: '지출',
   income: '수입',
+  refund: '환불',
   transfer: '이체',
   archive: '보관',
   restore: '보관 해제',

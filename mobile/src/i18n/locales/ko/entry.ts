@@ -38,6 +38,9 @@ export const entry: Translation<'entry'> = {
     useCash: '여행의 환전 환율 적용',
     undoesCheck: '카드 청구 금액을 확인한 내역이에요. 환율을 바꾸면 확인 전으로 돌아가요.',
   },
+  refund: {
+    refunded: '{{amount}} 환불됨',
+  },
   doubt: {
     title: '이대로 맞나요?',
     rates: '입력한 환율: {{typed}}\n알려진 환율: {{known}}',

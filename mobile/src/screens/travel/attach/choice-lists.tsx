@@ -64,7 +64,6 @@ export function TripChoices({ trip, selection }: { trip: Trip; selection: Select
   const { t } = useTranslation();
   return (
     <EntryList
-      lessRefunds
       entries={useTripSummary(trip)?.entries}
       renderRow={checkboxes(selection, true)}
       empty={<EmptyState icon="airplane-outline" message={t('travel.attach.emptyTrip')} />}

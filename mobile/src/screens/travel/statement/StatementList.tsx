@@ -1,6 +1,6 @@
 import type { Transaction, TripSummary } from '@family-ledger/core';
 import type { TFunction } from 'i18next';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,8 +12,6 @@ import type { TripParts } from '../trip-data';
 
 /** About one card: more beyond the screen's edge only slows the switch to this view. */
 const DRAW_DISTANCE = 110;
-
-const DOUBLE_TAP_MS = 400;
 
 type Kind = 'charges' | 'unchecked' | 'checked';
 type Item = { kind: Kind; entry: Transaction } | { kind: 'title'; title: string };
@@ -32,25 +30,10 @@ function itemsOf({ entries, unchecked, checked }: TripSummary, t: TFunction): It
   return [...section('unchecked', unchecked), ...section('charges', charges), ...section('checked', checked)];
 }
 
-/** A checked row leaves at once, and the second half of a double tap would land on the one that takes its place. */
-function usePauseAfterTap() {
-  const [paused, setPaused] = useState(false);
-  useEffect(() => {
-    const timer = paused ? setTimeout(() => setPaused(false), DOUBLE_TAP_MS) : undefined;
-    return () => clearTimeout(timer);
-  }, [paused]);
-  const pausing = (action: () => unknown) => () => {
-    setPaused(true);
-    action();
-  };
-  return { paused, pausing };
-}
-
 export function StatementList({ summary, header }: TripParts) {
   const { t } = useTranslation();
   const format = useFormat();
   const { check, uncheck } = useStatementChecks();
-  const { paused, pausing } = usePauseAfterTap();
   const [billing, setBilling] = useState<Transaction | null>(null);
   const items = useMemo(() => itemsOf(summary, t), [summary, t]);
 
@@ -68,7 +51,7 @@ export function StatementList({ summary, header }: TripParts) {
               icon="arrow-undo-outline"
               label={t('travel.statement.uncheck')}
               testID="statement-uncheck"
-              onPress={pausing(() => uncheck(entry))}
+              onPress={() => uncheck(entry)}
             />
           </>
         ) : (
@@ -78,7 +61,7 @@ export function StatementList({ summary, header }: TripParts) {
                 icon="checkmark"
                 label={t('travel.statement.same')}
                 testID="statement-same"
-                onPress={pausing(() => check(entry, estimate))}
+                onPress={() => check(entry, estimate)}
               />
             )}
             <Pill
@@ -93,7 +76,7 @@ export function StatementList({ summary, header }: TripParts) {
   }
 
   return (
-    <View className="flex-1" pointerEvents={paused ? 'none' : 'auto'}>
+    <View className="flex-1">
       <List
         data={items}
         drawDistance={DRAW_DISTANCE}

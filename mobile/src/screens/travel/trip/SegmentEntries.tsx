@@ -25,7 +25,6 @@ export function SegmentEntries(props: TripParts & { segment: Exclude<TripSegment
   );
   return (
     <EntryList
-      lessRefunds
       entries={entries}
       renderRow={wholeRow}
       header={
