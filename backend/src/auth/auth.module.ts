@@ -2,7 +2,7 @@ import { Module } from '@nestjs/common';
 import { APP_GUARD } from '@nestjs/core';
 import { JwtModule } from '@nestjs/jwt';
 import { Settings } from '../config/settings';
-import { InviteCodes } from '../households/invite-codes';
+import { InviteCodesModule } from '../households/invite-codes.module';
 import { LedgerModule } from '../ledger/ledger.module';
 import { MailModule } from '../mail/mail.module';
 import { accessTokenKey } from './access-token-key';
@@ -20,6 +20,7 @@ import { SignedInGuard } from './signed-in.guard';
 
 @Module({
   imports: [
+    InviteCodesModule,
     LedgerModule,
     MailModule,
     JwtModule.registerAsync({
@@ -34,7 +35,6 @@ import { SignedInGuard } from './signed-in.guard';
     AppleClient,
     AuthService,
     ExpirySweeper,
-    InviteCodes,
     SessionsService,
     SignInLinksService,
     SignUpService,
