@@ -1,10 +1,10 @@
 import {
+  awaitsRate,
   ENTITIES,
   type Entity,
   type EntityRow,
   groupBy,
   isLive,
-  isPending,
   MAX_HOUSEHOLD_ROWS,
   Refusal,
 } from '@family-ledger/core';
@@ -25,7 +25,7 @@ const lookupColumns = (item: EntityRow) =>
   item.entity === 'transaction' && {
     installment_id: item.row.installment_id,
     trip_id: item.row.trip_id,
-    pending: isLive(item.row) && isPending(item.row),
+    pending: isLive(item.row) && awaitsRate(item.row),
   };
 
 /** Sealed and stamped rows of one entity, as a JSON array. One parameter is far quicker than thousands. */

@@ -62,6 +62,11 @@ export class SystemLedgers {
     return rows.map(({ id }) => id).sort();
   }
 
+  async householdIds(): Promise<string[]> {
+    const rows = await this.database.system.select({ id: ledgers.householdId }).from(ledgers);
+    return rows.map(({ id }) => id);
+  }
+
   async householdsWithPending(): Promise<string[]> {
     const rows = await this.database.system
       .selectDistinct({ id: transactions.householdId })

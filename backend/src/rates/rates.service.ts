@@ -18,6 +18,7 @@ const dropStarterTable = (db: Db) => db.delete(rateDays).where(eq(rateDays.start
 @Injectable()
 export class RatesService implements OnApplicationBootstrap {
   private readonly listeners: (() => Promise<unknown>)[] = [];
+  private readonly starterListeners: (() => Promise<unknown>)[] = [];
   private cached?: { version: string | null; book: Promise<RateBook> };
 
   constructor(
@@ -26,6 +27,7 @@ export class RatesService implements OnApplicationBootstrap {
   ) {}
 
   async onApplicationBootstrap(): Promise<void> {
+    if (this.settings.production) await this.warnOfStarterGoing();
     await (this.settings.production ? dropStarterTable(this.database.system) : this.addStarterTable());
     await this.announce();
   }
@@ -33,6 +35,11 @@ export class RatesService implements OnApplicationBootstrap {
   /** The listener runs at start-up and after every load. Add it in a constructor or `onModuleInit`. */
   onChange(listener: () => Promise<unknown>): void {
     this.listeners.push(listener);
+  }
+
+  /** The listener runs before the starter table is dropped, and may run again if that is interrupted. */
+  beforeStarterGoes(listener: () => Promise<unknown>): void {
+    this.starterListeners.push(listener);
   }
 
   /** Every known rate, those loaded by another process included. Call it outside a transaction. */
@@ -55,6 +62,7 @@ export class RatesService implements OnApplicationBootstrap {
 
   /** Stores all the tables or none. A day already known keeps the currencies that its new table lacks. */
   async load(tables: RateTable[]): Promise<void> {
+    await this.warnOfStarterGoing();
     await this.database.transaction(async (db) => {
       await db.execute(TAKE_TURN);
       await dropStarterTable(db);
@@ -73,6 +81,11 @@ export class RatesService implements OnApplicationBootstrap {
     await this.announce();
   }
 
+  private async warnOfStarterGoing(): Promise<void> {
+    if ((await this.database.system.$count(rateDays, eq(rateDays.starter, true))) === 0) return;
+    for (const listener of this.starterListeners) await listener();
+  }
+
   private async addStarterTable(): Promise<void> {
     await this.database.transaction(async (db) => {
       await db.execute(TAKE_TURN);
@@ -84,8 +97,10 @@ export class RatesService implements OnApplicationBootstrap {
   }
 
   private async readBook(): Promise<RateBook> {
-    const days = await this.database.system.select({ asOf: rateDays.asOf, rates: rateDays.rates }).from(rateDays);
-    return new RateBook(days.map((day) => ({ base: 'EUR', ...day })));
+    const days = await this.database.system.select().from(rateDays);
+    return new RateBook(
+      days.map(({ asOf, rates, starter }) => ({ base: 'EUR', asOf, rates, ...(starter && { starter }) })),
+    );
   }
 
   private async announce(): Promise<void> {

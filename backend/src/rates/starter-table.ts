@@ -4,6 +4,7 @@ import type { RateTable } from '@family-ledger/core';
 export const STARTER_TABLE: RateTable = {
   base: 'EUR',
   asOf: '2026-05-28',
+  starter: true,
   rates: {
     USD: 1.1617,
     JPY: 185.24,

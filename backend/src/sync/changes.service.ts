@@ -1,8 +1,8 @@
 import {
+  awaitsRate,
   type ChangeResult,
   currentRows,
   isLive,
-  isPending,
   isRecord,
   MAX_CHANGES_PER_REQUEST,
   mergeChange,
@@ -41,7 +41,9 @@ function checkSize(changes: unknown[]): void {
 }
 
 const leavesPending = ({ rows }: ChangeResult) =>
-  rows.some((item) => item.entity === 'transaction' && isLive(item.row) && isPending(item.row));
+  rows.some((item) => item.entity === 'transaction' && isLive(item.row) && awaitsRate(item.row));
+
+const typesRate = ({ rows }: ChangeResult) => rows.some((item) => item.entity === 'typed_rate' && isLive(item.row));
 
 @Injectable()
 export class ChangesService {
@@ -56,11 +58,10 @@ export class ChangesService {
     checkSize(changes);
     const rates = await this.rates.book();
     const results = await this.ledgers.write(caller, (ledger) => mergeAll(ledger, caller, changes, rates));
-    if (results.some(leavesPending)) {
-      // Rates that were loaded meanwhile filled the pending entries before these were committed.
-      const latest = await this.rates.book();
-      if (latest !== rates) await this.longWork.run(caller, 'filling', (job) => fillLedger(job, latest));
-    }
+    // Rates that were loaded meanwhile filled the pending entries before these were committed.
+    const latest = results.some(leavesPending) ? await this.rates.book() : rates;
+    if (latest !== rates || results.some(typesRate))
+      await this.longWork.run(caller, 'filling', (job) => fillLedger(job, latest));
     return results.map((result) => ({ ...result, rows: result.rows.map(withTripStatus) }));
   }
 }

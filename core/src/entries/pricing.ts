@@ -1,14 +1,12 @@
-import { daysBetween } from '../calendar/days';
 import { isLive } from '../entities/ledger-row';
 import type { Transaction } from '../entities/transaction';
 import type { Trip } from '../entities/trip';
 import { groupShares, joinShares, purchaseDay, spreadPrice } from '../installments/shares';
 import type { Currency } from '../money/currencies';
 import { type Minor, toMinor } from '../money/money';
-import { priceAt, priceOn } from '../money/price';
-import type { Rate, RateBook } from '../money/rates';
-
-const APPROXIMATE_AFTER_DAYS = 7;
+import { priceAt } from '../money/price';
+import { daysAway, isFarFrom, type Rate, type RateBook } from '../money/rates';
+import { isProvisional, realRateFor } from './provisional';
 
 export const isPending = (entry: Transaction): boolean => entry.home_amount === null;
 
@@ -52,24 +50,33 @@ export function withCard(entry: Transaction, cardId: string | null, rates: RateB
   return withRate(moved, rates.rateOn(purchaseDay(entry), entry.currency, entry.home_currency));
 }
 
-/** The pending entries that `rates` can price, priced. `entries` must hold all the live shares of each purchase. */
+/** Whether the backend has yet to give the entry its lasting price. */
+export const awaitsRate = (entry: Transaction): boolean => isPending(entry) || isProvisional(entry);
+
+/** A starter price that was set aside for a change of home currency goes with the one that is replaced. */
+const withoutStarterAsSet = (share: Transaction): Transaction =>
+  share.as_set?.rate?.source === 'starter' ? { ...share, as_set: null } : share;
+
+/**
+ * The pending and provisional entries that `rates` can price, priced. `entries` must hold all the live shares of each
+ * purchase.
+ */
 export const fillPending = (entries: Transaction[], rates: RateBook): Transaction[] =>
   groupShares(entries.filter(isLive)).flatMap((shares) => {
     const whole = joinShares(shares);
-    if (!isPending(whole)) return [];
-    const filled = { ...whole, ...priceOn(whole, whole.home_currency, purchaseDay(whole), rates) };
-    return isPending(filled) || !fitsLedger(filled) ? [] : spreadPrice(filled, shares);
+    if (!awaitsRate(whole)) return [];
+    const { currency, home_currency: home } = whole;
+    const rate = isPending(whole) ? rates.rateOn(purchaseDay(whole), currency, home) : realRateFor(whole, rates);
+    const filled = { ...whole, ...priceAt(whole, home, rate) };
+    return isPending(filled) || !fitsLedger(filled) ? [] : spreadPrice(filled, shares.map(withoutStarterAsSet));
   });
 
 /** Whether the converted figures fit numeric(14,2) and numeric(18,8). */
 export const fitsLedger = ({ home_amount, rate_to_home }: Transaction): boolean =>
   !/^\d{13}/.test(home_amount ?? '') && !/^\d{11}/.test(rate_to_home ?? '');
 
-const daysOff = (entry: Transaction, rate: Rate | null) =>
-  rate?.as_of ? Math.abs(daysBetween(rate.as_of, purchaseDay(entry))) : 0;
-
 /** Priced with a rate from more than a week away from its date. */
-export const isApproximate = (entry: Transaction): boolean => daysOff(entry, entry.rate) > APPROXIMATE_AFTER_DAYS;
+export const isApproximate = (entry: Transaction): boolean => isFarFrom(purchaseDay(entry), entry.rate);
 
 export interface Repricing {
   before: Transaction;
@@ -80,7 +87,8 @@ export interface Repricing {
 export const repricings = (wholes: Transaction[], rates: RateBook): Repricing[] =>
   wholes.filter(isApproximate).flatMap((before) => {
     const home = before.home_currency;
-    const rate = rates.rateOn(purchaseDay(before), before.currency, home);
-    if (!rate || daysOff(before, rate) >= daysOff(before, before.rate)) return [];
+    const day = purchaseDay(before);
+    const rate = rates.rateOn(day, before.currency, home);
+    if (!rate || daysAway(day, rate) >= daysAway(day, before.rate)) return [];
     return [{ before, after: withRate(before, rate) }];
   });

@@ -31,7 +31,6 @@ export const EXPORT_HEADINGS = {
   refundOf: { en: 'Refund of', ko: '환불 대상 ID', ja: '返金対象ID' },
   /** The home amount that an entry had before it was checked against its card statement. */
   estimate: { en: 'Estimate', ko: '예상 금액', ja: '見込み額' },
-  typedBy: { en: 'Entered by', ko: '입력한 사람', ja: '入力者' },
 } as const satisfies Record<string, Wording>;
 
 export type ExportColumn = keyof typeof EXPORT_HEADINGS;

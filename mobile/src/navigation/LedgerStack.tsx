@@ -8,6 +8,7 @@ import { CategoriesScreen } from '@/screens/budgets';
 import { CardFormScreen, CardScreen, CardsScreen } from '@/screens/cards';
 import { EntryScreen } from '@/screens/entry';
 import { PinScreen } from '@/screens/lock';
+import { RatesScreen } from '@/screens/rates';
 import { RuleFormScreen, RulesScreen } from '@/screens/recurring';
 import { RefusalToast, UnsentChangesScreen } from '@/screens/sync';
 import { TravelWorkspace } from '@/screens/travel';
@@ -45,6 +46,7 @@ export function LedgerStack() {
           <Screen name="Cards" getComponent={() => CardsScreen} />
           <Screen name="Card" getComponent={() => CardScreen} />
           <Screen name="CardForm" getComponent={() => CardFormScreen} />
+          <Screen name="Rates" getComponent={() => RatesScreen} />
           <Screen name="Rules" getComponent={() => RulesScreen} />
           <Screen name="RuleForm" getComponent={() => RuleFormScreen} />
           <Screen name="Account" getComponent={() => AccountScreen} />

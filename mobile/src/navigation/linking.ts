@@ -33,6 +33,7 @@ export const linking: LinkingOptions<RootRoutes> = {
       Cards: 'cards',
       Card: 'cards/:id',
       CardForm: 'card-form/:id?',
+      Rates: 'settings/rates',
       Rules: 'recurring',
       RuleForm: 'recurring-form/:id?',
       Account: 'accounts/:id',

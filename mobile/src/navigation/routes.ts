@@ -30,6 +30,7 @@ export type RootRoutes = {
   Cards: { month?: Month } | undefined;
   Card: { id: string; cycle?: Month };
   CardForm: { id?: string } | undefined;
+  Rates: undefined;
   Rules: undefined;
   RuleForm: { id?: string } | undefined;
   Account: { id: string };

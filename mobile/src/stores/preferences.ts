@@ -20,23 +20,27 @@ interface Preferences {
   /** The most recent first. */
   recentCurrencies: Currency[];
   lastCardId: string | null;
+  /** The outdated rates that this device has asked about, the most recent first. */
+  ratesAsked: string[];
   /** Null while Travel Mode is closed. */
   travel: TravelPlace | null;
 }
 
 const RECENT_CURRENCY_LIMIT = 4;
+const RATES_ASKED_LIMIT = 50;
 
 const fieldsOf = (value: unknown): Record<string, unknown> => (typeof value === 'object' ? { ...value } : {});
 const textOrNull = (value: unknown) => (typeof value === 'string' ? value : null);
 
 /** Keeps each stored field that is valid, and gives the others their defaults. */
 function readPreferences(stored: unknown): Preferences {
-  const { language, theme, recentCurrencies, lastCardId, travel } = fieldsOf(stored);
+  const { language, theme, recentCurrencies, lastCardId, ratesAsked, travel } = fieldsOf(stored);
   return {
     language: isLanguage(language) ? language : null,
     theme: THEME_CHOICES.find((choice) => choice === theme) ?? 'system',
     recentCurrencies: Array.isArray(recentCurrencies) ? recentCurrencies.filter(isCurrency) : [],
     lastCardId: textOrNull(lastCardId),
+    ratesAsked: Array.isArray(ratesAsked) ? ratesAsked.filter((asked) => typeof asked === 'string') : [],
     travel: travel ? { tripId: textOrNull(fieldsOf(travel).tripId) } : null,
   };
 }
@@ -72,9 +76,15 @@ export function rememberCurrency(currency: Currency): void {
   update({ recentCurrencies: [currency, ...others].slice(0, RECENT_CURRENCY_LIMIT) });
 }
 
+export function rememberRateAsked(about: string): void {
+  const others = usePreferences.getState().ratesAsked.filter((asked) => asked !== about);
+  update({ ratesAsked: [about, ...others].slice(0, RATES_ASKED_LIMIT) });
+}
+
 export const rememberCard = (lastCardId: string | null) => update({ lastCardId });
 
 export const rememberTravel = (travel: TravelPlace | null) => update({ travel });
 
 /** Drops what came from using a ledger, and keeps the language and theme. */
-export const forgetHouseholdPreferences = () => update({ recentCurrencies: [], lastCardId: null, travel: null });
+export const forgetHouseholdPreferences = () =>
+  update({ recentCurrencies: [], lastCardId: null, ratesAsked: [], travel: null });

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useFormat } from '@/i18n';
 import { Text } from '@/components/base/Text';
 import { Pill } from '@/components/controls/Pill';
+import { OldRatePrompt } from '@/features/rates';
 import { sameRate } from './draft';
 import type { EntryDraft } from './use-entry-draft';
 
@@ -29,6 +30,7 @@ export function DraftNotice({ draft, message }: { draft: EntryDraft; message?: s
   const moved = previous && choices.day !== previous.entry.occurred_on;
   const paidInCash = previous?.entry.card_id && suggested?.source === 'cash';
   const offered = ((moved && entry.rate?.as_of) || paidInCash) && !sameRate(suggested, entry.rate) && suggested;
+  const asksForRate = !previous && Boolean(entry.rate?.as_of);
   return (
     <>
       {text ? (
@@ -38,6 +40,7 @@ export function DraftNotice({ draft, message }: { draft: EntryDraft; message?: s
           </Text>
         </View>
       ) : null}
+      {asksForRate && <OldRatePrompt currency={entry.currency} />}
       {offered ? (
         <Pill
           selected

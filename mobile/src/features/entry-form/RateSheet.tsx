@@ -1,9 +1,8 @@
 import {
-  type Currency,
   isRateFigure,
   manualRate,
-  type Parsed,
   parseAmount,
+  type Parsed,
   parseRate,
   priceAt,
   type Rate,
@@ -12,7 +11,7 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type Format, useFormat } from '@/i18n';
+import { useFormat } from '@/i18n';
 import { Text } from '@/components/base/Text';
 import { Button } from '@/components/controls/Button';
 import { closeUnlessEdited } from '@/components/forms/discard';
@@ -33,10 +32,6 @@ function readTyped({ field, text }: Typed, unit: string, entry: Transaction): Pa
   const { value, error } = field === 'rate' ? parseRate(text, known) : parseAmount(text, home_currency, 'budget');
   return error ? { error } : { value: manualRate(field === 'rate' ? unit : amount, value) };
 }
-
-/** What `unit` of the currency is worth, as it would be typed: the figure that ends the quoted rate. */
-const quoted = (rateToHome: string, currency: Currency, home: Currency, format: Format) =>
-  format.rate(rateToHome, currency, home).replace(/^.*= \D*|,/g, '');
 
 /** Sets an entry's rate by hand, from either the rate or the home amount. Each field follows the other. */
 export function RateSheet({ draft, onClose }: { draft: EntryDraft; onClose: () => void }) {
@@ -89,7 +84,7 @@ export function RateSheet({ draft, onClose }: { draft: EntryDraft; onClose: () =
       <TextField
         label={t('entry.rate.perUnit', { amount: format.typedMoney(unit, currency) })}
         testID="rate-figure"
-        {...fieldProps('rate', rate_to_home && quoted(rate_to_home, currency, home, format))}
+        {...fieldProps('rate', rate_to_home && format.rateFigure(rate_to_home, currency, home))}
       />
       {isRateFigure(entry.amount) && (
         <TextField

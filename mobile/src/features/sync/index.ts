@@ -1,3 +1,4 @@
+export { ApproximateMark } from './ApproximateMark';
 export { NeedsRateMark } from './NeedsRateMark';
 export { SyncMark, TROUBLE_TEXT } from './SyncMark';
 export { UnsentMark } from './UnsentMark';

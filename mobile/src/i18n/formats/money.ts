@@ -61,6 +61,15 @@ function rateUnit(rateToHome: string, currency: Currency): number {
   return QUOTE_UNITS.find((unit) => unit >= least && n * BigInt(unit) * 2n >= d) ?? Math.max(...QUOTE_UNITS);
 }
 
+function quotedWorth(rateToHome: string, currency: Currency, home: Currency): string {
+  const { n, d } = fraction(rateToHome);
+  const worth = { n: n * BigInt(rateUnit(rateToHome, currency)), d };
+  const scale = worth.n < 10n * d ? 4 : 2;
+  const units = roundHalfUp(worth, scale);
+  const isWhole = decimalsOf(home) === 0 && units % powerOfTen(scale) === 0n;
+  return writeScaled(units, scale, isWhole ? 0 : 2);
+}
+
 const withMinus = (text: string) => text.replace('-', MINUS);
 
 export function moneyFormats(language: Language, region: string | null) {
@@ -87,16 +96,12 @@ export function moneyFormats(language: Language, region: string | null) {
     typedMoney: (typed: string, currency: Currency) =>
       `${typed.startsWith('-') ? MINUS : ''}${prefix(currency)}${grouped(typed.replace('-', '') || '0')}`,
     rateUnit,
+    /** What the quoted unit is worth, as it would be typed: "906.25". */
+    rateFigure: (rateToHome: string, currency: Currency, home: Currency): string =>
+      quotedWorth(rateToHome, currency, home).replaceAll(',', ''),
     /** "¥100 = ₩906.25", from what one unit costs. */
-    rate(rateToHome: string, currency: Currency, home: Currency): string {
-      const unit = rateUnit(rateToHome, currency);
-      const { n, d } = fraction(rateToHome);
-      const worth = { n: n * BigInt(unit), d };
-      const scale = worth.n < 10n * d ? 4 : 2;
-      const units = roundHalfUp(worth, scale);
-      const isWhole = decimalsOf(home) === 0 && units % powerOfTen(scale) === 0n;
-      return `${prefix(currency)}${grouped(String(unit))} = ${prefix(home)}${writeScaled(units, scale, isWhole ? 0 : 2)}`;
-    },
+    rate: (rateToHome: string, currency: Currency, home: Currency): string =>
+      `${prefix(currency)}${grouped(String(rateUnit(rateToHome, currency)))} = ${prefix(home)}${quotedWorth(rateToHome, currency, home)}`,
     number: (value: number) => withMinus(grouped(String(value))),
     /** Takes 42 for 42%. */
     percent: (value: number) => `${withMinus(grouped(String(value)))}%`,

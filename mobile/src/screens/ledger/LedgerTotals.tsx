@@ -1,11 +1,11 @@
-import { type EntryFilter, flowOf, type Transaction } from '@family-ledger/core';
+import { type EntryFilter, flowOf, isApproximate, type Transaction } from '@family-ledger/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card, Figure, Text } from '@/components';
 import { emsOf } from '@/components/base/fit-figure';
-import { NeedsRateMark } from '@/features/sync';
+import { ApproximateMark, NeedsRateMark } from '@/features/sync';
 import { useHomeCurrency } from '@/hooks';
 import { useFormat } from '@/i18n';
 
@@ -28,6 +28,7 @@ export function LedgerTotals({ entries, filter: { type, pending }, onPending }: 
   const format = useFormat();
   const home = useHomeCurrency();
   const flow = useMemo(() => flowOf(entries, home), [entries, home]);
+  const approximate = useMemo(() => entries.some(isApproximate), [entries]);
   if (type === 'transfer') return null;
 
   const figures = (type ? [type] : (['expense', 'income', 'net'] as const)).map((part) => {
@@ -59,6 +60,7 @@ export function LedgerTotals({ entries, filter: { type, pending }, onPending }: 
           </Text>
         )}
       </View>
+      {approximate && <ApproximateMark className="pt-1" testID="ledger-approximate" />}
       <NeedsRateMark count={flow.net.pending} {...(!pending && { onPress: onPending, className: '-mb-3' })} />
     </Card>
   );

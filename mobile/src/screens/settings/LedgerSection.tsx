@@ -33,6 +33,12 @@ export function LedgerSection() {
           />
         ))}
         <HomeCurrencyRow editable={owning} />
+        <SettingsRow
+          icon="swap-horizontal"
+          label={t('rates.title')}
+          testID="settings-rates"
+          onPress={() => navigation.navigate('Rates')}
+        />
         <NameRow
           icon="home-outline"
           label={t('settings.householdName')}

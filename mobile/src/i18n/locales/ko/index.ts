@@ -11,6 +11,7 @@ import { kit } from './kit';
 import { ledger } from './ledger';
 import { lock } from './lock';
 import { onboarding } from './onboarding';
+import { rates } from './rates';
 import { recurring } from './recurring';
 import { settings } from './settings';
 import { signIn } from './sign-in';
@@ -31,6 +32,7 @@ export const ko = {
   ledger,
   lock,
   onboarding,
+  rates,
   recurring,
   settings,
   signIn,

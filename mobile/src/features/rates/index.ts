@@ -1,0 +1,3 @@
+export { OldRatePrompt } from './OldRatePrompt';
+export { useRateSource } from './rate-source';
+export { TypedRateSheet } from './TypedRateSheet';
