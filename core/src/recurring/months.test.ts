@@ -1,5 +1,15 @@
 import fc from 'fast-check';
-import { addDays, dueDay, dueMonths, editedRule, hasBegun, monthsAddedBy, nextDueDay, recurringEntry } from '..';
+import {
+  addDays,
+  dueDay,
+  dueMonths,
+  editedRule,
+  hasBegun,
+  monthlyAverage,
+  monthsAddedBy,
+  nextDueDay,
+  recurringEntry,
+} from '..';
 import { anyDay } from '../testing/arbitraries';
 import { NOW, rule, SPEC_RATES } from '../testing/rows';
 
@@ -67,4 +77,27 @@ test('however often the app is opened, each month is made once', () => {
       expect(made).toEqual(dueMonths(fresh, today));
     }),
   );
+});
+
+test('a rule with an interval counts from its start', () => {
+  const quarterly = rule({ interval_months: 3, start_month: '2026-11-01' });
+  expect(dueMonths(quarterly, '2027-08-24')).toEqual(['2026-11', '2027-02', '2027-05']);
+  expect(nextDueDay(quarterly, '2027-05-25')).toBe('2027-08-25');
+  expect(nextDueDay(rule({ interval_months: 12 }), '2027-02-26')).toBe('2028-02-25');
+});
+
+test('a shorter interval fills in no past month', () => {
+  const yearly = rule({ interval_months: 12, last_generated: '2027-02-01' });
+  const monthly = editedRule(yearly, { interval_months: 1 }, '2027-09-10');
+  expect(dueMonths(monthly, '2027-09-25')).toEqual(['2027-09']);
+});
+
+test('the monthly average spreads each rule over its interval, rounds once, and counts what has no rate', () => {
+  const rules = [
+    rule({ amount: '100000', interval_months: 3 }),
+    rule({ amount: '100000', interval_months: 3 }),
+    rule({ amount: '12000', currency: 'JPY', interval_months: 12 }),
+    rule({ amount: '10', currency: 'CHF' }),
+  ];
+  expect(monthlyAverage(rules, 'KRW', '2027-03-20', SPEC_RATES)).toEqual({ amount: 75729n, pending: 1 });
 });

@@ -1,4 +1,4 @@
-import { addMonths, clampedDay, type Day, type Month, monthOf, monthsOf } from '../calendar/days';
+import { addMonths, clampedDay, type Day, type Month, monthOf, monthsBetween, monthsOf } from '../calendar/days';
 import type { Timestamp } from '../calendar/timestamps';
 import { recurringEntryId } from '../entities/derived-ids';
 import { newRow } from '../entities/entities';
@@ -17,7 +17,8 @@ export const MAX_DAYS_EARLY = 31;
 export function dueDay(rule: RecurringRule, month: Month): Day | null {
   const day = clampedDay(month, rule.day_of_month);
   const runs = month >= monthOf(rule.start_month) && (rule.end_month === null || month <= monthOf(rule.end_month));
-  return isLive(rule) && rule.active && runs && day >= (rule.resumed_on ?? day) ? day : null;
+  const isItsTurn = monthsBetween(rule.start_month, month) % rule.interval_months === 0;
+  return isLive(rule) && rule.active && runs && isItsTurn && day >= (rule.resumed_on ?? day) ? day : null;
 }
 
 export const isUngenerated = (rule: RecurringRule, month: Month): boolean =>
@@ -33,7 +34,9 @@ export const dueMonths = (rule: RecurringRule, today: Day): Month[] =>
 /** The day of the rule's next entry, or null when it will make no more. */
 export function nextDueDay(rule: RecurringRule, today: Day): Day | null {
   const from = monthOf(rule.start_month > today ? rule.start_month : today);
-  const months = [from, addMonths(from, 1)].filter((month) => isUngenerated(rule, month));
+  const months = monthsOf({ from, to: addMonths(from, rule.interval_months) }).filter((month) =>
+    isUngenerated(rule, month),
+  );
   return months.map((month) => dueDay(rule, month)).find((day) => day !== null && day > today) ?? null;
 }
 
@@ -69,12 +72,13 @@ export function recurringEntry(rule: RecurringRule, month: Month, { home, rates,
   });
 }
 
-/** The rule after an edit. When the edit restarts a stopped or ended rule, the months in between stay empty. */
+/** The rule after an edit. Restarting a stopped or ended rule, or changing its interval, fills in no past month. */
 export function editedRule(before: RecurringRule, edit: Partial<RecurringRule>, today: Day): RecurringRule {
   const after = { ...before, ...edit };
   const restarts =
     (!before.active && after.active) || (hasEnded(before, today) && after.end_month !== before.end_month);
-  return restarts ? { ...after, resumed_on: today } : after;
+  const changesPace = after.interval_months !== before.interval_months && hasBegun(before, today);
+  return restarts || changesPace ? { ...after, resumed_on: today } : after;
 }
 
 /** Whether the rule has made an entry. Offline, `last_generated` has not yet moved past the months that it has made. */

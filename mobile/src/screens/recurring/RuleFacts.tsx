@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Card, Header, Money, RowGroup, Screen, SettingsRow, Text } from '@/components';
 import { useMembersById, useRowsById } from '@/hooks';
 import { useFormat } from '@/i18n';
+import { useScheduleText } from './use-schedule-text';
 
 /** Another member's rule, which can be read but not changed. */
 export function RuleFacts({ rule }: { rule: RecurringRule }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const schedule = useScheduleText(rule);
   const facts = {
     'common.member': format.memberName(useMembersById().get(rule.member_id)),
     'common.type': t(`common.${rule.type}`),
@@ -21,7 +23,7 @@ export function RuleFacts({ rule }: { rule: RecurringRule }) {
     <Screen header={<Header back title={rule.name} />}>
       <Card hero className="items-center">
         <Text size="support" tone="muted">
-          {rule.active ? t('recurring.monthly', { day: format.dayOfMonth(rule.day_of_month) }) : t('recurring.stopped')}
+          {rule.active ? schedule : t('recurring.stopped')}
         </Text>
         <Money amount={rule.amount} currency={rule.currency} size="hero" />
       </Card>

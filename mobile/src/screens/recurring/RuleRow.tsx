@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Avatar, CategoryDisc, Money, Text, Touchable } from '@/components';
 import { useMembersById, useRowsById, useToday } from '@/hooks';
 import { useFormat } from '@/i18n';
+import { useScheduleText } from './use-schedule-text';
 
 const TRANSFER = { icon: 'swap-horizontal', color: 'gray' } as const;
 
@@ -16,6 +17,7 @@ export function RuleRow({ rule }: { rule: RecurringRule }) {
   const category = useRowsById('category').get(rule.category_id ?? '');
   const keeper = useMembersById().get(rule.member_id);
   const next = nextDueDay(rule, useToday());
+  const schedule = useScheduleText(rule);
   const income = rule.type === 'income';
   return (
     <Touchable
@@ -39,7 +41,7 @@ export function RuleRow({ rule }: { rule: RecurringRule }) {
         <View className="flex-row flex-wrap items-center gap-x-1.5">
           <Avatar member={keeper} size={16} />
           <Text size="caption" tone="muted" className="grow">
-            {t('recurring.monthly', { day: format.dayOfMonth(rule.day_of_month) })}
+            {schedule}
           </Text>
           <Text size="caption" tone="muted">
             {next

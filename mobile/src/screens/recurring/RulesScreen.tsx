@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, FloatingButton, Header, RowGroup, Screen, SectionTitle } from '@/components';
 import { useRules, useToday } from '@/hooks';
 import { useFormat } from '@/i18n';
+import { MonthlyAverage } from './MonthlyAverage';
 import { RuleRow } from './RuleRow';
 
 const SECTIONS = [...ENTRY_TYPES, 'inactive'] as const;
@@ -26,7 +27,14 @@ export function RulesScreen() {
       {rules.length === 0 && <EmptyState icon="repeat" message={t('recurring.empty')} action={add} />}
       {SECTIONS.filter((section) => groups.has(section)).map((section) => (
         <Fragment key={section}>
-          <SectionTitle title={section === 'inactive' ? t('recurring.inactive') : t(`common.${section}`)} />
+          <SectionTitle
+            title={section === 'inactive' ? t('recurring.inactive') : t(`common.${section}`)}
+            right={
+              section !== 'inactive' && (
+                <MonthlyAverage rules={groups.get(section) ?? []} testID={`rules-${section}-monthly`} />
+              )
+            }
+          />
           <RowGroup>
             {groups.get(section)?.map((rule) => (
               <RuleRow key={rule.id} rule={rule} />

@@ -16,12 +16,12 @@ interface SavingNoticeProps {
 export function SavingNotice({ control, rule, editing }: SavingNoticeProps) {
   const { t } = useTranslation();
   const today = useToday();
-  const [day_of_month, start_month, end_month] = useWatch({
+  const [day_of_month, interval_months, start_month, end_month] = useWatch({
     control,
-    name: ['day_of_month', 'start_month', 'end_month'],
+    name: ['day_of_month', 'interval_months', 'start_month', 'end_month'],
   });
   if (!day_of_month) return null;
-  const schedule = { day_of_month, start_month, end_month };
+  const schedule = { day_of_month, interval_months, start_month, end_month };
   const added = editing ? monthsAddedBy(rule, schedule, today) : dueMonths({ ...rule, ...schedule }, today);
   const count = added.length;
   if (count === 0 && !editing) return null;

@@ -1,9 +1,9 @@
-import { firstDay, monthOf, type RecurringRule } from '@family-ledger/core';
+import { firstDay, monthOf, type RecurringRule, RULE_INTERVALS } from '@family-ledger/core';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Field, MonthPicker, NumberPicker, PickerField, Text, useField } from '@/components';
+import { Button, Field, MonthPicker, NumberPicker, OptionPicker, PickerField, Text, useField } from '@/components';
 import { useFormat } from '@/i18n';
 
 const DAYS_IN_EVERY_MONTH = 28;
@@ -13,6 +13,18 @@ export function ScheduleFields({ control, begun }: { control: Control<RecurringR
   const { t } = useTranslation();
   const format = useFormat();
   const day = useField({ control, name: 'day_of_month' });
+  const interval = useField({ control, name: 'interval_months' });
+  const intervalName = (months: number) =>
+    months === 1
+      ? t('recurring.everyMonth')
+      : months === 12
+        ? t('recurring.everyYear')
+        : t('recurring.every', { months });
+  const intervals = RULE_INTERVALS.map((value) => ({
+    value,
+    label: intervalName(value),
+    testID: `rule-every-${value}`,
+  }));
   const start = useField({ control, name: 'start_month', rules: { deps: 'end_month' } });
   const end = useField({ control, name: 'end_month' });
   const first = monthOf(start.value);
@@ -31,8 +43,17 @@ export function ScheduleFields({ control, begun }: { control: Control<RecurringR
   return (
     <>
       <PickerField
+        label={t('recurring.repeats')}
+        value={intervalName(interval.value)}
+        hint={interval.value > 1 ? t('recurring.fromStart') : undefined}
+        testID="rule-interval"
+        picker={(sheet) => (
+          <OptionPicker {...sheet} options={intervals} value={interval.value} onPick={interval.onChange} />
+        )}
+      />
+      <PickerField
         label={t('recurring.day')}
-        value={day.value ? t('recurring.monthly', { day: format.dayOfMonth(day.value) }) : undefined}
+        value={day.value ? format.dayOfMonth(day.value) : undefined}
         placeholder={t('cards.chooseDay')}
         hint={day.value > DAYS_IN_EVERY_MONTH ? t('recurring.shortMonths') : undefined}
         error={day.error}
