@@ -1,4 +1,11 @@
-import { type ChangeResult, isRecord, type SyncPage, type Transaction } from '@family-ledger/core';
+import {
+  capabilities,
+  type ChangeResult,
+  isRecord,
+  PROTOCOL_HEADER,
+  type PageWithCapabilities,
+  type Transaction,
+} from '@family-ledger/core';
 import { Body, Controller, Get, HttpCode, Param, Post, Query, Req } from '@nestjs/common';
 import { ApiBody, ApiOperation } from '@nestjs/swagger';
 import type { Request } from 'express';
@@ -7,6 +14,8 @@ import { ApiError } from '../common/api-error';
 import { ChangesService } from './changes.service';
 import { ChangesDto, SyncQueryDto } from './sync.dto';
 import { SyncService } from './sync.service';
+
+const CAPABILITIES = capabilities();
 
 @Controller()
 export class SyncController {
@@ -17,8 +26,13 @@ export class SyncController {
 
   @Get('sync')
   @ApiOperation({ summary: "The household's rows that changed after a stamp, deleted ones included" })
-  pull(@CurrentCaller() caller: Caller, @Query() query: SyncQueryDto, @Req() { socket }: Request): Promise<SyncPage> {
-    return this.sync.pull(caller, query, () => socket.destroyed);
+  async pull(
+    @CurrentCaller() caller: Caller,
+    @Query() query: SyncQueryDto,
+    @Req() request: Request,
+  ): Promise<PageWithCapabilities> {
+    const page = await this.sync.pull(caller, query, () => request.socket.destroyed);
+    return request.get(PROTOCOL_HEADER) && !Number(query.wait) ? { ...page, capabilities: CAPABILITIES } : page;
   }
 
   @Post('changes')

@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { create } from 'zustand';
 import type { MemberRoutes } from '@/services/api/routes';
+import { reportFault } from '@/services/crash/report-fault';
 import { forgetOpeningLink } from '@/services/device/links';
 import { newId } from '@/services/ids';
 import { EntryCache } from '@/services/cache/entry-cache';
@@ -17,6 +18,7 @@ import { queryClient } from '@/services/cache/query-client';
 import { discardQueue } from '@/services/queue/write-queue';
 import { RateCache } from '@/services/rates/rate-cache';
 import { createSerial } from '@/services/serial';
+import { asStorageFull } from '@/services/storage/full-storage';
 import { lastHousehold } from '@/services/storage/last-household';
 import { forgetHouseholdPreferences } from './preferences';
 import { findHousehold, followOtherTabs, type Session, setHousehold, useSessionStore } from './session';
@@ -56,7 +58,7 @@ function run(ledger: OpenLedger): () => void {
     }),
     ledger.close,
   ];
-  loop.start(() => void onRemoved(ledger));
+  loop.start(() => void onRemoved(ledger), reportFault);
   return () => stops.forEach((stop) => stop());
 }
 
@@ -88,7 +90,9 @@ async function open(): Promise<void> {
     stopLedger = run(ledger);
     useLedgerLifecycle.setState({ phase: 'open', ledger });
   } catch (error) {
-    useLedgerLifecycle.setState({ phase: error instanceof UnrestoredRowsError ? 'other_ledger' : 'failed' });
+    if (error instanceof UnrestoredRowsError) return useLedgerLifecycle.setState({ phase: 'other_ledger' });
+    reportFault(asStorageFull(error));
+    useLedgerLifecycle.setState({ phase: 'failed' });
   }
 }
 
@@ -119,7 +123,7 @@ export function forgetLedger(
     if (keepStore || !(await tabLock.claim())) return;
     const db = await phoneDatabase();
     await inDatabaseTurn(() => erase(db));
-  }).catch(() => undefined);
+  }).catch(reportFault);
 }
 
 function onSessionChange(session: Session, before: Session): void {

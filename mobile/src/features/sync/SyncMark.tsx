@@ -3,12 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { useSyncStatus } from '@/hooks';
 import { Mark } from './Mark';
+import { useUnsentLabel } from './use-unsent-label';
 
 export const TROUBLE_TEXT = {
   offline: 'sync.offline',
   unavailable: 'sync.unavailable',
   awaiting_confirmation: 'sync.awaitingOwner',
   storage_full: 'sync.storageFull',
+  app_outdated: 'sync.outdated',
+  fault: 'sync.fault',
 } as const;
 
 /** Nothing while sync works. Otherwise the most pressing trouble, which opens the unsent changes. */
@@ -16,6 +19,7 @@ export function SyncMark({ className }: { className?: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { trouble, failed, refusedCount, setAside } = useSyncStatus();
+  const unsentLabel = useUnsentLabel();
   const shared = { className, testID: 'sync-mark', onPress: () => navigation.navigate('UnsentChanges') };
   if (refusedCount > 0) {
     return (
@@ -24,6 +28,8 @@ export function SyncMark({ className }: { className?: string }) {
   }
   if (setAside > 0)
     return <Mark {...shared} icon="alert-circle" tone="danger" label={t('sync.setAside', { count: setAside })} />;
-  if (failed) return <Mark {...shared} icon="cloud-upload-outline" tone="nearText" label={t('common.willRetry')} />;
+  if (trouble === 'app_outdated' || trouble === 'fault')
+    return <Mark {...shared} icon="alert-circle" tone="nearText" label={t(TROUBLE_TEXT[trouble])} />;
+  if (failed) return <Mark {...shared} icon="cloud-upload-outline" tone="nearText" label={unsentLabel} />;
   return trouble && <Mark {...shared} icon="cloud-offline-outline" tone="muted" label={t(TROUBLE_TEXT[trouble])} />;
 }

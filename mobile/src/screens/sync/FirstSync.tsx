@@ -14,6 +14,8 @@ const LOOKS = {
   offline: { icon: 'cloud-offline-outline', message: 'sync.firstOffline' },
   unavailable: { icon: 'cloud-offline-outline', message: 'sync.firstUnavailable' },
   storage_full: { icon: 'server-outline', message: 'sync.firstStorageFull' },
+  app_outdated: { icon: 'arrow-up-circle-outline', message: 'sync.outdatedMessage' },
+  fault: { icon: 'warning-outline', message: 'sync.faultMessage' },
   awaiting_confirmation: {
     icon: 'people-outline',
     message: 'errors.awaiting_confirmation',

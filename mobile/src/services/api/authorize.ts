@@ -36,7 +36,8 @@ export function authorize(send: Send, keeper: TokenKeeper): Send {
   }
 
   return async <Answer>(request: AxiosRequestConfig) => {
-    const attempt = (token: string) => send<Answer>({ ...request, headers: { Authorization: `Bearer ${token}` } });
+    const attempt = (token: string) =>
+      send<Answer>({ ...request, headers: { ...request.headers, Authorization: `Bearer ${token}` } });
     const used = (accessToken ??= (await stored()).access_token);
     try {
       return await attempt(used);

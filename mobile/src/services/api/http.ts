@@ -1,3 +1,4 @@
+import { PROTOCOL, PROTOCOL_HEADER } from '@family-ledger/core';
 import axios, { type AxiosInstance, type AxiosRequestConfig } from 'axios';
 import { RequestError, toRequestError } from './request-error';
 
@@ -5,7 +6,8 @@ const TIMEOUT_MS = 15_000;
 
 export type Send = <Answer = void>(request: AxiosRequestConfig) => Promise<Answer>;
 
-export const createHttp = (baseURL: string): AxiosInstance => axios.create({ baseURL, timeout: TIMEOUT_MS });
+export const createHttp = (baseURL: string): AxiosInstance =>
+  axios.create({ baseURL, timeout: TIMEOUT_MS, headers: { [PROTOCOL_HEADER]: PROTOCOL } });
 
 /** Sends without credentials. Resolves with the answer's body, or rejects with a RequestError. */
 export const sendThrough =

@@ -5,6 +5,7 @@ import { WriteQueue } from '@/services/queue/write-queue';
 import type { Serial } from '@/services/serial';
 import type { KeyValueStorage } from '@/services/storage/key-value';
 import { BackendClock } from '@/services/sync/clock';
+import { repeatingStalledRequests } from '@/services/sync/stalled-requests';
 import { createSyncStatus } from '@/services/sync/status';
 import { SyncEngine } from '@/services/sync/sync-engine';
 import { SyncLoop } from '@/services/sync/sync-loop';
@@ -56,7 +57,7 @@ export async function openLedger(owner: Owner, device: Device) {
   const generateDue = () => writer.generateDue();
   const engine = new SyncEngine({
     householdId: owner.householdId,
-    api,
+    api: repeatingStalledRequests(api, status),
     view,
     outbox,
     clock,

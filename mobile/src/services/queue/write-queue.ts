@@ -1,4 +1,5 @@
-import { type Change, type ErrorCode, Refusal, type Timestamp } from '@family-ledger/core';
+import { type Change, type ErrorCode, type Timestamp } from '@family-ledger/core';
+import { asStorageFull } from '@/services/storage/full-storage';
 import type { KeyValueStorage } from '@/services/storage/key-value';
 
 export interface QueuedChange {
@@ -51,9 +52,9 @@ export class WriteQueue {
     const added = changes.map((change) => ({ key: this.nextKey(), change, savedAt }));
     try {
       for (const item of added) await this.write(item);
-    } catch {
+    } catch (error) {
       await this.storage.multiRemove(added.map(({ key }) => key)).catch(() => undefined);
-      throw new Refusal('storage_full');
+      throw asStorageFull(error);
     }
     this.items = [...this.items, ...added];
   }

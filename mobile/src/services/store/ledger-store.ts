@@ -1,5 +1,6 @@
-import { type EntityRow, Refusal, type RowKey, type Timestamp, type Transaction } from '@family-ledger/core';
+import { type EntityRow, PROTOCOL, type RowKey, type Timestamp, type Transaction } from '@family-ledger/core';
 import { entriesIn } from '@/services/ledger/overlay';
+import { asStorageFull } from '@/services/storage/full-storage';
 import { type Database, insertRows, selectJson, type SqlValue } from './database';
 import { type EntryQuery, whereOf } from './entry-query';
 import { ENTRY_OBJECT, insertEntries, selectEntries } from './entry-table';
@@ -27,7 +28,13 @@ export interface Position {
   hasSetAside: boolean;
   /** How far the entries have been fetched a second time, for a store whose earlier format dropped fields. */
   refetch: { since: Timestamp | null } | null;
+  /** What the backend supported when it was last reached. */
+  capabilities?: string[];
+  /** The protocol that the backend turned down as too old, if it did at the last attempt. */
+  refusedProtocol?: number;
 }
+
+export const isOutdated = (position: Position): boolean => position.refusedProtocol === PROTOCOL;
 
 const START = { epoch: null, since: null, complete: false, pulled: 0, refetch: null };
 
@@ -130,8 +137,8 @@ export class LedgerStore {
         await write();
         await this.db.runAsync('INSERT OR REPLACE INTO position VALUES (1, ?)', [JSON.stringify(position)]);
       });
-    } catch {
-      throw new Refusal('storage_full');
+    } catch (error) {
+      throw asStorageFull(error);
     }
     this.position = position;
   }

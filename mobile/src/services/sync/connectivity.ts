@@ -9,3 +9,5 @@ export function watchConnectivity(): void {
     NetInfo.addEventListener(({ isConnected }) => setOnline(isConnected !== false)),
   );
 }
+
+export const hasNetwork = (): boolean => onlineManager.isOnline();

@@ -1,7 +1,9 @@
-import { Refusal, type SyncPage, type Timestamp } from '@family-ledger/core';
+import { type PageWithCapabilities, PROTOCOL, Refusal, type SyncPage, type Timestamp } from '@family-ledger/core';
+import { errorCode } from '@/services/api/request-error';
 import type { SyncRoutes } from '@/services/api/routes';
 import type { LedgerView } from '@/services/ledger/ledger-view';
 import type { Outbox } from '@/services/queue/outbox';
+import { isOutdated } from '@/services/store/ledger-store';
 import { inBatches, pushBatch } from './batches';
 import type { BackendClock } from './clock';
 import { joinedWithNext } from './join-pages';
@@ -126,22 +128,39 @@ export class SyncEngine {
     return this.parts.view.position.complete ? page : joinedWithNext(page, (since) => this.request(since));
   }
 
-  private async request(since: Timestamp | null, hold?: Hold): Promise<SyncPage> {
+  private async request(since: Timestamp | null, hold?: Hold): Promise<PageWithCapabilities> {
     const { api, clock, householdId } = this.parts;
-    const page = await api.pull(since, hold?.wait ?? 0, hold?.signal);
+    const page: PageWithCapabilities = await api
+      .pull(since, hold?.wait ?? 0, hold?.signal)
+      .catch(async (error: unknown) => {
+        if (errorCode(error) === 'app_outdated') await this.noteOutdated();
+        throw error;
+      });
     // On another device, the member has left this household and joined another.
     if (page.changes.some(({ row }) => row.household_id !== householdId)) throw new Refusal('no_household');
     clock.observe(page.server_time);
-    return page;
+    // Version 1.0 names no capabilities, and no version does in a held answer.
+    return hold ? page : { ...page, capabilities: page.capabilities ?? [] };
   }
 
-  private async save({ changes, epoch, next_since, has_more, remaining }: SyncPage): Promise<void> {
+  private async noteOutdated(): Promise<void> {
+    const { view } = this.parts;
+    if (!isOutdated(view.position)) await view.savePulled([], { refusedProtocol: PROTOCOL });
+  }
+
+  private async save(page: PageWithCapabilities): Promise<void> {
     const { view, clock, status } = this.parts;
-    const { complete, pulled, clockOffset } = view.position;
-    if (complete && changes.length === 0 && !clock.differsFrom(clockOffset)) return;
-    const progress = complete ? {} : { complete: !has_more, pulled: pulled + changes.length };
-    await view.savePulled(changes, { ...progress, epoch, since: next_since, clockOffset: clock.offset });
-    if (!complete) status.setState({ ...progress, remaining: remaining ?? null, trouble: null });
+    const { complete, pulled, clockOffset, refusedProtocol } = view.position;
+    const known = status.getState().capabilities;
+    const { changes, epoch, capabilities = [...known] } = page;
+    const sameBackend = refusedProtocol === undefined && capabilities.join() === known.join();
+    if (complete && changes.length === 0 && sameBackend && !clock.differsFrom(clockOffset)) return;
+
+    const progress = complete ? {} : { complete: !page.has_more, pulled: pulled + changes.length };
+    const backend = { epoch, capabilities, refusedProtocol: undefined, clockOffset: clock.offset };
+    await view.savePulled(changes, { ...progress, ...backend, since: page.next_since });
+    if (!sameBackend) status.setState({ capabilities });
+    if (!complete) status.setState({ ...progress, remaining: page.remaining ?? null, trouble: null });
   }
 
   private async startOver(): Promise<void> {

@@ -1,28 +1,19 @@
-import { MAX_SYNC_WAIT_MS } from '@family-ledger/core';
+import { MAX_SYNC_WAIT_MS, Refusal } from '@family-ledger/core';
 import { errorCode } from '@/services/api/request-error';
 import { backoffDelay } from './backoff';
-import type { SyncStatus, SyncStatusStore } from './status';
+import { pause } from './pause';
+import { type SyncStatusStore, type Trouble, TROUBLES } from './status';
 import type { SyncEngine } from './sync-engine';
 
 /** Keeps a backend that answers an idle poll at once from being asked in a tight loop. */
 const SHORTEST_IDLE_ROUND_MS = 500;
 
-function troubleOf(error: unknown): SyncStatus['trouble'] {
-  const code = errorCode(error);
-  return code === 'offline' || code === 'awaiting_confirmation' || code === 'storage_full' ? code : 'unavailable';
+function troubleOf(error: unknown): Trouble {
+  if (!(error instanceof Refusal)) return 'fault';
+  return TROUBLES.find((trouble) => trouble === error.code) ?? 'unavailable';
 }
 
-/** Resolves after `ms`, or as soon as the signal fires. With no `ms` it waits for the signal alone. */
-function pause(signal: AbortSignal, ms?: number): Promise<void> {
-  return new Promise((resolve) => {
-    if (signal.aborted) return resolve();
-    const timer = ms === undefined ? undefined : setTimeout(resolve, ms);
-    signal.addEventListener('abort', () => {
-      clearTimeout(timer);
-      resolve();
-    });
-  });
-}
+const isRemoval = (error: unknown) => ['no_household', 'household_changed'].includes(errorCode(error));
 
 /** Repeats the engine's round: held polls in the foreground, at once when woken, and with back-off after a failure. */
 export class SyncLoop {
@@ -37,9 +28,9 @@ export class SyncLoop {
   ) {}
 
   /** `onRemoved` is called, and the loop ends, when the member no longer belongs to the household. */
-  start(onRemoved: () => void): void {
+  start(onRemoved: () => void, onFailure: (error: unknown) => void): void {
     this.running = true;
-    void this.run(onRemoved);
+    void this.run(onRemoved, onFailure);
   }
 
   stop(): void {
@@ -64,7 +55,7 @@ export class SyncLoop {
     if (foreground) this.wake();
   }
 
-  private async run(onRemoved: () => void): Promise<void> {
+  private async run(onRemoved: () => void, onFailure: (error: unknown) => void): Promise<void> {
     for (let failures = 0; this.running;) {
       const woken = this.alarm.signal.aborted;
       const { signal } = (this.alarm = new AbortController());
@@ -78,10 +69,12 @@ export class SyncLoop {
         failures = 0;
         this.status.setState({ trouble: null });
       } catch (error) {
-        if (this.running && errorCode(error) === 'no_household') {
+        if (this.running && isRemoval(error)) {
           this.stop();
           onRemoved();
         }
+        // A fault repeats with every round, and is reported once. A round that was cut off by closing is none.
+        if (this.running && this.status.getState().trouble !== 'fault') onFailure(error);
         delay = backoffDelay(++failures, Math.random());
         this.status.setState({ trouble: troubleOf(error) });
       }

@@ -2,6 +2,12 @@ export const sync = {
   offline: 'Offline',
   unavailable: "The server isn't answering",
   awaitingOwner: "Waiting for the owner's confirmation",
+  outdated: 'Update the app',
+  outdatedMessage:
+    'This server needs a newer version. What you saved stays on this device, and is sent after the update.',
+  fault: 'Sync ran into an error',
+  faultMessage: 'The app keeps trying. If this goes on, restart or update the app.',
+  notSentYet: 'Not sent yet',
   storageFull: 'This device is out of space',
   refusedCount_one: "{{count}} change wasn't saved",
   refusedCount_other: "{{count}} changes weren't saved",

@@ -4,6 +4,12 @@ export const sync: Translation<'sync'> = {
   offline: '오프라인',
   unavailable: '서버가 응답하지 않아요',
   awaitingOwner: '관리자의 승인을 기다리고 있어요',
+  outdated: '앱을 업데이트해 주세요',
+  outdatedMessage:
+    '이 서버에는 더 새로운 버전이 필요해요. 저장한 내용은 이 기기에 남아 있다가 업데이트한 뒤에 전송돼요.',
+  fault: '동기화 중 오류가 생겼어요',
+  faultMessage: '계속 다시 시도하고 있어요. 문제가 이어지면 앱을 다시 열거나 업데이트해 주세요.',
+  notSentYet: '아직 보내지 않았어요',
   storageFull: '기기의 저장 공간이 부족해요',
   refusedCount_other: '저장되지 않은 변경 {{count}}건',
   lostOnRemoval_other: '보내지 못했던 변경 {{count}}건은 저장되지 않았어요.',
