@@ -1,4 +1,4 @@
-import { budgetRow, budgetsIn, budgetSummary, monthSummary } from '..';
+import { budgetKeptAfter, budgetRow, budgetsIn, budgetSummary, laterBudgets, monthSummary } from '..';
 import { TRIP } from '../testing/arbitraries';
 import { category, entry } from '../testing/rows';
 
@@ -42,4 +42,35 @@ test('a budget carries on until it is changed or cleared, and earlier months kee
     null,
     null,
   ]);
+});
+
+test("setting a budget meets every later month's own, and clearing only those with an amount", () => {
+  const budgets = [
+    set('2027-03', null),
+    set('2027-02', '200'),
+    set('2027-01', '100'),
+    budgetRow(cafe, '2027-02', '5', 'KRW'),
+  ];
+  const monthsMet = (amount) => laterBudgets(budgets, food, '2027-01', amount).map(({ month }) => month);
+  expect(monthsMet('150')).toEqual(['2027-02-01', '2027-03-01']);
+  expect(monthsMet(null)).toEqual(['2027-02-01']);
+});
+
+describe('an archived category', () => {
+  const archived = { ...food, archived: true };
+  const limitsAfterJanuary = (before) => {
+    const budgets = [...before, set('2027-01', '400'), ...budgetKeptAfter(before, archived, '2027-01', 'KRW')];
+    return ['2027-01', '2027-02', '2027-03'].map((month) => budgetsIn(budgets, month, 'KRW').get(food.id));
+  };
+
+  test('given a budget in a past month has it there alone', () => {
+    expect(limitsAfterJanuary([])).toEqual([400n, undefined, undefined]);
+    expect(limitsAfterJanuary([set('2026-11', '100'), set('2027-03', null)])).toEqual([400n, 100n, undefined]);
+  });
+
+  test('adds nothing to Budget left with a budget that was never ended', () => {
+    const sources = { categories: [archived], budgets: [set('2027-01', '400')], byCategory: new Map(), home: 'KRW' };
+    expect(budgetSummary('2027-01', '2027-03-20', sources).allowance.limit).toBe(400n);
+    expect(budgetSummary('2027-03', '2027-03-20', sources).allowance).toBeNull();
+  });
 });

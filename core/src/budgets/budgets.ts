@@ -1,11 +1,20 @@
-import { type Day, daysBetween, daysInMonth, firstDay, lastDay, type Month, monthOf } from '../calendar/days';
+import {
+  addMonths,
+  type Day,
+  daysBetween,
+  daysInMonth,
+  firstDay,
+  lastDay,
+  type Month,
+  monthOf,
+} from '../calendar/days';
 import { ascending } from '../collections';
 import type { Budget, Category } from '../entities/category';
 import { budgetId } from '../entities/derived-ids';
 import { newRow } from '../entities/entities';
 import { isLive } from '../entities/ledger-row';
 import type { Currency } from '../money/currencies';
-import { type Minor, sumOf, toMinor } from '../money/money';
+import { fromMinor, type Minor, sumOf, toMinor } from '../money/money';
 import { type Allowance, allowanceOf, emptyTotal, type Total } from '../summary/totals';
 
 /** Each category's budget in that month: the latest one set in it or before, unless that one clears it. */
@@ -29,6 +38,42 @@ export const budgetRow = (category: Category, month: Month, amount: string | nul
     amount,
     home_currency: home,
   });
+
+/** The later months whose own budget would cut short one that is set or cleared in `month`, soonest first. */
+export const laterBudgets = (
+  budgets: readonly Budget[],
+  { id }: Category,
+  month: Month,
+  amount: string | null,
+): Budget[] =>
+  budgets
+    .filter((budget) => isLive(budget) && budget.category_id === id && monthOf(budget.month) > month)
+    .filter((budget) => amount !== null || budget.amount !== null)
+    .sort(ascending((budget) => budget.month));
+
+/** An archived category's budget changes for one month only. This row keeps the next month as it is, if it needs one. */
+export function budgetKeptAfter(
+  budgets: readonly Budget[],
+  category: Category,
+  month: Month,
+  home: Currency,
+): Budget[] {
+  const next = addMonths(month, 1);
+  const hasOwn = budgets.some(
+    (budget) => isLive(budget) && budget.category_id === category.id && budget.month === firstDay(next),
+  );
+  if (!category.archived || hasOwn) return [];
+  const carried = budgetsIn(budgets, next, home).get(category.id);
+  return [budgetRow(category, next, carried === undefined ? null : fromMinor(carried, home), home)];
+}
+
+/** An archived category carries no budget into this month or a later one, whoever set it and whenever. */
+function limitsIn(month: Month, today: Day, { categories, budgets, home }: Sources): Map<string, Minor> {
+  const archived = new Set(categories.filter((category) => category.archived).map(({ id }) => id));
+  const carries = (budget: Budget) => month < monthOf(today) || !archived.has(budget.category_id);
+  const counted = budgets.filter((budget) => carries(budget) || monthOf(budget.month) === month);
+  return budgetsIn(counted, month, home);
+}
 
 export interface BudgetLine {
   category: Category;
@@ -57,12 +102,9 @@ interface Sources {
   home: Currency;
 }
 
-export function budgetSummary(
-  month: Month,
-  today: Day,
-  { categories, budgets, byCategory, home }: Sources,
-): BudgetSummary {
-  const limits = budgetsIn(budgets, month, home);
+export function budgetSummary(month: Month, today: Day, sources: Sources): BudgetSummary {
+  const { categories, byCategory } = sources;
+  const limits = limitsIn(month, today, sources);
   const daysLeft = Math.max(0, Math.min(daysInMonth(month), daysBetween(today, lastDay(month)) + 1));
   const lines = categories
     .filter(isLive)

@@ -21,8 +21,8 @@ export function BudgetRow({ category, spent, allowance, onPress }: BudgetRowProp
     <Touchable testID="budget-row" onPress={onPress} className="flex-row items-center gap-3 px-4 py-3">
       <CategoryDisc category={category} />
       <View className="flex-1">
-        <View className="flex-row items-end gap-2">
-          <Text bold numberOfLines={2} className="flex-1">
+        <View className="flex-row items-baseline gap-1">
+          <Text bold numberOfLines={2} className="mr-1 flex-1">
             {format.categoryName(category)}
           </Text>
           {allowance ? (
@@ -30,22 +30,20 @@ export function BudgetRow({ category, spent, allowance, onPress }: BudgetRowProp
           ) : (
             <Money amount={spent.amount} currency={home} tone="muted" bold={false} testID="budget-spent" />
           )}
-        </View>
-        <View className="flex-row gap-2">
-          <Text tabular size="caption" tone="muted" className="flex-1">
-            {allowance
-              ? t('budgets.spentOf', {
-                  spent: format.money(spent.amount, home),
-                  budget: format.money(allowance.limit, home),
-                })
-              : t(category?.archived ? 'common.archived' : 'budgets.noBudget')}
-          </Text>
           {allowance && (
             <Text size="caption" tone={over ? 'danger' : 'muted'}>
               {t(over ? 'budgets.rowOver' : 'budgets.rowLeft')}
             </Text>
           )}
         </View>
+        <Text tabular size="caption" tone="muted">
+          {allowance
+            ? t('budgets.spentOf', {
+                spent: format.money(spent.amount, home),
+                budget: format.money(allowance.limit, home),
+              })
+            : t(category?.archived ? 'common.archived' : 'budgets.noBudget')}
+        </Text>
         <NeedsRateMark count={spent.pending} />
         {allowance && (
           <View className="pt-1.5">

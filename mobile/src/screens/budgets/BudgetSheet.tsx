@@ -1,4 +1,12 @@
-import { Budget, budgetRow, fromMinor, type BudgetLine, type Month } from '@family-ledger/core';
+import {
+  Budget,
+  budgetKeptAfter,
+  type BudgetLine,
+  budgetRow,
+  fromMinor,
+  laterBudgets,
+  type Month,
+} from '@family-ledger/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,8 +23,9 @@ import {
   useCommit,
   useEntityForm,
 } from '@/components';
-import { useHomeCurrency, useNow, useRowWithDeleted } from '@/hooks';
+import { useBudgets, useHomeCurrency, useNow, useRowWithDeleted, type Written } from '@/hooks';
 import { useFormat } from '@/i18n';
+import { useLaterBudgets } from './use-later-budgets';
 
 interface BudgetSheetProps {
   line: BudgetLine;
@@ -43,8 +52,24 @@ export function BudgetSheet({ line: { category, spent, allowance }, month, onClo
   const [opened] = useState(useRowWithDeleted('budget', blank.id) ?? { ...blank, amount: '' });
   const since = { month: format.month(month) };
 
-  async function write(amount: string | null, message?: string) {
-    if (await commit([{ entity: 'budget', row: rowFor(amount), opened }], message)) onClose();
+  const budgets = useBudgets();
+  const askAboutLater = useLaterBudgets(category, month);
+
+  async function write(amount: string | null) {
+    const dropped = await askAboutLater(amount);
+    if (!dropped) return;
+    const others = [
+      ...budgetKeptAfter(budgets, category, month, home),
+      ...dropped.map((row) => ({ ...row, deleted_at: now() })),
+    ];
+    const rows = others.map((row): Written => ({ entity: 'budget', row }));
+    const resumes =
+      dropped.length === 0 && (category.archived || laterBudgets(budgets, category, month, null).length > 0);
+    const cleared = t(resumes ? 'budgets.clearedUntilNext' : 'budgets.cleared', since);
+    if (
+      await commit([{ entity: 'budget', row: rowFor(amount), opened }, ...rows], amount === null ? cleared : undefined)
+    )
+      onClose();
   }
   const save = handleSubmit(({ amount }) => (formState.isDirty ? write(amount) : onClose()));
   const openEntries = closeUnlessEdited(formState.isDirty, () => {
@@ -60,7 +85,7 @@ export function BudgetSheet({ line: { category, spent, allowance }, month, onClo
           label={t('budgets.clear')}
           testID="budget-clear"
           className="flex-1 px-2"
-          onPress={() => write(null, t('budgets.cleared', since))}
+          onPress={() => write(null)}
         />
       )}
       <Button label={t('common.save')} testID="budget-save" className="flex-1" onPress={save} />
@@ -78,7 +103,7 @@ export function BudgetSheet({ line: { category, spent, allowance }, month, onClo
         kind="budget"
         currency={typedIn}
         label={t('budgets.amount')}
-        hint={t('budgets.carries', since)}
+        hint={t(category.archived ? 'budgets.thisMonthOnly' : 'budgets.carries', since)}
         testID="budget-amount"
         autoFocus
         selectTextOnFocus

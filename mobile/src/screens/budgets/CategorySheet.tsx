@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, closeUnlessEdited, confirm, FormTextField, Sheet, useCommit, useEntityForm } from '@/components';
+import { useRunningRuleNames } from '@/features/recurring';
 import { useBudgets, useHomeCurrency, useRowsById, useToday, type Written } from '@/hooks';
 import { useFormat } from '@/i18n';
 import { clearedBudgets } from './archiving';
+import { namesakeOf, renaming } from './category-names';
 import { CategoryLook } from './CategoryLook';
 
 /** Adds the category if the ledger does not have it yet. */
@@ -17,6 +19,7 @@ export function CategorySheet({ category: given, onClose }: { category: Category
   const home = useHomeCurrency();
   const today = useToday();
   const commit = useCommit();
+  const rules = useRunningRuleNames('category_id', given.id);
   const stored = categories.get(given.id);
   const category = stored ?? given;
   const shown = { ...category, name: format.categoryName(category) };
@@ -27,24 +30,31 @@ export function CategorySheet({ category: given, onClose }: { category: Category
     if (await commit(rows, message)) onClose();
   }
 
-  const isTaken = (name: string) =>
-    [...categories.values()].some(
-      (other) =>
-        other.id !== category.id &&
-        other.kind === category.kind &&
-        foldText(format.categoryName(other)) === foldText(name),
-    );
+  function takenMessage(name: string): string | undefined {
+    const namesake = namesakeOf(category, name, [...categories.values()]);
+    if (!namesake) return undefined;
+    const known = format.categoryName(namesake);
+    return foldText(known) === foldText(name)
+      ? t('budgets.categories.taken')
+      : t('budgets.categories.takenAbroad', { name: known });
+  }
 
   const save = (archived: boolean) =>
     handleSubmit(async ({ icon, color, name: typed }) => {
       const name = typed.trim();
       const renamed = name !== opened.name;
-      if (renamed && isTaken(name)) return setError('name', { type: 'text', message: t('budgets.categories.taken') });
-      const row = { ...opened, icon, color, archived, ...(renamed && { name, translation_key: null }) };
+      const taken = renamed && takenMessage(name);
+      if (taken) return setError('name', { type: 'text', message: taken });
+      const row = { ...opened, icon, color, archived, ...(renamed && renaming(category, name, format)) };
       if (!archived || category.archived) return write([{ entity: 'category', row, opened }]);
       const agreed = await confirm({
         title: t('budgets.categories.archiveTitle', { name }),
-        message: t('budgets.categories.archiveMessage'),
+        message: [
+          t('budgets.categories.archiveMessage'),
+          rules.length > 0 && t('budgets.categories.archiveRules', { names: rules.join(', ') }),
+        ]
+          .filter(Boolean)
+          .join('\n\n'),
         confirmLabel: t('common.archive'),
         danger: true,
       });

@@ -79,6 +79,9 @@ test('a new category needs a name of its own', async () => {
   await typeIn('category-name', ' food ');
   await press('category-save');
   await findText('A category already has this name.');
+  await typeIn('category-name', '식비');
+  await press('category-save');
+  await findText('That is what Food is called in another language.');
   await typeIn('category-name', ' Pets ');
   await press('category-save');
   await eventually(() =>
@@ -86,7 +89,7 @@ test('a new category needs a name of its own', async () => {
   );
 });
 
-test('a default category stays translated until it is renamed', async () => {
+test('a default category stays translated until it is renamed, and again once it is renamed back', async () => {
   const family = createFamily();
   const { id } = family.category('food');
   const stored = () => family.ledger.rows('category').find((category) => category.id === id);
@@ -99,6 +102,11 @@ test('a default category stays translated until it is renamed', async () => {
   await typeIn('category-name', 'Eating out');
   await press('category-save');
   await eventually(() => expect(stored()).toMatchObject({ name: 'Eating out', translation_key: null }));
+
+  await pressText('Eating out');
+  await typeIn('category-name', 'food');
+  await press('category-save');
+  await eventually(() => expect(stored()).toMatchObject({ name: 'Food', translation_key: 'food' }));
 });
 
 test('archiving a category ends its budget from this month, one already set for later included', async () => {
@@ -120,4 +128,18 @@ test('an archived category that is listed for its spending is marked', async () 
   family.putEntry({ amount: '5000', category_id: cafe.id });
   await openApp('budgets', family);
   await findText('Archived');
+});
+
+test.each([
+  ['budget-later-too', undefined],
+  ['budget-later-keep', 500000n],
+])("clearing a budget asks about next month's own, and with %s that is %s", async (answer, next) => {
+  const family = familyWithFoodBudget();
+  family.setBudget(1, '500000');
+  await openApp('budgets', family);
+  await pressText('Food');
+  await press('budget-clear');
+  await findText(/^From .*: ₩500,000$/);
+  await press(answer);
+  await eventually(() => expect([0, 1].map(family.budgetIn)).toEqual([undefined, next]));
 });

@@ -5,11 +5,18 @@ import { SettingsRow, toast } from '@/components';
 import { useAttempt } from '@/features/account';
 import { useMembersById, useReadAllEntries, useRowsById, useToday } from '@/hooks';
 import { useFormat } from '@/i18n';
-import { shareCsv } from '@/services/device/share';
-import { ledgerCsv } from './ledger-csv';
+import type { Language } from '@/i18n/languages';
+import type { FileKind } from '@/services/device/file-kinds';
+import { shareFile } from '@/services/device/share';
+import { loadExport } from './export/load';
 
-export function ExportRow() {
-  const { t } = useTranslation();
+const ROWS = {
+  csv: { icon: 'download-outline', label: 'settings.export.title', testID: 'settings-export' },
+  xlsx: { icon: 'grid-outline', label: 'settings.export.xlsx', testID: 'settings-export-xlsx' },
+} as const;
+
+export function ExportRow({ kind }: { kind: FileKind }) {
+  const { t, i18n } = useTranslation();
   const format = useFormat();
   const attempt = useAttempt();
   const today = useToday();
@@ -22,17 +29,18 @@ export function ExportRow() {
   };
   const { mutateAsync: run, isPending } = useMutation({
     async mutationFn() {
-      const entries = await readAll();
+      const [entries, files] = await Promise.all([readAll(), loadExport()]);
       if (entries.length === 0) return toast(t('settings.export.empty'), { kind: 'error' });
-      await shareCsv(`family-ledger-${today}.csv`, ledgerCsv(entries, names, t, format));
+      const table = files.ledgerTable(entries, names, i18n.language as Language, format);
+      await shareFile(`family-ledger-${today}`, kind, await files[kind](table));
     },
   });
+  const { label, ...row } = ROWS[kind];
   return (
     <SettingsRow
-      icon="download-outline"
-      label={t('settings.export.title')}
+      {...row}
+      label={t(label)}
       value={isPending ? t('settings.export.working') : undefined}
-      testID="settings-export"
       onPress={() => void (isPending || attempt(run()))}
     />
   );

@@ -47,7 +47,8 @@ export function LedgerSection() {
           testID="settings-household-name"
           rename={(name) => update.mutateAsync({ name })}
         />
-        <ExportRow />
+        <ExportRow kind="xlsx" />
+        <ExportRow kind="csv" />
       </RowGroup>
     </>
   );

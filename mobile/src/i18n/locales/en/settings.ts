@@ -52,13 +52,9 @@ export const settings = {
   },
   export: {
     title: 'Export as CSV',
+    xlsx: 'Export for Excel',
     empty: 'There are no entries to export yet.',
     working: 'Preparing…',
-    rate: 'Rate',
-    homeAmount: 'Home amount',
-    shareNumber: 'Installment no.',
-    shareCount: 'Installments',
-    trip: 'Trip',
   },
   language: {
     title: 'Language',

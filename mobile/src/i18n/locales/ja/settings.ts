@@ -54,13 +54,9 @@ export const settings: Translation<'settings'> = {
   },
   export: {
     title: 'CSVで書き出す',
+    xlsx: 'Excel形式で書き出す',
     empty: '書き出す記録がまだありません。',
     working: '準備中…',
-    rate: 'レート',
-    homeAmount: '換算額',
-    shareNumber: '分割の回次',
-    shareCount: '分割回数',
-    trip: '旅行',
   },
   language: {
     title: '言語',

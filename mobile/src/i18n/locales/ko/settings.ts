@@ -54,13 +54,9 @@ export const settings: Translation<'settings'> = {
   },
   export: {
     title: 'CSV로 내보내기',
+    xlsx: '엑셀로 내보내기',
     empty: '아직 내보낼 내역이 없어요.',
     working: '준비 중…',
-    rate: '환율',
-    homeAmount: '환산 금액',
-    shareNumber: '할부 회차',
-    shareCount: '할부 개월',
-    trip: '여행',
   },
   language: {
     title: '언어',

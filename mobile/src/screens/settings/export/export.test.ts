@@ -1,9 +1,10 @@
-import { DEFAULT_CATEGORIES } from '@family-ledger/core';
+import { DEFAULT_CATEGORIES, newRow } from '@family-ledger/core';
+import { strFromU8, unzipSync } from 'fflate';
 import { parse } from 'papaparse';
 
 import { i18n } from '@/i18n';
 import { createFormat } from '@/i18n/formats';
-import { ledgerCsv } from './ledger-csv';
+import { csv, ledgerTable, xlsx } from './files';
 
 const names = {
   members: new Map([['mina', { display_name: '민아', deleted_at: null }]]),
@@ -13,6 +14,7 @@ const names = {
 };
 
 const entry = (fields) => ({
+  ...newRow('transaction', { id: 'e1', occurred_time: '19:05' }),
   occurred_on: '2027-03-20',
   created_at: '2027-03-20T10:00:00.000Z',
   type: 'expense',
@@ -27,16 +29,17 @@ const entry = (fields) => ({
   ...fields,
 });
 
-function csvOf(entries, language = 'en') {
+function tableOf(entries, language = 'en') {
   const t = i18n.getFixedT(language);
-  return ledgerCsv(entries, names, t, createFormat(language, { region: null }, t));
+  return ledgerTable(entries, names, language, createFormat(language, { region: null }, t));
 }
+const csvOf = (entries, language) => csv(tableOf(entries, language));
 const rowsOf = (entries) => parse(csvOf(entries), { header: true }).data;
 
 test("the file is marked as UTF-8 and written in the reader's language", () => {
   const [heading, row] = csvOf([entry({ trip_id: 'tokyo', share_number: 1, share_count: 3 })], 'ja').split('\r\n');
   expect(heading).toMatch(/^\ufeff日付,種類,/);
-  expect(row).toBe('2027-03-20,支出,민아,食費,,1000,JPY,9.06250000,9063,KRW,,1,3,東京');
+  expect(row).toBe('2027-03-20,支出,민아,食費,,1000,JPY,9.06250000,9063,KRW,,1,3,東京,,19:05,,e1,,,');
 });
 
 test.each(['=1+1', '+82 10', '-5', '@sum', '＝1', ' =1', '=1\n+2'])('a note of %j stays text', (note) => {
@@ -53,4 +56,29 @@ test('rows run from the oldest, and a pending amount is blank rather than 0', ()
     ['2027-01-02', ''],
     ['2027-03-20', '9063'],
   ]);
+});
+
+test('a refund says what it is and what it refunds, with its merchant, segment and estimate', () => {
+  const refund = entry({
+    type: 'income',
+    refund: true,
+    refund_of: 'e0',
+    merchant: 'Loft',
+    trip_segment: 'on_trip',
+    estimate: { home_amount: '9000' },
+  });
+  expect(rowsOf([refund])).toMatchObject([
+    { Type: 'Refund', 'Refund of': 'e0', Merchant: 'Loft', 'Trip segment': 'On-trip', Estimate: '9000' },
+  ]);
+});
+
+test('the spreadsheet keeps text as text, and has real dates and numbers', async () => {
+  const notes = ['1/2', '007', '=1+1', '<b> & 식비'];
+  const files = unzipSync(await xlsx(tableOf(notes.map((note) => entry({ note })))));
+  const sheet = strFromU8(files['xl/worksheets/sheet1.xml']);
+  const strings = strFromU8(files['xl/sharedStrings.xml']);
+  for (const text of ['1/2', '007', '=1+1', '&lt;b&gt; &amp; 식비']) expect(strings).toContain(`>${text}</t>`);
+  expect(sheet.match(/<c r="E[2-5]"[^>]* t="s"/g)).toHaveLength(notes.length);
+  expect(sheet).toMatch(/<c r="A2"[^>]*><v>46466<\/v>.*<c r="I2"[^>]*><v>9063<\/v>/);
+  expect(sheet).not.toContain('<f>');
 });
