@@ -3,6 +3,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import { readdirSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
 import typescript from 'typescript-eslint';
 
 const TESTS = ['**/*.{test,spec}.{ts,tsx}', '**/testing/**', 'mobile/test/**'];
@@ -46,6 +47,19 @@ export default defineConfig(
     },
   },
   { files: ['**/*.{ts,tsx}'], ignores: TESTS, rules: { 'max-lines': ['error', 250] } },
+  {
+    name: 'typed',
+    files: ['{core,backend,mobile}/src/**/*.{ts,tsx}', 'mobile/{App.tsx,index.ts}', '{scripts,bench}/**/*.ts'],
+    ignores: TESTS,
+    languageOptions: {
+      parserOptions: { projectService: true, tsconfigRootDir: fileURLToPath(new URL('.', import.meta.url)) },
+    },
+    rules: {
+      '@typescript-eslint/no-floating-promises': 'error',
+      // A button may run an async handler: saving reports its own failures.
+      '@typescript-eslint/no-misused-promises': ['error', { checksVoidReturn: { attributes: false } }],
+    },
+  },
   {
     files: ['**/*.{js,cjs,mjs}', ...TESTS],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },

@@ -48,13 +48,14 @@ export async function loadLock(userId: string): Promise<void> {
 }
 
 /** Takes over what another tab does to the lock. That can shut this tab, and never opens it. */
-export const followLock = (userId: string): (() => void) =>
-  watchLockSettings(userId, async () => {
-    const settings = await readLockSettings(userId);
-    const before = useLock.getState();
-    if (before.userId !== userId) return;
-    useLock.setState({ settings, locked: before.locked || (!before.settings && settings !== null) });
-  });
+async function rereadLock(userId: string): Promise<void> {
+  const settings = await readLockSettings(userId);
+  const before = useLock.getState();
+  if (before.userId !== userId) return;
+  useLock.setState({ settings, locked: before.locked || (!before.settings && settings !== null) });
+}
+
+export const followLock = (userId: string): (() => void) => watchLockSettings(userId, () => void rereadLock(userId));
 
 export function unloadLock(): void {
   awaitedUser = null;

@@ -76,12 +76,13 @@ export async function restoreSession(): Promise<void> {
 }
 
 /** Ends this tab's session once another tab has signed out, or in as someone else. */
-export const followOtherTabs = (): (() => void) =>
-  storedSession.watch(async () => {
-    const stored = await storedSession.read();
-    const { userId } = getState();
-    if (userId && stored?.tokens.user_id !== userId) setState(EXPIRED);
-  });
+async function endIfReplaced(): Promise<void> {
+  const stored = await storedSession.read();
+  const { userId } = getState();
+  if (userId && stored?.tokens.user_id !== userId) setState(EXPIRED);
+}
+
+export const followOtherTabs = (): (() => void) => storedSession.watch(() => void endIfReplaced());
 
 export async function signIn(tokens: Tokens): Promise<void> {
   const userId = tokens.user_id;

@@ -24,8 +24,8 @@ export function useDiscardGuard(edited: boolean): () => void {
   const navigation = useNavigation();
   const finished = useRef(false);
   useEffect(dismissConfirmation, []);
-  usePreventRemove(edited, async ({ data }) => {
-    if (finished.current || (await confirmDiscard())) navigation.dispatch(data.action);
+  usePreventRemove(edited, ({ data }) => {
+    void closeUnlessEdited(!finished.current, () => navigation.dispatch(data.action))();
   });
   return () => {
     if (finished.current) return;
