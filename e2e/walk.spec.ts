@@ -9,6 +9,9 @@ import { open, Walker } from './walk/walker';
 
 const LOCALES = { ko: 'ko-KR', en: 'en-US', ja: 'ja-JP' };
 
+/** The other languages only visit each screen. */
+const TAPPED_THROUGH: readonly string[] = process.env.TEST_FULL ? LANGUAGES : ['ja'];
+
 /** The sample household is shared, so whatever the walk's taps change stays on the phone. */
 const keepChanges = (context: BrowserContext) =>
   context.route(/\/(changes|households|me)\b/, (route) =>
@@ -29,7 +32,8 @@ for (const language of LANGUAGES) {
     await expect(page.getByTestId('home-expense')).toBeVisible();
 
     await walker.visit(page, screens);
-    for (const [name, addresses] of screens) await walker.explore(page, name, addresses.at(-1) ?? '/');
+    if (TAPPED_THROUGH.includes(language))
+      for (const [name, addresses] of screens) await walker.explore(page, name, addresses.at(-1) ?? '/');
     expect(walker.faults).toEqual([]);
   });
 

@@ -6,6 +6,10 @@ const moduleNameMapper = {
   '\\.css$': '<rootDir>/test/empty.js',
 };
 const plainNodeTests = '<rootDir>/src/services/(?!device/).*\\.test\\.ts$';
+/** Where the phones differ: going back, the lock, links, the keyboard and languages. */
+const platformTests = ['navigation', 'screens/lock', 'screens/sign-in', 'components', 'services/device', 'i18n'].map(
+  (folder) => `<rootDir>/src/${folder}/**/*.test.ts?(x)`,
+);
 const sourceOnlyPackages = [
   'react-native',
   '@react-native',
@@ -31,13 +35,14 @@ const phone = (platform) => ({
     '/node_modules/@react-native/babel-preset/',
   ],
   setupFiles: ['<rootDir>/test/hermes.js', '<rootDir>/test/native-modules.js', '<rootDir>/test/data-modules.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/live-updates.js'],
 });
 
 module.exports = {
   testTimeout: 60_000,
   projects: [
     phone('ios'),
-    phone('android'),
+    { ...phone('android'), ...(!process.env.TEST_FULL && { testMatch: platformTests }) },
     {
       displayName: 'node',
       testEnvironment: 'node',

@@ -12,6 +12,7 @@ const ROOT = resolve(__dirname, '../..');
 export const MAIN = join(ROOT, 'backend/dist/main.js');
 export const DEMO = join(ROOT, 'backend/dist/demo/main.js');
 const WEB_BUILD = join(ROOT, 'mobile/dist');
+const EMPTY_DATABASE = join(ROOT, '.cache/empty-database');
 
 export interface BackendOptions {
   /** By default the round rates, on every day up to today. */
@@ -62,6 +63,7 @@ export class BackendProcess {
     if (demoEntries !== undefined) {
       return this.run(DEMO, '--entries', String(demoEntries), ...(ratesFile ? ['--rates', ratesFile] : []));
     }
+    if (!this.options.program) cpSync(EMPTY_DATABASE, join(this.folder, 'data'), { recursive: true });
     await this.resume();
     if (ratesFile) await this.command('rates', 'import', ratesFile);
   }

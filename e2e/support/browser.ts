@@ -19,6 +19,7 @@ export function launchOptions(): LaunchOptions {
   return {
     executablePath,
     args: [
+      '--disable-gpu',
       '--disable-background-networking',
       '--disable-component-update',
       '--disable-domain-reliability',

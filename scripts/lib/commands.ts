@@ -26,20 +26,31 @@ interface Options {
   env?: NodeJS.ProcessEnv;
   /** Returns what the command prints instead of showing it. It is still shown if the command fails. */
   quiet?: boolean;
+  /** Shows what the command printed only once it ends, so that commands that run side by side do not mix. */
+  atEnd?: boolean;
 }
 
-export async function run(command: string, args: string[], { cwd = '.', env, quiet }: Options = {}): Promise<string> {
+export async function run(command: string, args: string[], options: Options = {}): Promise<string> {
+  const { cwd = '.', env, quiet, atEnd } = options;
   const child = spawn(command, args, {
     cwd: resolve(ROOT, cwd),
     env: { ...process.env, ...env },
-    stdio: quiet ? ['ignore', 'pipe', 'pipe'] : 'inherit',
+    stdio: quiet || atEnd ? ['ignore', 'pipe', 'pipe'] : 'inherit',
   });
   const printed = { out: '', error: '' };
   child.stdout?.setEncoding('utf8').on('data', (text: string) => (printed.out += text));
   child.stderr?.setEncoding('utf8').on('data', (text: string) => (printed.error += text));
   const [status] = await once(child, 'close');
+  if (status === 0 && atEnd) process.stdout.write(printed.out + printed.error);
   if (status === 0) return printed.out;
   throw new TaskError(`${printed.out}${printed.error}Failed: ${basename(command)} ${args.join(' ')}`);
+}
+
+/** Waits for all of them, and then fails with every failure. */
+export async function sideBySide(tasks: Promise<unknown>[]): Promise<void> {
+  const results = await Promise.allSettled(tasks);
+  const failures = results.flatMap((result) => (result.status === 'rejected' ? [result.reason as Error] : []));
+  if (failures.length > 0) throw new TaskError(failures.map(({ message }) => message).join('\n'));
 }
 
 export const runTool = (tool: keyof typeof TOOLS, args: string[], options?: Options) =>

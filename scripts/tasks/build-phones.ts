@@ -39,6 +39,7 @@ export default async function buildPhones(): Promise<void> {
 
   // Hermes' compiler ships no binary for Linux on Arm, and a development build makes its own bytecode anyway.
   const platforms = ['--platform', 'ios', '--platform', 'android'];
-  await runExpo(['export', ...platforms, '--no-bytecode', '--output-dir', 'dist-phones']);
+  const minify = process.env.TEST_FULL ? [] : ['--no-minify'];
+  await runExpo(['export', ...platforms, ...minify, '--no-bytecode', '--output-dir', 'dist-phones']);
   console.log('The iOS and Android bundles are in mobile/dist-phones.');
 }

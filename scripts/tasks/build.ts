@@ -1,7 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { buildIfStale } from '../lib/cached-build';
-import { ROOT, runTool } from '../lib/commands';
+import { ROOT, run, runTool } from '../lib/commands';
 import { bundledSettings, runExpo } from '../lib/expo';
 import { listOfflineFiles } from '../lib/offline-files';
 import { addPreloads } from '../lib/preloads';
@@ -44,10 +44,23 @@ const buildWeb = () =>
     },
   });
 
+const OPEN_AND_CLOSE = `require('./backend/dist/database/database').Database
+  .open({ dataDir: process.argv[1] }).then((database) => database.close())`;
+
+/** Making an embedded database takes seconds, so the backends that tests start copy this one. */
+const buildEmptyDatabase = () =>
+  buildIfStale({
+    title: 'an empty database',
+    root: ROOT,
+    inputs: ['backend/migrations', 'package.json'],
+    output: '.cache/empty-database',
+    make: async (folder) => void (await run(process.execPath, ['-e', OPEN_AND_CLOSE, folder], { quiet: true })),
+  });
+
 /** Tests and benchmarks import core from its own folder, so they need that build too. */
 export async function buildForTests(part?: 'backend'): Promise<void> {
-  await runTool('tsc', ['-b', 'core']);
-  await build(part ? [part] : []);
+  await Promise.all([runTool('tsc', ['-b', 'core']), buildBackend().then(buildEmptyDatabase)]);
+  if (part !== 'backend') await buildWeb();
 }
 
 /** Builds "backend", "web", or by default both. */

@@ -13,11 +13,13 @@ const SOURCES = {
   git: async () => `git+${pathToFileURL(ROOT).href}`,
 };
 
-/** Installs the package outside the checkout, from "tarball", "git" or by default both, and uses it. */
+/** Installs the package outside the checkout, from "tarball" or "git", and uses it. A git install builds anew. */
 export default async function testPackage(args: string[]): Promise<void> {
   await buildForTests('backend');
+  const byDefault = process.env.TEST_FULL ? Object.keys(SOURCES) : ['tarball'];
+  const chosen = args.length > 0 ? args : byDefault;
   for (const [name, source] of Object.entries(SOURCES)) {
-    if (args.length > 0 && !args.includes(name)) continue;
+    if (!chosen.includes(name)) continue;
     const scratch = mkdtempSync(join(tmpdir(), 'ledger-package-'));
     try {
       await use(await install(await source(scratch), join(scratch, 'project')));

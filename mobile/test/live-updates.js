@@ -1,0 +1,5 @@
+// Screens run over the real store and sync loop, whose updates arrive at any moment, as they do on a phone. Tests wait for
+// what is shown, so React is told to expect no act() around those. Testing Library still wraps each render and gesture.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
