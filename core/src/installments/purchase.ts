@@ -101,6 +101,15 @@ export function purchaseRows(given: Transaction, months: number, now: Timestamp,
 export const revisionRows = (purchase: Purchase, entry: Transaction, now: Timestamp): PurchaseRow[] =>
   purchaseRows(entry, purchase.shares.length, now, purchase);
 
+/** The rows that save a new or edited entry. Installments that its card message named wait until it has a card. */
+export function savingRows(entry: Transaction, now: Timestamp, previous?: Purchase): PurchaseRow[] {
+  const { message, card_id, type, amount, currency } = entry;
+  const months = message?.months ?? 1;
+  const splits = months > 1 && card_id !== null && type === 'expense' && toMinor(amount, currency) >= months;
+  if (!message || !splits) return purchaseRows(entry, previous?.shares.length ?? 1, now, previous);
+  return purchaseRows({ ...entry, message: { ...message, months: null } }, months, now, previous);
+}
+
 /** The rows that bring a purchase back as it was, after a delete. */
 export const rowsOfPurchase = ({ installment, shares }: Purchase): PurchaseRow[] => [
   ...installmentRows(installment),

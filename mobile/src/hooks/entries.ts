@@ -54,7 +54,7 @@ function partsOf(query: EntryQuery): EntryQuery[] {
     .map((month) => ({ month }));
 }
 
-/** The entries that a filter selects. Its text is looked for in notes and category names. */
+/** The entries that a filter selects. Its text is looked for in merchants, notes and category names. */
 export function useEntries(filter: EntryFilter & Pick<EntryQuery, 'limit'>): Entries {
   const { entries } = useLedger();
   const categories = useCategories();
@@ -107,6 +107,10 @@ export function useLatestEntries(count: number): Entries {
     [ahead, past, today, count],
   );
 }
+
+export const useHabitEntries = (): Entries => useRead({ habits: true });
+
+export const useEntriesToReview = (): Entries => useRead({ to_review: true });
 
 export const useApproximateEntries = (): Entries => useRead({ approximate: true });
 

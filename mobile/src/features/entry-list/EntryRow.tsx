@@ -22,6 +22,7 @@ interface EntryRowProps {
   entry: Transaction;
   /** By default the row opens the entry's form. With null it does nothing. */
   onPress?: ((entry: Transaction) => void) | null;
+  onLongPress?: (entry: Transaction) => void;
   /** Shows the date as well as the time, for a list that is not grouped by day. */
   dated?: boolean;
   /** The entry is a whole purchase, not one of its shares. */
@@ -42,6 +43,7 @@ function useRowText({ entry, dated, whole, detail, subAmount }: EntryRowProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const category = useRowsById('category').get(entry.category_id ?? '');
+  const card = useRowsById('card').get(entry.card_id ?? '');
   const member = useMembersById().get(entry.member_id);
   const { type, share_number: number, share_count: total, home_amount, home_currency } = entry;
 
@@ -66,6 +68,7 @@ function useRowText({ entry, dated, whole, detail, subAmount }: EntryRowProps) {
     entry.currency === home_currency ? null : home_amount && format.money(home_amount, home_currency, { signed });
   const pending = home_amount === null && t('common.rateNeeded');
   const spoken = [
+    entry.merchant,
     entry.note || part,
     kind,
     refundMark,
@@ -73,6 +76,7 @@ function useRowText({ entry, dated, whole, detail, subAmount }: EntryRowProps) {
     subAmount ?? (pending || converted),
     approximate && t('common.approximate'),
     format.memberName(member),
+    card?.name,
     detail === undefined && !dated && format.relativeDate(entry.occurred_on),
     ...when,
     months ?? (number && total && t('entry.installments.share', { number, total })),
@@ -80,7 +84,7 @@ function useRowText({ entry, dated, whole, detail, subAmount }: EntryRowProps) {
     upcoming,
     unsent && t('common.willRetry'),
   ];
-  const title = entry.note || part || kind;
+  const title = entry.merchant || entry.note || part || kind;
   const lead = when.length > 0 ? when : [format.memberName(member)];
   const marks = [total && (months ?? `${number}/${total}`), refundMark !== title && refundMark];
   return {
@@ -88,6 +92,7 @@ function useRowText({ entry, dated, whole, detail, subAmount }: EntryRowProps) {
     unsent,
     disc: type === 'transfer' ? TRANSFER_DISC : (category ?? segmentDisc),
     title,
+    card: card?.name,
     facts: [...lead, ...marks.filter(Boolean).map((mark) => `· ${mark}`)],
     upcoming: detail === undefined && upcoming,
     under: subAmount ?? (pending || (converted && approximate ? `≈ ${converted}` : converted)),
@@ -96,9 +101,9 @@ function useRowText({ entry, dated, whole, detail, subAmount }: EntryRowProps) {
 }
 
 export const EntryRow = memo(function EntryRow(props: EntryRowProps) {
-  const { entry, onPress, selected, trailing, below, testID = 'entry-row' } = props;
+  const { entry, onPress, onLongPress, selected, trailing, below, testID = 'entry-row' } = props;
   const navigation = useContext(NavigationContext);
-  const { member, unsent, disc, title, facts, upcoming, under, label } = useRowText(props);
+  const { member, unsent, disc, title, card, facts, upcoming, under, label } = useRowText(props);
   const row = (
     <Touchable
       {...(selected !== undefined && { role: 'checkbox', 'aria-checked': selected })}
@@ -106,6 +111,7 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps) {
       testID={testID}
       disabled={onPress === null}
       onPress={() => (onPress ? onPress(entry) : navigation?.navigate('Entry', { id: entry.id }))}
+      onLongPress={onLongPress && (() => onLongPress(entry))}
       className="min-h-[60px] shrink grow flex-row items-center gap-3 px-3.5 py-2"
     >
       {selected !== undefined && (
@@ -117,8 +123,13 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps) {
       )}
       <CategoryDisc category={disc} />
       <View className="flex-1 gap-0.5">
-        <Text bold numberOfLines={entry.note ? 1 : 2}>
+        <Text bold numberOfLines={entry.merchant || entry.note ? 1 : 2}>
           {title}
+          {entry.merchant && entry.note ? (
+            <Text size="support" tone="muted">
+              {`  ${entry.note}`}
+            </Text>
+          ) : null}
         </Text>
         <View className="flex-row gap-1.5">
           <Avatar member={member} size={18} />
@@ -128,6 +139,11 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps) {
                 {fact}
               </Text>
             ))}
+            {card !== undefined && (
+              <Text size="caption" tone="muted" numberOfLines={1} testID="row-card" className="max-w-full">
+                {`· ${card}`}
+              </Text>
+            )}
             {entry.recurring_id !== null && <Icon name="repeat" size={14} tone="muted" />}
             {upcoming && (
               <Text bold size="caption" tone="accentText">

@@ -2,6 +2,7 @@ import {
   type EntryFilter,
   filterRange,
   foldText,
+  habitKey,
   isApproximate,
   matcherFor,
   newestFirst,
@@ -17,23 +18,35 @@ export interface EntryQuery extends EntryFilter {
   /** The refunds that name their purchase. */
   linked?: true;
   approximate?: true;
-  /** By id, in the reader's language. `text` is looked for in an entry's category name as well as its note. */
+  to_review?: true;
+  /** At least the latest entry for each `habitKey`: every merchant, and every card that a message has named. */
+  habits?: true;
+  /** By id, in the reader's language. `text` is looked for in an entry's category name as well as its merchant and note. */
   categoryNames?: Record<string, string>;
   /** Only this many of the newest. */
   limit?: number;
 }
 
-export function matcherOf({ id, installment_id, linked, approximate, categoryNames = {}, ...filter }: EntryQuery) {
-  const matchesFilter = matcherFor(filter, (entry) => `${entry.note} ${categoryNames[entry.category_id ?? ''] ?? ''}`);
+export function matcherOf(query: EntryQuery) {
+  const { id, installment_id, linked, approximate, to_review, habits, categoryNames = {}, ...filter } = query;
+  const matchesFilter = matcherFor(
+    filter,
+    (entry) => `${entry.merchant ?? ''} ${entry.note} ${categoryNames[entry.category_id ?? ''] ?? ''}`,
+  );
   return (entry: Transaction): boolean =>
     (!id || entry.id === id) &&
     (!installment_id || entry.installment_id === installment_id) &&
     (!linked || entry.refund_of !== null) &&
     (!approximate || isApproximate(entry)) &&
+    (!to_review || entry.to_review) &&
+    (!habits || habitKey(entry) !== null) &&
     matchesFilter(entry);
 }
 
 type Condition = [sql: string, ...params: SqlValue[]];
+
+const LATEST_OF_EACH_HABIT = `(habit_key, day) IN
+  (SELECT habit_key, max(day) FROM entries WHERE habit_key IS NOT NULL GROUP BY habit_key) AND habit_key IS NOT NULL`;
 
 function wordCondition(word: string, categoryNames: Record<string, string>): Condition {
   const ids = Object.keys(categoryNames).filter((id) => foldText(categoryNames[id] ?? '').includes(word));
@@ -55,6 +68,8 @@ export function whereOf(query: EntryQuery): { where: string; params: SqlValue[] 
     // A refund is stored as income, and selected with the expenses.
     ...given(query.type === 'expense' ? "type IN (?, 'income')" : 'type = ?', query.type),
     ...(query.linked ? [["refund_of > ''"] satisfies Condition] : []),
+    ...(query.to_review ? [['to_review = 1'] satisfies Condition] : []),
+    ...(query.habits ? [[LATEST_OF_EACH_HABIT] satisfies Condition] : []),
     ...given('card_id = ?', query.card_id),
     ...given('category_id = ?', query.category_id),
     ...given('member_id = ?', query.member_id),

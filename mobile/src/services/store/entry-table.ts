@@ -1,4 +1,4 @@
-import { foldText, homeMinor, isApproximate, isLive, newRow, type Transaction } from '@family-ledger/core';
+import { foldText, habitKey, homeMinor, isApproximate, isLive, newRow, type Transaction } from '@family-ledger/core';
 import { type Database, insertRows, selectJson, type SqlValue } from './database';
 
 /** The fields that are kept in a column instead of in `body`. Changing this list takes a step in `schema.ts`. */
@@ -25,7 +25,9 @@ const DERIVED_COLUMNS: Record<string, (entry: Transaction) => SqlValue> = {
   home_minor: homeAmountInMinorUnits,
   approximate: (entry) => Number(isLive(entry) && isApproximate(entry)),
   refund_of: (entry) => entry.refund_of,
-  search_text: (entry) => foldText(entry.note),
+  search_text: (entry) => foldText(`${entry.merchant ?? ''} ${entry.note}`),
+  habit_key: (entry) => (isLive(entry) ? habitKey(entry) : null),
+  to_review: (entry) => Number(isLive(entry) && entry.to_review),
 };
 
 /** Raise this when a derived column keeps its name and changes its meaning. */
@@ -47,6 +49,8 @@ const CREATE_INDEXES = `
   CREATE INDEX entries_by_trip ON entries (trip_id) WHERE trip_id IS NOT NULL;
   CREATE INDEX entries_by_purchase ON entries (purchase_id) WHERE purchase_id IS NOT NULL;
   CREATE INDEX entries_by_refunded ON entries (refund_of) WHERE refund_of IS NOT NULL;
+  CREATE INDEX entries_by_habit ON entries (habit_key, day) WHERE habit_key IS NOT NULL;
+  CREATE INDEX entries_to_review ON entries (to_review) WHERE to_review = 1;
   CREATE INDEX entries_deleted ON entries (deleted_at) WHERE deleted_at IS NOT NULL;
   CREATE INDEX entries_approximate ON entries (approximate) WHERE approximate = 1;`;
 

@@ -1,5 +1,5 @@
 export const ledger = {
-  searchPlaceholder: 'Search notes and categories',
+  searchPlaceholder: 'Merchant, note or category',
   closeSearch: 'Close search',
   allTime: 'All time',
   everyday: 'Everyday',

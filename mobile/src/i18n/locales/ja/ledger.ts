@@ -1,7 +1,7 @@
 import type { Translation } from '@/i18n/translation';
 
 export const ledger: Translation<'ledger'> = {
-  searchPlaceholder: 'メモやカテゴリを検索',
+  searchPlaceholder: 'お店・メモ・カテゴリを検索',
   closeSearch: '検索を閉じる',
   allTime: '全期間',
   everyday: '日常',

@@ -1,7 +1,7 @@
 import type { Translation } from '@/i18n/translation';
 
 export const ledger: Translation<'ledger'> = {
-  searchPlaceholder: '메모, 카테고리 검색',
+  searchPlaceholder: '사용처, 메모, 카테고리 검색',
   closeSearch: '검색 닫기',
   allTime: '전체 기간',
   everyday: '생활',
