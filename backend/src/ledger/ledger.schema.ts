@@ -122,6 +122,7 @@ export const recurringRules = entityTable('recurring_rules');
 export const assetAccounts = entityTable('asset_accounts');
 export const assetSnapshots = entityTable('asset_snapshots');
 export const typedRates = entityTable('typed_rates');
+export const clashes = entityTable('clashes');
 
 export const members = pgTable('members', rowColumns(), (table) => [
   ...rowRules('members', table),
@@ -164,4 +165,5 @@ export const ENTITY_TABLES = {
   asset_snapshot: assetSnapshots,
   typed_rate: typedRates,
   transaction: transactions,
+  clash: clashes,
 } satisfies Record<Entity, unknown>;

@@ -1,4 +1,5 @@
 import {
+  type AssetSnapshot,
   editStamp,
   type Entity,
   type EntityRow,
@@ -61,6 +62,12 @@ export class Ledger implements StoredLedger {
 
   entriesOfTrip(tripId: string): Promise<Transaction[]> {
     return this.entriesWith('trip_id', tripId);
+  }
+
+  async balancesOf(accountId: string): Promise<AssetSnapshot[]> {
+    await this.all('asset_snapshot');
+    const balances = [...this.known.values()].flatMap((item) => (item?.entity === 'asset_snapshot' ? [item.row] : []));
+    return balances.filter(({ account_id }) => account_id === accountId);
   }
 
   /** Writes a row as it is, with its `updated_at` untouched. */

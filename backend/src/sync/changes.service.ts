@@ -77,6 +77,7 @@ async function mergeAll(ledger: Ledger, { userId }: Caller, changes: unknown[], 
     find: (entity, id) => ledger.find(entity, id),
     sharesOf: (id) => ledger.sharesOf(id),
     entriesOfTrip: (id) => ledger.entriesOfTrip(id),
+    balancesOf: (id) => ledger.balancesOf(id),
   };
 
   const merge = async (change: unknown, changeId: string): Promise<Omit<ChangeResult, 'change_id'>> => {

@@ -24,6 +24,17 @@ class RowDto {
 
   @ApiProperty({ description: 'The whole row. A delete is a row with `deleted_at` set.' })
   row!: object;
+
+  @ApiPropertyOptional({
+    type: [String],
+    description: 'Only these fields are edited. Without it, all that the row holds.',
+  })
+  fields?: string[];
+
+  @ApiPropertyOptional({
+    description: "With `fields`: the `change_id` of each of the row's `versions`, as its author saw them.",
+  })
+  base?: object;
 }
 
 class ChangeDto {
@@ -32,6 +43,12 @@ class ChangeDto {
 
   @ApiPropertyOptional({ description: 'Applies only if its ids have never existed.' })
   if_absent?: boolean;
+
+  @ApiPropertyOptional({ description: 'Gives way to any edit that its author had not seen.' })
+  undo?: boolean;
+
+  @ApiPropertyOptional({ format: 'date', description: "The author's own date, on a change to a recurring rule." })
+  made_on?: string;
 
   @ApiProperty({ type: [RowDto], description: 'They apply together or not at all.' })
   rows!: RowDto[];

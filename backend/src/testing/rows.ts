@@ -48,12 +48,15 @@ export function purchase(user, { row: { id, household_id, home_currency } }, mon
   return purchaseRows(newRow('transaction', { ...whole, ...fields }), months, now());
 }
 
-/** Stores at least one row of every entity that members write. */
+/** Stores at least one row of every entity. */
 export async function furnish(user, fields = {}) {
   const pets = category();
   const blue = await user.save(card(user));
   const savings = account(user);
   await user.save(pets, budget(pets), savings, snapshot(savings), trip(), rule(user), typedRate());
+  // Two names for one card, each given without seeing the other, leave a clash.
+  for (const name of ['Navy', blue.row.name])
+    await user.save({ ...blue, row: { ...blue.row, name, updated_at: now() }, fields: ['name'] });
   await user.save(...purchase(user, blue, 3));
   return user.save(entry(user, fields));
 }

@@ -31,6 +31,8 @@ const FIELD_GROUPS: { [E in WritableEntity]?: Group<(keyof Rows[E] & string) | t
     ['trip_id', 'trip_segment'],
   ],
   category: [['name', 'translation_key']],
+  card: [['goal', 'billing_day', 'goal_is_limit', 'earlier_terms']],
+  asset_snapshot: [['balance', 'currency']],
   trip: [['start_on', 'end_on']],
   recurring_rule: [
     ['amount', 'currency'],

@@ -19,9 +19,11 @@ export class OpeningAccount extends AssetAccount {
   @Checked(optional(money('balance'))) balance: string | null = null;
 }
 
-/** An account's balance on a day, in the account's currency. */
+/** An account's balance on a day. */
 export class AssetSnapshot extends LedgerRow {
   @Checked(uuid) account_id: string = '';
   @Checked(day) as_of: Day = '';
   @Checked(money('balance')) balance: string = '';
+  /** The account's, as the member saw it. Null on a row that was stored without one. */
+  @Checked(optional(currency)) currency: Currency | null = null;
 }

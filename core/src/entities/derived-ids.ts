@@ -15,6 +15,9 @@ export const typedRateId = (currency: string, home: string, day: Day): string =>
 
 export const recurringEntryId = (ruleId: string, month: Month): string => derive('recurring', ruleId, month);
 
+export const clashId = ({ by, change_id }: { by: string; change_id: string }, rowId: string, loser: string): string =>
+  derive('clash', by, JSON.stringify(change_id), rowId, loser);
+
 /** The first share has the purchase's own id, so splitting an entry and editing it unsplit meet on one row. */
 export const shareId = (purchaseId: string, number: number): string =>
   number === 1 ? purchaseId : derive('share', purchaseId, number);

@@ -1,6 +1,7 @@
 import { AssetAccount, AssetSnapshot } from './asset';
 import { Card, Installment } from './card';
 import { Budget, Category } from './category';
+import { Clash } from './clash';
 import type { Household, Member } from './household';
 import { RecurringRule } from './recurring-rule';
 import { Transaction } from './transaction';
@@ -20,6 +21,7 @@ export interface Rows {
   asset_snapshot: AssetSnapshot;
   typed_rate: TypedRate;
   transaction: Transaction;
+  clash: Clash;
 }
 
 export type Entity = keyof Rows;
@@ -60,6 +62,7 @@ export const WRITABLE: { [E in WritableEntity]: Definition<Rows[E]> } = {
       recurring_id: 'recurring_rule',
     },
   },
+  clash: { model: Clash, references: {}, keeper: 'member_id' },
 };
 
 /** Every entity, each after those that it refers to. */

@@ -126,4 +126,5 @@ export const snapshotRow = (account: AssetAccount, day: Day, balance: string): A
     account_id: account.id,
     as_of: day,
     balance,
+    currency: account.currency,
   });

@@ -1,12 +1,29 @@
 import { isTimestamp, toTimestamp } from '../calendar/timestamps';
+import { PRICE_GROUP, UNEDITED_FIELDS } from '../edits/field-groups';
+import { pickFields } from '../edits/fields';
 import type { EntityRow, WritableEntity } from '../entities/entities';
 import type { Household } from '../entities/household';
 import type { Transaction } from '../entities/transaction';
-import type { Currency } from '../money/currencies';
+import { type Currency, isCurrency } from '../money/currencies';
 import { isSameDecimal } from '../money/fraction';
+import { type Limited, restateLimits } from '../restating/limits';
+import { isPriced } from '../restating/restate';
 import type { MergeContext } from './context';
 
 type Fields = Record<string, unknown>;
+
+/** The fields that every sender of whole rows knows. Leaving out one of these clears it. The list never grows. */
+const BASIC_FIELDS: Partial<Record<WritableEntity, string[]>> = {
+  category: ['name', 'kind', 'icon', 'archived'],
+  budget: ['category_id', 'month', 'amount'],
+  card: ['owner_id', 'name', 'billing_day', 'goal', 'archived'],
+  trip: ['name', 'start_on', 'end_on', 'local_currency'],
+  installment: ['card_id', 'total', 'months', 'first_month', 'description'],
+  recurring_rule: 'member_id name type amount category_id card_id day_of_month start_month end_month active'.split(' '),
+  asset_account: ['owner_id', 'name', 'kind', 'archived'],
+  asset_snapshot: ['account_id', 'as_of', 'balance', 'currency'],
+  transaction: 'member_id type occurred_on category_id card_id trip_id trip_segment recurring_id note'.split(' '),
+};
 
 /** The home currency that a row which names none was priced in: the one in force when the row was written. */
 function homeCurrencyOf(sent: Fields, { home_currency, earlier_currencies = [] }: Household): Currency {
@@ -26,14 +43,22 @@ function keptPrice(sent: Fields, stored: Transaction, home: unknown): Fields {
   return sameCurrencies && sameAmounts ? { rate, rate_to_home, estimate, statement_checked } : {};
 }
 
-/** The stored fields that a sender may know nothing of, and so must not erase by leaving them out. */
-function keptFields(sent: Fields, { entity, row }: EntityRow<WritableEntity>, home: unknown): Fields {
-  if (entity === 'transaction') return keptPrice(sent, row, home);
-  if (entity === 'category') return { color: row.color, translation_key: row.translation_key };
-  if (entity === 'recurring_rule') return { currency: row.currency, resumed_on: row.resumed_on };
-  if (entity === 'asset_account') return { currency: row.currency };
-  if (entity !== 'trip' || (sent.budget !== undefined && sent.cash_rate !== undefined)) return {};
-  return { budget: row.budget, cash_rate: row.cash_rate, home_currency: row.home_currency };
+/** The stored fields that the sender of a whole row may know nothing of, and so must not erase by leaving them out. */
+function keptFields(
+  sent: Fields,
+  stored: EntityRow<WritableEntity>,
+  home: unknown,
+  { rates, now }: MergeContext,
+): object {
+  const { entity, row } = stored;
+  const known = ['deleted_at', ...UNEDITED_FIELDS, ...(BASIC_FIELDS[entity] ?? [])];
+  const later = Object.keys(row).filter((field) => !known.includes(field));
+  if (entity === 'transaction') {
+    const unpriced = later.filter((field) => !PRICE_GROUP.some((priced) => priced === field));
+    return { ...pickFields(row, unpriced), ...keptPrice(sent, row, home) };
+  }
+  if (!isPriced(stored) || !isCurrency(home)) return pickFields(row, later);
+  return pickFields(restateLimits(stored as Limited, { home, rates, today: now.slice(0, 10) }).row, later);
 }
 
 /** What the fields that an untrusted row leaves out stand for. */
@@ -41,16 +66,17 @@ export function impliedFields(
   entity: WritableEntity,
   sent: Fields,
   stored: EntityRow<WritableEntity> | undefined,
-  { household, now }: MergeContext,
+  context: MergeContext,
 ): Fields {
+  const { household, now } = context;
   const home = homeCurrencyOf(sent, household);
-  const kept = stored ? Object.entries(keptFields(sent, stored, sent.home_currency ?? home)) : [];
+  const kept = stored ? Object.entries(keptFields(sent, stored, sent.home_currency ?? home, context)) : [];
   return {
     household_id: household.id,
     home_currency: home,
     updated_at: now,
     created_at: now,
-    ...(entity !== 'transaction' && { currency: home }),
+    ...(entity !== 'transaction' && entity !== 'asset_snapshot' && { currency: home }),
     ...Object.fromEntries(kept.filter(([field]) => sent[field] === undefined)),
   };
 }

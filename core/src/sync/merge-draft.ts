@@ -1,11 +1,15 @@
 import type { Day } from '../calendar/days';
+import type { Timestamp } from '../calendar/timestamps';
 import { type Entity, type EntityRow, rowKey, type Rows, type WritableEntity } from '../entities/entities';
+import type { LedgerRow } from '../entities/ledger-row';
 import type { Restatement } from '../restating/restate';
 import type { MergeContext } from './context';
 
 /** The rows that a change is about to write, laid over the stored ledger. */
 export class MergeDraft {
   private readonly written = new Map<string, EntityRow<WritableEntity>>();
+  /** The entries, or first shares, whose price this change leaves as it is stored. */
+  readonly keptPrices = new Set<string>();
   /** In UTC, so a member's own day may be one later. */
   readonly today: Day;
 
@@ -19,6 +23,17 @@ export class MergeDraft {
 
   put<E extends WritableEntity>(entity: E, row: Rows[E]): void {
     this.written.set(rowKey(entity, row.id), { entity, row } as EntityRow<WritableEntity>);
+  }
+
+  putAll(items: EntityRow<WritableEntity>[]): void {
+    for (const { entity, row } of items) this.put(entity, row);
+  }
+
+  /** A sender's time, where one from the future counts as now. */
+  capped(stamp: Timestamp, stored: LedgerRow | undefined): Timestamp {
+    const { now } = this.context;
+    const latest = stored && stored.updated_at > now ? stored.updated_at : now;
+    return stamp > latest ? latest : stamp;
   }
 
   remove(entity: WritableEntity, id: string): void {

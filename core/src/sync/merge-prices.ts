@@ -1,4 +1,3 @@
-import type { EntityRow } from '../entities/entities';
 import { isLive } from '../entities/ledger-row';
 import type { Transaction } from '../entities/transaction';
 import { fitsLedger, isPending } from '../entries/pricing';
@@ -9,14 +8,9 @@ import { toMinor } from '../money/money';
 import { priceAt } from '../money/price';
 import { convert, manualRate, type Rate, type RateBook, unitRate } from '../money/rates';
 import { isRateFigure } from '../money/typed';
-import { figuresOf, isPriced, type PricedEntity, restateLimits, restateShares } from '../restating/restate';
+import { isSameFigure, settleLimits } from '../restating/limits';
+import { figuresOf, isPriced, restateShares } from '../restating/restate';
 import type { MergeDraft } from './merge-draft';
-
-// With sorted keys and no closing zeros, so that the way in which a sender wrote the same figures does not matter.
-const FIGURE_KEYS =
-  'amount as_of budget cash_rate currency estimate from goal home_amount home_currency rate rate_to_home source to';
-const spell = (entity: PricedEntity, row: EntityRow<PricedEntity>['row']) =>
-  JSON.stringify(figuresOf(entity, row), FIGURE_KEYS.split(' ')).replace(/\.0+"|(\.\d*?)0+"/g, '$1"');
 
 /** Makes a priced entry's exact rate agree with its home amount, for a sender that gave only the rounded rate. */
 function withExactRate(whole: Transaction, homeAmount: string): Transaction {
@@ -76,7 +70,8 @@ async function storedPrices(draft: MergeDraft, shares: Shares): Promise<Transact
   const untouched = shares.every((share, index) => {
     const seen = asSenderSaw[index];
     return (
-      seen?.statement_checked === share.statement_checked && spell('transaction', seen) === spell('transaction', share)
+      seen?.statement_checked === share.statement_checked &&
+      isSameFigure(figuresOf('transaction', seen), figuresOf('transaction', share))
     );
   });
   return untouched ? stored : null;
@@ -91,7 +86,8 @@ async function withStoredPrices(draft: MergeDraft, sent: Shares): Promise<Transa
 
 async function settleShares(draft: MergeDraft, sent: Shares): Promise<void> {
   const before = await draft.context.find('transaction', sent[0].id);
-  const priced = (await withStoredPrices(draft, sent)) ?? priceShares(sent, before, draft.context.rates);
+  const kept = draft.keptPrices.has(sent[0].id) ? sent : await withStoredPrices(draft, sent);
+  const priced = kept ?? priceShares(sent, before, draft.context.rates);
   if (!fitsLedger(joinShares(priced as Shares))) throw new Refusal('home_amount_too_large');
   for (const share of restateShares(priced as Shares, draft.restatement)) draft.put('transaction', share);
 }
@@ -104,13 +100,7 @@ export async function settlePrices(draft: MergeDraft): Promise<void> {
     for (const priced of (await withStoredPrices(draft, [deleted])) ?? []) draft.put('transaction', priced);
   for (const item of draft.all()) {
     if (!isPriced(item) || item.entity === 'transaction' || !isLive(item.row)) continue;
-    const { entity, row } = item;
-    const stored = await draft.context.find(entity, row.id);
-    const seen =
-      stored &&
-      restateLimits({ entity, row: stored } as typeof item, { ...draft.restatement, home: row.home_currency });
-    const untouched = seen && spell(entity, seen.row) === spell(entity, row);
-    const kept = untouched ? { ...row, ...figuresOf(entity, stored), as_set: stored.as_set } : row;
-    draft.put(entity, restateLimits({ entity, row: kept } as typeof item, draft.restatement).row);
+    const stored = await draft.context.find(item.entity, item.row.id);
+    draft.put(item.entity, settleLimits(item, stored, draft.restatement).row);
   }
 }

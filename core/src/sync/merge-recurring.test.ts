@@ -1,4 +1,5 @@
 import { dueMonths, purchaseOf, purchaseRows, recurringEntry } from '..';
+import { offlineCopy } from '../testing/offline-copy';
 import { card, NOW, PARTNER, rule, SPEC_RATES } from '../testing/rows';
 import { later, storedLedger } from '../testing/stored-ledger';
 
@@ -69,5 +70,41 @@ describe('a phone with an outdated rule', () => {
   test('makes nothing after the rule was stopped, or its member left', async () => {
     expect(await amounts({ recurring_rule: { ...rent, active: false, updated_at: changed } })).toEqual(['500000']);
     expect(await amounts({ member: { id: PARTNER, deleted_at: changed } })).toEqual(['500000']);
+  });
+});
+
+test('a month that the stored rule does not owe is refused', async () => {
+  const ledger = storedLedger({ recurring_rule: { ...rent, end_month: '2027-02-01' } });
+  expect(await generate(ledger, '2027-03')).toMatchObject({ status: 422, code: 'month_not_owed', writes: [] });
+});
+
+describe('an edit that was made offline before a month was generated', () => {
+  const monthEnd = { ...rent, day_of_month: 31 };
+  const monthEndDay = { now: '2027-03-31T09:00:00.000Z' };
+
+  async function afterEdits(edits, editMarch?) {
+    const ledger = storedLedger({ recurring_rule: monthEnd });
+    const offline = offlineCopy(ledger, PARTNER);
+    for (const name of ['2027-02', '2027-03']) {
+      const row = recurringEntry(monthEnd, name, { home: 'KRW', rates: SPEC_RATES, ...monthEndDay });
+      await ledger.apply({ if_absent: true, rows: [{ entity: 'transaction', row }] }, monthEndDay);
+    }
+    if (editMarch) await offlineCopy(ledger, PARTNER).edit(9, 'transaction', month('2027-03'), editMarch).send();
+    for (const edit of edits)
+      await offline.edit(1, 'recurring_rule', rent, edit, { made_on: '2027-03-20' }).send(monthEndDay);
+    return ledger.live().map(({ occurred_on, amount }) => `${occurred_on} ${amount}`);
+  }
+
+  test.each([
+    [[{ active: false }], []],
+    [[{ deleted_at: NOW }], []],
+    [[{ amount: '600000' }], ['2027-03-31 600000']],
+    [[{ active: false }, { active: true, resumed_on: '2027-03-25' }], ['2027-03-31 500000']],
+  ])('decides that month, and no earlier one: %j', async (edits, march) => {
+    expect(await afterEdits(edits)).toEqual(['2027-02-28 500000', ...march]);
+  });
+
+  test('leaves it alone once a member has edited it', async () => {
+    expect(await afterEdits([{ active: false }], { note: 'Paid' })).toHaveLength(2);
   });
 });

@@ -1,11 +1,18 @@
-import { addDays, addMonths, firstDay, type Month, monthOf } from '../calendar/days';
+import { addDays, addMonths, firstDay, type Month, monthOf, monthsOf } from '../calendar/days';
+import { toTimestamp } from '../calendar/timestamps';
+import { changedFields, withFieldsOf } from '../edits/fields';
 import { recurringEntryId } from '../entities/derived-ids';
 import { isLive } from '../entities/ledger-row';
+import type { RecurringRule } from '../entities/recurring-rule';
 import type { Transaction } from '../entities/transaction';
+import { Refusal } from '../errors';
 import { dueDay, isUngenerated, MAX_DAYS_EARLY, recurringEntry } from '../recurring/months';
 import type { MergeDraft } from './merge-draft';
+import type { Change } from './protocol';
 
 const MOST_MONTHS_MOVED = 24;
+/** How far the latest local date is ahead of UTC. */
+const FURTHEST_EAST_MS = 14 * 3_600_000;
 
 /** Only a phone whose clock is wrong generates such a month. */
 const isFarFromDue = (entry: Transaction, draft: MergeDraft) =>
@@ -28,9 +35,11 @@ export async function regenerateOutdated(draft: MergeDraft): Promise<string[]> {
     }
     const left = (await draft.context.find('member', rule.member_id))?.deleted_at;
     const changed = left ?? (rule.updated_at > entry.updated_at ? rule.updated_at : null);
+    const month = monthOf(entry.occurred_on);
+    // Its sender had the stored rule, and reads it differently: it is of an earlier release, or its edit was refused.
+    if (!changed && dueDay(rule, month) === null) throw new Refusal('month_not_owed');
     if (!changed || entry.occurred_on <= changed.slice(0, 10)) continue;
     decided.push(rule.id);
-    const month = monthOf(entry.occurred_on);
     const day = left ? null : dueDay(rule, month);
     // When the day has moved later and not yet come, a phone generates the month again then.
     if (day === null || (day > entry.occurred_on && day > draft.today)) draft.remove('transaction', entry.id);
@@ -41,6 +50,39 @@ export async function regenerateOutdated(draft: MergeDraft): Promise<string[]> {
       });
   }
   return decided;
+}
+
+/** What becomes of a month's entry once its rule is `after` and no longer `before`. */
+function revised(draft: MergeDraft, entry: Transaction, month: Month, before: RecurringRule, after: RecurringRule) {
+  const generation = { ...draft.restatement, now: entry.created_at };
+  const wanted = recurringEntry(after, month, generation);
+  const fields = changedFields('transaction', recurringEntry(before, month, generation), wanted);
+  const isOwed = dueDay(after, month) !== null;
+  const flipped = isOwed !== (dueDay(before, month) !== null);
+  if (!flipped && fields.length === 0) return null;
+  const deleted_at = isOwed ? null : draft.context.now;
+  return { ...withFieldsOf('transaction', entry, wanted, fields), ...(flipped && { deleted_at }) };
+}
+
+/**
+ * An edit of a rule may arrive after another phone has generated later months from the rule as it was. Those follow
+ * the edit, unless a member has edited them.
+ */
+export async function reviseLaterMonths(draft: MergeDraft, { rows, made_on }: Change): Promise<void> {
+  for (const { entity, row } of rows) {
+    const before = entity === 'recurring_rule' && (await draft.context.find(entity, row.id));
+    const after = before && (await draft.find(entity, row.id));
+    if (!after || !before.last_generated) continue;
+    const editedAt = draft.capped(row.updated_at, before);
+    const editedOn = made_on ?? toTimestamp(Date.parse(editedAt) + FURTHEST_EAST_MS).slice(0, 10);
+    const earliest = firstDay(addMonths(monthOf(before.last_generated), -MOST_MONTHS_MOVED));
+    for (const month of monthsOf({ from: editedOn > earliest ? editedOn : earliest, to: before.last_generated })) {
+      const entry = await draft.context.find('transaction', recurringEntryId(row.id, month));
+      const isLater = entry && entry.occurred_on > editedOn && entry.created_at > editedAt;
+      const next = isLater && !('versions' in entry) && revised(draft, entry, month, before, after);
+      if (next) draft.put('transaction', next);
+    }
+  }
 }
 
 /** The month that an entry was generated for, which its id still tells after a member has moved it to a later one. */

@@ -1,14 +1,17 @@
 import { addDays, latestEntryDay } from '../calendar/days';
-import { type EntityRow, mayEdit, referencesOf, type RowKey, rowKey, type WritableEntity } from '../entities/entities';
+import { type EntityRow, referencesOf, type RowKey, rowKey, type WritableEntity } from '../entities/entities';
 import { isLive } from '../entities/ledger-row';
 import { type ErrorCode, Refusal } from '../errors';
 import { purchaseDay } from '../installments/shares';
-import { moneyError } from '../money/money';
+import { admitChange } from './admit-change';
 import type { MergeContext } from './context';
+import { settleBalances } from './merge-balances';
+import { settleClashes } from './merge-clashes';
 import { MergeDraft } from './merge-draft';
 import { settlePrices } from './merge-prices';
 import { settlePurchases } from './merge-purchases';
-import { regenerateOutdated, settleRules } from './merge-recurring';
+import { regenerateOutdated, reviseLaterMonths, settleRules } from './merge-recurring';
+import { recordWholeRow } from './merge-whole-rows';
 import type { ChangeResult, ChangeStatus } from './protocol';
 import { readChange, rowsWrittenBy } from './read-change';
 
@@ -24,23 +27,6 @@ const STATUS: Partial<Record<ErrorCode, ChangeStatus>> = {
   read_only: 403,
 };
 
-type Incoming = EntityRow<WritableEntity>;
-
-/** Puts the row in the draft if the sender may edit it and no newer edit is stored. A tie goes to the later arrival. */
-async function admit(draft: MergeDraft, item: Incoming, purchases: Set<string>): Promise<void> {
-  const { context } = draft;
-  const stored = await context.find(item.entity, item.row.id);
-  if (stored && !mayEdit({ entity: item.entity, row: stored } as Incoming, context.userId, context.household)) {
-    throw new Refusal('keeper_only');
-  }
-  const latest = stored && stored.updated_at > context.now ? stored.updated_at : context.now;
-  const updated_at = item.row.updated_at > latest ? latest : item.row.updated_at;
-  const decidedByPurchase = stored && 'installment_id' in stored && purchases.has(stored.installment_id ?? '');
-  if (stored && updated_at < stored.updated_at && !decidedByPurchase) throw new Refusal('newer_edit');
-  const origin = stored && 'occurred_on' in stored && { member_id: stored.member_id, created_at: stored.created_at };
-  draft.put(item.entity, { ...item.row, ...origin, updated_at });
-}
-
 async function checkAgainstLedger(draft: MergeDraft): Promise<void> {
   const furthest = latestEntryDay(addDays(draft.today, 1));
   for (const item of draft.all()) {
@@ -49,12 +35,7 @@ async function checkAgainstLedger(draft: MergeDraft): Promise<void> {
     }
     if (!isLive(item.row)) continue;
     if (item.entity === 'transaction' && purchaseDay(item.row) > furthest) throw new Refusal('date_too_far');
-    if (item.entity === 'asset_snapshot') {
-      const account = await draft.find('asset_account', item.row.account_id);
-      const error =
-        item.row.as_of > furthest ? 'date_too_far' : moneyError(item.row.balance, 'balance', account?.currency);
-      if (error) throw new Refusal(error);
-    }
+    if (item.entity === 'asset_snapshot' && item.row.as_of > furthest) throw new Refusal('date_too_far');
   }
 }
 
@@ -96,24 +77,27 @@ export async function currentRows(keys: RowKey[], ledger: Pick<MergeContext, 'fi
 export async function mergeChange(input: unknown, context: MergeContext): Promise<MergeOutcome> {
   const named = rowsWrittenBy(input);
   try {
-    const { rows, if_absent } = await readChange(input, context);
-    const existing = if_absent ? await currentRows(named, context) : [];
+    const change = await readChange(input, context);
+    const existing = change.if_absent ? await currentRows(named, context) : [];
     if (existing.length > 0) return { status: 200, writes: [], rows: existing };
 
     const draft = new MergeDraft(context);
-    const purchases = new Set(rows.filter(({ entity }) => entity === 'installment').map(({ row }) => row.id));
-    for (const item of rows) await admit(draft, item, purchases);
-    const rules = if_absent ? await regenerateOutdated(draft) : [];
+    const wholeRows = await admitChange(draft, change);
+    const rules = change.if_absent ? await regenerateOutdated(draft) : [];
+    await reviseLaterMonths(draft, change);
     await settlePurchases(draft);
     await checkAgainstLedger(draft);
+    await settleBalances(draft);
     await settlePrices(draft);
     await settleTrips(draft);
     await settleRules(draft);
     await settleCategories(draft);
+    await settleClashes(draft, change.rows);
+    for (const { held, sent, version } of wholeRows) await recordWholeRow(draft, held, sent, version);
 
     const writes = draft.all();
     const told = [
-      ...writes.map(({ entity, row }) => ({ entity, id: row.id })),
+      ...writes.filter(({ entity }) => entity !== 'clash').map(({ entity, row }) => ({ entity, id: row.id })),
       ...rules.map((id) => ({ entity: 'recurring_rule' as const, id })),
     ];
     return { status: 200, writes, rows: await currentRows(told, draft) };

@@ -4,10 +4,9 @@ import type { Base } from '../edits/versions';
 import type { EntityRow, WritableEntity } from '../entities/entities';
 import type { ErrorCode } from '../errors';
 
-export * from '../edits';
-
 export const MAX_CHANGES_PER_REQUEST = 500;
 export const MAX_ROWS_PER_CHANGE = 500;
+export const MAX_FIELDS_PER_EDIT = 200;
 export const MAX_SYNC_WAIT_MS = 3000;
 
 /** With `fields`, only those are edited. Without, the row is an edit of all that it holds. */

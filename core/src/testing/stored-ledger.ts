@@ -20,6 +20,7 @@ export function storedLedger(given = {}) {
       find: async (entity, id) => get(entity, id),
       sharesOf: async (id) => rows('transaction').filter((row) => row.installment_id === id),
       entriesOfTrip: async (id) => rows('transaction').filter((row) => row.trip_id === id),
+      balancesOf: async (id) => rows('asset_snapshot').filter((row) => row.account_id === id),
       ...circumstances,
     });
     for (const { entity, row } of outcome.writes) put(entity, row);

@@ -13,32 +13,19 @@ import {
 
 import { useFormat } from '@/i18n';
 import { AmountField, type AmountFieldProps } from './AmountField';
-import { type Linked, withOwnEdits } from './own-edits';
 import { TextField, type TextFieldProps } from './TextField';
 
-interface Editing<Row> {
-  /** The row as the ledger has it now, if it does. A submit gets the member's own edits laid over it. */
-  current?: Partial<Row>;
-  linked?: readonly Linked<Row>[];
-}
-
-/** A form over one of core's classes, checked by the same rules as the backend. Error messages are core's codes. */
-export function useEntityForm<Row extends FieldValues>(
-  model: new () => Row,
-  initial: Partial<Row> = {},
-  { current, linked }: Editing<NoInfer<Row>> = {},
-) {
+/**
+ * A form over one of core's classes, checked by the same rules as the backend. Error messages are core's codes. Save
+ * its values beside `opened`, so that only what the member changed is written.
+ */
+export function useEntityForm<Row extends FieldValues>(model: new () => Row, initial: Partial<Row> = {}) {
   const [opened] = useState<Row>(() => ({ ...new model(), ...initial }));
   const form = useForm<Row>({
     defaultValues: opened as DefaultValues<Row>,
     resolver: classValidatorResolver(model, {}, { mode: 'sync', raw: true }),
   });
-  const handleSubmit: typeof form.handleSubmit = (submit, onInvalid) =>
-    form.handleSubmit(
-      (typed, event) => submit(current ? withOwnEdits({ opened, typed, current }, linked) : typed, event),
-      onInvalid,
-    );
-  return { ...form, handleSubmit, opened };
+  return { ...form, opened };
 }
 
 interface Bound<Row extends FieldValues> {

@@ -1,4 +1,4 @@
-import { Card, correctedCard, editedCard, isSameTerms, newRow } from '@family-ledger/core';
+import { Card, correctedCard, editedCard, havingSeen, isSameTerms, newRow } from '@family-ledger/core';
 import type { RouteProp } from '@react-navigation/native';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -30,10 +30,8 @@ function CardForm({ card }: { card: Card | undefined }) {
   const home = useHomeCurrency();
   const commit = useCommit();
   const [initial] = useState(() => card ?? newRow('card', { ...blank(), owner_id: me.id, home_currency: home }));
-  const { control, handleSubmit, formState } = useEntityForm(Card, initial, {
-    current: card,
-    linked: [['home_currency', 'goal']],
-  });
+  const { control, handleSubmit, formState } = useEntityForm(Card, initial);
+  const opened = havingSeen(initial, card, 'archived');
   const leave = useDiscardGuard(formState.isDirty);
   const isArchived = card?.archived ?? false;
   const today = useToday();
@@ -60,7 +58,7 @@ function CardForm({ card }: { card: Card | undefined }) {
       const row = withPastCycles({ ...typed, name: typed.name.trim(), archived });
       const archiving = archived && !isArchived;
       if (archiving && !(await mayArchive(row.name))) return;
-      if (await commit([{ entity: 'card', row }], archiving ? t('common.archived') : undefined)) leave();
+      if (await commit([{ entity: 'card', row, opened }], archiving ? t('common.archived') : undefined)) leave();
     });
 
   return (

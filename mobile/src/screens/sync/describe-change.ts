@@ -14,7 +14,7 @@ import { useHomeCurrency, useRowsById, type Written } from '@/hooks';
 import { useFormat } from '@/i18n';
 
 export interface ChangeDescription {
-  entity: WritableEntity;
+  entity: Exclude<WritableEntity, 'clash'>;
   deleted: boolean;
   title: string;
   money?: { amount: string | null; currency: Currency };
@@ -32,7 +32,7 @@ function subjectOf(rows: Written[]): { subject: Written | undefined; months: num
 }
 
 /** What the member typed in a change, in their own language. */
-export function useChangeDescription({ rows }: Change): ChangeDescription | undefined {
+export function useChangeDescription({ rows }: Pick<Change, 'rows'>): ChangeDescription | undefined {
   const { t } = useTranslation();
   const format = useFormat();
   const home = useHomeCurrency();
@@ -43,7 +43,7 @@ export function useChangeDescription({ rows }: Change): ChangeDescription | unde
   const { subject, months } = subjectOf(rows);
   const categoryName = (id: string | null) => format.categoryName(categories.get(id ?? ''));
 
-  function typedIn({ entity, row }: Written): Typed {
+  function typedIn({ entity, row }: Exclude<Written, { entity: 'clash' }>): Typed {
     switch (entity) {
       case 'transaction':
         return {
@@ -104,5 +104,6 @@ export function useChangeDescription({ rows }: Change): ChangeDescription | unde
     }
   }
 
-  return subject && { ...typedIn(subject), entity: subject.entity, deleted: !isLive(subject.row) };
+  if (!subject || subject.entity === 'clash') return undefined;
+  return { ...typedIn(subject), entity: subject.entity, deleted: !isLive(subject.row) };
 }

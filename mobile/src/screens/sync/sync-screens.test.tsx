@@ -88,13 +88,14 @@ test('a failed save is marked and listed until it is sent', async () => {
   await waitFor(() => expect(screen.queryByTestId('sync-mark')).toBeNull());
 });
 
-describe('a change that lost to a newer edit', () => {
+describe('a whole row that lost to a newer edit', () => {
   async function lostChange() {
     const family = createFamily();
     const entry = family.putEntry({ note: 'Original' });
     await renderSignedIn(unsentChanges, family);
     family.backend.offline = true;
-    await save({ ...entry, note: 'Mine' });
+    const rows = [{ entity: 'transaction', row: { ...entry, note: 'Mine' } }];
+    await act(() => ledger().outbox.add([{ change_id: 'whole', rows }], entry.updated_at));
     family.putEntry({ ...entry, note: 'Theirs', updated_at: toTimestamp(Date.now() + 500) });
     family.backend.offline = false;
     await act(() => ledger().loop.syncNow());

@@ -47,11 +47,12 @@ test('a change that is not allowed is dropped and reported, and does not block t
   expect([refusals(phone), storedNotes(family)]).toEqual([[['keeper_only', 'Taken']], ['After']]);
 });
 
-test('what was typed in a change that lost to a newer edit is kept until it is dismissed', async () => {
+test('what was typed in a whole row that lost to a newer edit is kept until it is dismissed', async () => {
   const family = createFamily();
   const entry = family.putEntry({ note: 'Original' });
   const phone = await syncedPhone(family);
-  await phone.saveEntry({ ...entry, note: 'Mine' });
+  const rows = [{ entity: 'transaction', row: { ...entry, note: 'Mine' } }];
+  await phone.ledger.outbox.add([{ change_id: 'whole', rows }], entry.updated_at);
   family.putEntry({ ...entry, note: 'Theirs', updated_at: toTimestamp(Date.now() + 500) });
   await phone.sync();
   await phone.launch();

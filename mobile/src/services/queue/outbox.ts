@@ -4,6 +4,9 @@ import { createSerial } from '@/services/serial';
 import type { SyncStatusStore } from '@/services/sync/status';
 import type { QueuedChange, WriteQueue } from './write-queue';
 
+/** No one typed a generated month or the dismissal of a clash, so no one is told how they fare. */
+const isTyped = ({ if_absent, rows }: Change) => !if_absent && rows[0]?.entity !== 'clash';
+
 /**
  * Follows each change from Save until the store has it. A change that the backend accepted stays queued, and on screen,
  * until a pull has brought it back; were the app killed before that, it is sent again and applied once.
@@ -37,8 +40,7 @@ export class Outbox {
     return this.update(async () => {
       for (const [index, item] of sent.entries()) {
         const result = results[index];
-        // No one typed a generated change, so there is no one to tell.
-        if (result?.status === 200 || item.change.if_absent) this.accepted.add(item.key);
+        if (result?.status === 200 || !isTyped(item.change)) this.accepted.add(item.key);
         else await this.queue.refuse(item, result?.code ?? 'invalid_value');
       }
     });
@@ -71,7 +73,7 @@ export class Outbox {
   }
 
   private report(): void {
-    const unsent = this.unsent.filter(({ change }) => !change.if_absent);
+    const unsent = this.unsent.filter(({ change }) => isTyped(change));
     this.status.setState({
       unsent,
       unsentIds: new Set(unsent.flatMap(({ change }) => change.rows.map(({ row }) => row.id))),

@@ -62,7 +62,7 @@ export class LedgerWriter {
     const inverse: Plan = (rows, current, version) => planUndo(rows, { before, current }, version);
     return async () => {
       const undone = await this.queue(queued.map(({ rows }) => rows).reverse(), inverse, { undo: true });
-      if (queued.length > 0 && undone.queued.length === 0) throw new Refusal('newer_edit');
+      if (queued.length > 0 && undone.queued.length === 0) throw new Refusal('changed_since');
     };
   }
 
