@@ -1,4 +1,4 @@
-import type { AssetKind, Day, EntryFilter, EntryType, Month, TripSegment } from '@family-ledger/core';
+import type { AssetKind, Day, EntryFilter, EntryKind, Month, TripSegment } from '@family-ledger/core';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
 export type TabRoutes = {
@@ -25,7 +25,17 @@ export type RootRoutes = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Travel: NavigatorScreenParams<TravelRoutes> | undefined;
-  Entry: { id?: string; type?: EntryType; day?: Day; tripId?: string; segment?: TripSegment } | undefined;
+  Entry:
+    | {
+        id?: string;
+        type?: EntryKind;
+        day?: Day;
+        tripId?: string;
+        segment?: TripSegment;
+        refundOf?: string;
+        futureShares?: 'drop';
+      }
+    | undefined;
   Categories: undefined;
   Cards: { month?: Month } | undefined;
   Card: { id: string; cycle?: Month };

@@ -68,7 +68,8 @@ export const CategoryDiscs = memo(function CategoryDiscs({ kind, value, onTrip, 
   const [picking, setPicking] = useState(false);
 
   const usesOf = (category: Category) => uses?.get(category.id)?.length ?? 0;
-  const likely = (category: Category) => !(onTrip && category.translation_key === 'salary');
+  // The default Refund category is for older entries: a refund now takes the category of what was bought.
+  const likely = (category: Category) => category.translation_key !== 'refund';
   const offered = categories.filter((category) => category.kind === kind && !category.archived && likely(category));
   const usual = inDisplayOrder(offered, format)
     .sort((a, b) => usesOf(b) - usesOf(a))

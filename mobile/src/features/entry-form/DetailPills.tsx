@@ -1,4 +1,5 @@
-import { memo } from 'react';
+import { sameAmount } from '@family-ledger/core';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -41,13 +42,19 @@ const DetailPill = memo(function DetailPill(props: Detail & { name: PillName; on
 });
 
 /** Each pill's text, or false where it does not apply. */
-function useDetails({ entry, months, trip }: EntryDraft): Record<PillName, Detail | false> {
+function useDetails({ entry, months, trip, previous }: EntryDraft): Record<PillName, Detail | false> {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
   const hasTrips = useTrips().length > 0;
   const card = useRowsById('card').get(entry.card_id ?? '');
   const { occurred_on: day, trip_segment: segment, note } = entry;
+  function monthsText() {
+    const total = previous?.shares.length === months ? previous.entry.share_count : null;
+    const cutShort = total !== null && total > months && sameAmount(entry, previous?.entry ?? entry);
+    if (cutShort) return t('entry.installments.monthsOf', { count: months, total });
+    return months > 1 ? t('entry.installments.months', { count: months }) : t('entry.installments.atOnce');
+  }
   return {
     date: { field: t('common.date'), value: format.relativeDate(day), set: day !== today },
     // Abroad, paying in cash is a choice that changes the rate, so it is spelled out.
@@ -58,7 +65,7 @@ function useDetails({ entry, months, trip }: EntryDraft): Record<PillName, Detai
     months: card !== undefined &&
       entry.type === 'expense' && {
         field: t('entry.installments.title'),
-        value: months > 1 ? t('entry.installments.months', { count: months }) : t('entry.installments.atOnce'),
+        value: monthsText(),
         set: months > 1,
       },
     trip: hasTrips && {
@@ -80,15 +87,22 @@ interface DetailPillsProps {
   draft: EntryDraft;
   names: readonly PillName[];
   onOpen: (name: PillName) => void;
+  /** A pill of the form's own, which goes first. */
+  leading?: ReactNode;
 }
 
 /** They wrap onto a second line. On the shortest phones a home amount takes its room, and they slide beside Note. */
-export function DetailPills({ draft, names, onOpen }: DetailPillsProps) {
+export function DetailPills({ draft, names, onOpen, leading }: DetailPillsProps) {
   const details = useDetails(draft);
   const pill = (name: PillName) =>
     details[name] && <DetailPill key={name} name={name} {...details[name]} onOpen={onOpen} />;
   if (useRoominess() !== 'tight' || draft.entry.currency === draft.entry.home_currency) {
-    return <View className="flex-row flex-wrap justify-center gap-x-1.5">{names.map(pill)}</View>;
+    return (
+      <View className="flex-row flex-wrap justify-center gap-x-1.5">
+        {leading}
+        {names.map(pill)}
+      </View>
+    );
   }
   return (
     <View className="flex-row justify-center gap-1.5">
@@ -99,6 +113,7 @@ export function DetailPills({ draft, names, onOpen }: DetailPillsProps) {
         className="-ml-4 shrink grow-0"
         contentContainerClassName="gap-1.5 pl-4"
       >
+        {leading}
         {names.filter((name) => name !== 'note').map(pill)}
       </ScrollView>
       <View className="max-w-[88px]">{pill('note')}</View>

@@ -1,4 +1,5 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { isSpending } from '@family-ledger/core';
+import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -21,6 +22,7 @@ interface EntryComposerProps {
   /** Called only for a draft that can be saved. */
   onSave: () => unknown;
   notice?: string;
+  leadingPill?: ReactNode;
 }
 
 function useSaveLabel({ problem, amountError, choices }: EntryDraft): string {
@@ -31,10 +33,10 @@ function useSaveLabel({ problem, amountError, choices }: EntryDraft): string {
 }
 
 /** The body of the entry form and of quick add. It fills the screen, and scrolls only when large text leaves no choice. */
-export function EntryComposer({ draft, pills, onSave, notice }: EntryComposerProps) {
+export function EntryComposer({ draft, pills, onSave, notice, leadingPill }: EntryComposerProps) {
   const { t } = useTranslation();
   const roominess = useRoominess();
-  const keySize = useKeySize(draft.previous !== undefined);
+  const { keySize, ...measuring } = useKeySize(draft.previous !== undefined);
   const [sheet, setSheet] = useState<SheetName | null>(null);
   const addCard = useAddCard(draft);
   const { entry, problem } = draft;
@@ -49,8 +51,10 @@ export function EntryComposer({ draft, pills, onSave, notice }: EntryComposerPro
   return (
     <View className="flex-1">
       <ScrollView
+        {...measuring}
+        bounces={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName={`grow px-4 ${roominess === 'roomy' ? 'gap-2 pb-2' : 'gap-0 pb-0'}`}
+        contentContainerClassName={`grow px-4 ${roominess === 'roomy' ? 'gap-2 pb-3' : 'gap-0 pb-1'}`}
       >
         <AmountDisplay draft={draft} onCurrency={() => setSheet('currency')} onRate={() => setSheet('rate')} />
         <DraftNotice draft={draft} message={notice} />
@@ -60,16 +64,16 @@ export function EntryComposer({ draft, pills, onSave, notice }: EntryComposerPro
           </Text>
         ) : (
           <CategoryDiscs
-            kind={entry.type}
+            kind={isSpending(entry) ? 'expense' : 'income'}
             value={entry.category_id}
             onTrip={entry.trip_id !== null}
             choose={draft.choose}
           />
         )}
-        <DetailPills draft={draft} names={pills} onOpen={setSheet} />
-      </ScrollView>
-      <View className={`px-4 ${roominess === 'roomy' ? 'gap-3 pb-3' : 'gap-1 pb-2'}`}>
+        <DetailPills draft={draft} names={pills} leading={leadingPill} onOpen={setSheet} />
         <Keypad currency={entry.currency} keySize={keySize} onKey={draft.press} onSubmit={submit} />
+      </ScrollView>
+      <View className={`px-4 ${roominess === 'roomy' ? 'pb-3' : 'pb-2'}`}>
         <Button label={useSaveLabel(draft)} disabled={problem !== null} testID="entry-save" onPress={submit} />
       </View>
       {sheet && <DraftSheet name={sheet} draft={draft} onAddCard={addCard} onClose={() => setSheet(null)} />}

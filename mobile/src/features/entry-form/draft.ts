@@ -2,9 +2,12 @@ import {
   calculate,
   type Currency,
   type Day,
-  type EntryType,
+  type EntryKind,
   type FieldError,
+  fieldsOfKind,
   fitsLedger,
+  kindOf,
+  NO_TIME,
   type Purchase,
   type Rate,
   type RateBook,
@@ -14,6 +17,7 @@ import {
   type TripSegment,
   withAmount,
   withCard,
+  withImpliedRefund,
   withRate,
 } from '@family-ledger/core';
 
@@ -29,7 +33,7 @@ interface ChosenRate {
 export interface Choices {
   /** What the keypad holds, such as "1200+350". */
   keyed: string;
-  type: EntryType;
+  type: EntryKind;
   currency: Currency;
   day: Day;
   categoryId: string | null;
@@ -43,7 +47,7 @@ export interface Choices {
 
 export const choicesOf = (entry: Transaction, months: number): Choices => ({
   keyed: entry.amount.replace(/\.0+$/, ''),
-  type: entry.type,
+  type: kindOf(entry),
   currency: entry.currency,
   day: entry.occurred_on,
   categoryId: entry.category_id,
@@ -81,11 +85,12 @@ export function drafted(base: Transaction, choices: Choices, around: Surrounding
   const { type, currency } = choices;
   const cardId = cards.has(choices.cardId ?? '') ? choices.cardId : null;
   const { value: amount = '0', error } = calculate(choices.keyed, currency);
-  const described: Transaction = {
+  const chosenFields: Transaction = {
     ...base,
-    type,
+    ...fieldsOfKind(type),
     currency,
     occurred_on: choices.day,
+    occurred_time: choices.day === base.occurred_on ? base.occurred_time : NO_TIME,
     purchased_on: null,
     category_id: categories.has(choices.categoryId ?? '') ? choices.categoryId : null,
     card_id: cardId,
@@ -93,6 +98,7 @@ export function drafted(base: Transaction, choices: Choices, around: Surrounding
     trip_id: trip?.id ?? null,
     trip_segment: trip ? choices.segment : null,
   };
+  const described = withImpliedRefund(chosenFields, undefined);
   const suggested = suggestedRate(described, rates, trip);
   const chosen = choices.rate?.currency === currency && choices.rate.home === base.home_currency ? choices.rate : null;
   const keepsRate = previous && !chosen && currency === base.currency && base.home_amount !== null;

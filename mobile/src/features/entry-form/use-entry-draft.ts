@@ -2,34 +2,36 @@ import {
   type CalculatorKey,
   type Day,
   entryErrors,
-  type EntryType,
+  type EntryKind,
   type FieldError,
+  fieldsOfKind,
   hasOperator,
+  kindOf,
   newRow,
   pressKey,
   type Purchase,
-  purchaseRows,
+  type Transaction,
   type TripSegment,
-  versionsOf,
-  withVersions,
   typeKey,
 } from '@family-ledger/core';
 import { useCallback, useMemo, useState } from 'react';
 
-import { useHomeCurrency, useMe, useNewRow, useNow, useRates, useRowsById, useToday } from '@/hooks';
-import { useCommit } from '@/components/forms/use-commit';
+import { useHomeCurrency, useMe, useNewRow, useRates, useRowsById, useToday, type Written } from '@/hooks';
 import { type Choices, choicesOf, drafted } from './draft';
-import { editedChoices, type Edits, withChoices } from './edits';
+import { categoryKindOf, editedChoices, type Edits, withChoices } from './edits';
+import { useSaveDraft } from './use-save-draft';
 
 /** What a new entry starts with. */
 export interface DraftStart {
-  type?: EntryType;
+  type?: EntryKind;
   day?: Day;
   tripId?: string | null;
   segment?: TripSegment | null;
+  /** Whatever else is known already, as for a refund of a purchase. */
+  fields?: Partial<Transaction>;
   /** What goes with a type and a segment. Each follows them until the member chooses it. */
   usual?: (
-    type: EntryType,
+    type: EntryKind,
     segment: TripSegment | null,
   ) => Partial<Pick<Choices, 'currency' | 'categoryId' | 'cardId'>>;
 }
@@ -41,11 +43,12 @@ function useBlankEntry(start: DraftStart, today: Day) {
   const [fields] = useState(() => ({
     ...freshRow(),
     member_id: me.id,
-    type: start.type ?? 'expense',
+    ...fieldsOfKind(start.type ?? 'expense'),
     currency: home,
     trip_id: start.tripId ?? null,
     trip_segment: start.segment ?? null,
     ...(start.day && { occurred_on: start.day }),
+    ...start.fields,
   }));
   return useMemo(
     () => newRow('transaction', { occurred_on: today, ...fields, created_at: fields.updated_at, home_currency: home }),
@@ -58,21 +61,22 @@ function useBlankEntry(start: DraftStart, today: Day) {
  * follows the ledger: a partner's change to another field is not written over.
  */
 export function useEntryDraft(start: DraftStart, previous?: Purchase) {
-  const now = useNow();
-  const commit = useCommit();
   const [today] = useState(useToday());
   const blank = useBlankEntry(start, today);
   const base = previous?.entry ?? blank;
   const [edits, setEdits] = useState<Edits>({});
   const [{ usual }] = useState(start);
-  const { type = base.type, segment = base.trip_segment } = edits;
+  const firstType = kindOf(base);
+  const { type = firstType, segment = base.trip_segment } = edits;
+  const [startingRate] = useState({ currency: base.currency, home: base.home_currency, rate: base.rate });
   const initial = useMemo(
     () => ({
       ...choicesOf(base, previous?.shares.length ?? 1),
-      ...(type !== base.type && { categoryId: null }),
+      ...(!previous && base.rate && { rate: startingRate }),
+      ...(categoryKindOf(type) !== categoryKindOf(firstType) && { categoryId: null }),
       ...usual?.(type, segment),
     }),
-    [base, previous, usual, type, segment],
+    [base, previous, startingRate, usual, type, firstType, segment],
   );
   const choices = editedChoices(initial, edits);
 
@@ -84,8 +88,8 @@ export function useEntryDraft(start: DraftStart, previous?: Purchase) {
     amountError ?? Object.values(entryErrors(entry, { today, months, trip, previous: previous?.entry }))[0] ?? null;
 
   const choose = useCallback(
-    (chosen: Partial<Choices>) => setEdits((held) => withChoices(held, chosen, base.type)),
-    [base.type],
+    (chosen: Partial<Choices>) => setEdits((held) => withChoices(held, chosen, firstType)),
+    [firstType],
   );
   const press = useCallback(
     (key: CalculatorKey, from?: 'keyboard') =>
@@ -98,16 +102,7 @@ export function useEntryDraft(start: DraftStart, previous?: Purchase) {
     [initial],
   );
 
-  // The member may be typing over a field while a partner's change to it arrives, so that one counts as unseen.
-  const [seenVersions] = useState(versionsOf(base));
-  const [saved, setSaved] = useState(false);
-  async function save(): Promise<boolean> {
-    if (problem || saved) return false;
-    const stamped = previous ? withVersions(entry, seenVersions) : { ...entry, created_at: now() };
-    const written = await commit(purchaseRows(stamped, months, now(), previous));
-    if (written) setSaved(true);
-    return written;
-  }
+  const { saved, save } = useSaveDraft(entry, months, previous);
 
   const changed = (Object.keys(choices) as (keyof Choices)[]).some((field) => choices[field] !== initial[field]);
   return {
@@ -123,11 +118,11 @@ export function useEntryDraft(start: DraftStart, previous?: Purchase) {
     openedOn: today,
     staleRates: rates.stale,
     /** Whether leaving would lose something. On a new entry that is only what was typed. */
-    edited: previous ? changed : choices.keyed !== '' || choices.note !== '',
+    edited: previous ? changed : choices.keyed !== initial.keyed || choices.note !== initial.note,
     saved,
     choose,
     press,
-    save,
+    save: async (alongside?: Written[]) => problem === null && save(alongside),
   };
 }
 

@@ -1,3 +1,5 @@
+export { CycleNote } from './CycleNote';
 export { EntryList } from './EntryList';
 export { EntryRow } from './EntryRow';
+export { useShowsEntries, useWhereListed } from './shown-entries';
 export { RateUpdateOffer } from './RateUpdateOffer';

@@ -14,7 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card, EmptyState, GoneScreen, Header, IconButton, Screen, Stepper, Text } from '@/components';
-import { EntryList } from '@/features/entry-list';
+import { CycleNote, EntryList, useShowsEntries } from '@/features/entry-list';
 import { useEntries, useHomeCurrency, useRowsById, useToday } from '@/hooks';
 import { useMayEdit } from '@/hooks/keeper';
 import { useFormat } from '@/i18n';
@@ -62,7 +62,9 @@ function CardCycle({ card, month }: { card: CardRow; month: Month | undefined })
   const home = useHomeCurrency();
   const editable = useMayEdit()({ entity: 'card', row: card });
   const cycle = month ? cycleClosingIn(month, card) : cycleOn(today, card);
-  const entries = useEntries(cycleFilter(card, cycle));
+  const filter = cycleFilter(card, cycle);
+  const entries = useEntries(filter);
+  useShowsEntries(filter);
   const shares = entries?.filter((entry) => entry.installment_id !== null) ?? [];
   const paidAtOnce = useMemo(() => entries?.filter((entry) => entry.installment_id === null), [entries]);
 
@@ -87,6 +89,7 @@ function CardCycle({ card, month }: { card: CardRow; month: Month | undefined })
         </Text>
       )}
       <Installments shares={shares} />
+      <CycleNote entries={shares} filter={filter} />
     </View>
   );
   return (

@@ -1,37 +1,32 @@
-import type { EntryType, Transaction } from '@family-ledger/core';
+import { type EntryKind, isRefund } from '@family-ledger/core';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, Header, IconButton, Screen, Text, useDiscardGuard } from '@/components';
-import { type DraftStart, EntryComposer, useEntryDraft } from '@/features/entry-form';
+import { Header, IconButton, Screen, useDiscardGuard } from '@/components';
+import { type DraftStart, EntryComposer, RefundToggle, useEntryDraft } from '@/features/entry-form';
 import { useMatchOffer } from '@/features/statement';
-import { useMembersById } from '@/hooks';
-import { useFormat } from '@/i18n';
+import type { Written } from '@/hooks';
+import { useServerSupports } from '@/hooks/capabilities';
 import { rememberCard } from '@/stores/preferences';
+import { EntryFacts } from './EntryFacts';
 import { TypeSwitch } from './TypeSwitch';
 import { useDeletePurchase } from './use-delete-purchase';
 import type { OpenPurchase } from './use-open-purchase';
+import { useRefundNotice } from './use-refund-notice';
 
 const PILLS = ['date', 'card', 'months', 'trip', 'segment', 'note'] as const;
 const NOTICES = { changed: 'entry.changedMeanwhile', deleted: 'entry.deletedMeanwhile' } as const;
 
-function MadeBy({ entry }: { entry: Transaction }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const member = useMembersById().get(entry.member_id);
-  return (
-    <View className="flex-row items-center justify-center gap-1.5 px-4">
-      <Avatar member={member} size={18} />
-      <Text size="caption" tone="muted" numberOfLines={1} testID="entry-made-by" className="shrink">
-        {t('entry.madeBy', { name: format.memberName(member), time: format.dateTime(entry.created_at) })}
-      </Text>
-    </View>
-  );
+interface EntryFormProps {
+  start?: DraftStart;
+  open?: OpenPurchase;
+  /** What else Save writes, and the words that say so. */
+  alongside?: { rows: () => Written[]; notice: string };
 }
 
 /** Writes a new entry from `start`, or edits the `open` purchase. */
-export function EntryForm({ start = {}, open }: { start?: DraftStart; open?: OpenPurchase }) {
+export function EntryForm({ start = {}, open, alongside }: EntryFormProps) {
   const { t } = useTranslation();
   const draft = useEntryDraft(start, open?.purchase);
   const leave = useDiscardGuard(draft.edited);
@@ -40,14 +35,21 @@ export function EntryForm({ start = {}, open }: { start?: DraftStart; open?: Ope
   const [deleted, setDeleted] = useState(false);
   const meanwhile = draft.saved || deleted ? null : open?.meanwhile;
 
-  const { choose } = draft;
-  const saved = open?.purchase.entry;
-  const changeType = useCallback((type: EntryType) => choose({ type }), [choose]);
+  const { choose, entry, choices } = draft;
+  const onTrip = entry.trip_id !== null;
+  const mayToggle = useServerSupports('transaction.refund') && entry.type === 'income' && !onTrip;
+  const notices = [
+    meanwhile && t(NOTICES[meanwhile]),
+    !draft.saved && alongside?.notice,
+    choices.type === 'income' && onTrip && t('entry.refund.onTrip'),
+    useRefundNotice(entry),
+  ];
+  const changeType = useCallback((type: EntryKind) => choose({ type }), [choose]);
 
   async function save() {
     const untouched = open && !draft.edited && open.meanwhile !== 'deleted';
-    if (!untouched && !(await draft.save())) return;
-    if (!open && draft.entry.type === 'expense') rememberCard(draft.entry.card_id);
+    if (!untouched && !(await draft.save(alongside?.rows()))) return;
+    if (!open && entry.type === 'expense') rememberCard(entry.card_id);
     leave();
   }
 
@@ -76,17 +78,18 @@ export function EntryForm({ start = {}, open }: { start?: DraftStart; open?: Ope
       header={
         <Header
           back
-          left={<TypeSwitch value={draft.entry.type} onChange={changeType} />}
+          left={<TypeSwitch value={entry.type} refunding={onTrip || isRefund(entry)} onChange={changeType} />}
           right={deleteButton || <View className="w-4" />}
         />
       }
     >
-      {saved && <MadeBy entry={saved} />}
+      {open && <EntryFacts purchase={open.purchase} gone={open.meanwhile === 'deleted'} />}
       <EntryComposer
         draft={draft}
         pills={PILLS}
         onSave={match.save}
-        notice={meanwhile ? t(NOTICES[meanwhile]) : undefined}
+        notice={notices.filter(Boolean).join('\n')}
+        leadingPill={mayToggle && <RefundToggle draft={draft} otherwise="income" />}
       />
       {match.sheet}
     </Screen>

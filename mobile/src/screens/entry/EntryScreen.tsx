@@ -1,4 +1,4 @@
-import { ENTRY_TYPES, isDay, likelySegment, TRIP_SEGMENTS } from '@family-ledger/core';
+import { ENTRY_KINDS, isDay, likelySegment, TRIP_SEGMENTS } from '@family-ledger/core';
 import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 
@@ -9,6 +9,7 @@ import type { RootRoutes } from '@/navigation/routes';
 import { usePreferences } from '@/stores/preferences';
 import { TravelTheme } from '@/theme';
 import { EntryForm } from './EntryForm';
+import { NewRefund } from './NewRefund';
 import { useOpenPurchase } from './use-open-purchase';
 
 /** The params may come from a link, so only known values are taken. */
@@ -16,10 +17,11 @@ function NewEntry({ params = {} }: { params: RootRoutes['Entry'] }) {
   const today = useToday();
   const trip = useRowsById('trip').get(params.tripId ?? '');
   const lastCard = useRowsById('card').get(usePreferences((preferences) => preferences.lastCardId) ?? '');
-  const type = ENTRY_TYPES.find((known) => known === params.type) ?? 'expense';
+  const type = ENTRY_KINDS.find((known) => known === params.type) ?? 'expense';
   const segment = trip && (TRIP_SEGMENTS.find((known) => known === params.segment) ?? likelySegment(trip, today));
   const usual: DraftStart['usual'] = (chosenType) => ({
-    cardId: chosenType === 'expense' && lastCard && !lastCard.archived ? lastCard.id : null,
+    cardId:
+      (chosenType === 'expense' || chosenType === 'refund') && lastCard && !lastCard.archived ? lastCard.id : null,
     ...(trip && segment === 'on_trip' && { currency: trip.local_currency }),
   });
   const day = isDay(params.day) ? params.day : undefined;
@@ -32,10 +34,16 @@ function SavedEntry({ id }: { id: string }) {
   return open ? <EntryForm open={open} /> : <GoneScreen />;
 }
 
+function formFor(params: RootRoutes['Entry']) {
+  if (params?.id) return <SavedEntry key={params.id} id={params.id} />;
+  if (params?.refundOf) return <NewRefund purchaseId={params.refundOf} dropShares={params.futureShares === 'drop'} />;
+  return <NewEntry params={params} />;
+}
+
 export function EntryScreen() {
   const { params } = useRoute<RouteProp<RootRoutes, 'Entry'>>();
   const navigation = useNavigation();
   const [travelling] = useState(() => navigation.getState()?.routes.some(({ name }) => name === 'Travel'));
-  const form = params?.id ? <SavedEntry key={params.id} id={params.id} /> : <NewEntry params={params} />;
+  const form = formFor(params);
   return travelling ? <TravelTheme>{form}</TravelTheme> : form;
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FloatingButton, Header, MonthSwitcher, Screen } from '@/components';
+import { useShowsEntries } from '@/features/entry-list';
 import { SyncMark } from '@/features/sync';
 import { useToday } from '@/hooks';
 import { BelowTheFold } from './BelowTheFold';
@@ -46,6 +47,7 @@ export function HomeScreen() {
     const month = addMonths(chosen ?? thisMonth, monthsBetween(shown, next));
     setChosen(month === thisMonth ? null : month);
   };
+  useShowsEntries({ month: shown });
   const add = () => navigation.navigate('Entry', { day: dayWithin({ month: shown }, today) });
 
   return (

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, FloatingButton, Screen, Text } from '@/components';
-import { EntryList, EntryRow, RateUpdateOffer } from '@/features/entry-list';
+import { CycleNote, EntryList, EntryRow, RateUpdateOffer, useShowsEntries } from '@/features/entry-list';
 import { SyncMark } from '@/features/sync';
 import { useToday } from '@/hooks';
 import { useFormat } from '@/i18n';
@@ -41,6 +41,7 @@ function AboveList({ view, children }: { view: LedgerListing; children: ReactNod
         )
       )}
       <RateUpdateOffer />
+      {entries && <CycleNote entries={entries} filter={shown} />}
       {children}
     </View>
   );
@@ -53,6 +54,7 @@ export function LedgerScreen() {
   const view = useLedgerListing();
   const { filter, setFilter, shown } = view;
   const { listed, fold } = useUpcomingFold(view);
+  useShowsEntries(shown);
   const add = () => navigation.navigate('Entry', { day: dayWithin(filter, today) });
   const turnMonth = (step: number) => {
     if (filter.month && filter.text === undefined) setFilter(inMonth(filter, addMonths(filter.month, step)));

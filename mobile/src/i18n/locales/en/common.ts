@@ -34,6 +34,7 @@ export const common = {
   archived: 'Archived',
   loading: 'Loading…',
   saved: 'Saved',
+  listedUnder: 'Listed under {{place}}',
   savedHere: 'Saved on this device',
   discard: 'Discard',
   keepEditing: 'Keep editing',

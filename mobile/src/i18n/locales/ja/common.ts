@@ -36,6 +36,7 @@ export const common: Translation<'common'> = {
   archived: 'アーカイブ済み',
   loading: '読み込み中…',
   saved: '保存しました',
+  listedUnder: '「{{place}}」に表示されます',
   savedHere: 'この端末に保存しました',
   discard: '破棄',
   keepEditing: '編集を続ける',

@@ -36,6 +36,7 @@ export const common: Translation<'common'> = {
   archived: '보관됨',
   loading: '불러오는 중…',
   saved: '저장했어요',
+  listedUnder: '{{place}}에서 볼 수 있어요',
   savedHere: '이 기기에 저장했어요',
   discard: '버리기',
   keepEditing: '계속 작성',

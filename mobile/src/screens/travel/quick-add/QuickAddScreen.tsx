@@ -8,10 +8,9 @@ import {
   tripTakes,
 } from '@family-ledger/core';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Pill, Screen, useDiscardGuard } from '@/components';
-import { type DraftStart, EntryComposer, useEntryDraft } from '@/features/entry-form';
+import { Screen, useDiscardGuard } from '@/components';
+import { type DraftStart, EntryComposer, RefundToggle, useEntryDraft } from '@/features/entry-form';
 import { useMatchOffer } from '@/features/statement';
 import { useCategories, useMe, useRowsById, useToday, useTripEntries } from '@/hooks';
 import { rememberCard, usePreferences } from '@/stores/preferences';
@@ -33,7 +32,6 @@ interface QuickAddProps {
 }
 
 function QuickAdd({ trip, segment, rows }: QuickAddProps) {
-  const { t } = useTranslation();
   const navigation = useTravelNavigation();
   const me = useMe();
   const cards = useRowsById('card');
@@ -46,17 +44,16 @@ function QuickAdd({ trip, segment, rows }: QuickAddProps) {
     isUsable: (id: string) => cards.get(id)?.archived === false,
   };
   const startIn = (part: TripSegment) => startingChoices(trip, part, rows, traveller);
-  const usual: DraftStart['usual'] = (type, part) => ({
+  const usual: DraftStart['usual'] = (_, part) => ({
     currency: startIn(part ?? segment).currency,
     // Filing an expense elsewhere does not change how it was paid.
     cardId: startIn(part === 'statement' ? part : segment).cardId,
-    categoryId: type === 'income' ? defaultCategory('refund') : isBooking(part) ? defaultCategory('travel') : null,
+    categoryId: isBooking(part) ? defaultCategory('travel') : null,
   });
 
   const draft = useEntryDraft({ tripId: trip.id, segment, usual });
   const leave = useDiscardGuard(draft.edited);
   const { choices } = draft;
-  const refund = choices.type === 'income';
 
   function finish() {
     leave();
@@ -66,7 +63,7 @@ function QuickAdd({ trip, segment, rows }: QuickAddProps) {
 
   async function add() {
     if (!(await draft.save())) return;
-    if (!refund) rememberCard(draft.entry.card_id);
+    if (choices.type === 'expense') rememberCard(draft.entry.card_id);
     finish();
   }
 
@@ -77,15 +74,7 @@ function QuickAdd({ trip, segment, rows }: QuickAddProps) {
       scroll={false}
       header={
         <TravelHeader title={trip.name}>
-          <Pill
-            role="checkbox"
-            aria-checked={refund}
-            selected={refund}
-            icon={refund ? 'checkmark' : undefined}
-            label={t('travel.quickAdd.refund')}
-            testID="entry-refund"
-            onPress={() => draft.choose({ type: refund ? 'expense' : 'income' })}
-          />
+          <RefundToggle draft={draft} otherwise="expense" />
         </TravelHeader>
       }
     >

@@ -67,17 +67,21 @@ test('it starts with the currency and card of the member’s own last expense', 
   expect(screen.getByTestId('key-point')).toBeVisible();
 });
 
-test('a refund is income in the Refund category, and lowers the total', async () => {
+test('a refund takes an expense category, and lowers the total', async () => {
   const family = createTravellers();
   family.spend('16000');
   await openTrip(family);
   await press('trip-quick-add', 'entry-refund');
   await keyIn('1600');
   expect(screen.queryByTestId('category-salary')).toBeNull();
-  await press('entry-save');
+  await press('category-food', 'entry-save');
   await shows('trip-total', '₩130,500');
   await eventually(() =>
-    expect(family.stored().at(-1)).toMatchObject({ type: 'income', category_id: family.category('refund').id }),
+    expect(family.stored().at(-1)).toMatchObject({
+      type: 'income',
+      refund: true,
+      category_id: family.category('food').id,
+    }),
   );
 });
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FloatingButton, IconButton, Screen } from '@/components';
-import { RateUpdateOffer } from '@/features/entry-list';
+import { RateUpdateOffer, useShowsEntries } from '@/features/entry-list';
 import { SyncMark } from '@/features/sync';
 import { useToday } from '@/hooks';
 import type { TripView } from '@/navigation/routes';
@@ -24,6 +24,7 @@ function TripDetail({ trip, chosen }: { trip: Trip; chosen: TripView | undefined
   const today = useToday();
   const summary = useTripSummary(trip);
   useRememberedPlace(trip.id);
+  useShowsEntries({ trip_id: trip.id });
 
   const likely = likelySegment(trip, today);
   const view = chosen ?? (tripStatus(trip, today) === 'closed' ? 'overview' : likely);
