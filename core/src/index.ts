@@ -34,6 +34,7 @@ export * from './entries/refunds';
 export * from './entries/provisional';
 export * from './errors';
 export * from './export/export-layout';
+export * from './imports/protocol';
 export * from './installments/purchase';
 export * from './installments/shares';
 export * from './matching/match-entries';

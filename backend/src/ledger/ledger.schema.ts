@@ -19,7 +19,7 @@ import { users } from '../auth/auth.schema';
 export const MEMBER_ROLE = 'ledger_member';
 
 const OWN_HOUSEHOLD = sql`household_id = (select caller_household())`;
-const membersOnly = () => pgPolicy('members_only', { to: MEMBER_ROLE, using: OWN_HOUSEHOLD });
+export const membersOnly = () => pgPolicy('members_only', { to: MEMBER_ROLE, using: OWN_HOUSEHOLD });
 
 /** One row for each household. Writers lock it, so stamps are committed in the order that they were given out. */
 export const ledgers = pgTable(
@@ -36,7 +36,7 @@ export const ledgers = pgTable(
   () => [membersOnly()],
 );
 
-const householdId = () =>
+export const householdId = () =>
   uuid('household_id')
     .notNull()
     .references(() => ledgers.householdId, { onDelete: 'cascade' });

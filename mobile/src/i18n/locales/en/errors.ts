@@ -66,4 +66,12 @@ export const errors = {
   keeper_only: "Only its own member or the household's owner can change this.",
   read_only: "This can't be changed here.",
   unknown_reference: "This refers to something that isn't in the ledger.",
+  file_empty: 'This file has no rows. Export it again.',
+  file_unsupported: "This isn't a CSV file or a spreadsheet. Export it as CSV or Excel.",
+  file_damaged: 'This file is damaged, or has a quotation mark that is never closed. Export it again.',
+  file_password: 'This file has a password. Unzip or open it, save it without one, and choose that file.',
+  file_pdf: "A PDF can't be read. Download the statement as CSV or Excel.",
+  file_too_large: 'A file can hold up to 30 MB and 200,000 rows. Export a shorter period.',
+  import_question: 'Answer the question about this file first.',
+  import_edited: 'Some entries of this import were edited since.',
 } as const satisfies Record<ErrorCode, string>;

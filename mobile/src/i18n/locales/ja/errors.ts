@@ -66,4 +66,12 @@ export const errors: Translation<'errors'> = {
   keeper_only: '変更できるのは、登録したメンバーか管理者のみです。',
   read_only: 'ここでは変更できません。',
   unknown_reference: '家計簿にない項目が指定されています。',
+  file_empty: 'ファイルが空です。もう一度書き出してください。',
+  file_unsupported: 'CSVやExcelのファイルではありません。CSVかExcelで書き出してください。',
+  file_damaged: 'ファイルが壊れているか、閉じていない引用符があります。もう一度書き出してください。',
+  file_password: 'パスワード付きのファイルです。解凍するかパスワードなしで保存して、そのファイルを選んでください。',
+  file_pdf: 'PDFは読み込めません。明細をCSVかExcelでダウンロードしてください。',
+  file_too_large: '取り込めるのは30MB、20万行までです。期間を分けて書き出してください。',
+  import_question: '先にファイルについての質問に答えてください。',
+  import_edited: '取り込んだあとに編集された記録があります。',
 };

@@ -66,4 +66,12 @@ export const errors: Translation<'errors'> = {
   keeper_only: '등록한 구성원이나 관리자만 바꿀 수 있어요.',
   read_only: '여기서는 바꿀 수 없어요.',
   unknown_reference: '가계부에 없는 항목이 연결되어 있어요.',
+  file_empty: '파일이 비어 있어요. 다시 내보내 주세요.',
+  file_unsupported: 'CSV나 엑셀 파일이 아니에요. CSV 또는 엑셀로 내보내 주세요.',
+  file_damaged: '파일이 손상됐거나 닫히지 않은 따옴표가 있어요. 다시 내보내 주세요.',
+  file_password: '암호가 걸린 파일이에요. 압축을 풀거나 암호 없이 저장한 뒤 그 파일을 선택해 주세요.',
+  file_pdf: 'PDF는 읽을 수 없어요. 명세서를 CSV나 엑셀로 내려받아 주세요.',
+  file_too_large: '파일은 30MB, 20만 행까지 가져올 수 있어요. 기간을 나눠서 내보내 주세요.',
+  import_question: '파일에 대한 질문에 먼저 답해 주세요.',
+  import_edited: '가져온 뒤에 수정한 내역이 있어요.',
 };
