@@ -22,6 +22,8 @@ export async function insertRows(db: Database, table: string, rows: unknown[][])
   const [first] = rows;
   if (!first) return;
   const columns = first.map((_, index) => `value ${index === first.length - 1 ? '->' : '->>'} ${index}`);
-  const sql = `INSERT OR REPLACE INTO ${table} SELECT ${columns.join(', ')} FROM json_each(?)`;
+  // OFFSET keeps the subquery apart, so a row is parsed once and not once for each column.
+  const parsed = 'SELECT jsonb(value) AS value FROM json_each(?) LIMIT -1 OFFSET 0';
+  const sql = `INSERT OR REPLACE INTO ${table} SELECT ${columns.join(', ')} FROM (${parsed})`;
   await db.runAsync(sql, [JSON.stringify(rows)]);
 }

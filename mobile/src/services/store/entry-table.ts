@@ -38,6 +38,7 @@ const FIELDS = Object.values(FIELD_COLUMNS);
 const DERIVERS = Object.values(DERIVED_COLUMNS);
 const OUTSIDE_BODY = new Set<string>([...FIELDS, 'household_id']);
 const DEFAULTS: Record<string, unknown> = { ...newRow('transaction', {}) };
+const KNOWN_FIELDS = Object.keys(DEFAULTS);
 const ROWS_PER_COPY = 5000;
 
 /** Clustered by day, so a month is one run of pages however long the history is. */
@@ -59,10 +60,8 @@ export const ENTRY_OBJECT = `json_set(body, ${Object.entries(FIELD_COLUMNS)
   .map(([column, field]) => `'$.${field}', ${column}`)
   .join(', ')})`;
 
-/** The same as a JSON array of the field columns and the body, which SQLite makes without parsing anything. */
-const ENTRY_ARRAY = `'[' || ${Object.keys(FIELD_COLUMNS)
-  .map((column) => `json_quote(${column}) || ','`)
-  .join(' || ')} || body || ']'`;
+/** The same as `[field columns, body]`, which SQLite makes without parsing anything. */
+const ENTRY_PAIR = `'[' || json_array(${Object.keys(FIELD_COLUMNS).join(', ')}) || ',' || body || ']'`;
 
 /** Every other field, known to this version or not, unless it has its default. */
 function bodyOf(entry: Transaction): object {
@@ -76,7 +75,7 @@ function bodyOf(entry: Transaction): object {
 
 export function insertEntries(db: Database, entries: Transaction[]): Promise<void> {
   const rows = entries.map((received) => {
-    const entry = { ...DEFAULTS, ...received };
+    const entry = KNOWN_FIELDS.every((field) => field in received) ? received : newRow('transaction', received);
     return [...FIELDS.map((field) => entry[field]), ...DERIVERS.map((derive) => derive(entry)), bodyOf(entry)];
   });
   return insertRows(db, 'entries', rows);
@@ -89,16 +88,16 @@ export async function selectEntries(
   source: string,
   params: SqlValue[],
 ): Promise<Transaction[]> {
-  const rows = await selectJson<unknown[]>(db, `SELECT ${ENTRY_ARRAY} AS item ${source}`, params);
+  const rows = await selectJson<[unknown[], object]>(db, `SELECT ${ENTRY_PAIR} AS item ${source}`, params);
   // A month names the same few members, categories and cards a thousand times: keep one copy of each value.
   const copies = new Map<unknown, unknown>();
-  return rows.map((values) => {
-    const entry = Object.assign({ ...DEFAULTS }, values[FIELDS.length]);
+  const oneCopyOf = (value: unknown) => copies.get(value) ?? copies.set(value, value).get(value);
+  return rows.map(([values, body]) => {
+    const entry = Object.assign({ ...DEFAULTS }, body);
     entry.household_id = householdId;
     FIELDS.forEach((field, index) => {
       const value = values[index];
-      if (field !== 'id' && !copies.has(value)) copies.set(value, value);
-      entry[field] = copies.get(value) ?? value;
+      if (value !== null) entry[field] = field === 'id' ? value : oneCopyOf(value);
     });
     return entry as unknown as Transaction;
   });
