@@ -18,6 +18,7 @@ import {
 } from '@family-ledger/core';
 import type { Outbox } from '@/services/queue/outbox';
 import { createSerial } from '@/services/serial';
+import { isOutdated } from '@/services/store/ledger-store';
 import type { BackendClock } from '@/services/sync/clock';
 import type { LedgerView } from '@/services/ledger/ledger-view';
 
@@ -105,7 +106,7 @@ export class LedgerWriter {
     const { view, outbox, clock, rates, newId } = this.parts;
     const tables = view.tables.getState();
     const [household] = tables.household.rows;
-    if (!household || !view.position.complete) return;
+    if (!household || !view.position.complete || isOutdated(view.position)) return;
 
     const context = { home: household.home_currency, now: this.now(), rates: rates() };
     const due = tables.recurring_rule.rows
