@@ -1,5 +1,5 @@
 import type { SignInOptions } from '@family-ledger/core';
-import { Body, Controller, Get, HttpCode, Post } from '@nestjs/common';
+import { Body, Controller, Get, Headers, HttpCode, Post } from '@nestjs/common';
 import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
 import { AppleSignInDto, InvitationDto, LinkProofDto, MagicLinkDto, SessionTokenDto, TokensDto } from './auth.dto';
 import { AuthService } from './auth.service';
@@ -54,8 +54,8 @@ export class AuthController {
   @HttpCode(200)
   @ApiOperation({ summary: 'Exchange a refresh token for new tokens', security: [] })
   @ApiOkResponse({ type: TokensDto })
-  refresh(@Body() body: SessionTokenDto): Promise<TokensDto> {
-    return this.sessions.refresh(body.refresh_token);
+  refresh(@Body() body: SessionTokenDto, @Headers('authorization') authorization?: string): Promise<TokensDto> {
+    return this.sessions.refresh(body.refresh_token, authorization?.replace('Bearer ', ''));
   }
 
   @Post('sign-out')

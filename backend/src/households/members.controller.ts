@@ -1,8 +1,9 @@
 import type { Member } from '@family-ledger/core';
-import { Body, Controller, Delete, HttpCode, Param, Patch, Post } from '@nestjs/common';
+import { Body, Controller, Delete, HttpCode, Param, Patch, Post, Query } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import { type Caller, CurrentCaller } from '../auth/caller';
 import { MemberNameDto } from './households.dto';
+import { leaverOf, LeavingQueryDto } from './leaving.dto';
 import { MembersService } from './members.service';
 
 const UserId = () => Param('user_id', { transform: (id: string) => id.toLowerCase() });
@@ -27,7 +28,7 @@ export class MembersController {
   @Delete()
   @HttpCode(204)
   @ApiOperation({ summary: "Remove a member (owner only), or with one's own id, leave" })
-  remove(@CurrentCaller() caller: Caller, @UserId() userId: string): Promise<void> {
-    return this.members.remove(caller, userId);
+  remove(@CurrentCaller() caller: Caller, @UserId() userId: string, @Query() query: LeavingQueryDto): Promise<void> {
+    return this.members.remove(leaverOf(caller, query), userId);
   }
 }

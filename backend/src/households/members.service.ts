@@ -3,9 +3,10 @@ import { Injectable } from '@nestjs/common';
 import type { Caller } from '../auth/caller';
 import { ApiError } from '../common/api-error';
 import { MemberLedgers, noHousehold } from '../ledger/member-ledgers';
+import { checkNamedHousehold } from '../ledger/named-household';
 import { SystemLedgers } from '../ledger/system-ledgers';
 import { InviteCodes } from './invite-codes';
-import { currentMember, dismiss, leave, ownedHousehold, setConfirmed } from './membership';
+import { currentMember, dismiss, leave, type Leaver, ownedHousehold, setConfirmed } from './membership';
 
 @Injectable()
 export class MembersService {
@@ -29,7 +30,7 @@ export class MembersService {
     });
   }
 
-  remove(caller: Caller, userId: string): Promise<void> {
+  remove(caller: Leaver, userId: string): Promise<void> {
     if (userId === caller.userId) return this.leave(caller);
     return this.ledgers.write(caller, async (ledger) => {
       await ownedHousehold(ledger, caller);
@@ -38,9 +39,10 @@ export class MembersService {
   }
 
   /** A member who awaits confirmation may read nothing, and may still leave. */
-  private leave(caller: Caller): Promise<void> {
+  private leave(caller: Leaver): Promise<void> {
     return this.system.forUser(caller, async (tx, householdId) => {
       if (!householdId) throw noHousehold();
+      checkNamedHousehold(caller, householdId);
       await this.system.write(tx, householdId, (ledger) => leave(ledger, caller, this.codes));
     });
   }

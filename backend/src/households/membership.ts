@@ -15,6 +15,7 @@ import type { Caller } from '../auth/caller';
 import { ApiError } from '../common/api-error';
 import type { Ledger } from '../ledger/ledger';
 import { memberships } from '../ledger/ledger.schema';
+import { householdChanged } from '../ledger/named-household';
 import type { InviteCodes } from './invite-codes';
 
 // A member is two rows, which change together here: one that the household reads, and one that grants access.
@@ -58,13 +59,21 @@ export async function dismiss(ledger: Ledger, member: Member, codes: InviteCodes
   await ledger.tables.tx.delete(memberships).where(accessOf(member));
 }
 
-export async function checkMayLeave(ledger: Ledger, { userId }: Caller): Promise<void> {
-  if (!mayLeave(await ledger.household(), await currentMembers(ledger), userId))
+/** Someone who is leaving. With `keepHousehold` they were not warned that the household would go with them. */
+export interface Leaver extends Caller {
+  keepHousehold: boolean;
+}
+
+export async function checkMayLeave(ledger: Ledger, leaver: Leaver): Promise<void> {
+  const household = await ledger.household();
+  if (!mayLeave(household, await currentMembers(ledger), leaver.userId))
     throw new ApiError(409, 'owner_has_members', 'The owner cannot leave while other members remain.');
+  if (leaver.keepHousehold && household.owner_id === leaver.userId)
+    throw householdChanged('You are its only member now, so the household would be deleted.');
 }
 
 /** When the owner leaves, who must be the last, the household is deleted for good. */
-export async function leave(ledger: Ledger, caller: Caller, codes: InviteCodes): Promise<void> {
+export async function leave(ledger: Ledger, caller: Leaver, codes: InviteCodes): Promise<void> {
   await checkMayLeave(ledger, caller);
   const member = await ledger.find('member', caller.userId);
   if (member?.role === 'owner') await ledger.tables.erase();

@@ -1,6 +1,7 @@
-import { Controller, Delete, Get, HttpCode } from '@nestjs/common';
+import { Controller, Delete, Get, HttpCode, Query } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import { type Caller, CurrentCaller } from '../auth/caller';
+import { leaverOf, LeavingQueryDto } from '../households/leaving.dto';
 import { MeService, type Profile } from './me.service';
 
 @Controller('me')
@@ -16,7 +17,7 @@ export class MeController {
   @Delete()
   @HttpCode(204)
   @ApiOperation({ summary: 'Delete the account, and the household of a sole owner' })
-  deleteAccount(@CurrentCaller() caller: Caller): Promise<void> {
-    return this.me.deleteAccount(caller);
+  deleteAccount(@CurrentCaller() caller: Caller, @Query() query: LeavingQueryDto): Promise<void> {
+    return this.me.deleteAccount(leaverOf(caller, query));
   }
 }

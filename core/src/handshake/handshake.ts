@@ -11,6 +11,10 @@ export const PROTOCOL_HEADER = 'Ledger-Protocol';
 export const HOUSEHOLD_HEADER = 'Ledger-Household';
 export const NO_HOUSEHOLD = 'none';
 
+/** With no household to act on, nothing can be mistaken for the one named. */
+export const isOtherHousehold = (named: string | undefined, actual: string | null | undefined): boolean =>
+  named !== undefined && Boolean(actual) && named !== actual;
+
 /** A request that names no protocol speaks whole rows, which every backend takes. */
 export const isTooOld = (protocol: string | undefined): boolean =>
   protocol !== undefined && !(Number(protocol) >= OLDEST_PROTOCOL);
