@@ -30,6 +30,12 @@ export function withImpliedRefund(
   return refund === entry.refund && refund_of === entry.refund_of ? entry : { ...entry, refund, refund_of };
 }
 
+/** Takes an entry off its trip. A refund stays one, unless its category shows that only the trip made it so. */
+export function withoutTrip(entry: Transaction, category: Category | undefined): Transaction {
+  const refund = isRefund(entry) && category?.kind !== 'income';
+  return withImpliedRefund({ ...entry, refund, trip_id: null, trip_segment: null }, category);
+}
+
 export interface Effect {
   /** The total that the entry counts in. Transfers have one that nothing shows. */
   total: EntryType;

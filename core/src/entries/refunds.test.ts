@@ -9,6 +9,7 @@ import {
   refundFields,
   tripSummary,
   withImpliedRefund,
+  withoutTrip,
   withRate,
 } from '..';
 import { book, card, category, entry, PARTNER, trip } from '../testing/rows';
@@ -70,6 +71,15 @@ test.each([
   const settled = withImpliedRefund(entry({ type, refund, refund_of: coat.id }), { translation_key });
   expect(kindOf(settled)).toBe(kind);
   expect(settled).toMatchObject({ refund: kind === 'refund', refund_of: kind === 'refund' ? coat.id : null });
+});
+
+test('off its trip a refund stays one, and a salary is income again', () => {
+  const onTrip = entry({ type: 'income', trip_id: trip().id, trip_segment: 'on_trip' });
+  const income = (translation_key) => category({ kind: 'income', translation_key });
+  const kinds = [shopping, undefined, income('refund'), income('salary')].map((one) =>
+    kindOf(withoutTrip(onTrip, one)),
+  );
+  expect(kinds).toEqual(['refund', 'refund', 'refund', 'income']);
 });
 
 test("a refund of a foreign purchase starts at the purchase's rate, whatever today's is", () => {

@@ -1,6 +1,7 @@
 import { addDays, latestEntryDay } from '../calendar/days';
 import { type EntityRow, referencesOf, type RowKey, rowKey, type WritableEntity } from '../entities/entities';
 import { isLive } from '../entities/ledger-row';
+import { withoutTrip } from '../entries/effect';
 import { type ErrorCode, Refusal } from '../errors';
 import { purchaseDay } from '../installments/shares';
 import { admitChange } from './admit-change';
@@ -48,9 +49,12 @@ async function settleTrips(draft: MergeDraft): Promise<void> {
   }
   for (const entry of draft.rowsOf('transaction')) {
     const trip = entry.trip_id && (await draft.find('trip', entry.trip_id));
-    const attached = trip && isLive(trip);
-    const place = attached ? { trip_segment: entry.trip_segment ?? 'on_trip' } : { trip_id: null, trip_segment: null };
-    draft.put('transaction', { ...entry, ...place });
+    if (!trip) draft.put('transaction', { ...entry, trip_id: null, trip_segment: null });
+    else if (isLive(trip)) draft.put('transaction', { ...entry, trip_segment: entry.trip_segment ?? 'on_trip' });
+    else {
+      const category = entry.category_id ? await draft.find('category', entry.category_id) : undefined;
+      draft.put('transaction', withoutTrip(entry, category));
+    }
   }
 }
 

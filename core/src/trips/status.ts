@@ -30,7 +30,7 @@ export const tripTakes = (trip: Dates, segment: TripSegment | null, today: Day):
 export const likelySegment = (trip: Dates, today: Day): TripSegment =>
   (({ planned: 'flight', active: 'on_trip', closed: 'statement' }) as const)[tripStatus(trip, today)];
 
-/** Where an entry that is already in the ledger most likely belongs. Under Card statements it could not be checked. */
+/** Where an entry that is already in the ledger most likely belongs. */
 export const segmentToAttach = (trip: Dates, today: Day): TripSegment =>
   tripStatus(trip, today) === 'planned' ? 'flight' : 'on_trip';
 

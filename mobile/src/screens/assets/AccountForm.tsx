@@ -15,15 +15,21 @@ import { useHomeCurrency, useMe, useNewRow, useSave, useSnapshots, useToday, typ
 import { useMayEdit } from '@/hooks/keeper';
 import { CurrencyField, KindField, OwnerField } from './account-fields';
 
+interface AccountFormProps {
+  account: AssetAccount | undefined;
+  /** The kind that the list behind is filtered by, which a new account starts as. */
+  kind: AssetKind | undefined;
+}
+
 /** A new account can be given its first balance at once. */
-export function AccountForm({ account, kind }: { account: AssetAccount | undefined; kind: AssetKind }) {
+export function AccountForm({ account, kind }: AccountFormProps) {
   const { t } = useTranslation();
   const today = useToday();
   const commit = useCommit();
   const write = useSave();
   const mayEdit = useMayEdit();
   const newRow = useNewRow();
-  const usual = { kind, owner_id: useMe().id, currency: useHomeCurrency() };
+  const usual = { kind: kind ?? 'savings', owner_id: useMe().id, currency: useHomeCurrency() };
   const { control, handleSubmit, formState, watch, opened } = useEntityForm(
     OpeningAccount,
     account ?? { ...newRow(), ...usual },
@@ -38,7 +44,10 @@ export function AccountForm({ account, kind }: { account: AssetAccount | undefin
     const saved: Written = { entity: 'asset_account', row, opened };
     // Whoever hands an account to another member can no longer change it, so their Undo would be refused.
     const undoable = mayEdit(saved);
-    if (await commit(() => write([saved, ...opening]).then((undo) => (undoable ? undo : undefined)))) leave();
+    const elsewhere = kind !== undefined && row.kind !== kind;
+    const where = elsewhere ? t('common.listedUnder', { place: t(`assets.kinds.${row.kind}`) }) : undefined;
+    if (await commit(() => write([saved, ...opening]).then((undo) => (undoable ? undo : undefined)), { where }))
+      leave();
   });
 
   return (

@@ -13,5 +13,5 @@ export function AccountFormScreen() {
   const mayEdit = useMayEdit();
   if (id && !account) return <GoneScreen />;
   if (account && !mayEdit({ entity: 'asset_account', row: account })) return <GoneScreen reason="keeper_only" />;
-  return <AccountForm account={account} kind={ASSET_KINDS.find((known) => known === kind) ?? 'savings'} />;
+  return <AccountForm account={account} kind={ASSET_KINDS.find((known) => known === kind)} />;
 }

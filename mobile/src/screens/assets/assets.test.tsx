@@ -195,3 +195,14 @@ test.each([
   await shows('toast', /Saved/);
   expect(screen.queryAllByText('Undo')).toHaveLength(offers);
 });
+
+test('an account of another kind than the filter says where it went', async () => {
+  const family = createFamily();
+  addAccount(family, {});
+  addAccount(family, { kind: 'investment' });
+  await openApp('assets?kind=savings', family);
+  await press('assets-add', 'account-kind-cash');
+  await typeIn('account-name', 'Wallet');
+  await press('account-save');
+  await shows('toast', /Saved · Listed under Cash/);
+});

@@ -46,12 +46,12 @@ export function ComparisonSheet({ title, comparison, overview, onClose }: Compar
   return (
     <Sheet title={title} onClose={onClose}>
       <Breakdown rows={rows} currency={home} whole={larger?.total.amount} />
-      {upcoming.amount > 0n && (
+      {upcoming.expense.amount !== 0n && (
         <RowGroup>
           <SettingsRow
             label={t('common.upcoming')}
             detail={t('home.compared.upcoming')}
-            value={<Money amount={upcoming.amount} currency={home} share={0.34} testID="compared-upcoming" />}
+            value={<Money amount={upcoming.expense.amount} currency={home} share={0.34} testID="compared-upcoming" />}
             onPress={opening({ ...upcomingFilter(month, today), type: 'expense' })}
           />
         </RowGroup>

@@ -23,7 +23,9 @@ export function MonthCard({ overview, onThisMonth }: { overview: Overview; onThi
   const spoken = useSpokenTotal(home);
   const running = month === monthOf(today);
   const title = running ? t('home.spentThisMonth') : t('home.spentIn', { month: format.monthName(month) });
-  const included = upcoming.amount > 0n && t('home.includesUpcoming', { amount: format.money(upcoming.amount, home) });
+  const included =
+    upcoming.expense.amount !== 0n &&
+    t('home.includesUpcoming', { amount: format.money(upcoming.expense.amount, home) });
   const spent = { month, type: 'expense' } as const;
   return (
     <Card hero testID="home-month" className="px-5 pb-1 pt-4">
@@ -96,6 +98,11 @@ export function MonthCard({ overview, onThisMonth }: { overview: Overview; onThi
         />
         <MonthFigure brief right signed label={t('home.net')} total={net} filter={{ month }} testID="home-net" />
       </View>
+      {upcoming.income.amount > 0n && (
+        <Text size="caption" tone="muted" testID="home-upcoming-income" className="pb-2">
+          {t('home.includesUpcomingIncome', { amount: format.money(upcoming.income.amount, home) })}
+        </Text>
+      )}
     </Card>
   );
 }

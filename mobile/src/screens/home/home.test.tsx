@@ -180,3 +180,11 @@ describe('the Travel Mode control', () => {
     await shows('home-travel-mode', /Plan a trip/);
   });
 });
+
+test('Income and Net say what of them is upcoming', async () => {
+  const family = createFamily();
+  family.putEntry({ type: 'income', amount: '500000', occurred_on: firstDay(addMonths(thisMonth, 1)) });
+  await openApp('', family);
+  await press('month-next');
+  await shows('home-upcoming-income', 'Income and Net include ₩500,000 upcoming');
+});

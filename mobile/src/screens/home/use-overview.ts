@@ -10,6 +10,7 @@ import {
   cycleForMonth,
   type Day,
   firstDay,
+  type Flow,
   flowOf,
   lastDay,
   matcherFor,
@@ -17,7 +18,6 @@ import {
   monthOf,
   type MonthSummary,
   monthSummary,
-  type Total,
   type Transaction,
   upcomingFilter,
 } from '@family-ledger/core';
@@ -40,8 +40,8 @@ export interface Overview {
   /** The month's entries and those of its neighbours. */
   entries: Transaction[];
   summary: MonthSummary;
-  /** The part of the month's expense that is dated after today. */
-  upcoming: Total;
+  /** The part of the month's figures that is still to come. */
+  upcoming: Flow;
   comparison: Comparison | null;
   budget: BudgetSummary;
   /** The running cycles for this month, and for another month the cycles that close in it. */
@@ -73,7 +73,7 @@ export function useOverview(month: Month): Overview | undefined {
       entries,
       summary,
       cycles,
-      upcoming: flowOf(own.filter(matcherFor(upcomingFilter(month, today))), home).expense,
+      upcoming: flowOf(own.filter(matcherFor(upcomingFilter(month, today))), home),
       comparison: comparisonWithMonthBefore(entries, month, today, home),
       budget: budgetSummary(month, today, { categories, budgets, byCategory: summary.byCategory, home }),
     };

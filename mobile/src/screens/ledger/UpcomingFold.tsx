@@ -1,6 +1,7 @@
 import { flowOf, isUpcoming, monthOf, type Transaction } from '@family-ledger/core';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Icon, Money, Text, Touchable } from '@/components';
 import { useHomeCurrency, useToday } from '@/hooks';
@@ -34,20 +35,32 @@ export function useUpcomingFold({ entries, shown }: LedgerListing): { listed: Le
 export function UpcomingFold({ upcoming, open, toggle }: Fold) {
   const { t } = useTranslation();
   const home = useHomeCurrency();
-  const { expense } = flowOf(upcoming, home);
+  const { expense, income } = flowOf(upcoming, home);
   return (
     <Touchable
       aria-expanded={open}
       testID="ledger-upcoming"
       onPress={toggle}
-      className="-mb-3 -mt-1 min-h-11 flex-row items-center gap-1 px-1"
+      className="-mb-3 -mt-1 min-h-11 flex-row flex-wrap content-center items-center gap-1 px-1"
     >
       <Text bold size="support" tone="accentText" className="shrink">
         {t('ledger.upcoming', { count: upcoming.length })}
       </Text>
       <Icon name={open ? 'chevron-up' : 'chevron-down'} size={14} tone="accentText" />
-      {expense.amount > 0n && expense.pending === 0 && (
-        <Money bold={false} size="support" tone="muted" amount={expense.amount} currency={home} className="ml-auto" />
+      <View className="grow" />
+      {income.amount > 0n && income.pending === 0 && (
+        <Money
+          signed
+          bold={false}
+          size="support"
+          tone="good"
+          amount={income.amount}
+          currency={home}
+          className="mr-1.5"
+        />
+      )}
+      {expense.amount !== 0n && expense.pending === 0 && (
+        <Money bold={false} size="support" tone="muted" amount={expense.amount} currency={home} />
       )}
     </Touchable>
   );

@@ -7,6 +7,7 @@ import {
   type Transaction,
   keyOf,
   withImpliedRefund,
+  withoutTrip,
 } from '@family-ledger/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { type Serial, batchWaitingTasks } from '@/services/serial';
@@ -147,9 +148,9 @@ export class LedgerView {
    */
   private present(stored: Transaction): Transaction {
     const tables = this.tables.getState();
-    const entry = withImpliedRefund(stored, tables.category.withDeleted.get(stored.category_id ?? ''));
-    const trip = entry.trip_id === null ? undefined : tables.trip.withDeleted.get(entry.trip_id);
-    return trip && !isLive(trip) ? { ...entry, trip_id: null, trip_segment: null } : entry;
+    const category = tables.category.withDeleted.get(stored.category_id ?? '');
+    const trip = stored.trip_id === null ? undefined : tables.trip.withDeleted.get(stored.trip_id);
+    return trip && !isLive(trip) ? withoutTrip(stored, category) : withImpliedRefund(stored, category);
   }
 
   private rebuild(entities: typeof SMALL_ENTITIES): void {

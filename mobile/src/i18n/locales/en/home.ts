@@ -2,6 +2,7 @@ export const home = {
   members: 'Members: {{names}}',
   spentThisMonth: 'Spent this month',
   spentIn: 'Spent in {{month}}',
+  includesUpcomingIncome: 'Income and Net include {{amount}} upcoming',
   includesUpcoming: '(includes {{amount}} upcoming)',
   toThisMonth: 'Back to this month',
   firstEntry: 'Add your first entry.',

@@ -108,7 +108,9 @@ export const travel = {
   attach: {
     title: 'Attach or detach',
     under: 'Attach to',
-    chargesOnly: "For fees and amounts as billed. They aren't listed to check.",
+    becomesRefund_one: "{{count}} income entry becomes a refund. It lowers the trip's cost, and is no longer income.",
+    becomesRefund_other:
+      "{{count}} income entries become refunds. They lower the trip's cost, and are no longer income.",
     fromLedger: 'From the ledger',
     inTrip: 'In this trip',
     emptyLedger: 'No entries to attach in this month. Try another.',

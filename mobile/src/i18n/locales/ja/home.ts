@@ -4,6 +4,7 @@ export const home: Translation<'home'> = {
   members: 'メンバー：{{names}}',
   spentThisMonth: '今月の支出',
   spentIn: '{{month}}の支出',
+  includesUpcomingIncome: '収入と収支は予定の収入{{amount}}を含みます',
   includesUpcoming: '（予定の{{amount}}を含む）',
   toThisMonth: '今月に戻る',
   firstEntry: '最初の記録を追加しましょう。',

@@ -102,7 +102,7 @@ export const travel: Translation<'travel'> = {
   attach: {
     title: '記録の紐づけ・解除',
     under: '紐づけ先',
-    chargesOnly: '手数料や請求済みの金額用です。確認待ちには表示されません。',
+    becomesRefund_other: '収入{{count}}件が返金になります。旅行の費用から差し引かれ、収入には含まれなくなります。',
     fromLedger: '家計簿の記録',
     inTrip: 'この旅行の記録',
     emptyLedger: 'この月には紐づけられる記録がありません。ほかの月をご覧ください。',

@@ -4,6 +4,7 @@ export const home: Translation<'home'> = {
   members: '구성원: {{names}}',
   spentThisMonth: '이번 달 지출',
   spentIn: '{{month}} 지출',
+  includesUpcomingIncome: '수입과 수지에 예정 수입 {{amount}} 포함',
   includesUpcoming: '(예정 {{amount}} 포함)',
   toThisMonth: '이번 달로 돌아가기',
   firstEntry: '첫 내역을 추가해 보세요.',

@@ -102,7 +102,7 @@ export const travel: Translation<'travel'> = {
   attach: {
     title: '내역 연결·해제',
     under: '연결할 곳',
-    chargesOnly: '수수료나 청구된 금액을 넣는 곳이에요. 확인 목록에는 나오지 않아요.',
+    becomesRefund_other: '수입 {{count}}건이 환불로 바뀌어요. 여행 경비에서 빠지고 수입에는 잡히지 않아요.',
     fromLedger: '가계부 내역',
     inTrip: '이 여행의 내역',
     emptyLedger: '이 달에는 연결할 내역이 없어요. 다른 달을 살펴보세요.',

@@ -1,10 +1,18 @@
-import { segmentToAttach, type Transaction, type Trip, TRIP_SEGMENTS, type TripSegment } from '@family-ledger/core';
+import {
+  kindOf,
+  segmentToAttach,
+  type Transaction,
+  type Trip,
+  TRIP_SEGMENTS,
+  type TripSegment,
+  withoutTrip,
+} from '@family-ledger/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, OptionPicker, PickerField, Screen, Segmented, Text, useCommit } from '@/components';
-import { useToday } from '@/hooks';
+import { useRowsById, useToday } from '@/hooks';
 import { useRevise } from '@/hooks/revisions';
 import { type TravelScreenProps, useTravelNavigation } from '../navigation';
 import { TravelHeader } from '../TravelHeader';
@@ -22,7 +30,8 @@ function AttachEntries({ trip, suggested }: { trip: Trip; suggested: TripSegment
   const commit = useCommit();
   const revise = useRevise();
   const [mode, setMode] = useState<Mode>('attach');
-  // Card statements is never the default: what is filed there cannot be checked against a statement.
+  const categories = useRowsById('category');
+  // Card statements is for what was never logged, so it is not the default for what already is.
   const [segment, setSegment] = useState(
     TRIP_SEGMENTS.find((one) => one === suggested && one !== 'statement') ?? segmentToAttach(trip, today),
   );
@@ -30,10 +39,15 @@ function AttachEntries({ trip, suggested }: { trip: Trip; suggested: TripSegment
   const selection = selections[mode];
   const count = selection.entries.length;
 
+  const incomes = mode === 'attach' ? selection.entries.filter((entry) => kindOf(entry) === 'income').length : 0;
+
   async function apply() {
     const attaching = mode === 'attach';
-    const place = attaching ? { trip_id: trip.id, trip_segment: segment } : { trip_id: null, trip_segment: null };
-    const write = () => revise(selection.entries, (whole): Transaction => ({ ...whole, ...place }));
+    const move = (whole: Transaction) =>
+      attaching
+        ? { ...whole, trip_id: trip.id, trip_segment: segment }
+        : withoutTrip(whole, categories.get(whole.category_id ?? ''));
+    const write = () => revise(selection.entries, move);
     if (!(await commit(write, t(`travel.attach.${mode}ed`, { count })))) return;
     navigation.popTo('Trip', { id: trip.id, ...(attaching && { segment }) }, { merge: true });
   }
@@ -44,7 +58,6 @@ function AttachEntries({ trip, suggested }: { trip: Trip; suggested: TripSegment
       label={t('entry.segment')}
       leading={<Text tone="muted">{t('travel.attach.under')}</Text>}
       value={t(`entry.segments.${segment}`)}
-      hint={segment === 'statement' ? t('travel.attach.chargesOnly') : undefined}
       testID="attach-segment"
       picker={(sheet) => (
         <OptionPicker
@@ -67,6 +80,11 @@ function AttachEntries({ trip, suggested }: { trip: Trip; suggested: TripSegment
       header={<TravelHeader title={t('travel.attach.title')} />}
       footer={
         <>
+          {incomes > 0 && (
+            <Text role="alert" size="support" tone="nearText" testID="attach-income" className="text-center">
+              {t('travel.attach.becomesRefund', { count: incomes })}
+            </Text>
+          )}
           {mode === 'attach' && segmentField}
           <Button
             label={count > 0 ? t(`travel.attach.${mode}`, { count }) : t('travel.attach.choose')}

@@ -73,3 +73,12 @@ test('the entry form moves a saved entry into any segment of a closed trip', asy
   await press('entry-segment', 'segment-lodging', 'entry-save');
   await eventually(() => expect(family.stored()).toMatchObject([{ trip_id: family.trip.id, trip_segment: 'lodging' }]));
 });
+
+test('attaching income says that it becomes a refund', async () => {
+  const family = createTravellers();
+  family.spend('3000000', { ...AT_HOME, type: 'income', note: 'Pay', occurred_on: inDays(0) });
+  await openTrip(family);
+  await press('trip-attach');
+  await choose(/Pay/);
+  await shows('attach-income', /1 income entry becomes a refund/);
+});
