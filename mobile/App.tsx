@@ -6,7 +6,7 @@ import { LanguageProvider } from './src/i18n';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { CrashBoundary } from './src/screens/crash';
 import { LockGate } from './src/screens/lock';
-import { SignInLinkGate } from './src/screens/sign-in';
+import { LinkGate } from './src/screens/sign-in';
 import { AppTheme } from './src/theme';
 
 /** The data comes first, so that the database opens while the rest is being set up. */
@@ -19,13 +19,13 @@ export function App() {
             <NativeProviders>
               <Column>
                 <CrashBoundary>
-                  <SignInLinkGate>
+                  <LinkGate>
                     <LockGate>
                       <OverlayHost>
                         <RootNavigator />
                       </OverlayHost>
                     </LockGate>
-                  </SignInLinkGate>
+                  </LinkGate>
                 </CrashBoundary>
               </Column>
             </NativeProviders>

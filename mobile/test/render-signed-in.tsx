@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { DataProvider, useSession } from '@/hooks';
 import { LedgerGate } from '@/screens/sync/LedgerGate';
 import { http } from '@/services/api/backend';
+import { servers } from '@/services/api/server';
 import type { FakeUser } from '@/services/fake/fake-accounts';
 import type { FakeBackend } from '@/services/fake/fake-backend';
 import { deletePhoneDatabase } from '@/services/store/phone-database';
@@ -21,6 +22,7 @@ afterEach(() => queryClient.clear());
 export async function preparePhone(backend: FakeBackend, user?: FakeUser): Promise<void> {
   http.defaults.adapter = backend.adapter;
   await Promise.all([AsyncStorage.clear(), deletePhoneDatabase()]);
+  servers.setState(servers.getInitialState());
   useSessionStore.setState(useSessionStore.getInitialState());
   if (user) await storedSession.write({ tokens: backend.accounts.issue(user.id), householdId: user.householdId });
 }

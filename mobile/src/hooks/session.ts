@@ -1,7 +1,10 @@
+import type { SignedIn } from '@family-ledger/core';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useShallow } from 'zustand/react/shallow';
-import { signInApi } from '@/services/api/backend';
+import { signInApiAt } from '@/services/api/backend';
 import type { AppleCredential } from '@/services/api/routes';
+import { currentServer } from '@/services/api/server';
+import { keepInvitation, useInvitationStore } from '@/stores/invitation';
 import { signedIn, signIn, signOut, useSessionStore } from '@/stores/session';
 import { forgetLedger } from '@/stores/ledger-lifecycle';
 
@@ -22,13 +25,32 @@ export function useEmail(): string | null | undefined {
   return useQuery({ queryKey, queryFn: () => signedIn().api.profile(), staleTime: Infinity, retry: false }).data?.email;
 }
 
-export const useSendSignInLink = () => useMutation({ mutationFn: signInApi.sendLink });
+const invited = () => ({ invite_code: useInvitationStore.getState().code ?? undefined });
 
-export const useVerifySignInLink = () =>
-  useMutation({ mutationFn: async (token: string) => signIn(await signInApi.verifyLink(token)) });
+async function signInBy(request: (api: ReturnType<typeof signInApiAt>) => Promise<SignedIn>): Promise<void> {
+  const server = currentServer();
+  const { invite_code, ...tokens } = await request(signInApiAt(server));
+  if (server !== currentServer()) return;
+  if (invite_code) keepInvitation(invite_code);
+  await signIn(tokens);
+}
+
+export const useSendSignInLink = () =>
+  useMutation({
+    mutationFn: (request: { email: string; language: string }) =>
+      signInApiAt(currentServer()).sendLink({ ...request, ...invited() }),
+  });
+
+export const useVerifySignIn = () =>
+  useMutation({
+    mutationFn: (proof: { token: string } | { email: string; code: string }) =>
+      signInBy((api) => ('token' in proof ? api.verifyLink(proof.token) : api.verifyCode(proof))),
+  });
 
 export const useAppleSignIn = () =>
-  useMutation({ mutationFn: async (credential: AppleCredential) => signIn(await signInApi.apple(credential)) });
+  useMutation({
+    mutationFn: (credential: AppleCredential) => signInBy((api) => api.apple({ ...credential, ...invited() })),
+  });
 
 /** Works offline. Unsent changes are kept for this user's next sign-in. */
 export const useSignOut = () => useMutation({ mutationFn: () => signOut() });

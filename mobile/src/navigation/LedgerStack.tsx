@@ -10,6 +10,7 @@ import { EntryScreen } from '@/screens/entry';
 import { PinScreen } from '@/screens/lock';
 import { RatesScreen } from '@/screens/rates';
 import { RuleFormScreen, RulesScreen } from '@/screens/recurring';
+import { SpareInvitation } from '@/screens/sign-in';
 import { RefusalToast, UnsentChangesScreen } from '@/screens/sync';
 import { TravelWorkspace } from '@/screens/travel';
 import { openingLink } from '@/services/device/links';
@@ -56,6 +57,7 @@ export function LedgerStack() {
         </Group>
       </Navigator>
       <RefusalToast />
+      <SpareInvitation />
     </Container>
   );
 }

@@ -1,5 +1,4 @@
 import { addMonths, monthOf } from '@family-ledger/core';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { create } from 'zustand';
 import type { MemberRoutes } from '@/services/api/routes';
@@ -20,6 +19,7 @@ import { RateCache } from '@/services/rates/rate-cache';
 import { createSerial } from '@/services/serial';
 import { asStorageFull } from '@/services/storage/full-storage';
 import { lastHousehold } from '@/services/storage/last-household';
+import { serverStorage } from '@/services/storage/server-storage';
 import { forgetHouseholdPreferences } from './preferences';
 import { findHousehold, followOtherTabs, type Session, setHousehold, useSessionStore } from './session';
 import { useTodayStore } from './today';
@@ -70,9 +70,10 @@ async function open(): Promise<void> {
   useLedgerLifecycle.setState({ phase: 'opening' });
   try {
     if (!(await tabLock.claim())) return useLedgerLifecycle.setState({ phase: 'other_tab' });
-    const rates = new RateCache(AsyncStorage);
+    const storage = serverStorage();
+    const rates = new RateCache(storage);
     const [db] = await Promise.all([phoneDatabase(), rates.load(), lastHousehold.write(owner)]);
-    const device = { db, inTurn: inDatabaseTurn, storage: AsyncStorage, api, newId, now: () => Date.now() };
+    const device = { db, inTurn: inDatabaseTurn, storage, api, newId, now: () => Date.now() };
     const opened = await openLedger(owner, {
       ...device,
       rates: () => rates.state.getState().book,
@@ -119,7 +120,7 @@ export function forgetLedger(
   inTurn(async () => {
     queryClient.removeQueries({ queryKey: ['entries'] });
     if (!keepUnsent)
-      await Promise.all([discardQueue(AsyncStorage, ownerKey(owner)), lastHousehold.forget(owner.userId)]);
+      await Promise.all([discardQueue(serverStorage(), ownerKey(owner)), lastHousehold.forget(owner.userId)]);
     if (keepStore || !(await tabLock.claim())) return;
     const db = await phoneDatabase();
     await inDatabaseTurn(() => erase(db));
@@ -152,6 +153,9 @@ export function followSession(): () => void {
   ];
   return () => stops.forEach((stop) => stop());
 }
+
+/** Resolves once a ledger that was being opened or cleared away has been. */
+export const ledgerSettled = (): Promise<void> => inTurn(() => Promise.resolve());
 
 export const retryOpening = (): Promise<void> => inTurn(() => reopen(open));
 

@@ -1,10 +1,12 @@
 import { Refusal, type Tokens } from '@family-ledger/core';
 import { create } from 'zustand';
 import { authorize } from '@/services/api/authorize';
-import { send, signInApi } from '@/services/api/backend';
+import { sendTo, signInApiAt } from '@/services/api/backend';
 import { type MemberRoutes, memberRoutes } from '@/services/api/routes';
+import { currentServer, restoreServer } from '@/services/api/server';
 import { lastHousehold } from '@/services/storage/last-household';
 import { storedSession } from '@/services/storage/stored-session';
+import { restoreInvitation } from './invitation';
 
 export interface Session {
   status: 'loading' | 'signedOut' | 'signedIn';
@@ -25,13 +27,16 @@ export const useSessionStore = create<Session>(() => ({ status: 'loading', ...NO
 const { getState, setState } = useSessionStore;
 
 function apiFor(userId: string): MemberRoutes {
+  const server = currentServer();
   const api: MemberRoutes = memberRoutes(
-    authorize(send, {
+    authorize(sendTo(server), {
       async read() {
-        const session = await storedSession.read();
+        const session = server === currentServer() ? await storedSession.read() : null;
         return session?.tokens.user_id === userId ? session.tokens : null;
       },
-      write: (tokens) => storedSession.update(userId, { tokens }),
+      async write(tokens) {
+        if (server === currentServer()) await storedSession.update(userId, { tokens });
+      },
       async expire() {
         if (getState().api !== api) return;
         await storedSession.remove(userId);
@@ -68,7 +73,9 @@ export async function findHousehold(): Promise<boolean> {
 
 /** Starts from what the phone remembers, without waiting for the network. */
 export async function restoreSession(): Promise<void> {
-  const session = await storedSession.read().catch(() => null);
+  const [session] = await restoreServer()
+    .then(() => Promise.all([storedSession.read(), restoreInvitation()]))
+    .catch(() => []);
   if (!session) return setState({ status: 'signedOut', ...NO_ONE });
   const userId = session.tokens.user_id;
   setState({ ...NO_ONE, status: 'signedIn', userId, householdId: session.householdId, api: apiFor(userId) });
@@ -98,8 +105,9 @@ export async function signIn(tokens: Tokens): Promise<void> {
 
 export async function signOut(): Promise<void> {
   const { userId } = getState();
+  const server = signInApiAt(currentServer());
   const tokens = userId ? await storedSession.remove(userId) : undefined;
   setState({ status: 'signedOut', ...NO_ONE });
   // Offline, the session is forgotten here and runs out on the backend.
-  if (tokens) signInApi.signOut(tokens.refresh_token).catch(() => undefined);
+  if (tokens) server.signOut(tokens.refresh_token).catch(() => undefined);
 }

@@ -5,21 +5,35 @@ import { View } from 'react-native';
 
 import { Button, Card, Screen, Segmented, Text, useEntityForm } from '@/components';
 import { Heading, LanguageSwitch, SignedInAs, useAccountExits } from '@/features/account';
-import { useSession } from '@/hooks';
+import { errorCode, useSession } from '@/hooks';
+import { useInvitation } from '@/hooks/server';
 import { useDeviceLocale, useFormat } from '@/i18n';
+import { keepInvitation } from '@/stores/invitation';
 import { CreateForm, JoinForm } from './household-forms';
 import { suggestedCurrency } from './suggested-currency';
 
 const WAYS = ['create', 'join'] as const;
 
-export function OnboardingScreen() {
+/** With an invitation, the name is all that is left to type. */
+function Invited({ code, household }: { code: string; household?: string }) {
+  const { t } = useTranslation();
+  const title = household ? t('signIn.invited.title', { household }) : t('onboarding.join.submit');
+  return (
+    <>
+      <Heading icon="people" title={title} />
+      <JoinForm invited form={useEntityForm(JoinRequest, { invite_code: code })} />
+      <Button variant="quiet" label={t('signIn.invited.decline')} onPress={() => keepInvitation(null)} />
+    </>
+  );
+}
+
+function Choice({ staleInvitation }: { staleInvitation: boolean }) {
   const { t } = useTranslation();
   const { notice, lostChanges } = useSession();
-  const exits = useAccountExits();
   const home_currency = suggestedCurrency(useDeviceLocale().conventions.region, useFormat().language);
   // Both forms live here, so that looking at the other one loses nothing.
   const forms = { create: useEntityForm(NewHousehold, { home_currency }), join: useEntityForm(JoinRequest) };
-  const [way, setWay] = useState<(typeof WAYS)[number]>('create');
+  const [way, setWay] = useState<(typeof WAYS)[number]>(staleInvitation ? 'join' : 'create');
 
   function switchTo(next: typeof way) {
     const { display_name } = forms[way].getValues();
@@ -29,26 +43,43 @@ export function OnboardingScreen() {
   }
 
   return (
+    <>
+      <Heading icon="home" title={t('onboarding.title')} body={t('onboarding.body')} />
+      {notice === 'removed' && (
+        <Card tint="accent" role="status" className="gap-1">
+          <Text size="support">{t('onboarding.removed')}</Text>
+          {lostChanges > 0 && <Text size="support">{t('sync.lostOnRemoval', { count: lostChanges })}</Text>}
+        </Card>
+      )}
+      {staleInvitation && (
+        <Card tint="accent" role="status">
+          <Text size="support">{t('signIn.invited.stale')}</Text>
+        </Card>
+      )}
+      <Segmented
+        label={t('onboarding.title')}
+        options={WAYS.map((value) => ({
+          value,
+          label: t(`onboarding.${value}.title`),
+          testID: `onboarding-${value}`,
+        }))}
+        value={way}
+        onChange={switchTo}
+      />
+      {way === 'create' ? <CreateForm form={forms.create} /> : <JoinForm form={forms.join} />}
+    </>
+  );
+}
+
+export function OnboardingScreen() {
+  const { t } = useTranslation();
+  const exits = useAccountExits();
+  const { code, household, error } = useInvitation();
+  const stale = errorCode(error) === 'invite_not_found';
+  return (
     <Screen header={<LanguageSwitch />} testID="onboarding">
       <View className="grow gap-2.5 px-2 pt-5">
-        <Heading icon="home" title={t('onboarding.title')} body={t('onboarding.body')} />
-        {notice === 'removed' && (
-          <Card tint="accent" role="status" className="gap-1">
-            <Text size="support">{t('onboarding.removed')}</Text>
-            {lostChanges > 0 && <Text size="support">{t('sync.lostOnRemoval', { count: lostChanges })}</Text>}
-          </Card>
-        )}
-        <Segmented
-          label={t('onboarding.title')}
-          options={WAYS.map((value) => ({
-            value,
-            label: t(`onboarding.${value}.title`),
-            testID: `onboarding-${value}`,
-          }))}
-          value={way}
-          onChange={switchTo}
-        />
-        {way === 'create' ? <CreateForm form={forms.create} /> : <JoinForm form={forms.join} />}
+        {code && !stale ? <Invited key={code} code={code} household={household} /> : <Choice staleInvitation={stale} />}
       </View>
       <SignedInAs className="-mb-2 pt-2 text-center" />
       <View className="flex-row flex-wrap justify-center">

@@ -1,4 +1,4 @@
-import { normalizeInviteCode, type JoinRequest, type NewHousehold } from '@family-ledger/core';
+import { normalizeInviteCode, readLink, type JoinRequest, type NewHousehold } from '@family-ledger/core';
 import type { Control, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -63,29 +63,38 @@ export function CreateForm({ form: { control, handleSubmit } }: { form: UseFormR
   );
 }
 
-export function JoinForm({ form: { control, handleSubmit, setError } }: { form: UseFormReturn<JoinRequest> }) {
+/** With `invited`, the form has its code already. */
+export function JoinForm({ form, invited = false }: { form: UseFormReturn<JoinRequest>; invited?: boolean }) {
+  const { control, handleSubmit, setError, getValues, setValue } = form;
   const { t } = useTranslation();
   const join = useJoinHousehold();
-  const isAboutCode = (error: unknown) => errorCode(error) === 'invite_not_found';
-  const submit = handleSubmit((request) =>
+  const isAboutCode = (error: unknown) => !invited && errorCode(error) === 'invite_not_found';
+  const send = handleSubmit((request) =>
     join.mutate(
       { ...request, invite_code: normalizeInviteCode(request.invite_code) },
       { onError: (error) => isAboutCode(error) && setError('invite_code', { message: errorCode(error) }) },
     ),
   );
+  function submit() {
+    const pasted = readLink(getValues('invite_code'));
+    if (pasted?.kind === 'invitation') setValue('invite_code', pasted.code);
+    return send();
+  }
   return (
     <>
-      <FormTextField
-        control={control}
-        name="invite_code"
-        label={t('settings.invite.title')}
-        hint={t('onboarding.join.hint')}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        testID="onboarding-code"
-        style={{ fontSize: 21, letterSpacing: 4 }}
-      />
+      {!invited && (
+        <FormTextField
+          control={control}
+          name="invite_code"
+          label={t('settings.invite.title')}
+          hint={t('onboarding.join.hint')}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          testID="onboarding-code"
+          style={{ fontSize: 21, letterSpacing: 4 }}
+        />
+      )}
       <FormTextField control={control} {...useDisplayNameField(submit)} />
       {!isAboutCode(join.error) && <RequestErrorText error={join.error} />}
       <Button

@@ -1,11 +1,15 @@
+import { webLink } from '@family-ledger/core';
 import { setStringAsync } from 'expo-clipboard';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Card, confirm, IconButton, Text, toast } from '@/components';
-import { useAttempt } from '@/features/account';
+import { CodeBox, useAttempt } from '@/features/account';
 import { useHousehold, useMe, useRegenerateInviteCode } from '@/hooks';
+import { usePublicUrl } from '@/hooks/server';
 import { shareText } from '@/services/device/share';
+import { InviteSheet } from './sharing';
 
 function Regenerate() {
   const { t } = useTranslation();
@@ -27,7 +31,6 @@ function Regenerate() {
       disabled={regeneration.isPending}
       testID="invite-regenerate"
       onPress={() => void regenerate()}
-      className="-mr-2 -mt-2"
     />
   );
 }
@@ -37,10 +40,12 @@ export function InviteCode() {
   const attempt = useAttempt();
   const { name: household, invite_code: code } = useHousehold();
   const owning = useMe().role === 'owner';
+  const link = webLink({ kind: 'invitation', code, server: usePublicUrl() });
+  const [showingQr, setShowingQr] = useState(false);
 
   const copy = () => setStringAsync(code).then(() => toast(t('settings.invite.copied')));
   async function share() {
-    const how = await shareText(t('settings.invite.message', { household, code }));
+    const how = await shareText(t('settings.invite.message', { household, link }));
     if (how === 'copied') toast(t('settings.invite.messageCopied'));
   }
 
@@ -54,20 +59,18 @@ export function InviteCode() {
             {t('settings.invite.hint')}
           </Text>
         </View>
-        {owning && <Regenerate />}
+        <View className="-mr-2 -mt-2 flex-row">
+          <IconButton
+            icon="qr-code-outline"
+            tone="accentText"
+            label={t('sharing.invite.showQr')}
+            testID="invite-qr"
+            onPress={() => setShowingQr(true)}
+          />
+          {owning && <Regenerate />}
+        </View>
       </View>
-      <View className="items-center rounded-tile border border-dashed border-accent-edge bg-accent-wash py-2.5">
-        <Text
-          bold
-          selectable
-          size="headline"
-          maxFontSizeMultiplier={1.3}
-          testID="invite-code"
-          className="pl-2 tracking-[8px]"
-        >
-          {code}
-        </Text>
-      </View>
+      <CodeBox code={code} testID="invite-code" />
       <View className="flex-row gap-2.5">
         <Button
           {...look}
@@ -84,6 +87,7 @@ export function InviteCode() {
           onPress={() => void attempt(share())}
         />
       </View>
+      {showingQr && <InviteSheet link={link} onClose={() => setShowingQr(false)} />}
     </Card>
   );
 }

@@ -2,17 +2,29 @@ import type { Member } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, Button, Card, confirm, IconButton, RowGroup, SettingsRow, Text } from '@/components';
+import { Avatar, Button, Card, confirm, IconButton, RowGroup, SettingsRow, Text, toast } from '@/components';
 import { useAttempt } from '@/features/account';
-import { useConfirmMember, useMe, useMembers, useRemoveMember } from '@/hooks';
+import { useConfirmMember, useHandOver, useMe, useMemberAddresses, useMembers, useRemoveMember } from '@/hooks';
 import { useFormat } from '@/i18n';
 
-function OwnerControls({ member }: { member: Member }) {
+/** `name` tells the member from any other. */
+function OwnerControls({ member, name }: { member: Member; name: string }) {
   const { t } = useTranslation();
-  const name = useFormat().memberName(member);
   const attempt = useAttempt();
   const removal = useRemoveMember();
   const confirmation = useConfirmMember();
+  const mayHandOver = !member.awaiting_confirmation;
+  const handing = useHandOver();
+
+  async function handOver() {
+    const agreed = await confirm({
+      title: t('sharing.member.handOverTitle', { name }),
+      message: t('sharing.member.handOverBody'),
+      confirmLabel: t('sharing.member.handOverConfirm'),
+      irreversible: true,
+    });
+    if (agreed && (await attempt(handing.mutateAsync(member.id)))) toast(t('sharing.member.handedOver', { name }));
+  }
 
   async function remove() {
     const agreed = await confirm({
@@ -37,6 +49,16 @@ function OwnerControls({ member }: { member: Member }) {
           onPress={() => void attempt(confirmation.mutateAsync(member.id))}
         />
       )}
+      {mayHandOver && (
+        <IconButton
+          icon="key-outline"
+          tone="muted"
+          label={t('sharing.member.handOver', { name })}
+          disabled={handing.isPending}
+          testID="member-hand-over"
+          onPress={() => void handOver()}
+        />
+      )}
       <IconButton
         icon="person-remove-outline"
         tone="muted"
@@ -49,16 +71,30 @@ function OwnerControls({ member }: { member: Member }) {
   );
 }
 
+const folded = ({ display_name }: Member) => display_name?.normalize('NFKC').toLowerCase();
+
 export function Members() {
   const { t } = useTranslation();
   const format = useFormat();
   const me = useMe();
   const members = useMembers();
   const owning = me.role === 'owner';
+  const addressOf = useMemberAddresses();
+  const joined = (member: Member) => t('sharing.member.joined', { when: format.dateTime(member.joined_at) });
+  const hasNamesake = (member: Member) =>
+    members.some((other) => other.id !== member.id && folded(other) === folded(member));
+  function distinctName(member: Member) {
+    const name = format.memberName(member);
+    return hasNamesake(member)
+      ? t('sharing.member.named', { name, detail: addressOf(member.id) ?? joined(member) })
+      : name;
+  }
   const standing = (member: Member) =>
     [
       member.id === me.id && t('settings.members.you'),
       member.role === 'owner' && t('settings.members.owner'),
+      member.id !== me.id && addressOf(member.id),
+      hasNamesake(member) && joined(member),
       member.awaiting_confirmation && t('settings.members.awaiting'),
     ]
       .filter(Boolean)
@@ -77,7 +113,7 @@ export function Members() {
             leading={<Avatar member={member} size={36} />}
             label={format.memberName(member)}
             detail={standing(member)}
-            trailing={owning && member.id !== me.id && <OwnerControls member={member} />}
+            trailing={owning && member.id !== me.id && <OwnerControls member={member} name={distinctName(member)} />}
             testID="settings-member"
           />
         ))}

@@ -1,8 +1,8 @@
 import { addMonths, budgetRow, localDay, monthOf, monthsLater, purchaseRows } from '@family-ledger/core';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
-import { eventually, findText, press, shows } from '@test/gestures';
+import { eventually, find, findText, press, shows } from '@test/gestures';
 import { openApp } from '@test/open-app';
 import { createFamily, SPEC_RATES } from '@test/render-signed-in';
 
@@ -10,8 +10,32 @@ test("any member hands the invitation to the phone's share sheet", async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   const family = createFamily();
   await openApp('settings', family, family.partner);
+  const link = `http://localhost:3001/join#code=${family.household.invite_code}`;
   await press('invite-share');
-  expect(share).toHaveBeenCalledWith({ message: expect.stringContaining(family.household.invite_code) });
+  expect(share).toHaveBeenCalledWith({ message: expect.stringContaining(link) });
+  await press('invite-qr');
+  await shows('invite-link', link);
+});
+
+test('everyone is told of a newcomer, and the owner hands over to the right one of two namesakes', async () => {
+  const family = createFamily();
+  await openApp('', family);
+  await find('home-expense');
+  expect(screen.queryByTestId('home-arrivals')).toBeNull();
+  const { accounts, households } = family.backend;
+  const namesake = accounts.userOf('other@example.com');
+  households.join(namesake, { invite_code: family.household.invite_code, display_name: 'Jun' });
+  await shows('home-arrivals', /Jun joined your household/);
+  await press('home-arrivals-close');
+  await eventually(() => expect(screen.queryByTestId('home-arrivals')).toBeNull());
+
+  await press('tab-settings');
+  await findText(/^other@example.com · Joined/);
+  fireEvent.press(screen.getByLabelText('Make Jun (other@example.com) the owner'));
+  await eventually(() => expect(screen.getByTestId('dialog-confirm')).toBeEnabled());
+  await press('dialog-confirm');
+  await eventually(() => expect(screen.queryByTestId('member-hand-over')).toBeNull());
+  expect(family.ledger.household.owner_id).toBe(namesake.id);
 });
 
 test('it shows the address that the member signed in with', async () => {

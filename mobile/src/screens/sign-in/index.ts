@@ -1,2 +1,3 @@
-export { SignInLinkGate } from './SignInLinkGate';
+export { LinkGate } from './LinkGate';
 export { SignInScreen } from './SignInScreen';
+export { SpareInvitation } from './SpareInvitation';

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Button } from '@/components';
 import { useIsComplete, useOpening } from '@/hooks';
 import { LedgerContext } from '@/hooks/ledger';
+import { useStorageObstacle } from '@/hooks/server';
 import { FirstSync } from './FirstSync';
 import { Notice } from './Notice';
 
@@ -18,6 +19,7 @@ export function LedgerGate({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const { phase, ledger, retry, downloadAgain, takeOver } = useOpening();
   const takingOver = useMutation({ mutationFn: takeOver });
+  const obstacle = useStorageObstacle();
   if (ledger) {
     return (
       <LedgerContext value={ledger}>
@@ -48,6 +50,16 @@ export function LedgerGate({ children }: { children: ReactNode }) {
       >
         <Button variant="danger" label={t('sync.eraseOther')} onPress={() => void downloadAgain()} />
       </Notice>
+    );
+  }
+  if (phase === 'failed' && obstacle) {
+    return (
+      <Notice
+        icon="warning-outline"
+        title={t(`signIn.obstacle.${obstacle}.title`)}
+        message={t(`signIn.obstacle.${obstacle}.body`)}
+        testID="open-failed"
+      />
     );
   }
   if (phase === 'failed') {

@@ -1,7 +1,14 @@
-import { createHttp, sendThrough } from './http';
+import { createHttp, type Send, sendThrough } from './http';
 import { signInRoutes } from './routes';
 import { serverUrl } from './server-url';
 
 export const http = createHttp(serverUrl);
-export const send = sendThrough(http);
-export const signInApi = signInRoutes(send);
+const send = sendThrough(http);
+
+/** A sender is tied to one server, so that a late request cannot carry anything to the next. */
+export const sendTo =
+  (baseURL: string): Send =>
+  (request) =>
+    send({ ...request, baseURL });
+
+export const signInApiAt = (server: string) => signInRoutes(sendTo(server));

@@ -72,6 +72,27 @@ describe.each([
     };
   }
 
+  test('a code signs in another device, which the first can end', async () => {
+    const user = await signIn();
+    const routes = signInRoutes(backend.send);
+    const { code } = await user.devicePass();
+    await refused(routes.verifyCode({ email: user.email, code: '00000000' }), 401, 'code_wrong');
+    expect(await routes.verifyCode({ email: user.email, code })).toMatchObject({ user_id: user.id });
+    await user.endDevice((await user.devices()).find(({ current }) => !current).id);
+    expect(await user.devices()).toMatchObject([{ current: true }]);
+  });
+
+  test('the owner hands over and is removed, which ends the invitation', async () => {
+    const { owner, partner, household } = await couple();
+    const invitation = () => signInRoutes(backend.send).invitation(household.invite_code);
+    expect(await invitation()).toEqual({ name: 'Home' });
+    expect(await owner.memberAddresses()).toContainEqual({ user_id: partner.id, email: partner.email });
+    expect(await owner.handOver(partner.id)).toMatchObject({ owner_id: partner.id });
+    await refused(owner.handOver(owner.id), 403, 'owner_only');
+    await partner.removeMember(owner.id);
+    await refused(invitation(), 404, 'invite_not_found');
+  });
+
   test('a link signs in once, and a refresh token works until sign-out', async () => {
     const user = await signIn();
     const { refresh_token } = user.tokens;

@@ -2,11 +2,16 @@ import type {
   Change,
   ChangeResult,
   Day,
+  Device,
   Household,
   JoinRequest,
   Member,
+  MemberAddress,
   NewHousehold,
   RateTable,
+  SignedIn,
+  SignInOptions,
+  SignInPass,
   SyncPage,
   Timestamp,
   Tokens,
@@ -14,6 +19,7 @@ import type {
 import type { Send } from './http';
 
 const BULK_TIMEOUT_MS = 60_000;
+const VERIFY = '/auth/magic-link/verify';
 const HOUSEHOLD = '/households/current';
 
 export interface Profile {
@@ -28,18 +34,30 @@ export interface AppleCredential {
   nonce: string;
 }
 
+interface Invited {
+  invite_code?: string | null;
+}
+
 export type HouseholdEdit = Partial<Pick<Household, 'name' | 'home_currency'>>;
 
 export const signInRoutes = (send: Send) => ({
-  sendLink: (data: { email: string; language: string }) => send({ method: 'post', url: '/auth/magic-link', data }),
-  verifyLink: (token: string) => send<Tokens>({ method: 'post', url: '/auth/magic-link/verify', data: { token } }),
-  apple: (data: AppleCredential) => send<Tokens>({ method: 'post', url: '/auth/apple', data }),
+  options: () => send<SignInOptions>({ url: '/auth/options' }),
+  invitation: (invite_code: string) =>
+    send<{ name: string }>({ method: 'post', url: '/auth/invitation', data: { invite_code } }),
+  sendLink: (data: { email: string; language: string } & Invited) =>
+    send({ method: 'post', url: '/auth/magic-link', data }),
+  verifyLink: (token: string) => send<SignedIn>({ method: 'post', url: VERIFY, data: { token } }),
+  verifyCode: (data: { email: string; code: string }) => send<SignedIn>({ method: 'post', url: VERIFY, data }),
+  apple: (data: AppleCredential & Invited) => send<Tokens>({ method: 'post', url: '/auth/apple', data }),
   signOut: (refresh_token: string) => send({ method: 'post', url: '/auth/sign-out', data: { refresh_token } }),
 });
 
 export const memberRoutes = (send: Send) => ({
   profile: () => send<Profile>({ url: '/me' }),
   deleteAccount: () => send({ method: 'delete', url: '/me' }),
+  devices: () => send<Device[]>({ url: '/me/devices' }),
+  devicePass: () => send<SignInPass>({ method: 'post', url: '/me/devices/code' }),
+  endDevice: (id: string) => send({ method: 'delete', url: `/me/devices/${id}` }),
 
   createHousehold: (data: NewHousehold) => send<Household>({ method: 'post', url: '/households', data }),
   joinHousehold: (data: JoinRequest) => send<Household>({ method: 'post', url: '/households/join', data }),
@@ -48,6 +66,8 @@ export const memberRoutes = (send: Send) => ({
   regenerateInviteCode: () => send<Household>({ method: 'post', url: `${HOUSEHOLD}/invite-code` }),
   renameMember: (userId: string, display_name: string) =>
     send<Member>({ method: 'patch', url: `${HOUSEHOLD}/members/${userId}`, data: { display_name } }),
+  memberAddresses: () => send<MemberAddress[]>({ url: `${HOUSEHOLD}/members` }),
+  handOver: (userId: string) => send<Household>({ method: 'post', url: `${HOUSEHOLD}/members/${userId}/owner` }),
   confirmMember: (userId: string) => send<Member>({ method: 'post', url: `${HOUSEHOLD}/members/${userId}/confirm` }),
   removeMember: (userId: string) => send({ method: 'delete', url: `${HOUSEHOLD}/members/${userId}` }),
 

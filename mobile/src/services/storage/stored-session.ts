@@ -1,8 +1,7 @@
 import type { Tokens } from '@family-ledger/core';
+import { serverPrefix } from '@/services/api/server';
 import { createSerial } from '@/services/serial';
 import { secureStorage } from './secure-storage';
-
-const KEY = 'session.v1';
 
 export interface StoredSession {
   tokens: Tokens;
@@ -11,33 +10,41 @@ export interface StoredSession {
 
 const inTurn = createSerial();
 
-async function read(): Promise<StoredSession | null> {
-  return JSON.parse((await secureStorage.get(KEY)) ?? 'null') as StoredSession | null;
+const currentKey = () => `${serverPrefix()}session.v1`;
+
+/** Waits its turn, and then works on the session of the server that was current when it was asked. */
+function withKey<T>(work: (key: string) => Promise<T>): Promise<T> {
+  const key = currentKey();
+  return inTurn(() => work(key));
 }
 
-const write = (session: StoredSession) => secureStorage.set(KEY, JSON.stringify(session));
+async function read(key: string): Promise<StoredSession | null> {
+  return JSON.parse((await secureStorage.get(key)) ?? 'null') as StoredSession | null;
+}
+
+const write = (key: string, session: StoredSession) => secureStorage.set(key, JSON.stringify(session));
 
 /** The session that lets the app start signed in with no connection. */
 export const storedSession = {
-  read: () => inTurn(read),
+  read: () => withKey(read),
 
-  write: (session: StoredSession) => inTurn(() => write(session)),
+  write: (session: StoredSession) => withKey((key) => write(key, session)),
 
-  watch: (changed: () => void) => secureStorage.watch(KEY, changed),
+  watch: (changed: () => void) => secureStorage.watch(currentKey(), changed),
 
   /** Does nothing once someone else has signed in, so a late answer cannot bring a session back. */
   update: (userId: string, fields: Partial<StoredSession>) =>
-    inTurn(async () => {
-      const session = await read();
-      if (session?.tokens.user_id === userId) await write({ ...session, ...fields });
+    withKey(async (key) => {
+      const session = await read(key);
+      if (session?.tokens.user_id === userId) await write(key, { ...session, ...fields });
     }),
 
   /** Resolves with the tokens that were kept for that user. */
   remove: (userId: string) =>
-    inTurn(async () => {
-      const session = await read();
+    withKey(async (key) => {
+      const session = await read(key);
       if (session?.tokens.user_id !== userId) return undefined;
-      await secureStorage.remove(KEY);
+      await secureStorage.remove(key);
       return session.tokens;
     }),
 };

@@ -14,6 +14,7 @@ import { onboarding } from './onboarding';
 import { rates } from './rates';
 import { recurring } from './recurring';
 import { settings } from './settings';
+import { sharing } from './sharing';
 import { signIn } from './sign-in';
 import { sync } from './sync';
 import { travel } from './travel';
@@ -35,6 +36,7 @@ export const en = {
   rates,
   recurring,
   settings,
+  sharing,
   signIn,
   sync,
   travel,

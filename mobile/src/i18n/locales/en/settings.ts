@@ -34,7 +34,7 @@ export const settings = {
     share: 'Share',
     copied: 'Invite code copied.',
     messageCopied: 'Invitation copied. Paste it into a message.',
-    message: 'Join “{{household}}” on Family Ledger. Sign in, choose “Join with code” and enter: {{code}}',
+    message: 'Join “{{household}}” on Family Ledger: {{link}}',
     regenerate: 'Make a new code',
     regenerateTitle: 'Make a new invite code?',
     regenerateBody: 'The current code stops working. Members who have already joined stay.',

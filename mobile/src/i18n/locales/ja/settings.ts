@@ -35,8 +35,7 @@ export const settings: Translation<'settings'> = {
     share: '共有',
     copied: '招待コードをコピーしました。',
     messageCopied: '招待文をコピーしました。メッセージに貼り付けてください。',
-    message:
-      '「{{household}}」に招待します。「家族の家計簿」にログインし、「コードで参加」で入力してください：{{code}}',
+    message: '「{{household}}」の家計簿に招待します。リンクを開いてください： {{link}}',
     regenerate: 'コードを再発行',
     regenerateTitle: '招待コードを再発行しますか？',
     regenerateBody: '現在のコードは使えなくなります。参加済みのメンバーには影響しません。',

@@ -35,8 +35,7 @@ export const settings: Translation<'settings'> = {
     share: '공유',
     copied: '초대 코드를 복사했어요.',
     messageCopied: '초대 문구를 복사했어요. 메시지에 붙여 넣어 주세요.',
-    message:
-      '‘{{household}}’ 가계부에 초대해요. 가족 가계부 앱에 로그인한 뒤 ‘코드로 참여하기’에 입력해 주세요: {{code}}',
+    message: '‘{{household}}’ 가계부에 초대해요. 링크를 열어 주세요: {{link}}',
     regenerate: '새 코드 만들기',
     regenerateTitle: '새 초대 코드를 만들까요?',
     regenerateBody: '지금 코드는 더 이상 쓸 수 없어요. 이미 참여한 구성원은 그대로예요.',

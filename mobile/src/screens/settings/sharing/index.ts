@@ -1,0 +1,2 @@
+export { DevicesScreen } from './DevicesScreen';
+export { InviteSheet } from './InviteSheet';
