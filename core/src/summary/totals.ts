@@ -99,4 +99,3 @@ export function allowanceOf(limit: Minor, spent: Minor, daysLeft: number): Allow
   const perDay = daysLeft > 0 && remaining > 0n ? remaining / BigInt(daysLeft) : null;
   return { limit, remaining, progress: progressOf(spent, limit), daysLeft, perDay };
 }
-export * from '../handshake/handshake';

@@ -77,6 +77,10 @@ export class LedgerStore {
     return this.entries(`${where} ${newest}`, params);
   }
 
+  readDeleted(since: Timestamp): Promise<Transaction[]> {
+    return this.entries('deleted_at >= ?', [since]);
+  }
+
   /** The entries with these ids and the shares of these purchases, deleted ones too. */
   async findEntries(ids: string[]): Promise<Transaction[]> {
     if (ids.every((id) => this.unpulled.has(id))) return [];

@@ -1,4 +1,13 @@
-import { type Change, ENTITIES, isWritable, referencesOf, type RowKey, keyOf } from '@family-ledger/core';
+import {
+  type Change,
+  ENTITIES,
+  type EntityRow,
+  isErased,
+  isWritable,
+  referencesOf,
+  type RowKey,
+  keyOf,
+} from '@family-ledger/core';
 import type { SyncRoutes } from '@/services/api/routes';
 import type { LedgerView } from '@/services/ledger/ledger-view';
 import type { Written } from '@/services/writing/ledger-writer';
@@ -8,6 +17,11 @@ import { inBatches, pushBatch } from './batches';
 function unitOf(item: Written): string {
   const purchaseId = item.entity === 'transaction' && item.row.installment_id;
   return purchaseId ? `installment/${purchaseId}` : keyOf(item);
+}
+
+/** An erased tombstone is no valid row, so it is sent as the deletion of the backup's version, if that has one. */
+function asDeletionOf({ row: { updated_at, deleted_at } }: Written, restored: EntityRow | undefined): Written[] {
+  return restored ? [{ ...restored, row: { ...restored.row, updated_at, deleted_at } } as Written] : [];
 }
 
 // A purchase goes among the entries, since its shares may name any other row.
@@ -31,8 +45,9 @@ export async function resendSetAside(
   newId: () => string,
   adopterId?: string,
 ): Promise<RowKey[]> {
-  const held = (await view.readSetAside()).filter((item): item is Written => isWritable(item.entity));
-  const restored = await view.findPulled(held);
+  const setAside = (await view.readSetAside()).filter((item): item is Written => isWritable(item.entity));
+  const restored = await view.findPulled(setAside);
+  const held = setAside.flatMap((item) => (isErased(item) ? asDeletionOf(item, restored.get(keyOf(item))) : [item]));
   const isNewer = (item: Written) => item.row.updated_at > (restored.get(keyOf(item))?.row.updated_at ?? '');
   const lacking = new Set(held.filter(isNewer).map(unitOf));
 
