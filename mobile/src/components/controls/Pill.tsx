@@ -6,7 +6,8 @@ import { Text } from '../base/Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface PillProps extends Omit<TouchableProps, 'children'> {
-  label: string;
+  /** A pill that is only an icon needs an `aria-label`. */
+  label: string | undefined;
   icon?: IconName;
   leading?: ReactNode;
   trailingIcon?: IconName;
@@ -23,9 +24,11 @@ export function Pill({ label, icon, leading, trailingIcon, selected, className =
         <View className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border px-3 ${look}`}>
           {leading}
           {icon && <Icon name={icon} size={15} tone={tone} />}
-          <Text bold size="support" tone={tone} numberOfLines={1} className="shrink">
-            {label}
-          </Text>
+          {label !== undefined && (
+            <Text bold size="support" tone={tone} numberOfLines={1} className="shrink">
+              {label}
+            </Text>
+          )}
           {trailingIcon && <Icon name={trailingIcon} size={14} tone={tone} />}
         </View>
       </View>

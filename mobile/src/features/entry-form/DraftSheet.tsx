@@ -8,14 +8,16 @@ import { CurrencySheet } from '@/components/pickers/CurrencySheet';
 import { DatePicker } from '@/components/pickers/DatePicker';
 import type { PillName } from './DetailPills';
 import { InstallmentsSheet } from './InstallmentsSheet';
+import { MerchantSheet } from './MerchantSheet';
 import { NoteSheet } from './NoteSheet';
 import { RateSheet } from './RateSheet';
 import { SegmentPicker, TripPicker } from './trip-pickers';
 import type { EntryDraft } from './use-entry-draft';
 
-export type SheetName = PillName | 'currency' | 'rate';
+export type SheetName = PillName | 'currency' | 'merchant' | 'rate';
 
 const OWN_SHEETS = {
+  merchant: MerchantSheet,
   months: InstallmentsSheet,
   note: NoteSheet,
   rate: RateSheet,

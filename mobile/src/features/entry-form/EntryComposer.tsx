@@ -3,6 +3,7 @@ import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { useServerSupports } from '@/hooks/capabilities';
 import { useFormat } from '@/i18n';
 import { Text } from '@/components/base/Text';
 import { Button } from '@/components/controls/Button';
@@ -12,6 +13,7 @@ import { CategoryDiscs } from './CategoryDiscs';
 import { DetailPills, type PillName } from './DetailPills';
 import { DraftNotice } from './DraftNotice';
 import { DraftSheet, type SheetName } from './DraftSheet';
+import { MerchantPill, MerchantStrip } from './MerchantStrip';
 import { useAddCard } from './use-add-card';
 import type { EntryDraft } from './use-entry-draft';
 import { useKeySize, useRoominess } from './use-roominess';
@@ -21,7 +23,11 @@ interface EntryComposerProps {
   pills: readonly PillName[];
   /** Called only for a draft that can be saved. */
   onSave: () => unknown;
+  /** Adds a second button, for a member who has more to enter. */
+  onSaveAndAdd?: () => unknown;
   notice?: string;
+  /** A pill for the whole entry, such as Paste. Keep it stable, or the merchants are drawn again with every key. */
+  shortcut?: ReactNode;
   leadingPill?: ReactNode;
 }
 
@@ -33,13 +39,29 @@ function useSaveLabel({ problem, amountError, choices }: EntryDraft): string {
 }
 
 /** The body of the entry form and of quick add. It fills the screen, and scrolls only when large text leaves no choice. */
-export function EntryComposer({ draft, pills, onSave, notice, leadingPill }: EntryComposerProps) {
+export function EntryComposer(props: EntryComposerProps) {
+  const { draft, pills, onSave, onSaveAndAdd, notice, leadingPill, shortcut } = props;
   const { t } = useTranslation();
   const roominess = useRoominess();
   const { keySize, ...measuring } = useKeySize(draft.previous !== undefined);
   const [sheet, setSheet] = useState<SheetName | null>(null);
   const addCard = useAddCard(draft);
   const { entry, problem } = draft;
+
+  const hasMerchant = useServerSupports('transaction.merchant');
+  // The shortest phones have no line to spare, so there the merchant is one more pill.
+  const hasStrip = hasMerchant && roominess !== 'tight';
+  const leadingPills = (
+    <>
+      {leadingPill}
+      {hasMerchant && !hasStrip && (
+        <View className="max-w-[132px]">
+          <MerchantPill name={entry.merchant} onPress={() => setSheet('merchant')} />
+        </View>
+      )}
+      {!hasStrip && shortcut}
+    </>
+  );
 
   // The keypad keeps its props from key to key, so that it is not drawn again.
   const latestSave = useRef(onSave);
@@ -56,6 +78,16 @@ export function EntryComposer({ draft, pills, onSave, notice, leadingPill }: Ent
         keyboardShouldPersistTaps="handled"
         contentContainerClassName={`grow px-4 ${roominess === 'roomy' ? 'gap-2 pb-3' : 'gap-0 pb-1'}`}
       >
+        {hasStrip && (
+          <MerchantStrip
+            kind={draft.choices.type}
+            chosen={entry.merchant}
+            previous={draft.previous}
+            choose={draft.choose}
+            onOpen={setSheet}
+            action={shortcut}
+          />
+        )}
         <AmountDisplay draft={draft} onCurrency={() => setSheet('currency')} onRate={() => setSheet('rate')} />
         <DraftNotice draft={draft} message={notice} />
         {entry.type === 'transfer' ? (
@@ -70,11 +102,28 @@ export function EntryComposer({ draft, pills, onSave, notice, leadingPill }: Ent
             choose={draft.choose}
           />
         )}
-        <DetailPills draft={draft} names={pills} leading={leadingPill} onOpen={setSheet} />
+        <DetailPills draft={draft} names={pills} leading={leadingPills} onOpen={setSheet} />
         <Keypad currency={entry.currency} keySize={keySize} onKey={draft.press} onSubmit={submit} />
       </ScrollView>
-      <View className={`px-4 ${roominess === 'roomy' ? 'pb-3' : 'pb-2'}`}>
-        <Button label={useSaveLabel(draft)} disabled={problem !== null} testID="entry-save" onPress={submit} />
+      <View className={`flex-row gap-2 px-4 ${roominess === 'roomy' ? 'pb-3' : 'pb-2'}`}>
+        {onSaveAndAdd && (
+          <Button
+            small
+            variant="secondary"
+            label={t('entry.merchant.saveAndAdd')}
+            disabled={problem !== null}
+            testID="entry-save-and-add"
+            className="w-[112px] rounded-tile px-2 py-1"
+            onPress={onSaveAndAdd}
+          />
+        )}
+        <Button
+          label={useSaveLabel(draft)}
+          disabled={problem !== null}
+          testID="entry-save"
+          className="flex-1"
+          onPress={submit}
+        />
       </View>
       {sheet && <DraftSheet name={sheet} draft={draft} onAddCard={addCard} onClose={() => setSheet(null)} />}
     </View>

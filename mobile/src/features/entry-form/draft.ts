@@ -39,6 +39,7 @@ export interface Choices {
   categoryId: string | null;
   cardId: string | null;
   months: number;
+  merchant: string | null;
   note: string;
   tripId: string | null;
   segment: TripSegment | null;
@@ -52,7 +53,8 @@ export const choicesOf = (entry: Transaction, months: number): Choices => ({
   day: entry.occurred_on,
   categoryId: entry.category_id,
   cardId: entry.card_id,
-  months,
+  months: entry.message?.months ?? months,
+  merchant: entry.merchant,
   note: entry.note,
   tripId: entry.trip_id,
   segment: entry.trip_segment,
@@ -94,7 +96,11 @@ export function drafted(base: Transaction, choices: Choices, around: Surrounding
     purchased_on: null,
     category_id: categories.has(choices.categoryId ?? '') ? choices.categoryId : null,
     card_id: cardId,
+    merchant: choices.merchant,
     note: choices.note,
+    // The installments that a card message named are the form's once there is a card.
+    message: cardId !== null && base.message?.months ? { ...base.message, months: null } : base.message,
+    to_review: false,
     trip_id: trip?.id ?? null,
     trip_segment: trip ? choices.segment : null,
   };

@@ -33,7 +33,7 @@ export interface DraftStart {
   usual?: (
     type: EntryKind,
     segment: TripSegment | null,
-  ) => Partial<Pick<Choices, 'currency' | 'categoryId' | 'cardId'>>;
+  ) => Partial<Pick<Choices, 'currency' | 'categoryId' | 'cardId' | 'months'>>;
 }
 
 function useBlankEntry(start: DraftStart, today: Day) {

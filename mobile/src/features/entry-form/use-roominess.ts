@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_FONT_SCALE } from '@/theme';
 
-/** The height of a new entry's form without its keys, with a home amount and two lines of pills. */
-const BESIDE_KEYS = { tight: 440, snug: 420, roomy: 510 };
+/** The height of a new entry's form without its keys, with its merchants, a home amount and two lines of pills. */
+const BESIDE_KEYS = { tight: 440, snug: 464, roomy: 562 };
 /** What a saved entry adds to that: who made it, and a notice. */
 const SAVED_EXTRA = 56;
 const KEY_ROWS = 4;

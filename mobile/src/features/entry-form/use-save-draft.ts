@@ -49,7 +49,11 @@ export function useSaveDraft(entry: Transaction, months: number, previous: Purch
     if (newlyZero && !(await isZeroMeant())) return false;
     const stamped = previous
       ? withVersions(entry, seenVersions)
-      : { ...entry, created_at: now(), occurred_time: timeTypedAt(new Date(), entry.occurred_on) };
+      : {
+          ...entry,
+          created_at: now(),
+          occurred_time: entry.occurred_time || timeTypedAt(new Date(), entry.occurred_on),
+        };
     const rows = purchaseRows(stamped, months, now(), previous);
     const shares = rows.flatMap((item) => (item.entity === 'transaction' && isLive(item.row) ? [item.row] : []));
     const written = await commit([...rows, ...alongside], { where: whereListed(shares) });

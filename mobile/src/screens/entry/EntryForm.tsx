@@ -1,5 +1,5 @@
-import { type EntryKind, isRefund } from '@family-ledger/core';
-import { useCallback, useState } from 'react';
+import { type EntryKind, isRefund, type Transaction } from '@family-ledger/core';
+import { type ReactNode, useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -23,10 +23,15 @@ interface EntryFormProps {
   open?: OpenPurchase;
   /** What else Save writes, and the words that say so. */
   alongside?: { rows: () => Written[]; notice: string };
+  shortcut?: ReactNode;
+  /** Offers "Save and add another", which calls this in place of leaving. */
+  onAnother?: (saved: Transaction) => void;
+  /** Shown until something is keyed in. */
+  greeting?: string;
 }
 
 /** Writes a new entry from `start`, or edits the `open` purchase. */
-export function EntryForm({ start = {}, open, alongside }: EntryFormProps) {
+export function EntryForm({ start = {}, open, alongside, shortcut, onAnother, greeting }: EntryFormProps) {
   const { t } = useTranslation();
   const draft = useEntryDraft(start, open?.purchase);
   const leave = useDiscardGuard(draft.edited);
@@ -39,6 +44,7 @@ export function EntryForm({ start = {}, open, alongside }: EntryFormProps) {
   const onTrip = entry.trip_id !== null;
   const mayToggle = useServerSupports('transaction.refund') && entry.type === 'income' && !onTrip;
   const notices = [
+    !draft.edited && greeting,
     meanwhile && t(NOTICES[meanwhile]),
     !draft.saved && alongside?.notice,
     choices.type === 'income' && onTrip && t('entry.refund.onTrip'),
@@ -46,14 +52,21 @@ export function EntryForm({ start = {}, open, alongside }: EntryFormProps) {
   ];
   const changeType = useCallback((type: EntryKind) => choose({ type }), [choose]);
 
+  const addsAnother = useRef(false);
+  const finish = () => (addsAnother.current ? onAnother?.(entry) : leave());
+
   async function save() {
-    const untouched = open && !draft.edited && open.meanwhile !== 'deleted';
+    const untouched = open && !draft.edited && open.meanwhile !== 'deleted' && !open.purchase.entry.to_review;
     if (!untouched && !(await draft.save(alongside?.rows()))) return;
     if (!open && entry.type === 'expense') rememberCard(entry.card_id);
-    leave();
+    finish();
   }
 
-  const match = useMatchOffer(draft, { onAdd: save, onMatched: leave });
+  const match = useMatchOffer(draft, { onAdd: save, onMatched: finish });
+  const submit = (another: boolean) => () => {
+    addsAnother.current = another;
+    return match.save();
+  };
 
   async function remove({ purchase }: OpenPurchase) {
     if (deleted || !(await deletePurchase(purchase))) return;
@@ -87,7 +100,9 @@ export function EntryForm({ start = {}, open, alongside }: EntryFormProps) {
       <EntryComposer
         draft={draft}
         pills={PILLS}
-        onSave={match.save}
+        onSave={submit(false)}
+        onSaveAndAdd={onAnother && submit(true)}
+        shortcut={shortcut}
         notice={notices.filter(Boolean).join('\n')}
         leadingPill={mayToggle && <RefundToggle draft={draft} otherwise="income" />}
       />

@@ -1,10 +1,12 @@
-import { ENTRY_KINDS, isDay, likelySegment, TRIP_SEGMENTS } from '@family-ledger/core';
+import { ENTRY_KINDS, isDay, kindOf, likelySegment, type Transaction, TRIP_SEGMENTS } from '@family-ledger/core';
 import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { GoneScreen, Header, Screen } from '@/components';
 import type { DraftStart } from '@/features/entry-form';
 import { useRowsById, useToday } from '@/hooks';
+import { useFormat } from '@/i18n';
 import type { RootRoutes } from '@/navigation/routes';
 import { usePreferences } from '@/stores/preferences';
 import { TravelTheme } from '@/theme';
@@ -13,7 +15,14 @@ import { NewRefund } from './NewRefund';
 import { useOpenPurchase } from './use-open-purchase';
 
 /** The params may come from a link, so only known values are taken. */
-function NewEntry({ params = {} }: { params: RootRoutes['Entry'] }) {
+function NewEntry({ params: given = {} }: { params: RootRoutes['Entry'] }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  // After "Save and add another" the form starts afresh, on the day and trip of the entry before.
+  const [last, setLast] = useState<Transaction>();
+  const params = last
+    ? { type: kindOf(last), day: last.occurred_on, tripId: last.trip_id, segment: last.trip_segment }
+    : given;
   const today = useToday();
   const trip = useRowsById('trip').get(params.tripId ?? '');
   const lastCard = useRowsById('card').get(usePreferences((preferences) => preferences.lastCardId) ?? '');
@@ -25,7 +34,14 @@ function NewEntry({ params = {} }: { params: RootRoutes['Entry'] }) {
     ...(trip && segment === 'on_trip' && { currency: trip.local_currency }),
   });
   const day = isDay(params.day) ? params.day : undefined;
-  return <EntryForm start={{ type, day, tripId: trip?.id, segment, usual }} />;
+  return (
+    <EntryForm
+      key={last?.id}
+      start={{ type, day, tripId: trip?.id, segment, usual }}
+      greeting={last && t('entry.merchant.savedNext', { amount: format.money(last.amount, last.currency) })}
+      onAnother={setLast}
+    />
+  );
 }
 
 function SavedEntry({ id }: { id: string }) {

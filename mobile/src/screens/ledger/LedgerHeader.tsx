@@ -6,8 +6,18 @@ import { inMonth, without } from './ledger-filter';
 import type { LedgerListing } from './use-ledger-listing';
 
 /** The month switcher, or in its place the search field. */
-export function LedgerHeader({ view: { filter, setFilter, text, setText } }: { view: LedgerListing }) {
+export function LedgerHeader({ view, onSelect }: { view: LedgerListing; onSelect: () => void }) {
   const { t } = useTranslation();
+  const { filter, setFilter, text, setText, entries } = view;
+  const select = entries !== undefined && entries.length > 0 && (
+    <IconButton
+      icon="checkmark-circle-outline"
+      label={t('ledger.select.start')}
+      testID="ledger-select"
+      className="-mr-2"
+      onPress={onSelect}
+    />
+  );
   if (filter.text !== undefined) {
     const field = (
       <View className="-mt-1 flex-1">
@@ -32,13 +42,16 @@ export function LedgerHeader({ view: { filter, setFilter, text, setText } }: { v
       <Header
         left={field}
         right={
-          <IconButton
-            icon="close"
-            label={t('ledger.closeSearch')}
-            testID="ledger-search-close"
-            className="-mr-2"
-            onPress={close}
-          />
+          <>
+            {select}
+            <IconButton
+              icon="close"
+              label={t('ledger.closeSearch')}
+              testID="ledger-search-close"
+              className="-mr-2"
+              onPress={close}
+            />
+          </>
         }
       />
     );
@@ -50,13 +63,16 @@ export function LedgerHeader({ view: { filter, setFilter, text, setText } }: { v
         filter.month && <MonthSwitcher month={filter.month} onChange={(month) => setFilter(inMonth(filter, month))} />
       }
       right={
-        <IconButton
-          icon="search"
-          label={t('common.search')}
-          testID="ledger-search"
-          className="-mr-2"
-          onPress={() => setFilter({ ...filter, text: '' })}
-        />
+        <>
+          {select}
+          <IconButton
+            icon="search"
+            label={t('common.search')}
+            testID="ledger-search"
+            className="-mr-2"
+            onPress={() => setFilter({ ...filter, text: '' })}
+          />
+        </>
       }
     />
   );

@@ -1,6 +1,6 @@
 import { addMonths, dayWithin, type Transaction } from '@family-ledger/core';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,11 +14,12 @@ import { inMonth } from './ledger-filter';
 import { LedgerEmpty } from './LedgerEmpty';
 import { LedgerHeader } from './LedgerHeader';
 import { LedgerTotals } from './LedgerTotals';
+import { SelectionActions } from './selection/SelectionActions';
+import { SelectionHeader } from './selection/SelectionHeader';
+import { useSelection } from './selection/use-selection';
 import { SwipeArea } from './SwipeArea';
 import { UpcomingFold, useUpcomingFold } from './UpcomingFold';
 import { type LedgerListing, useLedgerListing } from './use-ledger-listing';
-
-const ledgerRow = (entry: Transaction) => <EntryRow entry={entry} testID="ledger-row" />;
 
 /** Part of a search's matches gets no total, which could be taken for that of them all. */
 function AboveList({ view, children }: { view: LedgerListing; children: ReactNode }) {
@@ -55,6 +56,21 @@ export function LedgerScreen() {
   const { filter, setFilter, shown } = view;
   const { listed, fold } = useUpcomingFold(view);
   useShowsEntries(shown);
+  const listKey = JSON.stringify(shown);
+  const selection = useSelection(listed, listKey);
+  const { ids, toggle } = selection;
+  const ledgerRow = useCallback(
+    (entry: Transaction) => (
+      <EntryRow
+        entry={entry}
+        selected={ids?.has(entry.id)}
+        testID="ledger-row"
+        onPress={ids ? toggle : undefined}
+        onLongPress={toggle}
+      />
+    ),
+    [ids, toggle],
+  );
   const add = () => navigation.navigate('Entry', { day: dayWithin(filter, today) });
   const turnMonth = (step: number) => {
     if (filter.month && filter.text === undefined) setFilter(inMonth(filter, addMonths(filter.month, step)));
@@ -62,8 +78,10 @@ export function LedgerScreen() {
   return (
     <Screen
       scroll={false}
-      header={<LedgerHeader view={view} />}
+      header={ids ? <SelectionHeader selection={selection} /> : <LedgerHeader view={view} onSelect={selection.start} />}
+      footer={ids && <SelectionActions selection={selection} />}
       floating={
+        !ids &&
         filter.text === undefined && <FloatingButton label={t('common.add')} testID="ledger-add" onPress={add} />
       }
     >
@@ -74,7 +92,7 @@ export function LedgerScreen() {
           renderRow={ledgerRow}
           header={<AboveList view={view}>{fold && <UpcomingFold {...fold} />}</AboveList>}
           empty={fold ? undefined : <LedgerEmpty view={view} onAdd={add} />}
-          resetKey={JSON.stringify(shown)}
+          resetKey={listKey}
           testID="ledger-list"
         />
       </SwipeArea>

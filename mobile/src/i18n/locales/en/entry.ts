@@ -88,4 +88,11 @@ export const entry = {
   checkUndone: 'Saving undoes its check against the statement.',
   cardGone: 'The card was deleted. This will be saved without it.',
   tripGone: 'The trip was deleted. This will be saved without it.',
+  merchant: {
+    title: 'Merchant',
+    placeholder: 'A shop, or who was paid',
+    remove: 'Remove the merchant',
+    saveAndAdd: 'Save and add another',
+    savedNext: 'Saved {{amount}}. Add the next one.',
+  },
 } as const;

@@ -83,4 +83,11 @@ export const entry: Translation<'entry'> = {
   checkUndone: '保存すると、請求額は未確認に戻ります。',
   cardGone: 'カードが削除されたため、カードなしで保存します。',
   tripGone: '旅行が削除されたため、旅行なしで保存します。',
+  merchant: {
+    title: 'お店',
+    placeholder: 'お店や取引先の名前',
+    remove: 'お店を消す',
+    saveAndAdd: '保存して続けて入力',
+    savedNext: '{{amount}}を保存しました。続けて入力できます。',
+  },
 };

@@ -22,4 +22,23 @@ export const ledger: Translation<'ledger'> = {
   clearFilters: '絞り込みをすべて解除',
   thisMonth: '今月に戻る',
   addEntry: '記録を追加',
+  select: {
+    start: '記録を選択',
+    count_other: '{{count}}件を選択中',
+    all: 'すべて選択',
+    none: '選択を解除',
+    move: '移動',
+    to: {
+      date: '別の日付へ',
+      card: '別のカードへ',
+      trip: '旅行に入れる・外す',
+      member: '別のメンバーへ',
+    },
+    changed_other: '{{count}}件を変更しました',
+    changedSome_other: '{{count}}件を変更しました。{{left}}件には適用できません。',
+    noneFit: '選択した記録には適用できません。',
+    deleteTitle_other: '{{count}}件の記録を削除しますか？',
+    deleteShares: '分割払いが含まれています。削除する範囲を選んでください。ほかの記録はどちらでも削除されます。',
+    deleted_other: '{{count}}件を削除しました',
+  },
 };

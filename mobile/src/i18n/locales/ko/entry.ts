@@ -82,4 +82,11 @@ export const entry: Translation<'entry'> = {
   checkUndone: '저장하면 청구 금액 확인 전으로 돌아가요.',
   cardGone: '카드가 삭제되어 카드 없이 저장돼요.',
   tripGone: '여행이 삭제되어 여행 없이 저장돼요.',
+  merchant: {
+    title: '사용처',
+    placeholder: '가게나 거래처 이름',
+    remove: '사용처 지우기',
+    saveAndAdd: '저장 후 계속 입력',
+    savedNext: '{{amount}} 저장했어요. 이어서 입력하세요.',
+  },
 };

@@ -22,4 +22,23 @@ export const ledger: Translation<'ledger'> = {
   clearFilters: '필터 모두 해제',
   thisMonth: '이번 달로 이동',
   addEntry: '내역 추가',
+  select: {
+    start: '내역 선택',
+    count_other: '{{count}}건 선택',
+    all: '전체 선택',
+    none: '선택 해제',
+    move: '옮기기',
+    to: {
+      date: '다른 날짜로',
+      card: '다른 카드로',
+      trip: '여행에 넣거나 빼기',
+      member: '다른 구성원에게',
+    },
+    changed_other: '{{count}}건을 바꿨어요',
+    changedSome_other: '{{count}}건을 바꿨어요. {{left}}건에는 적용할 수 없어요.',
+    noneFit: '선택한 내역에는 적용할 수 없어요.',
+    deleteTitle_other: '내역 {{count}}건을 삭제할까요?',
+    deleteShares: '할부 내역이 있어요. 할부를 어디까지 삭제할지 골라 주세요. 다른 내역은 모두 삭제돼요.',
+    deleted_other: '{{count}}건을 삭제했어요',
+  },
 };
