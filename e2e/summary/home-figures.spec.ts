@@ -77,6 +77,7 @@ for (const offset of [0, -1]) {
     for (const kind of ['cash', 'savings', 'investment', 'real_estate']) {
       await agrees(page, `home-kind-${kind}`, 'assets-total', won(await worthOn(owner, day, kind)));
     }
+    await expect(page.getByTestId('home-debts')).toHaveText(won(-(await worthOn(owner, day, 'loan'))));
     // The card draws the short form, and says the whole figure.
     const worth = await worthOn(owner, day);
     const change = won(worth - (await worthOn(owner, dayIn(day, -1, 31))), true);

@@ -3,7 +3,7 @@ import type { Currency } from '../money/currencies';
 import { Checked, currency, day, flag, money, name, oneOf, optional, uuid } from './checks';
 import { LedgerRow, NO_CURRENCY } from './ledger-row';
 
-export const ASSET_KINDS = ['cash', 'savings', 'investment', 'real_estate'] as const;
+export const ASSET_KINDS = ['cash', 'savings', 'investment', 'real_estate', 'loan'] as const;
 export type AssetKind = (typeof ASSET_KINDS)[number];
 
 export class AssetAccount extends LedgerRow {
@@ -26,4 +26,6 @@ export class AssetSnapshot extends LedgerRow {
   @Checked(money('balance')) balance: string = '';
   /** The account's, as the member saw it. Null on a row that was stored without one. */
   @Checked(optional(currency)) currency: Currency | null = null;
+  /** On the zero that closed an account: the balance that it had until then. */
+  @Checked(optional(money('balance'))) closed_from: string | null = null;
 }

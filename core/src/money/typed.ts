@@ -58,11 +58,15 @@ const tidy = (typed: string) =>
     .replace(/、/g, ',')
     .replace(/。/g, '.');
 
+/** The sign that a member put before an amount, if any. */
+export const typedSign = (typed: string): '+' | '-' | null =>
+  (/^\D*?([+-])/.exec(tidy(typed))?.[1] as '+' | '-' | undefined) ?? null;
+
 /** Turns an amount as a member types or pastes it into a decimal string, or says why it cannot. */
 export function parseAmount(typed: string, currency: Currency, kind: MoneyKind = 'entry'): Parsed<string> {
   const text = tidy(typed);
   if (text === '') return { error: 'required' };
-  const bare = text.replace(/^\+/, '').replace(/^(\D*)-/, '$1');
+  const bare = text.replace(/^(\D*)[+-]/, '$1');
   const { value, error } = readWithUnits(bare.replace(CURRENCY_SIGNS, ''));
   if (error) return { error };
   const signed = /^\D*-/.test(text) ? `-${value}` : value;

@@ -7,7 +7,7 @@ import { isLive } from '../entities/ledger-row';
 import type { Currency } from '../money/currencies';
 import { abs } from '../money/fraction';
 import { fromMinor, type Minor, toMinor } from '../money/money';
-import { convert, type RateBook } from '../money/rates';
+import { convert, isFarFrom, type RateBook } from '../money/rates';
 import { addTo, emptyTotal, type Total } from '../summary/totals';
 
 export interface Holding {
@@ -16,7 +16,7 @@ export interface Holding {
   snapshot: AssetSnapshot | null;
   /** In the home currency, and null when it needs a rate. */
   value: Minor | null;
-  /** Converted with a rate from after the day in question. */
+  /** Converted with a rate from after the day in question, or from more than a week before it. */
   approximate: boolean;
 }
 
@@ -54,10 +54,20 @@ function holdingOf(account: AssetAccount, snapshot: AssetSnapshot | null, day: D
   if (balance === 0n || account.currency === home) return { account, snapshot, value: balance, approximate: false };
   const rate = rates.rateOn(day, account.currency, home);
   const value = rate && convert(balance, account.currency, home, rate);
-  return { account, snapshot, value, approximate: (rate?.as_of ?? day) > day };
+  return { account, snapshot, value, approximate: (rate?.as_of ?? day) > day || isFarFrom(day, rate) };
 }
 
+/** A debt counts as a loan whatever its account's kind, so it lowers no kind of asset. */
+export const kindWith = (account: AssetAccount, snapshot: AssetSnapshot | null): AssetKind =>
+  snapshot && toMinor(snapshot.balance, account.currency) < 0n ? 'loan' : account.kind;
+
+export const kindHeld = ({ account, snapshot }: Holding): AssetKind => kindWith(account, snapshot);
+
 const totalOf = (holdings: Holding[]) => holdings.reduce((total, { value }) => addTo(total, value), emptyTotal());
+
+function worthOf(month: Month, holdings: Holding[]): NetWorth {
+  return { month, holdings, ...totalOf(holdings), approximate: holdings.some((holding) => holding.approximate) };
+}
 
 /** Net worth at the end of each month. An archived account counts for as long as it has a balance. */
 export function netWorthOver(months: Month[], today: Day, assets: Assets): NetWorth[] {
@@ -68,8 +78,20 @@ export function netWorthOver(months: Month[], today: Day, assets: Assets): NetWo
       const snapshot = histories.get(account.id)?.find(({ as_of }) => as_of <= end) ?? null;
       return holdingOf(account, snapshot, valuationDay(month, today), assets);
     });
-    return { month, holdings, ...totalOf(holdings), approximate: holdings.some((holding) => holding.approximate) };
+    return worthOf(month, holdings);
   });
+}
+
+export const worthOfKind = ({ month, holdings }: NetWorth, kind: AssetKind): NetWorth =>
+  worthOf(
+    month,
+    holdings.filter((holding) => kindHeld(holding) === kind),
+  );
+
+/** Both are normally above zero, and net worth is their difference. */
+export function assetsAndDebts(holdings: Holding[]): { assets: Minor; debts: Minor } {
+  const debts = -totalOf(holdings.filter((holding) => kindHeld(holding) === 'loan')).amount;
+  return { assets: totalOf(holdings).amount + debts, debts };
 }
 
 export interface WorthChange {
@@ -79,26 +101,35 @@ export interface WorthChange {
   newlyRecorded: Minor;
 }
 
-/** The two parts add up to the difference in net worth, apart from accounts that need a rate in either month. */
-export function netWorthChange(before: NetWorth, after: NetWorth): WorthChange {
+/** The two parts add up to the difference in net worth, or in one kind, apart from accounts that need a rate in either month. */
+export function netWorthChange(before: NetWorth, after: NetWorth, kind?: AssetKind): WorthChange {
+  const isOfKind = (holding: Holding) => !kind || kindHeld(holding) === kind;
+  const valueOf = (holding: Holding) => (isOfKind(holding) ? holding.value : 0n);
   const earlier = new Map(before.holdings.filter(({ snapshot }) => snapshot).map((held) => [held.account.id, held]));
   let change = 0n;
   let newlyRecorded = 0n;
-  for (const { account, value } of after.holdings) {
-    const was = earlier.get(account.id)?.value;
+  for (const holding of after.holdings) {
+    const value = valueOf(holding);
+    const heldBefore = earlier.get(holding.account.id);
+    const was = heldBefore && valueOf(heldBefore);
     if (value === null || was === null) continue;
     if (was === undefined) newlyRecorded += value;
     else change += value - was;
   }
-  return { change: earlier.size > 0 ? change : null, newlyRecorded };
+  return { change: change !== 0n || [...earlier.values()].some(isOfKind) ? change : null, newlyRecorded };
 }
 
 export const balanceChange = (before: AssetSnapshot, after: AssetSnapshot, currency: Currency): Minor =>
   toMinor(after.balance, currency) - toMinor(before.balance, currency);
 
-/** Whether the latest balance other than zero is a debt. The history is newest first. */
-export const isInDebt = (history: readonly AssetSnapshot[], currency: Currency): boolean =>
-  (history.map(({ balance }) => toMinor(balance, currency)).find((balance) => balance !== 0n) ?? 0n) < 0n;
+/** Whether the latest balance other than zero is a debt, as a loan's first will be. The history is newest first. */
+export function isInDebt(
+  history: readonly AssetSnapshot[],
+  { currency, kind }: Pick<AssetAccount, 'currency' | 'kind'>,
+): boolean {
+  const latest = history.map(({ balance }) => toMinor(balance, currency)).find((balance) => balance !== 0n);
+  return latest === undefined ? kind === 'loan' : latest < 0n;
+}
 
 /** The balance of an account that owes this much, whichever sign it was given with. */
 export const debtOf = (owed: string, currency: Currency): string => fromMinor(-abs(toMinor(owed, currency)), currency);
@@ -114,7 +145,7 @@ export interface KindTotal extends Total {
 /** The kinds that have an account, in their fixed order. */
 export const totalsByKind = (all: Holding[]): KindTotal[] =>
   ASSET_KINDS.flatMap((kind) => {
-    const holdings = all.filter(({ account }) => account.kind === kind);
+    const holdings = all.filter((holding) => kindHeld(holding) === kind);
     return holdings.length > 0 ? [{ kind, holdings, ...totalOf(holdings) }] : [];
   });
 
@@ -128,3 +159,16 @@ export const snapshotRow = (account: AssetAccount, day: Day, balance: string): A
     balance,
     currency: account.currency,
   });
+
+// A member in a later time zone may already have recorded tomorrow's balance.
+const newestDay = (latest: AssetSnapshot, today: Day) => (latest.as_of > today ? latest.as_of : today);
+
+/** The zero that closes an account. It remembers the balance, which it replaces if that is from the same day. */
+export const closingRow = (account: AssetAccount, latest: AssetSnapshot, today: Day): AssetSnapshot => ({
+  ...snapshotRow(account, newestDay(latest, today), '0'),
+  closed_from: latest.balance,
+});
+
+/** Gives a closed account its balance again from today, so the months in between stay at zero. Null if it was not closed. */
+export const reopeningRow = (account: AssetAccount, latest: AssetSnapshot, today: Day): AssetSnapshot | null =>
+  latest.closed_from === null ? null : snapshotRow(account, newestDay(latest, today), latest.closed_from);

@@ -6,7 +6,7 @@ import { groupShares, joinShares, purchaseDay, type Shares, spreadPrice } from '
 import { abs, isSameDecimal } from '../money/fraction';
 import { toMinor } from '../money/money';
 import { priceAt } from '../money/price';
-import { convert, manualRate, type Rate, type RateBook, unitRate } from '../money/rates';
+import { convert, isPaidRate, manualRate, type Rate, type RateBook, unitRate } from '../money/rates';
 import { isRateFigure } from '../money/typed';
 import { isSameFigure, settleLimits } from '../restating/limits';
 import { figuresOf, isPriced, restateShares } from '../restating/restate';
@@ -35,7 +35,7 @@ function rateToPrice(whole: Transaction, before: Transaction | undefined, rates:
     return rate && isSameDecimal(unitRate(rate), shown) ? rate : manualRate('1', shown);
   if (rate && !leftOver(unitRate(rate))) return rate;
   const kept = before?.currency === currency && before.home_currency === home ? before.rate : null;
-  return kept && kept.source !== 'table' ? kept : rates.rateOn(purchaseDay(whole), currency, home);
+  return kept && isPaidRate(kept) ? kept : rates.rateOn(purchaseDay(whole), currency, home);
 }
 
 function priceShares(shares: Shares, before: Transaction | undefined, rates: RateBook): Transaction[] {

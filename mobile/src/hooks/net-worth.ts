@@ -1,12 +1,14 @@
 import {
   addMonths,
   type AssetAccount,
+  type AssetKind,
   type Month,
   type NetWorth,
   netWorthChange,
   netWorthOver,
   valuationDay,
   type WorthChange,
+  worthOfKind,
   yearEndingIn,
 } from '@family-ledger/core';
 import { useMemo } from 'react';
@@ -21,7 +23,7 @@ export type WorthPoint = NetWorth & WorthChange;
 const withMonthBefore = (last: Month) => [addMonths(last, -12), ...yearEndingIn(last)];
 
 /** What the accounts were worth in each of the twelve months up to `last`. Foreign ones fetch their month-end rates. */
-export function useNetWorth(accounts: readonly AssetAccount[], last: Month): WorthPoint[] {
+export function useNetWorth(accounts: readonly AssetAccount[], last: Month, kind?: AssetKind): WorthPoint[] {
   const snapshots = useSnapshots();
   const home = useHomeCurrency();
   const today = useToday();
@@ -31,7 +33,14 @@ export function useNetWorth(accounts: readonly AssetAccount[], last: Month): Wor
     const line = netWorthOver(withMonthBefore(last), today, { accounts, snapshots, home, rates });
     return line.flatMap((point, index) => {
       const before = line[index - 1];
-      return before ? [{ ...point, ...netWorthChange(before, point) }] : [];
+      return before ? [{ ...(kind ? worthOfKind(point, kind) : point), ...netWorthChange(before, point, kind) }] : [];
     });
-  }, [last, today, accounts, snapshots, home, rates]);
+  }, [last, kind, today, accounts, snapshots, home, rates]);
 }
+
+/** Where a line's first balance is. Earlier months count as 0, but are not drawn. */
+export const firstRecorded = (line: readonly NetWorth[]): number =>
+  Math.max(
+    0,
+    line.findIndex(({ holdings }) => holdings.some(({ snapshot }) => snapshot)),
+  );

@@ -53,11 +53,13 @@ interface FormAmountProps extends Unbound<AmountFieldProps> {
   kind?: MoneyKind;
   /** What the form holds while the field is empty. The default makes it required. */
   whenEmpty?: string | null;
+  /** Hears the text as it is typed, with any sign. */
+  onTyped?: (text: string) => void;
 }
 
 /** The form holds a decimal string, or, while the text cannot be read, a value that fails the entity's check. */
 export function FormAmountField<Row extends FieldValues>(props: Bound<Row> & FormAmountProps) {
-  const { control, name, kind = 'entry', whenEmpty = '', ...field } = props;
+  const { control, name, kind = 'entry', whenEmpty = '', onTyped, ...field } = props;
   const format = useFormat();
   const { value, onChange, error, ref } = useField({ control, name });
   const [text, setText] = useState(() => (value && value !== whenEmpty ? format.amount(value, field.currency) : ''));
@@ -82,6 +84,7 @@ export function FormAmountField<Row extends FieldValues>(props: Bound<Row> & For
       error={error && problem ? format.error(problem) : error}
       onChangeText={(typed) => {
         setText(typed);
+        onTyped?.(typed);
         if (typed !== text) onChange(heldFor(typed));
       }}
     />

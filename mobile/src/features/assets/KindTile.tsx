@@ -7,6 +7,7 @@ const ICONS: Record<AssetKind, IconName> = {
   savings: 'wallet',
   investment: 'trending-up',
   real_estate: 'business',
+  loan: 'document-text',
 };
 
 export function KindTile({ kind }: { kind: AssetKind }) {

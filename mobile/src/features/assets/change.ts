@@ -12,9 +12,9 @@ export function useWorthChange(): (point: WorthPoint, form?: 'money' | 'shortMon
   const format = useFormat();
   const home = useHomeCurrency();
   const thisMonth = monthOf(useToday());
-  return ({ change, newlyRecorded, month, holdings }, form = 'money') => {
+  return ({ change, newlyRecorded, month, holdings, approximate }, form = 'money') => {
     if (change === null) return t(holdings.some(({ snapshot }) => snapshot) ? 'assets.firstMonth' : 'assets.noBalance');
-    if (change === 0n && newlyRecorded === 0n) return t('assets.unchanged');
+    if (change === 0n && newlyRecorded === 0n) return t(approximate ? 'assets.noNewerRate' : 'assets.unchanged');
     if (change === 0n) return t('assets.newlyRecorded', { amount: format[form](newlyRecorded, home) });
     const amount = format[form](change, home, { signed: true });
     return month === thisMonth

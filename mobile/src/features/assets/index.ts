@@ -1,2 +1,3 @@
 export { changeTone, useWorthChange } from './change';
 export { KindTile } from './KindTile';
+export { WorthSplit } from './WorthSplit';

@@ -6,7 +6,7 @@ import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { useFormat } from '@/i18n';
 import { type ColorRole, useColors } from '@/theme';
 import { Axis } from './Axis';
-import { lineThrough } from './geometry';
+import { lineThrough, slotCentre } from './geometry';
 import { Scrubber } from './Scrubber';
 
 const STRETCHED = { width: '100%', height: '100%', viewBox: '0 0 100 100', preserveAspectRatio: 'none' };
@@ -31,6 +31,8 @@ export function Sparkline({ values, tone, tall }: { values: readonly Minor[]; to
 
 interface MonthLineProps {
   months: readonly { month: Month; amount: Minor }[];
+  /** The index of the first month to draw. */
+  start?: number;
   chosen: Month;
   onChoose: (month: Month) => void;
   /** The chart as a sentence. */
@@ -40,18 +42,18 @@ interface MonthLineProps {
   testID?: string;
 }
 
-export function MonthLine({ months, chosen, onChoose, ...scrubber }: MonthLineProps) {
+export function MonthLine({ months, start = 0, chosen, onChoose, ...scrubber }: MonthLineProps) {
   const colors = useColors();
   const format = useFormat();
   const fade = `fade${useId().replace(/\W/g, '')}`;
   const amounts = months.map(({ amount }) => amount);
-  const { points, path, zero, base } = lineThrough(amounts, 8);
+  const { points, path, zero, base } = lineThrough(amounts, 8, start);
   const index = months.findIndex(({ month }) => month === chosen);
   const monthAt = (slot: number) => months[slot]?.month ?? chosen;
   const first = points[0];
   const last = points.at(-1);
-  const marked = points[index];
-  if (!first || !last || !marked) return null;
+  const marked = points[index - start];
+  if (!first || !last) return null;
   return (
     <View>
       <View aria-hidden className="h-28">
@@ -65,13 +67,15 @@ export function MonthLine({ months, chosen, onChoose, ...scrubber }: MonthLinePr
           </Defs>
           <Path d={`${path}L${last.x} ${base}H${first.x}Z`} fill={`url(#${fade})`} />
           {zero !== null && <Path {...STROKE} d={`M0 ${zero}H100`} stroke={colors.muted} strokeDasharray="2 4" />}
-          <Path {...STROKE} d={`M${marked.x} 0V100`} stroke={colors.accentEdge} />
+          <Path {...STROKE} d={`M${slotCentre(index, months.length)} 0V100`} stroke={colors.accentEdge} />
           <Path {...STROKE} d={path} stroke={colors.accent} strokeWidth={2.5} />
         </Svg>
-        <View
-          className="absolute -m-[7px] h-3.5 w-3.5 rounded-full border-2 border-card bg-accent"
-          style={{ left: `${marked.x}%`, top: `${marked.y}%` }}
-        />
+        {marked && (
+          <View
+            className="absolute -m-[7px] h-3.5 w-3.5 rounded-full border-2 border-card bg-accent"
+            style={{ left: `${marked.x}%`, top: `${marked.y}%` }}
+          />
+        )}
       </View>
       <Axis count={months.length} atMost={6} labelOf={(slot) => format.shortMonth(monthAt(slot))} />
       <Scrubber {...scrubber} count={months.length} index={index} onChange={(slot) => onChoose(monthAt(slot))} />

@@ -37,11 +37,15 @@ export interface Line {
   base: number;
 }
 
-/** A line through the values, kept `inset` away from the top and bottom so that its stroke is not clipped. */
-export function lineThrough(values: readonly Minor[], inset: number): Line {
+/**
+ * A line through the values, kept `inset` away from the top and bottom so that its stroke is not clipped. Those before
+ * `start` keep their slots, and are not drawn.
+ */
+export function lineThrough(all: readonly Minor[], inset: number, start = 0): Line {
+  const values = all.slice(start);
   const scale = scaleFor(values, 50);
   const heightOf = (value: Minor) => inset + (scale(value) * (100 - 2 * inset)) / 100;
-  const points = values.map((value, index) => ({ x: slotCentre(index, values.length), y: heightOf(value) }));
+  const points = values.map((value, index) => ({ x: slotCentre(start + index, all.length), y: heightOf(value) }));
   const low = least(values);
   const high = most(values);
   return {

@@ -7,6 +7,7 @@ import { Text } from '@/components/base/Text';
 import { IconButton } from '@/components/controls/Button';
 import { Pill } from '@/components/controls/Pill';
 import { useHomeCurrency, useRates, useToday } from '@/hooks';
+import { useServerSupports } from '@/hooks/capabilities';
 import { useFormat } from '@/i18n';
 import { rememberRateAsked, usePreferences } from '@/stores/preferences';
 import { TypedRateSheet } from './TypedRateSheet';
@@ -46,8 +47,9 @@ export function OldRatePrompt({ currency }: { currency: Currency }) {
   const home = useHomeCurrency();
   const today = useToday();
   const { book, confirmed } = useRates();
+  const takesRates = useServerSupports('typed_rate');
   const [answering, setAnswering] = useState(false);
-  const rate = confirmed && currency !== home ? book.rateOn(today, currency, home) : null;
+  const rate = confirmed && takesRates && currency !== home ? book.rateOn(today, currency, home) : null;
   const about = rate && isOutdated(rate, today) && `${currency}/${home}/${rate.as_of}`;
   return (
     <>

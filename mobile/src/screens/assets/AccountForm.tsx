@@ -1,4 +1,4 @@
-import { type AssetAccount, type AssetKind, OpeningAccount, snapshotRow } from '@family-ledger/core';
+import { type AssetAccount, type AssetKind, debtOf, kindWith, OpeningAccount, snapshotRow } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -11,6 +11,7 @@ import {
   useDiscardGuard,
   useEntityForm,
 } from '@/components';
+import { OldRatePrompt } from '@/features/rates';
 import { useHomeCurrency, useMe, useNewRow, useSave, useSnapshots, useToday, type Written } from '@/hooks';
 import { useMayEdit } from '@/hooks/keeper';
 import { CurrencyField, KindField, OwnerField } from './account-fields';
@@ -36,16 +37,19 @@ export function AccountForm({ account, kind }: AccountFormProps) {
   );
   const leave = useDiscardGuard(formState.isDirty);
   const fixed = useSnapshots().some(({ account_id }) => account_id === account?.id) ? account?.currency : undefined;
+  const isLoan = watch('kind') === 'loan';
 
-  const save = handleSubmit(async ({ balance, ...fields }) => {
+  const save = handleSubmit(async ({ balance: typed, ...fields }) => {
     const row = { ...fields, currency: fixed ?? fields.currency };
-    const opening: Written[] =
-      balance === null ? [] : [{ entity: 'asset_snapshot', row: snapshotRow(row, today, balance) }];
+    const balance = typed !== null && row.kind === 'loan' ? debtOf(typed, row.currency) : typed;
+    const first = balance === null ? null : snapshotRow(row, today, balance);
+    const opening: Written[] = first ? [{ entity: 'asset_snapshot', row: first }] : [];
     const saved: Written = { entity: 'asset_account', row, opened };
     // Whoever hands an account to another member can no longer change it, so their Undo would be refused.
     const undoable = mayEdit(saved);
-    const elsewhere = kind !== undefined && row.kind !== kind;
-    const where = elsewhere ? t('common.listedUnder', { place: t(`assets.kinds.${row.kind}`) }) : undefined;
+    const listedAs = kindWith(row, first);
+    const elsewhere = kind !== undefined && listedAs !== kind;
+    const where = elsewhere ? t('common.listedUnder', { place: t(`assets.groups.${listedAs}`) }) : undefined;
     if (await commit(() => write([saved, ...opening]).then((undo) => (undoable ? undo : undefined)), { where }))
       leave();
   });
@@ -71,12 +75,13 @@ export function AccountForm({ account, kind }: AccountFormProps) {
           kind="balance"
           whenEmpty={null}
           currency={watch('currency')}
-          label={t('assets.openingBalance')}
-          hint={t('assets.loanHint')}
+          label={t(isLoan ? 'assets.openingDebt' : 'assets.openingBalance')}
+          hint={isLoan ? undefined : t('assets.overdrawnHint')}
           testID="account-opening-balance"
         />
       )}
       <CurrencyField control={control} fixed={fixed} />
+      {!account && <OldRatePrompt currency={watch('currency')} />}
       <OwnerField control={control} />
     </Screen>
   );

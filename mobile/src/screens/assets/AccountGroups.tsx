@@ -33,7 +33,7 @@ export function AccountGroups({ worth: { month, holdings } }: { worth: NetWorth 
       {totalsByKind(holdings.filter(isHeld)).map(({ kind, amount, pending, holdings: group }) => (
         <Fragment key={kind}>
           <SectionTitle
-            title={t(`assets.kinds.${kind}`)}
+            title={t(`assets.groups.${kind}`)}
             right={
               <View className="items-end">
                 <Money size="support" share={0.6} amount={amount} currency={home} testID={`assets-subtotal-${kind}`} />

@@ -1,4 +1,4 @@
-import type { Day, Holding } from '@family-ledger/core';
+import { type Day, type Holding, kindHeld } from '@family-ledger/core';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -30,7 +30,7 @@ export function AccountRow({ holding, day }: { holding: Holding; day: Day }) {
       onPress={() => navigation.navigate('Account', { id: account.id })}
       className="min-h-[60px] flex-row items-center gap-3 px-3.5 py-2"
     >
-      <KindTile kind={account.kind} />
+      <KindTile kind={kindHeld(holding)} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-2">
           <Text bold numberOfLines={1} className="flex-1">

@@ -1,4 +1,4 @@
-import { type AssetAccount, type Holding, type Minor, monthOf, unitRate } from '@family-ledger/core';
+import { type AssetAccount, type Holding, kindHeld, type Minor, monthOf, unitRate } from '@family-ledger/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Avatar, Card, Divider, Figure, Text } from '@/components';
 import { Sparkline } from '@/features/charts';
 import { UnsentMark } from '@/features/sync';
-import { useHomeCurrency, useMembersById, useNetWorth, useRates, useToday } from '@/hooks';
+import { firstRecorded, useHomeCurrency, useMembersById, useNetWorth, useRates, useToday } from '@/hooks';
 import { useFormat } from '@/i18n';
 import { useBalanceAge } from './use-balance-age';
 import { useHomeValue } from './use-home-value';
@@ -22,7 +22,7 @@ function Standing({ holding, values }: { holding: Holding; values: Minor[] }) {
   const converted = useHomeValue(holding, Infinity);
   const rate = useRates().book.rateOn(today, account.currency, home);
   const balance = snapshot?.balance ?? '0';
-  const kind = t(`assets.kinds.${account.kind}`);
+  const kind = t(`assets.groups.${kindHeld(holding)}`);
   return (
     <Card hero className="gap-3 pb-3">
       <View accessible className="items-center">
@@ -64,5 +64,5 @@ export function AccountStanding({ account }: { account: AssetAccount }) {
   const accounts = useMemo(() => [account], [account]);
   const line = useNetWorth(accounts, monthOf(useToday()));
   const holding = line.at(-1)?.holdings[0];
-  return holding && <Standing holding={holding} values={line.map(({ amount }) => amount)} />;
+  return holding && <Standing holding={holding} values={line.slice(firstRecorded(line)).map(({ amount }) => amount)} />;
 }

@@ -1,4 +1,4 @@
-import { type AssetAccount, type AssetSnapshot, snapshotRow, toMinor } from '@family-ledger/core';
+import { type AssetAccount, type AssetSnapshot, closingRow, reopeningRow, toMinor } from '@family-ledger/core';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -26,7 +26,8 @@ export function ArchiveControls({ account, history: [latest] }: ArchiveControlsP
     opened: account,
   });
 
-  async function archive({ balance, as_of }: AssetSnapshot) {
+  async function archive(last: AssetSnapshot) {
+    const { balance } = last;
     const closes =
       toMinor(balance, account.currency) !== 0n &&
       (await choose({
@@ -38,10 +39,27 @@ export function ArchiveControls({ account, history: [latest] }: ArchiveControlsP
         ],
       }));
     if (closes === null) return;
-    // A member in a later time zone may already have recorded tomorrow's balance.
-    const zero = snapshotRow(account, as_of > today ? as_of : today, '0');
-    const closing: Written[] = closes ? [{ entity: 'asset_snapshot', row: zero }] : [];
+    const closing: Written[] = closes ? [{ entity: 'asset_snapshot', row: closingRow(account, last, today) }] : [];
     await commit([setTo(true), ...closing], t('assets.archive.done'));
+  }
+
+  async function restore() {
+    const row = latest && reopeningRow(account, latest, today);
+    if (!row) return commit([setTo(false)]);
+    const amount = format.money(row.balance, account.currency);
+    // After the day of closing, the old balance may no longer be true.
+    const keeps =
+      row.id === latest.id ||
+      (await choose({
+        title: t('assets.restore.title'),
+        message: t('assets.restore.message', { amount, date: format.date(latest.as_of) }),
+        options: [
+          { label: t('assets.restore.keep'), value: true, testID: 'restore-keep' },
+          { label: t('assets.restore.empty'), value: false, variant: 'secondary', testID: 'restore-empty' },
+        ],
+      }));
+    if (keeps === null) return false;
+    return commit(keeps ? [setTo(false), { entity: 'asset_snapshot', row }] : [setTo(false)]);
   }
 
   async function discard() {
@@ -50,7 +68,6 @@ export function ArchiveControls({ account, history: [latest] }: ArchiveControlsP
   }
 
   if (account.archived) {
-    const restore = () => commit([setTo(false)]);
     return <Button variant="secondary" label={t('common.restore')} testID="account-restore" onPress={restore} />;
   }
   return latest ? (

@@ -1,11 +1,12 @@
-import { type Month, monthOf } from '@family-ledger/core';
+import { type AssetKind, type Month, monthOf } from '@family-ledger/core';
 import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Header, Pill, Screen } from '@/components';
-import { useAccounts, useNetWorth, useToday } from '@/hooks';
+import { WorthSplit } from '@/features/assets';
+import { useAccounts, useNetWorth, useSnapshots, useToday } from '@/hooks';
 import type { TabRoutes } from '@/navigation/routes';
 import { AccountGroups } from './AccountGroups';
 import { viewFor } from './assets-view';
@@ -19,14 +20,24 @@ export function AssetsScreen() {
   const { params } = useRoute<RouteProp<TabRoutes, 'Assets'>>();
   const thisMonth = monthOf(useToday());
   const all = useAccounts();
-  const { kinds, kind, month: linked, last } = viewFor(params ?? {}, all, thisMonth);
-  const accounts = useMemo(() => all.filter((account) => !kind || account.kind === kind), [all, kind]);
-  const line = useNetWorth(accounts, last);
+  const snapshots = useSnapshots();
+  const {
+    kinds,
+    kind,
+    month: linked,
+    last,
+  } = useMemo(
+    () => viewFor(params ?? {}, { accounts: all, snapshots }, thisMonth),
+    [params, all, snapshots, thisMonth],
+  );
+  const line = useNetWorth(all, last, kind);
 
   // A slide along the chart is not worth a change of address. It holds until the next link is followed.
   const [touched, setTouched] = useState<{ month: Month; since: typeof params }>();
   const month = touched && touched.since === params ? touched.month : linked;
   const point = line.find((each) => each.month === month) ?? line.at(-1);
+  const showKind = (next: AssetKind | undefined) =>
+    tab.replaceParams({ kind: next, month: month === thisMonth ? undefined : month });
   const add = {
     label: t('assets.add'),
     testID: 'assets-add',
@@ -52,18 +63,13 @@ export function AssetsScreen() {
   }
   return (
     <Screen testID="assets" header={header}>
-      {kinds.length > 1 && (
-        <KindFilter
-          kinds={kinds}
-          kind={kind}
-          onChange={(next) => tab.replaceParams({ kind: next, month: month === thisMonth ? undefined : month })}
-        />
-      )}
+      {kinds.length > 1 && <KindFilter kinds={kinds} kind={kind} onChange={showKind} />}
       <WorthCard
-        title={kind ? t(`assets.kinds.${kind}`) : t('assets.netWorth')}
+        title={kind ? t(`assets.groups.${kind}`) : t('assets.netWorth')}
         line={line}
         point={point}
         onChoose={(next) => setTouched({ month: next, since: params })}
+        split={!kind && <WorthSplit worth={point} name="assets" onDebts={() => showKind('loan')} />}
       />
       <AccountGroups worth={point} />
     </Screen>

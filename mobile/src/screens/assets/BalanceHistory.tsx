@@ -39,6 +39,11 @@ export function BalanceHistory({ account: { currency }, history, onPress }: Bala
             >
               <View className="flex-1">
                 <Text>{format.date(snapshot.as_of)}</Text>
+                {snapshot.closed_from !== null && (
+                  <Text size="caption" tone="muted">
+                    {t('assets.closedFrom', { amount: format.money(snapshot.closed_from, currency) })}
+                  </Text>
+                )}
                 <UnsentMark rowId={snapshot.id} />
               </View>
               <View className="items-end">

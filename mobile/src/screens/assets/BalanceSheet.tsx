@@ -1,4 +1,12 @@
-import { type AssetAccount, AssetSnapshot, debtOf, isInDebt, madeOn, snapshotRow } from '@family-ledger/core';
+import {
+  type AssetAccount,
+  AssetSnapshot,
+  debtOf,
+  isInDebt,
+  madeOn,
+  snapshotRow,
+  typedSign,
+} from '@family-ledger/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -28,7 +36,7 @@ interface BalanceSheetProps {
 const written = (row: AssetSnapshot): Written => ({ entity: 'asset_snapshot', row });
 const unsigned = (row: AssetSnapshot): AssetSnapshot => ({ ...row, balance: row.balance.replace('-', '') });
 
-/** A debt is typed as the amount owed, the way a statement gives it, and stays a debt until the member says otherwise. */
+/** A debt is typed as the amount owed, the way a statement gives it, and stays a debt until the member says otherwise, or types a sign. */
 export function BalanceSheet({ history, onClose, ...shown }: BalanceSheetProps) {
   // What is typed stays in the currency, and stays a correction of the figure, that the sheet opened with.
   const [{ account, snapshot }] = useState(shown);
@@ -39,7 +47,7 @@ export function BalanceSheet({ history, onClose, ...shown }: BalanceSheetProps) 
   const commit = useCommit();
   const remove = useRemove();
   const past = snapshot ? history.filter(({ as_of }) => as_of <= snapshot.as_of) : history;
-  const [debt] = useState(() => isInDebt(past, account.currency));
+  const [debt] = useState(() => isInDebt(past, account));
   const [owed, setOwed] = useState(debt);
   const { control, handleSubmit, formState } = useEntityForm(
     AssetSnapshot,
@@ -49,7 +57,7 @@ export function BalanceSheet({ history, onClose, ...shown }: BalanceSheetProps) 
   const replaced = history.find(({ id, as_of }) => as_of === day.value && id !== snapshot?.id);
   const [latest] = history;
   const money = ({ balance }: AssetSnapshot) => format.money(balance, account.currency);
-  const signHint = debt ? undefined : t('assets.loanHint');
+  const signHint = debt ? undefined : t('assets.overdrawnHint');
 
   const save = handleSubmit(async ({ as_of, balance }) => {
     const row = snapshotRow(account, as_of, owed ? debtOf(balance, account.currency) : balance);
@@ -106,6 +114,7 @@ export function BalanceSheet({ history, onClose, ...shown }: BalanceSheetProps) 
             : signHint
         }
         testID="balance-amount"
+        onTyped={(text) => debt && setOwed((was) => (typedSign(text) ? typedSign(text) === '-' : was))}
         onSubmitEditing={save}
       />
       <PickerField

@@ -22,7 +22,7 @@ export function KindFilter({ kinds, kind, onChange }: KindFilterProps) {
             role="radio"
             aria-checked={each === kind}
             selected={each === kind}
-            label={each ? t(`assets.kinds.${each}`) : t('common.all')}
+            label={each ? t(`assets.groups.${each}`) : t('common.all')}
             testID={`assets-kind-${each ?? 'all'}`}
             onPress={() => onChange(each)}
           />

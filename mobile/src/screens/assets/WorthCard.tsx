@@ -1,12 +1,14 @@
 import { type Month, monthOf, valuationDay } from '@family-ledger/core';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Divider, Figure, Text } from '@/components';
+import { Card, Divider, Figure, Icon, Text, Touchable } from '@/components';
 import { changeTone, useWorthChange } from '@/features/assets';
 import { MonthLine, useSpokenTotal } from '@/features/charts';
-import { NeedsRateMark } from '@/features/sync';
-import { useHomeCurrency, useToday, type WorthPoint } from '@/hooks';
+import { ApproximateMark, NeedsRateMark } from '@/features/sync';
+import { firstRecorded, useHomeCurrency, useToday, type WorthPoint } from '@/hooks';
 import { useFormat } from '@/i18n';
 import { MonthFigures } from './MonthFigures';
 
@@ -15,17 +17,21 @@ interface WorthCardProps {
   line: readonly WorthPoint[];
   point: WorthPoint;
   onChoose: (month: Month) => void;
+  /** Goes under the total. */
+  split: ReactNode;
 }
 
 /** The chosen month's total over the twelve-month line. */
-export function WorthCard({ title, line, point, onChoose }: WorthCardProps) {
+export function WorthCard({ title, line, point, onChoose, split }: WorthCardProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const home = useHomeCurrency();
   const today = useToday();
   const spoken = useSpokenTotal(home);
   const changeOf = useWorthChange();
-  const [first = point, last = point] = [line[0], line.at(-1)];
+  const navigation = useNavigation();
+  const first = line[firstRecorded(line)] ?? point;
+  const last = line.at(-1) ?? point;
   const past = point.month < monthOf(today);
   const reading = (each: WorthPoint) =>
     [format.month(each.month), spoken(each), each.approximate && t('common.approximate')].filter(Boolean).join(', ');
@@ -38,12 +44,15 @@ export function WorthCard({ title, line, point, onChoose }: WorthCardProps) {
         <Figure size="hero" tone={point.amount < 0n ? 'danger' : 'ink'} testID="assets-total">
           {format.money(point.amount, home)}
         </Figure>
+        {point.approximate && <ApproximateMark />}
         <Text size="support" tone={changeTone(point.change)} testID="assets-change" className="text-center">
           {changeOf(point)}
         </Text>
       </View>
+      {split}
       <MonthLine
         months={line}
+        start={firstRecorded(line)}
         chosen={point.month}
         onChoose={onChoose}
         label={t('assets.chart', { title, first: reading(first), last: reading(last) })}
@@ -59,9 +68,16 @@ export function WorthCard({ title, line, point, onChoose }: WorthCardProps) {
         </Text>
       )}
       {point.approximate && (
-        <Text size="caption" tone="muted" className="py-1 text-center">
-          {t('assets.approximate')}
-        </Text>
+        <Touchable
+          testID="assets-approximate"
+          onPress={() => navigation.navigate('Rates')}
+          className="min-h-11 flex-row items-center justify-center gap-1"
+        >
+          <Text size="caption" tone="muted" className="shrink text-center">
+            {t('assets.approximate')}
+          </Text>
+          <Icon name="chevron-forward" size={12} tone="muted" />
+        </Touchable>
       )}
     </Card>
   );

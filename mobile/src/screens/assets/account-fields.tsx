@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Avatar, CurrencySheet, Field, OptionPicker, PickerField, Pill, Text, useField } from '@/components';
 import { useHomeCurrency, useMembers, useMembersById } from '@/hooks';
+import { useServerSupports } from '@/hooks/capabilities';
 import { useFormat } from '@/i18n';
 
 interface Bound {
@@ -14,16 +15,17 @@ interface Bound {
 export function KindField({ control }: Bound) {
   const { t } = useTranslation();
   const { value, onChange } = useField({ control, name: 'kind' });
+  const hasLoans = useServerSupports('loans');
   return (
     <Field label={t('assets.kind')}>
       <View role="radiogroup" aria-label={t('assets.kind')} className="flex-row flex-wrap gap-x-1.5">
-        {ASSET_KINDS.map((kind) => (
+        {ASSET_KINDS.filter((kind) => kind !== 'loan' || hasLoans).map((kind) => (
           <Pill
             key={kind}
             role="radio"
             aria-checked={kind === value}
             selected={kind === value}
-            label={t(`assets.kinds.${kind}`)}
+            label={t(kind === 'loan' ? 'assets.loan' : `assets.groups.${kind}`)}
             testID={`account-kind-${kind}`}
             onPress={() => onChange(kind)}
           />

@@ -1,7 +1,7 @@
 import { viewFor } from './assets-view';
 
 const accounts = [{ kind: 'savings' }, { kind: 'cash' }];
-const view = (link) => viewFor(link, accounts, '2027-03');
+const view = (link) => viewFor(link, { accounts, snapshots: [] }, '2027-03');
 
 test('the chart ends this month, or as many years back as brings the linked month into view', () => {
   expect(['2026-04', '2026-03', '2024-12'].map((month) => view({ month }).last)).toEqual([

@@ -3,6 +3,9 @@ import {
   ASSET_KINDS,
   type AssetAccount,
   type AssetKind,
+  type AssetSnapshot,
+  historiesOf,
+  kindWith,
   type Month,
   monthsBetween,
 } from '@family-ledger/core';
@@ -10,7 +13,7 @@ import {
 import { monthParam } from '@/navigation/params';
 
 export interface AssetsView {
-  /** The kinds that have an account. */
+  /** The kinds that an account has, or once had. */
   kinds: AssetKind[];
   kind: AssetKind | undefined;
   month: Month;
@@ -21,10 +24,14 @@ export interface AssetsView {
 /** What a link asks the tab to show. A kind with no account, and a month that is not past, are passed over. */
 export function viewFor(
   link: { kind?: string; month?: string },
-  accounts: readonly AssetAccount[],
+  { accounts, snapshots }: { accounts: readonly AssetAccount[]; snapshots: readonly AssetSnapshot[] },
   thisMonth: Month,
 ): AssetsView {
-  const kinds = ASSET_KINDS.filter((kind) => accounts.some((account) => account.kind === kind));
+  const histories = historiesOf(snapshots);
+  const everHeld = accounts.flatMap((account) =>
+    (histories.get(account.id) ?? [null]).map((snapshot) => kindWith(account, snapshot)),
+  );
+  const kinds = ASSET_KINDS.filter((kind) => everHeld.includes(kind));
   const linked = monthParam(link.month) ?? thisMonth;
   const month = linked < thisMonth ? linked : thisMonth;
   return {

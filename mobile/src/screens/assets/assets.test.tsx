@@ -24,19 +24,19 @@ const balancesOf = (family) =>
       .map((row) => [row.as_of, row.balance]),
   );
 
-test('a loan is a new account with a negative balance, and bad input is explained and kept', async () => {
+test('a loan is typed as the amount owed, and bad input is explained and kept', async () => {
   const family = createFamily();
   await openApp('assets', family);
-  await press('assets-add', 'account-kind-real_estate');
+  await press('assets-add', 'account-kind-loan');
   await typeIn('account-opening-balance', '-1234567890123456');
   await press('account-save');
   await findText('Use 1 to 40 characters.');
   await findText('A balance can have up to 15 digits.');
 
   await typeIn('account-name', 'Mortgage');
-  await typeIn('account-opening-balance', '-500,000,000');
+  await typeIn('account-opening-balance', '500,000,000');
   await press('account-save');
-  await shows('assets-subtotal-real_estate', '−₩500,000,000');
+  await shows('assets-subtotal-loan', '−₩500,000,000');
   await shows('assets-change', 'First month on record');
   await eventually(() => expect(balancesOf(family)).toEqual({ [inDays(0)]: '-500000000' }));
 });
@@ -48,7 +48,9 @@ test("each kind has a subtotal, and each account its owner and its balance's age
   addAccount(family, { name: 'Wallet', kind: 'cash', owner_id: family.partner.id }, { [inDays(-122)]: '70000' });
   await openApp('assets', family);
   await shows('assets-total', '₩300,070,000');
-  await shows('assets-subtotal-real_estate', '₩300,000,000');
+  await shows('assets-subtotal-real_estate', '₩800,000,000');
+  await shows('assets-owned', '₩800,070,000');
+  await shows('assets-debts', '₩500,000,000');
   expect(screen.getAllByTestId('account-row').map((row) => row.props.accessibilityLabel)).toEqual([
     'Wallet, ₩70,000, Jun, 4 months ago',
     'Flat, ₩800,000,000, Mina, 12 days ago',
@@ -112,6 +114,7 @@ test('a balance moved to another day leaves no copy, and warns of the one it rep
 test.each([
   ['480,000,000', [], '-480000000'],
   ['-480,000,000', [], '-480000000'],
+  ['+2,000,000', [], '2000000'],
   ['0', [], '0'],
   ['20,000', ['balance-held'], '20000'],
 ])('a loan updated with %s and the taps %p has a balance of %s', async (typed, taps, balance) => {
@@ -205,4 +208,50 @@ test('an account of another kind than the filter says where it went', async () =
   await typeIn('account-name', 'Wallet');
   await press('account-save');
   await shows('toast', /Saved · Listed under Cash/);
+});
+
+test("today's balance is kept through closing at zero and restoring", async () => {
+  const family = createFamily();
+  const { id } = addAccount(family, {}, { [inDays(0)]: '5000' });
+  await openApp(`accounts/${id}`, family);
+  await press('account-archive', 'archive-close');
+  await findText('Closed from ₩5,000');
+  await press('account-restore');
+  await shows('account-balance', '₩5,000');
+  await eventually(() =>
+    expect(family.ledger.rows('asset_snapshot')).toMatchObject([{ balance: '5000', closed_from: null }]),
+  );
+});
+
+test('an old rate marks net worth, until a member types the rate of the day for everyone', async () => {
+  const family = createFamily();
+  family.backend.setRates({ base: 'EUR', asOf: inDays(-200), rates: { KRW: 1400, USD: 1 }, starter: true });
+  addAccount(family, { currency: 'USD' }, { [inDays(-100)]: '1000' });
+  await openApp('assets', family);
+  await shows('assets-change', 'No newer rate to compare');
+  await press('assets-approximate');
+  await shows('rate-USD', /\$1 = ₩1,400.*Starter rate of/);
+
+  await press('rate-USD');
+  expect(await find('typed-rate')).toHaveDisplayValue('1400');
+  await typeIn('typed-rate', '14.5');
+  await press('typed-rate-save', 'dialog-cancel');
+  await typeIn('typed-rate', '1,450');
+  await press('typed-rate-save');
+  await shows('rate-USD', /\$1 = ₩1,450.*Typed on/);
+  await eventually(() => expect(family.ledger.rows('typed_rate')).toMatchObject([{ to: '1450', as_of: inDays(0) }]));
+  await press('header-back');
+  await shows('assets-total', '₩1,450,000');
+  expect(screen.queryByTestId('assets-approximate')).toBeNull();
+});
+
+test("the first use of a currency with an old rate asks for today's, and the second does not", async () => {
+  const family = createFamily();
+  family.backend.setRates({ base: 'EUR', asOf: inDays(-32), rates: { KRW: 1400, USD: 1, GBP: 1 } });
+  await openApp('account-form', family);
+  await press('account-currency', 'currency-USD', 'old-rate-skip', 'account-currency', 'currency-GBP');
+  await find('old-rate');
+  await press('account-currency', 'currency-USD');
+  await shows('account-currency', /USD/);
+  expect(screen.queryByTestId('old-rate')).toBeNull();
 });

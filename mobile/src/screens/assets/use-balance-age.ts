@@ -6,7 +6,7 @@ import { useFormat } from '@/i18n';
 
 const MOST_DAYS = 60;
 /** A flat is valued about once a year; other balances move from month to month. */
-const STALE_DAYS = { cash: 90, savings: 90, investment: 90, real_estate: 400 };
+const STALE_DAYS = { cash: 90, loan: 90, savings: 90, investment: 90, real_estate: 400 };
 
 /** How old an account's balance is. Looking back from another day, it gives the balance's date. */
 export function useBalanceAge({ account, snapshot }: Holding, day: Day): { text: string; stale: boolean } {

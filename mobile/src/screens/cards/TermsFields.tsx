@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Field, FormAmountField, NumberPicker, PickerField, Segmented, Text, useField } from '@/components';
 import { useToday } from '@/hooks';
+import { useServerSupports } from '@/hooks/capabilities';
 import { useFormat } from '@/i18n';
 import { useCycleDates } from './cycle-dates';
 
@@ -50,6 +51,7 @@ export function BillingDayField({ control, preview }: { control: Control<Card>; 
 export function GoalFields({ control }: { control: Control<Card> }) {
   const { t } = useTranslation();
   const [goal, currency] = useWatch({ control, name: ['goal', 'home_currency'] });
+  const hasLimits = useServerSupports('card.goal_is_limit');
   const isLimit = useField({ control, name: 'goal_is_limit' });
   return (
     <>
@@ -63,7 +65,7 @@ export function GoalFields({ control }: { control: Control<Card> }) {
         hint={t('cards.goalHint')}
         testID="card-goal-amount"
       />
-      {/[1-9]/.test(goal) && (
+      {hasLimits && /[1-9]/.test(goal) && (
         <Field label={t('cards.goalKind')} hint={t(isLimit.value ? 'cards.limitHint' : 'cards.reachHint')}>
           <Segmented
             label={t('cards.goalKind')}

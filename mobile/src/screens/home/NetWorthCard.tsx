@@ -6,7 +6,7 @@ import { Text } from '@/components';
 import { changeTone, useWorthChange } from '@/features/assets';
 import { Sparkline, useSpokenTotal } from '@/features/charts';
 import { NeedsRateMark } from '@/features/sync';
-import { useAccounts, useHomeCurrency, useNetWorth } from '@/hooks';
+import { firstRecorded, useAccounts, useHomeCurrency, useNetWorth } from '@/hooks';
 import { HowToStart, FigureTile } from './FigureTile';
 import { useLinks } from './use-links';
 
@@ -35,7 +35,7 @@ export const NetWorthCard = memo(function NetWorthCard({ month }: { month: Month
       amount={worth.amount}
       spoken={[title, spoken(worth), approximate, changeOf(worth)].filter(Boolean).join(', ')}
     >
-      <Sparkline values={line.map(({ amount }) => amount)} tone={tone} />
+      <Sparkline values={line.slice(firstRecorded(line)).map(({ amount }) => amount)} tone={tone} />
       <Text size="caption" tone={tone} testID="home-net-worth-change">
         {changeOf(worth, 'shortMoney')}
       </Text>

@@ -7,6 +7,7 @@ import { CurrencyTile, Figure, Header, Icon, RowGroup, Screen, SectionTitle, Tex
 import { RateUpdateOffer } from '@/features/entry-list';
 import { TypedRateSheet, useRateSource } from '@/features/rates';
 import { useAccounts, useHomeCurrency, useRates, useRowsById, useRules, useToday, useTrips } from '@/hooks';
+import { useServerSupports } from '@/hooks/capabilities';
 import { useFormat } from '@/i18n';
 import { usePreferences } from '@/stores/preferences';
 
@@ -21,10 +22,12 @@ function RateRow({ currency, rate, onPress }: { currency: Currency; rate: DatedR
   const format = useFormat();
   const home = useHomeCurrency();
   const sourceOf = useRateSource();
+  const takesRates = useServerSupports('typed_rate');
   const old = isFarFrom(useToday(), rate);
   return (
     <Touchable
       testID={`rate-${currency}`}
+      disabled={!takesRates}
       onPress={onPress}
       className="min-h-[60px] flex-row items-center gap-3 px-4 py-2"
     >
@@ -38,7 +41,7 @@ function RateRow({ currency, rate, onPress }: { currency: Currency; rate: DatedR
           {rate ? sourceOf(rate) : t('common.rateNeeded')}
         </Text>
       </View>
-      <Icon name="chevron-forward" size={18} tone="muted" />
+      {takesRates && <Icon name="chevron-forward" size={18} tone="muted" />}
     </Touchable>
   );
 }

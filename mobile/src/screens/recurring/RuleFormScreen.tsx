@@ -1,4 +1,14 @@
-import { editedRule, firstDay, hasBegun, havingSeen, monthOf, newRow, RecurringRule } from '@family-ledger/core';
+import {
+  dueMonths,
+  editedRule,
+  firstDay,
+  hasBegun,
+  havingSeen,
+  monthOf,
+  monthsAddedBy,
+  newRow,
+  RecurringRule,
+} from '@family-ledger/core';
 import type { RouteProp } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -56,8 +66,11 @@ function RuleForm({ stored }: { stored: RecurringRule | undefined }) {
       if (rule.active && !active && !(await mayStop(edit.name))) return;
       const row = stored ? editedRule(opened, edit, today) : edit;
       const message = active === rule.active ? undefined : t(active ? 'recurring.resumed' : 'recurring.stopped');
-      // No Undo: it would take back the rule and leave the entries that it has just made.
-      if (await commit(async () => void (await write([{ entity: 'recurring_rule', row, opened }])), message)) leave();
+      // Undo would take back the rule and leave any entries that it has just made.
+      const undoable = (stored ? monthsAddedBy(stored, edit, today) : dueMonths(row, today)).length === 0;
+      const saving = () =>
+        write([{ entity: 'recurring_rule', row, opened }]).then((undo) => (undoable ? undo : undefined));
+      if (await commit(saving, message)) leave();
     });
 
   async function discard() {

@@ -1,9 +1,10 @@
-import { dueMonths, monthsAddedBy, type RecurringRule } from '@family-ledger/core';
+import { dueMonths, hasEnded, monthOf, monthsAddedBy, type RecurringRule } from '@family-ledger/core';
 import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components';
 import { useToday } from '@/hooks';
+import { useFormat } from '@/i18n';
 
 interface SavingNoticeProps {
   control: Control<RecurringRule>;
@@ -12,9 +13,10 @@ interface SavingNoticeProps {
   editing: boolean;
 }
 
-/** Warns of the months that saving enters at once, since each would have to be deleted by itself. */
+/** Warns of the months that saving enters at once, since each would have to be deleted by itself, and of an end that is past. */
 export function SavingNotice({ control, rule, editing }: SavingNoticeProps) {
   const { t } = useTranslation();
+  const format = useFormat();
   const today = useToday();
   const [day_of_month, interval_months, start_month, end_month] = useWatch({
     control,
@@ -25,15 +27,20 @@ export function SavingNotice({ control, rule, editing }: SavingNoticeProps) {
   const added = editing ? monthsAddedBy(rule, schedule, today) : dueMonths({ ...rule, ...schedule }, today);
   const count = added.length;
   if (count === 0 && !editing) return null;
+  const ends = end_month && hasEnded(schedule, today) && !hasEnded(rule, today);
+  const warning =
+    count > 0
+      ? t('recurring.backfill', { count })
+      : ends && t('recurring.endsInPast', { month: format.month(monthOf(end_month)) });
   return (
     <Text
       size="support"
-      tone={count > 0 ? 'nearText' : 'muted'}
+      tone={warning ? 'nearText' : 'muted'}
       aria-live="polite"
       testID="rule-notice"
       className="text-center"
     >
-      {count > 0 ? t('recurring.backfill', { count }) : t('recurring.futureOnly')}
+      {warning || t('recurring.futureOnly')}
     </Text>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Field, MonthPicker, NumberPicker, OptionPicker, PickerField, Text, useField } from '@/components';
+import { useToday } from '@/hooks';
 import { useFormat } from '@/i18n';
 
 const DAYS_IN_EVERY_MONTH = 28;
@@ -27,6 +28,7 @@ export function ScheduleFields({ control, begun }: { control: Control<RecurringR
   }));
   const start = useField({ control, name: 'start_month', rules: { deps: 'end_month' } });
   const end = useField({ control, name: 'end_month' });
+  const thisMonth = monthOf(useToday());
   const first = monthOf(start.value);
   const last = end.value ? monthOf(end.value) : undefined;
   const noEnd = (close: () => void) => (
@@ -95,7 +97,7 @@ export function ScheduleFields({ control, begun }: { control: Control<RecurringR
             picker={(sheet) => (
               <MonthPicker
                 {...sheet}
-                near={first}
+                near={first > thisMonth ? first : thisMonth}
                 value={last}
                 onPick={(month) => end.onChange(firstDay(month))}
                 footer={noEnd(sheet.onClose)}

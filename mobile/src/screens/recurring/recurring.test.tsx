@@ -119,3 +119,18 @@ test("a rule's archived card is marked in its form", async () => {
   await pressText('Rent');
   await findText('Archived');
 });
+
+test("an old rule's end is picked from this year, and one in the past is warned of and can be undone", async () => {
+  const family = createFamily();
+  const thisMonth = monthOf(today);
+  const start_month = firstDay(addMonths(thisMonth, -30));
+  family.put('recurring_rule', { ...RENT, start_month, last_generated: firstDay(thisMonth) });
+  const endOf = () => family.ledger.rows('recurring_rule')[0].end_month;
+  await openApp('recurring', family);
+  await press('rule-row', 'rule-end', 'year-previous', `month-${addMonths(thisMonth, -12)}`);
+  await shows('rule-notice', /is already past, so saving ends this rule now/);
+  await press('rule-save');
+  await eventually(() => expect(endOf()).toBe(firstDay(addMonths(thisMonth, -12))));
+  await press('toast-action');
+  await eventually(() => expect(endOf()).toBeNull());
+});

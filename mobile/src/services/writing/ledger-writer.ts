@@ -108,9 +108,14 @@ export class LedgerWriter {
     const [household] = tables.household.rows;
     if (!household || !view.position.complete || isOutdated(view.position)) return;
 
-    const context = { home: household.home_currency, now: this.now(), rates: rates() };
+    const context = {
+      home: household.home_currency,
+      now: this.now(),
+      rates: rates().withTyped(tables.typed_rate.rows),
+    };
     const due = tables.recurring_rule.rows
       .flatMap((rule) => dueMonths(rule, clock.today()).map((month) => recurringEntry(rule, month, context)))
+      .map((row) => (tables.card.byId.get(row.card_id ?? '')?.archived ? { ...row, card_id: null } : row))
       .map((row): Written => ({ entity: 'transaction', row }))
       .filter((item) => !this.generated.has(versionOf(item)));
     if (due.length === 0) return;

@@ -26,6 +26,7 @@ export const recurring = {
   backfill_one: 'Saving adds {{count}} entry that is already due.',
   backfill_other: 'Saving adds {{count}} entries that are already due.',
   invalid: 'Correct the marked fields to save.',
+  endsInPast: '{{month}} is already past, so saving ends this rule now. Its entries stay.',
   futureOnly: 'Changes apply to future entries only.',
   stop: 'Stop',
   stopTitle: 'Stop {{name}}?',

@@ -27,6 +27,7 @@ export const recurring: Translation<'recurring'> = {
   inactive: '停止・終了した項目',
   backfill_other: '保存すると、期日を迎えた記録が{{count}}件追加されます。',
   invalid: 'エラーの項目を修正してください。',
+  endsInPast: '{{month}}はすでに過ぎているため、保存するとすぐに終了します。これまでの記録は残ります。',
   futureOnly: '変更はこれからの記録にだけ反映されます。',
   stop: '停止',
   stopTitle: '「{{name}}」を停止しますか？',

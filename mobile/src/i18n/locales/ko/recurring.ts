@@ -27,6 +27,7 @@ export const recurring: Translation<'recurring'> = {
   inactive: '중지·종료된 항목',
   backfill_other: '저장하면 이미 날짜가 된 내역 {{count}}건이 바로 추가돼요.',
   invalid: '표시된 항목을 고치면 저장할 수 있어요.',
+  endsInPast: '이미 지난 달({{month}})이라 저장하면 바로 끝나요. 지난 내역은 그대로 남아요.',
   futureOnly: '바꾼 내용은 앞으로의 내역에만 적용돼요.',
   stop: '중지',
   stopTitle: '‘{{name}}’ 항목을 중지할까요?',
