@@ -1,9 +1,14 @@
+# This file has not been tried on a Docker engine.
 # Settings come from a .env file beside this one: see docs/hosting.md.
 name: family-ledger
 
 services:
   ledger:
-    build: .
+    build:
+      context: .
+      args:
+        # The web app takes it when it is built.
+        EXPO_PUBLIC_SENTRY_DSN: ${EXPO_PUBLIC_SENTRY_DSN:-}
     restart: unless-stopped
     stop_grace_period: 15s
     depends_on:
@@ -13,6 +18,11 @@ services:
     environment:
       DATABASE_URL: postgres://ledger:${POSTGRES_PASSWORD:?set POSTGRES_PASSWORD in .env}@database/ledger
       TRUSTED_PROXIES: ${TRUSTED_PROXIES:-1}
+      RATES_FEED_URL: ${RATES_FEED_URL:-}
+      BACKUP_DIR: /backups
+    volumes:
+      - settings:/data
+      - ./backups:/backups
     ports:
       # Reachable only from this machine, where a reverse proxy adds TLS.
       - 127.0.0.1:3001:3001
@@ -31,4 +41,5 @@ services:
       - database:/var/lib/postgresql/data
 
 volumes:
+  settings:
   database:

@@ -85,7 +85,7 @@ test('an owner must be alone to leave or delete their account, and is told so', 
   const partners = (await openPhone(partner, { path })).page;
   for (const exit of ['settings-leave', 'settings-delete-account']) {
     await owners.getByTestId(exit).click();
-    await expect(owners.getByRole('dialog')).toContainText('remove the other members first');
+    await expect(owners.getByRole('dialog')).toContainText('hand it to another member');
     await owners.getByTestId('dialog-cancel').click();
   }
 

@@ -6,6 +6,9 @@ const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
 
 export const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-US', timezoneId: 'Asia/Seoul' };
 
+/** Stands for a public address. The browser finds it on loopback. */
+export const PUBLIC_HOST = 'ledger.test';
+
 export const SMALL_PHONE = { width: 320, height: 568 };
 
 /** The date on a phone that has the default time zone and the real clock. */
@@ -24,7 +27,7 @@ export function launchOptions(): LaunchOptions {
       '--disable-component-update',
       '--disable-domain-reliability',
       '--no-pings',
-      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+      `--host-resolver-rules=MAP ${PUBLIC_HOST} 127.0.0.1, MAP * ~NOTFOUND, EXCLUDE 127.0.0.1`,
     ],
   };
 }

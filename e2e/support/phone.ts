@@ -54,7 +54,7 @@ export class Phone {
   }
 
   /** Signed in as a client, or signed out when given a backend. */
-  static async open(browser: Browser, who: Client | Backend, options: PhoneOptions = {}): Promise<Phone> {
+  static async open(browser: Browser, who: Client | Pick<Backend, 'url'>, options: PhoneOptions = {}): Promise<Phone> {
     const { path = '/', now, languages, preferences, prepare, ...contextOptions } = options;
     const { url } = who instanceof Client ? who.backend : who;
     const stored = {

@@ -4,6 +4,8 @@ import { LANGUAGE_NAMES, type Language } from '../../mobile/src/i18n/languages';
 import { type Box, readScreen, type ShownText } from './read-screen';
 
 const SAME_EVERYWHERE = [...CURRENCIES, ...Object.values(LANGUAGE_NAMES), 'you@example.com', 'CSV'];
+/** Links, email addresses and the names of browsers and systems, which no language translates. */
+const UNTRANSLATED = /https?:\/\/[!-~]+|[\w.-]+@[\w.-]+|\b(Chrome|Linux|macOS|Windows)\b/g;
 const RAW = /\b[a-z]\w+\.[a-z]\w+|{{|\b(undefined|null|NaN)\b|\[object/;
 const FOREIGN: Record<Language, RegExp> = {
   en: /[가-힣ぁ-ヺ一-鿿]/,
@@ -34,7 +36,7 @@ export interface Reader {
 const without = (words: string[], text: string) => words.reduce((rest, word) => rest.replaceAll(word, ''), text);
 
 function wordingFaults(text: string, { language, written }: Reader): string[] {
-  const own = without(SAME_EVERYWHERE, without(written, text));
+  const own = without(SAME_EVERYWHERE, without(written, text.replace(UNTRANSLATED, '')));
   if (RAW.test(own)) return ['is a raw key or value'];
   const isInitial = [...text].length === 1 && written.some((word) => word.startsWith(text));
   return FOREIGN[language].test(own) && !isInitial ? ['is in another language'] : [];
@@ -43,7 +45,8 @@ function wordingFaults(text: string, { language, written }: Reader): string[] {
 function layoutFaults(shown: ShownText, all: ShownText[], { written }: Reader): string[] {
   const { text, lines, frames, layer, truncated } = shown;
   if (truncated) return without(written, text) === text ? ['is cut short'] : [];
-  const broken = lines.map((line) => line.text).join('|');
+  // An address has no spaces, and must break somewhere.
+  const broken = /@|:\/\//.test(text) ? '' : lines.map((line) => line.text).join('|');
   const crossed = all.find(
     (other) =>
       other !== shown &&

@@ -8,6 +8,7 @@ import { FloatingButton, Header, MonthSwitcher, Screen } from '@/components';
 import { useShowsEntries } from '@/features/entry-list';
 import { SyncMark } from '@/features/sync';
 import { useToday } from '@/hooks';
+import { Arrivals } from './Arrivals';
 import { BelowTheFold } from './BelowTheFold';
 import { BudgetCard } from './BudgetCard';
 import { CardCycles } from './CardCycles';
@@ -62,6 +63,7 @@ export function HomeScreen() {
       }
       floating={<FloatingButton label={t('common.add')} testID="home-add" onPress={add} />}
     >
+      <Arrivals />
       {overview && <Figures overview={overview} onThisMonth={toThisMonth} />}
     </Screen>
   );

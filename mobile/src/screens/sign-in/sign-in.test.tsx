@@ -165,7 +165,7 @@ describe('another server', () => {
     const ledger = () => useLedgerLifecycle.getState().ledger;
     family.backend.offline = true;
     const entry = family.buildEntry({ amount: '12000' });
-    await act(() => ledger().writer.save([{ entity: 'transaction', row: entry }]));
+    await act(() => ledger().writer.save([[{ entity: 'transaction', row: entry }]]));
     await act(() => ledger().rates.add({ base: 'EUR', asOf: '2025-01-10', rates: { KRW: 1450 } }, entry.updated_at));
 
     openLinkOf(other, OTHER);

@@ -53,7 +53,7 @@ export const errors = {
   ledger_full: 'This ledger has reached its size limit, so nothing new can be added.',
   household_full: 'This household has no room for more members.',
   owner_only: "Only the household's owner can do this.",
-  owner_has_members: 'You own this household, so remove the other members first.',
+  owner_has_members: 'You own this household, so first hand it to another member.',
   awaiting_confirmation: 'The ledger was restored from a backup. The owner needs to confirm you first.',
   rates_missing: "The exchange rates for this aren't available yet.",
   newer_edit: 'A newer edit replaced this change.',

@@ -53,7 +53,7 @@ export const errors: Translation<'errors'> = {
   ledger_full: '家計簿が保存できる上限に達したため、新しく追加できません。',
   household_full: 'この家計簿は人数の上限に達しています。',
   owner_only: 'この操作は家計簿の管理者のみ行えます。',
-  owner_has_members: '管理者は、先にほかのメンバーを全員削除してください。',
+  owner_has_members: '先にほかのメンバーに管理者を引き継いでください。',
   awaiting_confirmation: '家計簿がバックアップから復元されました。管理者の承認が必要です。',
   rates_missing: '必要な為替レートがまだありません。',
   newer_edit: 'より新しい編集が反映されました。',

@@ -53,7 +53,7 @@ export const errors: Translation<'errors'> = {
   ledger_full: '가계부가 저장 한도에 이르러 새 내용을 추가할 수 없어요.',
   household_full: '이 가계부는 인원이 다 찼어요.',
   owner_only: '가계부 관리자만 할 수 있어요.',
-  owner_has_members: '관리자는 다른 구성원을 모두 내보낸 뒤에 가계부에서 나가거나 계정을 삭제할 수 있어요.',
+  owner_has_members: '다른 구성원에게 관리자를 넘긴 뒤에 가계부에서 나가거나 계정을 삭제할 수 있어요.',
   awaiting_confirmation: '백업에서 복원한 가계부예요. 관리자의 승인이 필요해요.',
   rates_missing: '필요한 환율 정보가 아직 없어요.',
   newer_edit: '더 최근에 수정한 내용이 반영됐어요.',
