@@ -6,6 +6,7 @@ import { useTravelToReopen } from '@/hooks/travel-place';
 import { AccountFormScreen, AccountScreen } from '@/screens/assets';
 import { CategoriesScreen } from '@/screens/budgets';
 import { CardFormScreen, CardScreen, CardsScreen } from '@/screens/cards';
+import { ClashesScreen } from '@/screens/clashes';
 import { EntryScreen } from '@/screens/entry';
 import { PinScreen } from '@/screens/lock';
 import { RatesScreen } from '@/screens/rates';
@@ -54,6 +55,7 @@ export function LedgerStack() {
           <Screen name="AccountForm" getComponent={() => AccountFormScreen} />
           <Screen name="Pin" getComponent={() => PinScreen} />
           <Screen name="UnsentChanges" getComponent={() => UnsentChangesScreen} />
+          <Screen name="Clashes" getComponent={() => ClashesScreen} />
         </Group>
       </Navigator>
       <RefusalToast />

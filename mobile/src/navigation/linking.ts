@@ -40,6 +40,7 @@ export const linking: LinkingOptions<RootRoutes> = {
       AccountForm: 'account-form/:id?',
       Pin: 'settings/pin',
       UnsentChanges: 'unsent',
+      Clashes: 'replaced',
     },
   },
 };

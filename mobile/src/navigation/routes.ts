@@ -47,6 +47,7 @@ export type RootRoutes = {
   AccountForm: { id?: string; kind?: AssetKind } | undefined;
   Pin: { turnOff?: boolean } | undefined;
   UnsentChanges: undefined;
+  Clashes: undefined;
 };
 
 declare global {

@@ -1,9 +1,10 @@
-import { addMonths, budgetRow, budgetsIn, localDay, monthOf } from '@family-ledger/core';
-import { screen } from '@testing-library/react-native';
+import { addMonths, budgetRow, budgetsIn, localDay, monthOf, RateBook } from '@family-ledger/core';
+import { act, screen } from '@testing-library/react-native';
 
-import { createFamily } from '@test/family';
+import { createFamily, SPEC_RATES } from '@test/family';
 import { eventually, find, findText, press, pressText, shows, typeIn } from '@test/gestures';
 import { openApp } from '@test/open-app';
+import { useLedgerLifecycle } from '@/stores/ledger-lifecycle';
 
 const month = monthOf(localDay(new Date()));
 
@@ -142,4 +143,35 @@ test.each([
   await findText(/^From .*: ₩500,000$/);
   await press(answer);
   await eventually(() => expect([0, 1].map(family.budgetIn)).toEqual([undefined, next]));
+});
+
+describe('while a budget sheet is open', () => {
+  async function openFoodBudget() {
+    const family = familyWithFoodBudget();
+    family.setBudget(0, '100000');
+    family.backend.setRates(SPEC_RATES);
+    await openApp('budgets', family);
+    await pressText('Food');
+    await find('budget-amount');
+    return family;
+  }
+
+  test("a partner's new amount outlasts an untouched Save", async () => {
+    const family = await openFoodBudget();
+    family.setBudget(0, '250000');
+    await shows('budgets-left', '₩250,000');
+    await press('budget-save');
+    await eventually(() => expect(screen.queryByTestId('budget-amount')).toBeNull());
+    await act(() => useLedgerLifecycle.getState().ledger.loop.syncNow());
+    expect(family.budgetIn(0)).toBe(250000n);
+  });
+
+  test('a change of home currency converts what was typed', async () => {
+    const family = await openFoodBudget();
+    await typeIn('budget-amount', '90000');
+    family.backend.households.update(family.me, { home_currency: 'EUR' }, new RateBook([SPEC_RATES]));
+    await shows('budgets-left', '€68.97');
+    await press('budget-save');
+    await shows('budgets-left', '€62.07');
+  });
 });

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { Button, EmptyState, Header, List, Screen, SectionTitle, Text, toast } from '@/components';
 import { TROUBLE_TEXT } from '@/features/sync';
+import { ChangeCard } from '@/features/sync/ChangeCard';
 import { type QueuedChange, useUnsentChanges } from '@/hooks';
-import { ChangeCard } from './ChangeCard';
 import { RefusalActions } from './RefusalActions';
 import { SetAsideCard } from './SetAsideCard';
 
@@ -20,7 +20,11 @@ const section = (heading: Heading, items: QueuedChange[]) =>
 
 function renderItem({ item }: { item: Heading | QueuedChange }) {
   if ('change' in item)
-    return <ChangeCard item={item}>{item.refusal && <RefusalActions key={item.key} item={item} />}</ChangeCard>;
+    return (
+      <ChangeCard rows={item.change.rows} at={item.savedAt} testID={item.refusal ? 'refused-change' : 'waiting-change'}>
+        {item.refusal && <RefusalActions key={item.key} item={item} />}
+      </ChangeCard>
+    );
   return (
     <View className="gap-1 pb-2.5">
       <SectionTitle title={item.title} />

@@ -4,9 +4,11 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { Text } from 'react-native';
 
 import { createFamily, preparePhone, renderSignedIn } from '@test/render-signed-in';
+import { syncedPhone } from '@test/test-phone';
 import { OverlayHost } from '@/components';
 import { SyncMark } from '@/features/sync';
 import { DataProvider } from '@/hooks';
+import { ClashesScreen } from '@/screens/clashes';
 import { FakeHousehold } from '@/services/fake/fake-household';
 import { phoneDatabase } from '@/services/store/phone-database';
 import { useLedgerLifecycle } from '@/stores/ledger-lifecycle';
@@ -27,14 +29,16 @@ async function launch(family, user = family.me, damage?) {
   );
 }
 
-const unsentChanges = (
+const besideMark = (content) => (
   <NavigationContainer>
     <OverlayHost>
       <SyncMark />
-      <UnsentChangesScreen />
+      {content}
     </OverlayHost>
   </NavigationContainer>
 );
+const unsentChanges = besideMark(<UnsentChangesScreen />);
+const clashes = besideMark(<ClashesScreen />);
 
 test('a first sync shows its progress, and no totals until it is whole', async () => {
   const family = createFamily();
@@ -118,6 +122,37 @@ describe('a whole row that lost to a newer edit', () => {
     fireEvent.press(await screen.findByTestId('dialog-confirm'));
     await screen.findByText('Everything you saved has been sent.');
     expect(storedNote()).toBe('Theirs');
+  });
+});
+
+describe('an edit that a partner replaced', () => {
+  async function replacedBy(theirs) {
+    const family = createFamily();
+    const entry = family.putEntry({ amount: '52000', note: 'Dinner' });
+    const partner = await syncedPhone(family, family.partner);
+    await renderSignedIn(clashes, family);
+    await save({ ...entry, amount: '7000', home_amount: '7000' });
+    await act(() => ledger().loop.syncNow());
+    await partner.saveEntry({ ...entry, ...theirs });
+    await act(() => partner.sync());
+    await screen.findByText('1 of your edits was replaced');
+    return () => family.ledger.get('transaction', entry.id);
+  }
+
+  test('shows both values, and one tap restores only its own', async () => {
+    const stored = await replacedBy({ amount: '8000', home_amount: '8000', note: 'Pasta' });
+    expect(screen.getByTestId('clash')).toHaveTextContent(/Jun's change was kept.*Amount.*₩7,000.*₩8,000/);
+    fireEvent.press(screen.getByText('Restore mine'));
+    await screen.findByText('None of your edits has been replaced.');
+    await waitFor(() => expect(stored()).toMatchObject({ amount: '7000', note: 'Pasta' }));
+  });
+
+  test('can be left as it is', async () => {
+    const stored = await replacedBy({ deleted_at: toTimestamp(Date.now()) });
+    expect(screen.getByTestId('clash')).toHaveTextContent(/Dinner.*₩7,000.*Jun deleted this/);
+    fireEvent.press(screen.getByText('Leave it'));
+    await screen.findByText('None of your edits has been replaced.');
+    expect(stored().deleted_at).not.toBeNull();
   });
 });
 

@@ -2,6 +2,7 @@ import { assets } from './assets';
 import { budgets } from './budgets';
 import { cards } from './cards';
 import { categories } from './categories';
+import { clashes } from './clashes';
 import { common } from './common';
 import { currencies } from './currencies';
 import { entry } from './entry';
@@ -24,6 +25,7 @@ export const en = {
   budgets,
   cards,
   categories,
+  clashes,
   common,
   currencies,
   entry,

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { eventually, press, pressText, shows, typeIn } from '@test/gestures';
@@ -41,6 +42,23 @@ test('a detached entry stays in the ledger, and Undo brings it back to the trip'
 
   await press('toast-action');
   await shows('trip-total', '₩43,500');
+});
+
+test('a chosen entry that a partner attaches to another trip drops out of the choice', async () => {
+  const family = createTravellers();
+  const taxi = family.spend('40000', { ...AT_HOME, note: 'Taxi', occurred_on: inDays(0) });
+  family.spend('7000', { ...AT_HOME, note: 'Milk', occurred_on: inDays(0) });
+  const osaka = family.put('trip', { ...family.trip, id: randomUUID(), name: 'Osaka' });
+  await openTrip(family);
+  await press('trip-attach');
+  await choose(/Taxi/);
+  await choose(/Milk/);
+
+  family.putEntry({ ...taxi, trip_id: osaka.id, trip_segment: 'on_trip' });
+  await shows('attach-apply', 'Attach 1 entry');
+  await press('attach-apply');
+  await shows('trip-total', '₩7,000');
+  expect(family.ledger.get('transaction', taxi.id).trip_id).toBe(osaka.id);
 });
 
 function forgottenDinner() {

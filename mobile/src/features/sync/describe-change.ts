@@ -1,5 +1,4 @@
 import {
-  type Change,
   type Currency,
   isLive,
   joinShares,
@@ -32,7 +31,7 @@ function subjectOf(rows: Written[]): { subject: Written | undefined; months: num
 }
 
 /** What the member typed in a change, in their own language. */
-export function useChangeDescription({ rows }: Pick<Change, 'rows'>): ChangeDescription | undefined {
+export function useChangeDescription(rows: Written[]): ChangeDescription | undefined {
   const { t } = useTranslation();
   const format = useFormat();
   const home = useHomeCurrency();

@@ -1,0 +1,1 @@
+export { ClashesScreen } from './ClashesScreen';
