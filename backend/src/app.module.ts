@@ -1,4 +1,5 @@
 import { type DynamicModule, Module } from '@nestjs/common';
+import { BackupModule } from './backup/backup.module';
 import { PlatformModule } from './common/platform.module';
 import type { Settings } from './config/settings';
 import { DatabaseModule } from './database/database.module';
@@ -11,7 +12,14 @@ export class AppModule {
   static register(settings: Settings): DynamicModule {
     return {
       module: AppModule,
-      imports: [PlatformModule.register(settings), DatabaseModule, HouseholdsModule, MeModule, SyncModule],
+      imports: [
+        PlatformModule.register(settings),
+        DatabaseModule,
+        BackupModule,
+        HouseholdsModule,
+        MeModule,
+        SyncModule,
+      ],
     };
   }
 }

@@ -12,7 +12,6 @@ const ROOT = resolve(__dirname, '../..');
 export const MAIN = join(ROOT, 'backend/dist/main.js');
 export const DEMO = join(ROOT, 'backend/dist/demo/main.js');
 const WEB_BUILD = join(ROOT, 'mobile/dist');
-const EMPTY_DATABASE = join(ROOT, '.cache/empty-database');
 
 export interface BackendOptions {
   /** By default the round rates, on every day up to today. */
@@ -47,6 +46,7 @@ export class BackendProcess {
       DATA_DIR: join(this.folder, 'data'),
       WEB_DIR: options.program ? undefined : join(this.folder, 'web'),
       LEDGER_KEY: randomBytes(32).toString('base64'),
+      AUTOMATIC_BACKUPS: 'off',
       ...options.env,
     };
   }
@@ -63,7 +63,6 @@ export class BackendProcess {
     if (demoEntries !== undefined) {
       return this.run(DEMO, '--entries', String(demoEntries), ...(ratesFile ? ['--rates', ratesFile] : []));
     }
-    if (!this.options.program) cpSync(EMPTY_DATABASE, join(this.folder, 'data'), { recursive: true });
     await this.resume();
     if (ratesFile) await this.command('rates', 'import', ratesFile);
   }

@@ -1,7 +1,7 @@
-import { writeFileSync } from 'node:fs';
+import { cpSync, mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { buildIfStale } from '../lib/cached-build';
-import { ROOT, run, runTool } from '../lib/commands';
+import { requireBuilt, ROOT, runTool } from '../lib/commands';
 import { bundledSettings, runExpo } from '../lib/expo';
 import { listOfflineFiles } from '../lib/offline-files';
 import { addPreloads } from '../lib/preloads';
@@ -16,16 +16,32 @@ const TRANSPILE_ONLY = [
 const transpile = (project: string, outDir: string) =>
   runTool('tsc', ['-p', project, ...TRANSPILE_ONLY, '--outDir', outDir], { quiet: true });
 
+const BLANK_DATABASE_FOLDER = '.cache/blank-database';
+
+const buildBlankDatabase = () =>
+  buildIfStale({
+    title: 'a blank database',
+    root: ROOT,
+    inputs: ['backend/migrations', 'backend/src/database/blank-database.ts', 'package.json'],
+    output: BLANK_DATABASE_FOLDER,
+    async make(folder) {
+      type Module = typeof import('../../backend/src/database/blank-database');
+      mkdirSync(folder);
+      await (requireBuilt('backend/src/database/blank-database.ts') as Module).packBlankDatabase(folder);
+    },
+  });
+
 const buildBackend = () =>
   buildIfStale({
     title: 'the backend',
     root: ROOT,
-    inputs: ['backend/src', 'backend/tsconfig.json', ...SHARED_INPUTS],
+    inputs: ['backend/src', 'backend/migrations', 'backend/tsconfig.json', ...SHARED_INPUTS],
     output: 'backend/dist',
     async make(folder) {
       // core goes inside the output, so that the installed package needs no workspace.
       const core = join(folder, 'node_modules/@family-ledger/core');
-      await Promise.all([transpile('backend', folder), transpile('core', core)]);
+      await Promise.all([transpile('backend', folder), transpile('core', core), buildBlankDatabase()]);
+      cpSync(join(ROOT, BLANK_DATABASE_FOLDER), folder, { recursive: true });
       writeFileSync(join(core, 'package.json'), JSON.stringify({ name: '@family-ledger/core', main: 'index.js' }));
     },
   });
@@ -44,22 +60,9 @@ const buildWeb = () =>
     },
   });
 
-const OPEN_AND_CLOSE = `require('./backend/dist/database/database').Database
-  .open({ dataDir: process.argv[1] }).then((database) => database.close())`;
-
-/** Making an embedded database takes seconds, so the backends that tests start copy this one. */
-const buildEmptyDatabase = () =>
-  buildIfStale({
-    title: 'an empty database',
-    root: ROOT,
-    inputs: ['backend/migrations', 'package.json'],
-    output: '.cache/empty-database',
-    make: async (folder) => void (await run(process.execPath, ['-e', OPEN_AND_CLOSE, folder], { quiet: true })),
-  });
-
 /** Tests and benchmarks import core from its own folder, so they need that build too. */
 export async function buildForTests(part?: 'backend'): Promise<void> {
-  await Promise.all([runTool('tsc', ['-b', 'core']), buildBackend().then(buildEmptyDatabase)]);
+  await Promise.all([runTool('tsc', ['-b', 'core']), buildBackend()]);
   if (part !== 'backend') await buildWeb();
 }
 

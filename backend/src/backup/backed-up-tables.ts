@@ -1,16 +1,28 @@
+import type { Entity } from '@family-ledger/core';
 import { getTableName } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { users } from '../auth/auth.schema';
-import type { Db } from '../database/connection';
 import { installation } from '../database/installation.schema';
-import { appliedChanges, ENTITY_TABLES, ledgers, memberships } from '../ledger/ledger.schema';
+import { appliedChanges, ENTITY_TABLES, holds, ledgers, memberships, stagedRows } from '../ledger/ledger.schema';
 import { rateDays } from '../rates/rates.schema';
 
 /** By name, each after those that it refers to. Sessions, sign-in links and attempt counts are left out. */
 export const BACKED_UP = new Map<string, PgTable>(
-  [installation, rateDays, users, ledgers, memberships, appliedChanges, ...Object.values(ENTITY_TABLES)].map(
-    (table) => [getTableName(table), table],
-  ),
+  [
+    installation,
+    rateDays,
+    users,
+    ledgers,
+    memberships,
+    appliedChanges,
+    holds,
+    stagedRows,
+    ...Object.values(ENTITY_TABLES),
+  ].map((table) => [getTableName(table), table]),
+);
+
+export const ENTITY_OF_TABLE = new Map<string, Entity>(
+  Object.entries(ENTITY_TABLES).map(([entity, table]) => [getTableName(table), entity as Entity]),
 );
 
 export interface Contents {
@@ -18,8 +30,3 @@ export interface Contents {
   /** Deleted ones included. */
   entries: number;
 }
-
-export const contentsOf = async (db: Db): Promise<Contents> => ({
-  households: await db.$count(ledgers),
-  entries: await db.$count(ENTITY_TABLES.transaction),
-});

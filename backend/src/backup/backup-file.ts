@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { type FileHandle, open, rm } from 'node:fs/promises';
+import { dirname } from 'node:path';
 import { faultCode } from '../common/faults';
 import { OperatorError } from '../common/operator-error';
+import { freeBytes, MEGABYTE } from '../database/data-disk';
 import { publish } from '../database/durable-files';
 import { deriveKey } from '../database/keyring';
 import { seal, unseal } from '../database/sealing';
+import type { Chunk, ChunkSource } from './chunks';
 
 // A backup is a header line, then sealed lines. Each is bound to the header and to its place, and the last is an end
 // mark, so a file that was cut, reordered or mixed with another does not open.
@@ -14,30 +17,45 @@ const TITLE = 'Family Ledger backup';
 const FORMAT = 1;
 const END = '';
 
-export interface Chunk {
-  table: string;
-  /** A JSON array of the table's records. */
-  records: string;
+export interface WriteOptions {
+  /** Gives up, and leaves no file, sooner than leave less than this free on the disk. */
+  spareBytes?: number;
 }
 
 const keyOf = (masterKey: Buffer) => deriveKey(masterKey, 'backups');
 
-/** The file appears only once it is whole and on disk. */
-export async function writeChunks(file: string, masterKey: Buffer, chunks: AsyncIterable<Chunk>): Promise<void> {
+/** The file appears only once it is whole and on disk, and `readBack` has passed it. */
+export async function writeChunks<T>(
+  file: string,
+  masterKey: Buffer,
+  source: ChunkSource,
+  readBack: (draft: string) => Promise<T>,
+  { spareBytes = 0 }: WriteOptions,
+): Promise<T> {
   if (existsSync(file)) throw new OperatorError(`${file} exists. Name a new file: a backup never replaces another.`);
   const key = keyOf(masterKey);
   const id = randomUUID();
   const header = `${TITLE} ${FORMAT} ${id}`;
   const draft = `${file}.${id}.partial`;
   const handle = await openFile(draft, 'wx', `Cannot write ${file}`);
+  const write = async (line: string) => {
+    if (freeBytes(dirname(file)) < spareBytes + line.length) {
+      const spare = spareBytes > 0 ? `, with ${spareBytes / MEGABYTE} MB to spare` : '';
+      throw new OperatorError(`The disk of ${dirname(file)} has no room for a backup${spare}.`);
+    }
+    await handle.appendFile(`${line}\n`).catch(refusal(`Cannot write ${file}`));
+  };
   try {
     let place = 0;
-    const append = (text: string) => handle.appendFile(`${seal(key, text, `${header} ${place++}`)}\n`);
-    await handle.appendFile(`${header}\n`);
-    for await (const { table, records } of chunks) await append(`${table} ${records}`);
+    const append = (text: string) => write(seal(key, text, `${header} ${place++}`));
+    await write(header);
+    await source(({ table, records }) => append(`${table} ${records}`));
     await append(END);
+    await handle.sync().catch(refusal(`Cannot write ${file}`));
     await handle.close();
+    const result = await readBack(draft);
     publish(draft, file);
+    return result;
   } finally {
     await handle.close();
     await rm(draft, { force: true });
@@ -78,7 +96,10 @@ async function readHeader(handle: FileHandle, file: string): Promise<string> {
   return header;
 }
 
-const openFile = (file: string, flags: string, failure: string) =>
-  open(file, flags, 0o600).catch((error: unknown) => {
+const refusal =
+  (failure: string) =>
+  (error: unknown): never => {
     throw new OperatorError(`${failure} (${faultCode(error)}).`);
-  });
+  };
+
+const openFile = (file: string, flags: string, failure: string) => open(file, flags, 0o600).catch(refusal(failure));

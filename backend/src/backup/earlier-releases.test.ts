@@ -23,14 +23,27 @@ describe.each(readdirSync(FIXTURES))('of release %s', (release) => {
       return changes;
     });
 
-  test('the database migrates and opens', async () => {
+  test('the database is backed up, migrates and opens', async () => {
     const scratch = await newScratch({ LEDGER_KEY });
     const script = `drop schema public, drizzle cascade; create schema public; grant usage on schema public to public;
       ${readFileSync(path('database.sql'), 'utf8')}`;
     await Database.use(scratch.settings, {}, ({ system: { $client } }) =>
       onPostgres ? $client.query(script) : $client.exec(script),
     );
+    const { backupDir } = scratch.settings;
+    const nowhere = { ...scratch.settings, backupDir: join(path('rows.json'), 'backups') };
+    await expect(Database.open(nowhere)).rejects.toThrow('The database was not upgraded');
+
+    const printed = jest.spyOn(process.stdout, 'write').mockReturnValueOnce(true);
     expect(await readAndWrite(scratch)).toMatchObject(rows);
+    expect(printed).toHaveBeenCalledWith(expect.stringContaining(`Backed up the database to ${backupDir}`));
+    printed.mockRestore();
+    const [backup, ...others] = readdirSync(backupDir);
+    expect([backup, others]).toEqual([expect.stringContaining('before-upgrade'), []]);
+    expect(await restoreBackup(scratch.settings, join(backupDir, backup), { replace: true })).toMatchObject({
+      rows: rows.length,
+      damaged: [],
+    });
   });
 
   test('the backup restores', async () => {

@@ -6,8 +6,9 @@ import { Keyring, KeyWrapper, SYSTEM_KEY } from '../database/keyring';
 import { ledgers } from '../ledger/ledger.schema';
 
 /** Wraps every stored key under `newKey`, in one transaction. Rows are not rewritten, and no one is signed out. */
-export const rotateMasterKey = (settings: Settings, newKey: Buffer): Promise<void> =>
-  Database.use(settings, { alone: true, existing: true }, (database) =>
+export async function rotateMasterKey(settings: Settings, newKey: Buffer): Promise<void> {
+  await Database.checkServed(settings);
+  await Database.use(settings, { alone: true }, (database) =>
     database.transaction(async (tx) => {
       const { wrapper, systemKey } = await Keyring.open(tx, settings);
       const next = new KeyWrapper(newKey);
@@ -20,3 +21,4 @@ export const rotateMasterKey = (settings: Settings, newKey: Buffer): Promise<voi
       }
     }),
   );
+}

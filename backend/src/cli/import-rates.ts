@@ -1,14 +1,17 @@
-import type { RateTable } from '@family-ledger/core';
+import { isDay } from '@family-ledger/core';
+import { OperatorError } from '../common/operator-error';
 import { counted, say } from '../common/terminal';
 import type { Settings } from '../config/settings';
-import { RatesService } from '../rates/rates.service';
 import { readRateFile } from '../rates/read-rates';
-import { createApp } from '../server/create-app';
-import { hereOrByServer } from './server-jobs';
+import { ratesJob } from './server-jobs';
 
-export async function importRates(settings: Settings, file: string): Promise<void> {
+export async function importRates(settings: Settings, file: string, { allowJumps = false }): Promise<void> {
   const rates = await readRateFile(file);
-  await hereOrByServer(settings, () => load(settings, rates), { rates });
+  await ratesJob(settings, { rates, allowJumps }).catch((error: unknown) => {
+    throw error instanceof OperatorError
+      ? new OperatorError(`No rates were loaded from ${file}. ${error.message}`)
+      : error;
+  });
   const currencies = new Set(rates.flatMap((table) => Object.keys(table.rates))).size;
   const first = rates[0]?.asOf;
   const last = rates.at(-1)?.asOf;
@@ -16,12 +19,8 @@ export async function importRates(settings: Settings, file: string): Promise<voi
   say(`Loaded rates for ${counted(currencies, 'currency', 'currencies')} against the euro: ${days}.`);
 }
 
-/** Through the whole backend, so that pending amounts are filled in too. */
-async function load(settings: Settings, rates: RateTable[]): Promise<void> {
-  const app = await createApp(settings);
-  try {
-    await app.get(RatesService).load(rates);
-  } finally {
-    await app.close();
-  }
+export async function removeRates(settings: Settings, day: string): Promise<void> {
+  if (!isDay(day)) throw new OperatorError('Write the day as YYYY-MM-DD.');
+  await ratesJob(settings, { removeRates: day });
+  say(`Removed the rates of ${day}. Entries that were priced with them keep their prices.`);
 }

@@ -3,7 +3,16 @@ import { say } from '../common/terminal';
 import { loadSettings } from '../config/load-settings';
 import { newMasterKey } from '../config/master-key';
 
-const settings = () => loadSettings(process.env);
+async function firstUseSettings() {
+  await (await import('./guards.js')).checkKey(process.env);
+  return loadSettings(process.env);
+}
+
+async function settings() {
+  (await import('./guards.js')).checkDataDir(process.env);
+  return firstUseSettings();
+}
+
 const upkeepSettings = () => loadSettings(process.env, { mayMakeKey: false });
 
 /** Each command loads its own code, so that help and a mistyped command answer at once. */
@@ -20,26 +29,50 @@ program
   .option('--mail-from <sender>', 'the sender of sign-in mail')
   .option('--rates-feed <url>', 'a feed of exchange rates, "ecb" for the European Central Bank\'s, or "none"')
   .option('-y, --yes', 'ask nothing: take the saved or default value for the rest')
-  .action(async (options) => (await import('./setup.js')).setup(process.env, options));
+  .action(async (options) => {
+    await (await import('./guards.js')).checkKey(process.env);
+    await (await import('./setup.js')).setup(process.env, options);
+  });
 
 program
   .command('sign-in')
   .description('make a sign-in link and code for someone, and their account if they have none')
   .argument('<email>')
-  .action(async (email: string) => (await import('./sign-in.js')).signIn(settings(), email));
+  .action(async (email: string) => (await import('./sign-in.js')).signIn(await settings(), email));
 
 program
   .command('serve')
   .description('serve the API and the web app (the default)')
-  .action(async () => (await import('./serve.js')).serve(settings()));
+  .action(async () => (await import('./serve.js')).serve(await firstUseSettings()));
 
-program
-  .command('rates')
-  .description('manage exchange rates')
+const rates = program.command('rates').description('manage exchange rates');
+
+rates
   .command('import')
   .description("load a file of rates: JSON, or the European Central Bank's XML or CSV")
   .argument('<file>')
-  .action(async (file: string) => (await import('./import-rates.js')).importRates(settings(), file));
+  .option('--allow-jumps', 'accept a rate that is far from those of the days around it')
+  .action(async (file: string, options) =>
+    (await import('./import-rates.js')).importRates(await settings(), file, options),
+  );
+
+rates
+  .command('remove')
+  .description("remove one day's rates")
+  .argument('<day>', 'as YYYY-MM-DD')
+  .action(async (day: string) => (await import('./import-rates.js')).removeRates(await settings(), day));
+
+program
+  .command('check')
+  .description('open every sealed row, and report damage, free space, the last backup and the age of the rates')
+  .action(async () => (await import('./check.js')).check(upkeepSettings()));
+
+program
+  .command('repair')
+  .description('replace damaged rows with their good copies in a backup, and change nothing else')
+  .argument('<file>')
+  .option('--older', "also take a copy from before the row's last change")
+  .action(async (file: string, options) => (await import('./check.js')).repair(upkeepSettings(), file, options));
 
 program
   .command('backup')

@@ -1,12 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import type { Progress } from '../backup/backups.service';
+import { faultCode } from '../common/faults';
 import { OperatorError } from '../common/operator-error';
+import { adjustBallast } from '../database/data-disk';
 
 // Only one process may open the embedded database, so a command asks the running server through a folder beside it.
 // The request is ID.asked. The server renames it ID.taken, and leaves its reply in ID.answered.
+// Meanwhile ID.progress may hold the part that is done.
 
 const LOOK_EVERY_MS = 250;
 const TAKE_WITHIN_MS = 30_000;
@@ -30,18 +34,30 @@ async function waitUntil(holds: () => boolean, patience: number, failure: string
   }
 }
 
-export async function askServer(dataDir: string, request: unknown): Promise<unknown> {
-  await mkdir(requestFolderOf(dataDir), { recursive: true });
+export async function askServer(dataDir: string, request: unknown, progress?: Progress): Promise<unknown> {
   const path = join(requestFolderOf(dataDir), randomUUID());
-  await post(`${path}.asked`, request);
+  try {
+    adjustBallast(dataDir);
+    await mkdir(requestFolderOf(dataDir), { recursive: true });
+    await post(`${path}.asked`, request);
+  } catch (error) {
+    throw new OperatorError(`Cannot reach the running server through ${dataDir} (${faultCode(error)}).`);
+  }
   try {
     await waitUntil(() => !existsSync(`${path}.asked`), TAKE_WITHIN_MS, 'does not answer. Stop it, and try again');
-    await waitUntil(() => existsSync(`${path}.answered`), ANSWER_WITHIN_MS, 'did not finish. See its log');
+    const isAnswered = () => {
+      const part = existsSync(`${path}.progress`) && Number(readFileSync(`${path}.progress`, 'utf8'));
+      if (part) progress?.(part);
+      return existsSync(`${path}.answered`);
+    };
+    await waitUntil(isAnswered, ANSWER_WITHIN_MS, 'did not finish. See its log');
     const { result, refusal } = JSON.parse(await readFile(`${path}.answered`, 'utf8')) as Reply;
     if (refusal) throw new OperatorError(refusal);
     return result;
   } finally {
-    await Promise.all(['asked', 'taken', 'answered'].map((stage) => rm(`${path}.${stage}`, { force: true })));
+    await Promise.all(
+      ['asked', 'taken', 'progress', 'answered'].map((stage) => rm(`${path}.${stage}`, { force: true })),
+    );
   }
 }
 
@@ -49,7 +65,7 @@ export async function askServer(dataDir: string, request: unknown): Promise<unkn
 export async function answerRequests<Request>(
   dataDir: string,
   stopping: AbortSignal,
-  handle: (request: Request) => Promise<unknown>,
+  handle: (request: Request, progress: Progress) => Promise<unknown>,
   report: (error: unknown) => void,
 ): Promise<void> {
   const refuse = (error: unknown): Reply => {
@@ -60,7 +76,8 @@ export async function answerRequests<Request>(
   const answer = async (path: string) => {
     await rename(`${path}.asked`, `${path}.taken`);
     const request = JSON.parse(await readFile(`${path}.taken`, 'utf8')) as Request;
-    await post(`${path}.answered`, await handle(request).then((result) => ({ result }), refuse));
+    const progress = (part: number) => writeFileSync(`${path}.progress`, part.toFixed(2));
+    await post(`${path}.answered`, await handle(request, progress).then((result) => ({ result }), refuse));
   };
   while (!stopping.aborted) {
     const asked = (await readdir(requestFolderOf(dataDir)).catch(() => [])).find((name) => name.endsWith('.asked'));

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import type { NestExpressApplication } from '@nestjs/platform-express';
+import { DailyBackups } from '../backup/daily-backups';
 import { Log } from '../common/log';
 import { Shutdown } from '../common/shutdown';
 import { say } from '../common/terminal';
@@ -12,6 +13,7 @@ import { checkPort, drain, listen } from '../server/listen';
 import { acceptJobs } from './server-jobs';
 
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
+const STOP_WITHIN_MS = 12_000;
 
 /** Runs with the database open and the port still closed. Gives the lines to print once the port is open. */
 type Preparation = (app: NestExpressApplication) => Promise<string[]>;
@@ -22,6 +24,8 @@ export async function serve(settings: Settings, prepare?: Preparation): Promise<
   const stopped = once(stop.signal, 'abort');
   for (const signal of STOP_SIGNALS) process.on(signal, () => stop.abort());
 
+  void stopped.then(() => setTimeout(giveUp, STOP_WITHIN_MS).unref());
+
   await checkPort(settings);
   const app = await createApp(settings);
   try {
@@ -31,13 +35,20 @@ export async function serve(settings: Settings, prepare?: Preparation): Promise<
     await listen(app.getHttpServer(), settings);
     say([greeting(settings), ...lines].join('\n'));
     checkMailAndRates(app);
+    app.get(DailyBackups).start();
     const jobs = acceptJobs(app);
     await stopped;
     app.get(Log).info('stopping');
-    await Promise.all([drain(app.getHttpServer()), jobs]);
+    await Promise.all([drain(app.getHttpServer()), jobs, app.get(DailyBackups).idle()]);
   } finally {
     await app.close();
   }
+}
+
+/** A database that hangs cannot be closed. What was committed is safe, as after any kill. */
+function giveUp(): never {
+  say('The database did not close in time, so the server stops without it.');
+  process.exit(1);
 }
 
 function greeting({ host, port, publicUrl, keyFile }: Settings): string {

@@ -1,6 +1,10 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { BackupsService } from '../backup/backups.service';
+import { freePort } from '../common/testing/loopback';
+import { entry } from '../testing/rows';
 import { useScratch } from '../testing/scratch';
+import { TestBackend } from '../testing/test-backend';
 import { command, refusal, useServers } from './testing/processes';
 
 const serve = useServers();
@@ -8,9 +12,9 @@ const newScratch = useScratch();
 
 test('rates are imported whether or not the server is running', async () => {
   const { env, folder } = await newScratch();
-  const importCsv = (rows) => {
+  const importCsv = (rows, ...options) => {
     writeFileSync(join(folder, 'rates.csv'), `Date,KRW,JPY\n${rows}`);
-    return command(env, 'rates', 'import', join(folder, 'rates.csv'));
+    return command(env, 'rates', 'import', join(folder, 'rates.csv'), ...options);
   };
   expect((await importCsv('2025-01-09,1400,150')).stdout).toBe(
     'Loaded rates for 2 currencies against the euro: 2025-01-09.\n',
@@ -23,7 +27,15 @@ test('rates are imported whether or not the server is running', async () => {
     '2 days, 2025-01-10 to 2025-01-13',
   );
   expect(await importCsv('2025-01-10,9,9\n2025-01-14,oops,1')).toEqual(refusal('At line 3: KRW is "oops"'));
+  expect(await importCsv('2025-01-14,1450,0.16')).toEqual(refusal('JPY is 0.16 on 2025-01-14, far from 161'));
+  expect(await importCsv('2072-01-14,1450,160', '--allow-jumps')).toEqual(refusal('dated in the future'));
   expect(await ratesOn('2025-01-10')).toEqual({ KRW: 1450, JPY: 160 });
+
+  await importCsv('2025-01-11,1450,400', '--allow-jumps');
+  expect(await ratesOn('2025-01-11')).toEqual({ KRW: 1450, JPY: 400 });
+  expect((await command(env, 'rates', 'remove', '2025-01-11')).stdout).toContain('Removed the rates of 2025-01-11');
+  expect(await ratesOn('2025-01-11')).toEqual({ KRW: 1450, JPY: 160 });
+  expect(await command(env, 'rates', 'remove', '2025-01-11')).toEqual(refusal('There are no rates of 2025-01-11'));
 });
 
 test('a backup made beside the running server restores elsewhere', async () => {
@@ -41,14 +53,19 @@ test('a backup made beside the running server restores elsewhere', async () => {
   expect(await again.rows('transaction')).toMatchObject([{ note: 'Noodles' }]);
 });
 
-test('a mistyped DATA_DIR gives no empty backup', async () => {
+test('a mistyped DATA_DIR is refused, and nothing is created', async () => {
   const { env, folder } = await newScratch();
   const DATA_DIR = join(folder, 'mistyped');
   const file = join(folder, 'ledger.backup');
   expect(await command({ LEDGER_KEY: env.LEDGER_KEY, DATA_DIR }, 'backup', file)).toEqual(
     refusal('There is no database'),
   );
-  expect([DATA_DIR, file].filter(existsSync)).toEqual([]);
+  const LEDGER_KEY_FILE = join(folder, 'ledger.key');
+  writeFileSync(join(folder, 'rates.csv'), 'Date,JPY\n2025-01-10,160');
+  expect(await command({ LEDGER_KEY_FILE, DATA_DIR }, 'rates', 'import', join(folder, 'rates.csv'))).toEqual(
+    refusal('There is no database'),
+  );
+  expect([DATA_DIR, file, LEDGER_KEY_FILE].filter(existsSync)).toEqual([]);
 });
 
 test('a database that no server has used gives no backup', async () => {
@@ -85,4 +102,37 @@ test('rotating a key file keeps the old key for earlier backups, and signs no on
 
   await server.resume();
   expect(await owner.household()).toMatchObject({ name: 'Our home' });
+});
+
+test('a database without its key file does not start, and gets no new one', async () => {
+  const scratch = await newScratch();
+  await TestBackend.on(scratch, (backend) => backend.signIn());
+  const LEDGER_KEY_FILE = join(scratch.folder, 'keys/ledger.key');
+  const env = { ...scratch.env, LEDGER_KEY: '', LEDGER_KEY_FILE, PORT: await freePort() };
+  expect(await command(env, 'serve')).toEqual(refusal('There is a database but no key in'));
+  expect(existsSync(join(scratch.folder, 'keys'))).toBe(false);
+});
+
+test('check names a damaged row, a backup admits to it, and an earlier backup repairs it', async () => {
+  const scratch = await newScratch({ LOG_LEVEL: 'silent', AUTOMATIC_BACKUPS: 'off' });
+  const { env, folder } = scratch;
+  const { row } = await TestBackend.on(scratch, async (backend) => {
+    const { owner } = await backend.couple();
+    const saved = await owner.save(entry(owner));
+    await backend.app.get(BackupsService).backUp(join(folder, 'good.backup'));
+    await backend.query(`update transactions set sealed = 'A' || sealed`);
+    return saved;
+  });
+  const named = `household ${row.household_id}, table transactions, id ${row.id}`;
+  expect(await command(env, 'check')).toMatchObject({ status: 1, stdout: expect.stringContaining(named) });
+
+  await serve(env);
+  expect((await command(env, 'backup', join(folder, 'bad.backup'))).stdout).toContain(`1 damaged row:\n  ${named}`);
+  expect((await command(env, 'repair', join(folder, 'good.backup'))).stdout).toBe('Repaired 1 of 1 damaged row.\n');
+  expect(await command(env, 'check')).toMatchObject({
+    status: 0,
+    stdout: expect.stringMatching(
+      /Damaged rows: none\n.*\nBackup disk: \d+ MB free.*\nLast backup: .*0 days ago.*\nExchange rates: of 2026-05-28, \d+ days old/,
+    ),
+  });
 });

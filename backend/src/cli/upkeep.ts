@@ -1,26 +1,37 @@
 import { resolve } from 'node:path';
 import type { Contents } from '../backup/backed-up-tables';
-import { writeBackup } from '../backup/backup';
+import type { Damage, Findings } from '../backup/inspection';
 import { restoreBackup } from '../backup/restore';
 import { rotateMasterKey } from '../backup/rotate-key';
 import { OperatorError } from '../common/operator-error';
 import { counted, say } from '../common/terminal';
 import { parseMasterKey, replaceKeyFile } from '../config/master-key';
 import type { Settings } from '../config/settings';
-import { hereOrByServer, markOf } from './server-jobs';
+import { damageLines } from './check';
+import { withProgress } from './progress';
+import { markOf, upkeepJob } from './server-jobs';
 
 const describe = ({ households, entries }: Contents) =>
   `${counted(households, 'household', 'households')} and ${counted(entries, 'entry', 'entries')}`;
 
+function sayDamage(damaged: Damage[]): void {
+  if (damaged.length === 0) return;
+  const found = `The backup holds ${counted(damaged.length, 'damaged row', 'damaged rows')}:`;
+  say([found, ...damageLines(damaged), 'Keep your earlier backups, and see "family-ledger repair --help".'].join('\n'));
+}
+
 export async function backup(settings: Settings, file: string): Promise<void> {
   const backupFile = resolve(file);
   const job = { backupFile, keyMark: markOf(settings.masterKey) };
-  const contents = await hereOrByServer(settings, () => writeBackup(settings, backupFile), job);
-  say(`Backed up ${describe(contents)} to ${backupFile}. It opens only with the current master key.`);
+  const findings = await withProgress('Backing up', (progress) => upkeepJob<Findings>(settings, job, progress));
+  say(`Backed up ${describe(findings)} to ${backupFile}. It opens only with the current master key.`);
+  sayDamage(findings.damaged);
 }
 
 export async function restore(settings: Settings, file: string, options: { replace?: boolean }): Promise<void> {
-  say(`Restored ${describe(await restoreBackup(settings, file, options))}.`);
+  const findings = await restoreBackup(settings, file, options);
+  say(`Restored ${describe(findings)}.`);
+  sayDamage(findings.damaged);
   say("Everyone must sign in again. Each household's owner then confirms its members in Settings.");
 }
 

@@ -1,10 +1,13 @@
 import { Refusal } from '@family-ledger/core';
 import { type ArgumentsHost, Catch, type ExceptionFilter, HttpException } from '@nestjs/common';
 import type { Request, Response } from 'express';
+import { StorageWatch } from '../health/storage-watch';
 import { ApiError } from './api-error';
+import { LimitPassed } from './attempt-limiter';
 import { causesOf, faultCode } from './faults';
 import { Log } from './log';
 
+const DISK_FULL = '53100';
 // Socket errors, and PostgreSQL's classes for a lost connection, exhausted resources, a closed database and a shutdown.
 const OUTAGE_CODE = /^(ECONN|ETIMEDOUT|EPIPE|EHOST|ENET|ENOTFOUND|EAI_AGAIN|08...$|53...$|55000$|57P..$)/;
 // node-postgres gives these two no code.
@@ -13,19 +16,24 @@ const OUTAGE_MESSAGE = /^(Connection terminated|timeout exceeded when trying to 
 /** Answers every failure as `{status, code, message}`, and logs it by route pattern. */
 @Catch()
 export class ApiErrorFilter implements ExceptionFilter {
-  constructor(private readonly log: Log) {}
+  constructor(
+    private readonly log: Log,
+    private readonly storage: StorageWatch,
+  ) {}
 
   catch(error: unknown, host: ArgumentsHost): void {
     const request = host.switchToHttp().getRequest<Request>();
     const response = host.switchToHttp().getResponse<Response>();
-    const { status, code, message } = toApiError(error);
+    const { status, code, message } = faultCode(error) === DISK_FULL ? this.storage.reportFull() : toApiError(error);
     const route = (request.route as { path?: string } | undefined)?.path;
     const fields = { method: request.method, route, status, code };
-    if (status >= 500) this.log.failure('request failed', error, fields);
+    if (status === 503 && error instanceof ApiError) this.log.warn('request refused', { ...fields, reason: message });
+    else if (status >= 500) this.log.failure('request failed', error, fields);
     else this.log.info('request refused', fields);
 
-    if (response.headersSent) response.destroy();
-    else response.status(status).set('Cache-Control', 'no-store').json({ status, code, message });
+    if (response.headersSent) return void response.destroy();
+    if (error instanceof LimitPassed) response.set('Retry-After', String(error.retryAfterSeconds));
+    response.status(status).set('Cache-Control', 'no-store').json({ status, code, message });
   }
 }
 

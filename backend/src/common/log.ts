@@ -30,6 +30,10 @@ export class Log {
     this.logger.warn(fields, event);
   }
 
+  error(event: string, fields: Fields = {}): void {
+    this.logger.error(fields, event);
+  }
+
   failure(event: string, error: unknown, fields: Fields = {}): void {
     this.logger.error({ ...fields, fault: describeFault(error) }, event);
   }

@@ -7,11 +7,20 @@ import { OperatorError } from '../common/operator-error';
 import { Environment } from './environment';
 import { ensureKeyFile, parseMasterKey } from './master-key';
 import { readSavedSettings, type SavedSettings } from './saved-settings';
-import type { AppleSettings, MailSettings, Settings } from './settings';
+import type { AppleSettings, Location, MailSettings, Settings } from './settings';
 
 const WEB = ['http', 'https'];
 const USER_FOLDERS = envPaths('family-ledger', { suffix: '' });
 const APPLE_NAMES = ['APPLE_CLIENT_ID', 'APPLE_TEAM_ID', 'APPLE_KEY_ID', 'APPLE_PRIVATE_KEY'];
+
+export class KeyMissing extends OperatorError {
+  constructor(
+    readonly keyFile: string,
+    readonly location: Location,
+  ) {
+    super(`There is no key in ${keyFile}. Set LEDGER_KEY to the key that the server uses.`);
+  }
+}
 
 interface Loading {
   /** With false a missing key is refused, for a command that a new key would be of no use to. */
@@ -37,6 +46,7 @@ export function loadSettings(values: NodeJS.ProcessEnv, { mayMakeKey = true, sav
   const host = env.text('HOST') ?? '127.0.0.1';
   const port = env.integer('PORT', 1, 65535) ?? 3001;
   const publicUrl = readPublicUrl(env) ?? localUrl(host, port);
+  const databaseUrl = env.url('DATABASE_URL', ['postgres', 'postgresql']);
   const sentryDsn = env.url('EXPO_PUBLIC_SENTRY_DSN', WEB);
   return {
     production,
@@ -46,14 +56,16 @@ export function loadSettings(values: NodeJS.ProcessEnv, { mayMakeKey = true, sav
     signUp: env.choice('SIGN_UP', ['open', 'invite'] as const) ?? (isLoopback(publicUrl) ? 'open' : 'invite'),
     trustedProxies: env.integer('TRUSTED_PROXIES', 0, 10) ?? 0,
     dataDir,
-    databaseUrl: env.url('DATABASE_URL', ['postgres', 'postgresql']),
+    databaseUrl,
+    backupDir: resolve(env.text('BACKUP_DIR') ?? join(dataDir, 'backups')),
+    automaticBackups: env.choice('AUTOMATIC_BACKUPS', ['on', 'off']) !== 'off',
     mail: readMail(env, publicUrl),
     apple: readApple(env),
     ratesFeedUrl: env.url('RATES_FEED_URL', WEB),
     webDir: resolve(env.text('WEB_DIR') ?? join(__dirname, '../../../mobile/dist')),
     crashReportOrigin: sentryDsn && new URL(sentryDsn).origin,
     logLevel: env.choice('LOG_LEVEL', ['info', 'warn', 'error', 'silent'] as const) ?? 'info',
-    ...readKey(env, dataDir, mayMakeKey),
+    ...readKey(env, { dataDir, databaseUrl }, mayMakeKey),
   };
 }
 
@@ -77,15 +89,14 @@ function readPublicUrl(env: Environment): string | undefined {
   return origin;
 }
 
-function readKey(env: Environment, dataDir: string, mayMakeKey: boolean): Pick<Settings, 'masterKey' | 'keyFile'> {
+function readKey(env: Environment, location: Location, mayMakeKey: boolean): Pick<Settings, 'masterKey' | 'keyFile'> {
   const given = env.text('LEDGER_KEY');
   if (given) return { masterKey: parseMasterKey(given, 'LEDGER_KEY') };
   const keyFile = resolve(env.text('LEDGER_KEY_FILE') ?? join(USER_FOLDERS.config, 'ledger.key'));
-  if (keyFile.startsWith(join(dataDir, sep))) {
+  if (keyFile.startsWith(join(location.dataDir, sep))) {
     throw new OperatorError(`The key file ${keyFile} must be outside DATA_DIR. Change DATA_DIR or LEDGER_KEY_FILE.`);
   }
-  if (!mayMakeKey && !existsSync(keyFile))
-    throw new OperatorError(`There is no key in ${keyFile}. Set LEDGER_KEY to the key that the server uses.`);
+  if (!mayMakeKey && !existsSync(keyFile)) throw new KeyMissing(keyFile, location);
   return { masterKey: ensureKeyFile(keyFile), keyFile };
 }
 

@@ -26,6 +26,8 @@ export abstract class Settings {
   abstract readonly trustedProxies: number;
   abstract readonly dataDir: string;
   abstract readonly databaseUrl?: string;
+  abstract readonly backupDir: string;
+  abstract readonly automaticBackups: boolean;
   abstract readonly masterKey: Buffer;
   /** Where the master key was read from, unless it came from LEDGER_KEY. */
   abstract readonly keyFile?: string;
@@ -37,3 +39,5 @@ export abstract class Settings {
   abstract readonly crashReportOrigin?: string;
   abstract readonly logLevel: LevelWithSilent;
 }
+
+export type Location = Pick<Settings, 'databaseUrl' | 'dataDir'>;

@@ -15,6 +15,10 @@ export type ChangeListener = (householdId?: string) => void;
 export interface OpenOptions {
   /** Refuses while any other process has the database open, and keeps others out. */
   alone?: boolean;
+  /** Leaves the schema as it is. */
+  unmigrated?: boolean;
+  /** Runs when a database that has been served is about to be migrated. If it fails, nothing is. */
+  beforeMigration?: (db: Db) => Promise<void>;
 }
 
 /** An open, migrated database. */

@@ -46,7 +46,7 @@ embeddedTest('a first start that was killed half-way does not stop the next', as
   fs.mkdirSync(join(dataDir, 'database.new'), { recursive: true });
   fs.writeFileSync(join(dataDir, 'database.new/PG_VERSION'), '19');
   await (await Database.open({ dataDir })).close();
-  expect(fs.readdirSync(dataDir).sort()).toEqual(['database', 'database.lock']);
+  expect(fs.readdirSync(dataDir).sort()).toEqual(['ballast', 'database', 'database.lock']);
 });
 
 embeddedTest('a DATA_DIR that cannot be written is named', async () => {

@@ -1,17 +1,19 @@
 import type { OnApplicationShutdown } from '@nestjs/common';
+import { backUpBeforeMigration } from '../backup/before-migration';
 import { OperatorError } from '../common/operator-error';
-import type { Settings } from '../config/settings';
+import type { Location, Settings } from '../config/settings';
 import type { ChangeListener, Connection, Db, OpenOptions } from './connection';
+import { DatabaseInUse } from './database-in-use';
 import { hasEmbedded, openEmbedded } from './embedded';
-import { installation } from './installation.schema';
+import { hasBeenServed } from './migrations';
 import { openPostgres } from './postgres';
 import { withPatience } from './try-later';
 
-type Location = Pick<Settings, 'databaseUrl' | 'dataDir'>;
-
-interface JobOptions extends OpenOptions {
-  /** Refuses a database that no server has used, where a mistyped setting would seem to have worked. */
-  existing?: boolean;
+export function noDatabaseAt({ databaseUrl, dataDir }: Location): OperatorError {
+  const place = databaseUrl ? `at ${new URL(databaseUrl).host}${new URL(databaseUrl).pathname}` : `in ${dataDir}`;
+  return new OperatorError(
+    `There is no database of Family Ledger ${place}. Check DATA_DIR or DATABASE_URL, or start the server first.`,
+  );
 }
 
 export class Database implements OnApplicationShutdown {
@@ -25,31 +27,43 @@ export class Database implements OnApplicationShutdown {
     this.system = connection.db;
   }
 
-  /** Opens and migrates PostgreSQL if the settings name one, and otherwise the embedded database. */
-  static async open({ databaseUrl, dataDir }: Location, options: OpenOptions = {}): Promise<Database> {
+  /** Opens PostgreSQL if the settings name one, and otherwise the embedded database. A migration follows a backup. */
+  static async open(settings: Settings | Location, given: OpenOptions = {}): Promise<Database> {
+    const { databaseUrl, dataDir } = settings;
+    const beforeMigration = 'masterKey' in settings ? (db: Db) => backUpBeforeMigration(db, settings) : undefined;
+    const options = { beforeMigration, ...given };
     const listeners: ChangeListener[] = [];
     const onChange: ChangeListener = (householdId) => listeners.forEach((listener) => listener(householdId));
     const connection = databaseUrl
       ? await openPostgres(databaseUrl, onChange, options)
-      : await openEmbedded(dataDir, onChange);
+      : await openEmbedded(dataDir, onChange, options);
     return new Database(connection, listeners);
   }
 
   /** Opens the database for one job. */
-  static async use<T>(location: Location, options: JobOptions, job: (database: Database) => Promise<T>): Promise<T> {
-    const { databaseUrl, dataDir } = location;
-    const place = databaseUrl ? `at ${new URL(databaseUrl).host}${new URL(databaseUrl).pathname}` : `in ${dataDir}`;
-    const missing = new OperatorError(
-      `There is no database of Family Ledger ${place}. Check DATA_DIR or DATABASE_URL.`,
-    );
-    if (options.existing && !databaseUrl && !hasEmbedded(dataDir)) throw missing;
+  static async use<T>(location: Location, options: OpenOptions, job: (database: Database) => Promise<T>): Promise<T> {
     const database = await Database.open(location, options);
     try {
-      if (options.existing && (await database.system.$count(installation)) === 0) throw missing;
       return await job(database);
     } finally {
       await database.close();
     }
+  }
+
+  /** It creates and migrates nothing. */
+  static async hasBeenServed(location: Location): Promise<boolean> {
+    if (!location.databaseUrl && !hasEmbedded(location.dataDir)) return false;
+    try {
+      return await Database.use(location, { unmigrated: true }, ({ system }) => hasBeenServed(system));
+    } catch (error) {
+      if (error instanceof DatabaseInUse) return true;
+      throw error;
+    }
+  }
+
+  /** Refuses a database that no server has used, where a mistyped setting would seem to have worked. */
+  static async checkServed(location: Location): Promise<void> {
+    if (!(await Database.hasBeenServed(location))) throw noDatabaseAt(location);
   }
 
   /**

@@ -5,6 +5,8 @@ import type { Db } from './connection';
 import { installation } from './installation.schema';
 import { seal, unseal } from './sealing';
 
+type KeySettings = Pick<Settings, 'masterKey' | 'keyFile'>;
+
 export const SYSTEM_KEY = 'system';
 
 export const deriveKey = (masterKey: Buffer, purpose: string): KeyObject =>
@@ -36,13 +38,17 @@ export class Keyring {
     readonly systemKey: KeyObject,
   ) {}
 
-  static async open(db: Db, { masterKey, keyFile }: Pick<Settings, 'masterKey' | 'keyFile'>): Promise<Keyring> {
+  /** The first start gives the database its key. */
+  static async open(db: Db, settings: KeySettings): Promise<Keyring> {
+    const wrappedKey = new KeyWrapper(settings.masterKey).wrap(SYSTEM_KEY);
+    await db.insert(installation).values({ wrappedKey }).onConflictDoNothing();
+    return Keyring.read(db, settings);
+  }
+
+  /** It also reads a database that has yet to be migrated. */
+  static async read(db: Db, { masterKey, keyFile }: KeySettings): Promise<Keyring> {
     const wrapper = new KeyWrapper(masterKey);
-    await db
-      .insert(installation)
-      .values({ wrappedKey: wrapper.wrap(SYSTEM_KEY) })
-      .onConflictDoNothing();
-    const [stored] = await db.select().from(installation);
+    const [stored] = await db.select({ wrappedKey: installation.wrappedKey }).from(installation);
     try {
       return new Keyring(wrapper, wrapper.unwrap(SYSTEM_KEY, stored?.wrappedKey ?? ''));
     } catch {

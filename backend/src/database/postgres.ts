@@ -5,6 +5,7 @@ import { faultCode } from '../common/faults';
 import { OperatorError } from '../common/operator-error';
 import { type ChangeListener, type Connection, MIGRATIONS, type OpenOptions } from './connection';
 import { ListeningConnection } from './listening-connection';
+import { migrateWithCare } from './migrations';
 
 const POOL_SIZE = 10;
 const MIGRATION_LOCK = "hashtext('family-ledger migration')";
@@ -24,7 +25,7 @@ export async function openPostgres(url: string, onChange: ChangeListener, option
   const close = async () => void (await Promise.all([listening.close(), pool.end()]));
   try {
     await listening.open();
-    await migrateInTurn(pool);
+    await migrateInTurn(pool, options);
   } catch (error) {
     await close();
     throw error instanceof OperatorError ? error : unusable(url, error);
@@ -42,11 +43,12 @@ export async function openPostgres(url: string, onChange: ChangeListener, option
   };
 }
 
-async function migrateInTurn(pool: Pool): Promise<void> {
+async function migrateInTurn(pool: Pool, options: OpenOptions): Promise<void> {
   const client = await pool.connect();
   try {
     await client.query(`select pg_advisory_lock(${MIGRATION_LOCK})`);
-    await migrate(drizzle(client), MIGRATIONS);
+    const db = drizzle(client);
+    await migrateWithCare(db, options, () => migrate(db, MIGRATIONS));
   } finally {
     // Ending the connection frees its lock.
     client.release(true);

@@ -12,8 +12,8 @@ export class TryLater extends ApiError {
   }
 }
 
-export async function withPatience<T>(attempt: () => Promise<T>): Promise<T> {
-  const deadline = performance.now() + PATIENCE_MS;
+export async function withPatience<T>(attempt: () => Promise<T>, patienceMs = PATIENCE_MS): Promise<T> {
+  const deadline = performance.now() + patienceMs;
   for (;;) {
     try {
       return await attempt();

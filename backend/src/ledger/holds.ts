@@ -1,7 +1,7 @@
 import { and, eq, lt, sql } from 'drizzle-orm';
 import { type Db, SKIP_FLUSH } from '../database/connection';
 import { TryLater } from '../database/try-later';
-import { announceStamp, upsertRecords } from './ledger-tables';
+import { announceStamp, upsertRecords } from './batches';
 import { holds, stagedRows } from './ledger.schema';
 
 export type Hold = typeof holds.$inferSelect;

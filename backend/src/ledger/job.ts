@@ -2,6 +2,7 @@ import type { Entity, EntityRow, Rows } from '@family-ledger/core';
 import type { SQL } from 'drizzle-orm';
 import { giveWay } from '../common/give-way';
 import { SKIP_FLUSH } from '../database/connection';
+import type { StorageWatch } from '../health/storage-watch';
 import { renewHold } from './holds';
 import type { Ledger } from './ledger';
 import { pagesOf, ROWS_PER_STEP } from './ledger-pages';
@@ -13,6 +14,7 @@ export class Job {
   /** About how many rows the work will put. Set it early: progress is measured against it. */
   total = 0;
   private staged = 0;
+  private stagedBytes = 0;
   private addedRows = 0;
   private lastStamp = 0;
   private finished = false;
@@ -21,6 +23,7 @@ export class Job {
     readonly householdId: string,
     readonly id: string,
     private readonly open: OpenLedger,
+    private readonly storage: StorageWatch,
   ) {}
 
   /** One short transaction. Keep it to a few hundred rows. SQL of its own is committed at once, and is not staged. */
@@ -79,6 +82,9 @@ export class Job {
     this.addedRows += await tables.countNew(items);
     tables.checkRoomFor(this.addedRows);
     const { batches, lastStamp } = tables.stamp(items, this.lastStamp);
+    for (const { records } of batches) this.stagedBytes += records.length;
+    // Once the work is decided, moving its rows must not run out of room.
+    this.storage.checkRoom(this.stagedBytes);
     for (const batch of batches) await tables.tx.insert(stagedRows).values({ householdId: this.householdId, ...batch });
     this.lastStamp = lastStamp;
     this.staged += items.length;

@@ -1,7 +1,11 @@
 import { Module } from '@nestjs/common';
+import { DamageReports } from './damage-reports';
 import { LongWork } from './long-work';
 import { MemberLedgers } from './member-ledgers';
 import { SystemLedgers } from './system-ledgers';
 
-@Module({ providers: [LongWork, MemberLedgers, SystemLedgers], exports: [LongWork, MemberLedgers, SystemLedgers] })
+@Module({
+  providers: [DamageReports, LongWork, MemberLedgers, SystemLedgers],
+  exports: [DamageReports, LongWork, MemberLedgers, SystemLedgers],
+})
 export class LedgerModule {}

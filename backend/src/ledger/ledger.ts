@@ -5,6 +5,7 @@ import {
   type EntityRow,
   groupBy,
   type Household,
+  MAX_HOUSEHOLD_ROWS,
   type RowKey,
   rowKey,
   type Rows,
@@ -12,6 +13,7 @@ import {
   type Transaction,
 } from '@family-ledger/core';
 import { type SQL, sql } from 'drizzle-orm';
+import { ApiError } from '../common/api-error';
 import { isAnyOf, type LedgerTables, type Selection } from './ledger-tables';
 
 type EntryLink = 'installment_id' | 'trip_id';
@@ -23,6 +25,7 @@ export class Ledger implements StoredLedger {
   private readonly known = new Map<string, EntityRow | undefined>();
   private readonly unsaved = new Map<string, EntityRow>();
   private readonly knownLinks = new Set<string>();
+  private addedRows = 0;
 
   constructor(readonly tables: LedgerTables) {
     this.id = tables.householdId;
@@ -47,7 +50,7 @@ export class Ledger implements StoredLedger {
 
   async household(): Promise<Household> {
     const household = await this.find('household', this.id);
-    if (!household) throw new Error('A ledger has no household row.');
+    if (!household) throw new ApiError(503, 'unavailable', "The household's own row is damaged. A backup repairs it.");
     return household;
   }
 
@@ -70,9 +73,16 @@ export class Ledger implements StoredLedger {
     return balances.filter(({ account_id }) => account_id === accountId);
   }
 
+  /** Whether the household's row limit lets these be put too. A row that was never looked for counts as new. */
+  hasRoomFor(items: EntityRow[]): boolean {
+    const added = items.filter((item) => !this.known.get(rowKey(item.entity, item.row.id))).length;
+    return added === 0 || this.tables.rowCount + this.addedRows + added <= MAX_HOUSEHOLD_ROWS;
+  }
+
   /** Writes a row as it is, with its `updated_at` untouched. */
   put(item: EntityRow): void {
     const key = rowKey(item.entity, item.row.id);
+    if (!this.known.get(key)) this.addedRows++;
     this.known.set(key, item);
     this.unsaved.set(key, item);
   }

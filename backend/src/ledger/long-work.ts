@@ -8,6 +8,7 @@ import { giveWay } from '../common/give-way';
 import { Log } from '../common/log';
 import { Settings } from '../config/settings';
 import { Database } from '../database/database';
+import { StorageWatch } from '../health/storage-watch';
 import { type Hold, HOLD_EXPIRY, settleBatch, takeLapsedHolds } from './holds';
 import { Job } from './job';
 import { pagesOf } from './ledger-pages';
@@ -32,6 +33,7 @@ export class LongWork implements OnModuleInit {
     private readonly system: SystemLedgers,
     private readonly settings: Settings,
     private readonly log: Log,
+    private readonly storage: StorageWatch,
   ) {}
 
   /** Runs as the caller, under row-level security. When `work` throws, nothing that it put is stored. */
@@ -93,7 +95,7 @@ export class LongWork implements OnModuleInit {
       await ledger.tables.tx.insert(holds).values({ householdId: ledger.id, id, kind, expiresAt: HOLD_EXPIRY });
       return ledger.id;
     });
-    const job = new Job(householdId, id, (step) => open(step, id));
+    const job = new Job(householdId, id, (step) => open(step, id), this.storage);
     try {
       const result = await work(job);
       await job.decide();

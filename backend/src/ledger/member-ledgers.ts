@@ -6,6 +6,8 @@ import type { Db } from '../database/connection';
 import { Database } from '../database/database';
 import { Keyring } from '../database/keyring';
 import { TryLater } from '../database/try-later';
+import { StorageWatch } from '../health/storage-watch';
+import { DamageReports } from './damage-reports';
 import { checkHold, type Hold } from './holds';
 import { type LedgerHead, type LedgerWork, runOnLedger } from './open-ledger';
 import { holds, ledgers, MEMBER_ROLE, memberships } from './ledger.schema';
@@ -18,6 +20,8 @@ export class MemberLedgers {
   constructor(
     private readonly database: Database,
     private readonly keyring: Keyring,
+    private readonly storage: StorageWatch,
+    private readonly damage: DamageReports,
   ) {}
 
   read<T>(caller: Caller, work: LedgerWork<T>): Promise<T> {
@@ -25,18 +29,19 @@ export class MemberLedgers {
       const head = await this.headOf(tx, caller);
       // While long work moves its rows in, a reader would see only some of them.
       if (head.hold?.decidedStamp) throw new TryLater();
-      return runOnLedger(tx, this.keyring, head, work);
+      return runOnLedger(tx, this.keyring, head, this.damage.watching(work));
     });
   }
 
   /** Holds the household's lock, and stores what `work` wrote. `holdId` is for the steps of long work. */
   write<T>(caller: Caller, work: LedgerWork<T>, holdId?: string): Promise<T> {
     return this.as(caller, async (tx) => {
+      this.storage.checkRoom();
       // Membership is read once the lock is held, so a member who was removed while waiting for it is refused.
       await tx.execute(sql`select from ${ledgers} where household_id = (select caller_household()) for update`);
       const head = await this.headOf(tx, caller);
       checkHold(head.hold, holdId);
-      return runOnLedger(tx, this.keyring, head, work);
+      return runOnLedger(tx, this.keyring, head, this.damage.watching(work));
     });
   }
 

@@ -11,9 +11,9 @@ export type LedgerWork<T> = (ledger: Ledger) => Promise<T>;
 export type OpenLedger = <T>(work: LedgerWork<T>) => Promise<T>;
 
 export async function runOnLedger<T>(tx: Db, keyring: Keyring, head: LedgerHead, work: LedgerWork<T>): Promise<T> {
-  const { householdId, wrappedKey, stamp, rowCount } = head;
+  const { householdId, wrappedKey } = head;
   const seal = new RowSeal(householdId, keyring.wrapper.unwrap(householdId, wrappedKey));
-  const ledger = new Ledger(new LedgerTables(tx, seal, stamp, rowCount));
+  const ledger = new Ledger(new LedgerTables(tx, seal, head));
   const result = await work(ledger);
   await ledger.save();
   return result;

@@ -28,8 +28,14 @@ export class RowSeal {
     return seal(this.key, JSON.stringify(content), this.placeOf(entity, row.id));
   }
 
-  open({ entity, id, sealed }: SealedRow): EntityRow {
-    const content = JSON.parse(unseal(this.key, sealed, this.placeOf(entity, id))) as object;
+  /** Undefined for a row that is damaged, or that belongs elsewhere. */
+  open({ entity, id, sealed }: SealedRow): EntityRow | undefined {
+    let content: object;
+    try {
+      content = JSON.parse(unseal(this.key, sealed, this.placeOf(entity, id))) as object;
+    } catch {
+      return undefined;
+    }
     return { entity, row: { ...BLANKS[entity], id, household_id: this.householdId, ...content } } as EntityRow;
   }
 

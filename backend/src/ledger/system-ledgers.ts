@@ -7,6 +7,8 @@ import { ApiError } from '../common/api-error';
 import type { Db } from '../database/connection';
 import { Database } from '../database/database';
 import { Keyring } from '../database/keyring';
+import { StorageWatch } from '../health/storage-watch';
+import { DamageReports } from './damage-reports';
 import { checkHold } from './holds';
 import { holds, ledgers, members, memberships, transactions } from './ledger.schema';
 import { type LedgerWork, runOnLedger } from './open-ledger';
@@ -22,6 +24,8 @@ export class SystemLedgers {
   constructor(
     private readonly database: Database,
     private readonly keyring: Keyring,
+    private readonly storage: StorageWatch,
+    private readonly damage: DamageReports,
   ) {}
 
   /** A transaction in which nothing else creates, joins, leaves or deletes for this user. */
@@ -35,6 +39,7 @@ export class SystemLedgers {
   }
 
   async create<T>(tx: Db, work: LedgerWork<T>): Promise<T> {
+    this.storage.checkRoom();
     const householdId = randomUUID();
     const head = {
       householdId,
@@ -96,6 +101,6 @@ export class SystemLedgers {
     if (!head) return undefined;
     const [hold] = await tx.select({ id: holds.id }).from(holds).where(eq(holds.householdId, head.householdId));
     checkHold(hold, holdId);
-    return runOnLedger(tx, this.keyring, head, work);
+    return runOnLedger(tx, this.keyring, head, this.damage.watching(work));
   }
 }

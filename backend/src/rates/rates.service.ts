@@ -1,9 +1,12 @@
-import { RateBook, type RateTable } from '@family-ledger/core';
+import { type Day, localDay, RateBook, type RateTable } from '@family-ledger/core';
 import { Injectable, type OnApplicationBootstrap } from '@nestjs/common';
 import { eq, sql } from 'drizzle-orm';
+import { OperatorError } from '../common/operator-error';
 import { Settings } from '../config/settings';
 import type { Db } from '../database/connection';
 import { Database } from '../database/database';
+import { StorageWatch } from '../health/storage-watch';
+import { checkDates, checkJumps } from './check-rates';
 import { rateDays } from './rates.schema';
 import { STARTER_TABLE } from './starter-table';
 
@@ -24,6 +27,7 @@ export class RatesService implements OnApplicationBootstrap {
   constructor(
     private readonly settings: Settings,
     private readonly database: Database,
+    private readonly storage: StorageWatch,
   ) {}
 
   async onApplicationBootstrap(): Promise<void> {
@@ -61,7 +65,10 @@ export class RatesService implements OnApplicationBootstrap {
   }
 
   /** Stores all the tables or none. A day already known keeps the currencies that its new table lacks. */
-  async load(tables: RateTable[]): Promise<void> {
+  async load(tables: RateTable[], { allowJumps = false } = {}): Promise<void> {
+    checkDates(tables, localDay(new Date()));
+    if (!allowJumps) checkJumps(tables, await this.storedTables());
+    this.storage.checkRoom();
     await this.warnOfStarterGoing();
     await this.database.transaction(async (db) => {
       await db.execute(TAKE_TURN);
@@ -81,6 +88,19 @@ export class RatesService implements OnApplicationBootstrap {
     await this.announce();
   }
 
+  async remove(day: Day): Promise<void> {
+    await this.database.transaction(async (db) => {
+      await db.execute(TAKE_TURN);
+      const removed = await db.delete(rateDays).where(eq(rateDays.asOf, day)).returning();
+      if (removed.length === 0) throw new OperatorError(`There are no rates of ${day}.`);
+      // This moves the version that readers cache by.
+      await db
+        .update(rateDays)
+        .set({ loadedAt: NOW })
+        .where(eq(rateDays.asOf, sql`(select max(as_of) from ${rateDays})`));
+    });
+  }
+
   private async warnOfStarterGoing(): Promise<void> {
     if ((await this.database.system.$count(rateDays, eq(rateDays.starter, true))) === 0) return;
     for (const listener of this.starterListeners) await listener();
@@ -97,10 +117,12 @@ export class RatesService implements OnApplicationBootstrap {
   }
 
   private async readBook(): Promise<RateBook> {
+    return new RateBook(await this.storedTables());
+  }
+
+  private async storedTables(): Promise<RateTable[]> {
     const days = await this.database.system.select().from(rateDays);
-    return new RateBook(
-      days.map(({ asOf, rates, starter }) => ({ base: 'EUR', asOf, rates, ...(starter && { starter }) })),
-    );
+    return days.map(({ asOf, rates, starter }) => ({ base: 'EUR', asOf, rates, ...(starter && { starter }) }));
   }
 
   private async announce(): Promise<void> {

@@ -55,6 +55,17 @@ test.each([
   await expect(read(text)).rejects.toThrow(reason);
 });
 
+test.each([
+  ['nested JSON', '['.repeat(100_000) + ']'.repeat(100_000), 'nested more than 8 deep'],
+  ['nested XML', '<a>'.repeat(50_000) + '</a>'.repeat(50_000), 'Maximum nested tags'],
+  ['blank lines', `Date,JPY${'\n'.repeat(4_000_000)}`, 'more than 100000 lines'],
+  ['empty cells', `Date,JPY\n${','.repeat(4_000_000)}`, 'more than 1000000 cells'],
+  ['empty tags', `<a>${'<b/>'.repeat(1_000_000)}</a>`, 'more than 500000 tags'],
+  ['empty tables', `[${'{},'.repeat(1_000_000)}{}]`, 'more than 100000 containers'],
+])('names the cause for megabytes of %s', async (_, text, reason) => {
+  await expect(read(text)).rejects.toThrow(reason);
+});
+
 test('stops reading at 32 MB', async () => {
   async function* endless() {
     for (;;) yield Buffer.alloc(2 ** 20);

@@ -38,7 +38,8 @@ export async function readRateFile(path: string): Promise<RateTable[]> {
   try {
     return await readRates(createReadStream(path));
   } catch (error) {
-    const reason = error instanceof RateFileError ? error.message : `It cannot be read (${faultCode(error)}).`;
+    const reason =
+      error instanceof RateFileError ? error.message : `It cannot be read (${faultCode(error) ?? String(error)}).`;
     throw new RateFileError(`No rates were loaded from ${path}. ${reason}`);
   }
 }

@@ -15,6 +15,7 @@ import {
 import { Injectable } from '@nestjs/common';
 import type { Caller } from '../auth/caller';
 import { ApiError } from '../common/api-error';
+import { AttemptLimiter, LIMITS } from '../common/attempt-limiter';
 import type { Ledger } from '../ledger/ledger';
 import { LongWork } from '../ledger/long-work';
 import { MemberLedgers } from '../ledger/member-ledgers';
@@ -25,6 +26,8 @@ import { fillLedger } from './pending-filler';
 import { withTripStatus } from './trip-status';
 
 export const MAX_ROWS_PER_REQUEST = 5000;
+/** Against the limit on writing, a request counts as at least this many rows. */
+const MIN_ROWS_COUNTED = 5;
 const MAX_CHANGE_ID_LENGTH = 200;
 
 /** Empty when the change has no usable id. */
@@ -33,8 +36,8 @@ function idOf(change: unknown): string {
   return typeof id === 'string' && id.length <= MAX_CHANGE_ID_LENGTH ? id : '';
 }
 
-function checkSize(changes: unknown[]): void {
-  if (changes.length > MAX_CHANGES_PER_REQUEST || changes.flatMap(rowsWrittenBy).length > MAX_ROWS_PER_REQUEST) {
+function checkSize(changes: number, rows: number): void {
+  if (changes > MAX_CHANGES_PER_REQUEST || rows > MAX_ROWS_PER_REQUEST) {
     const limits = `${MAX_CHANGES_PER_REQUEST} changes and ${MAX_ROWS_PER_REQUEST} rows`;
     throw new ApiError(413, 'too_large', `A request takes at most ${limits}.`);
   }
@@ -51,11 +54,14 @@ export class ChangesService {
     private readonly ledgers: MemberLedgers,
     private readonly rates: RatesService,
     private readonly longWork: LongWork,
+    private readonly limiter: AttemptLimiter,
   ) {}
 
   /** Merges untrusted changes in their order, in one transaction. A refused one leaves the others alone. */
   async apply(caller: Caller, changes: unknown[]): Promise<ChangeResult[]> {
-    checkSize(changes);
+    const rows = changes.flatMap(rowsWrittenBy).length;
+    checkSize(changes.length, rows);
+    await this.limiter.spend(LIMITS.rowsByUser, caller.userId, Math.max(rows, changes.length, MIN_ROWS_COUNTED));
     const rates = await this.rates.book();
     const results = await this.ledgers.write(caller, (ledger) => mergeAll(ledger, caller, changes, rates));
     // Rates that were loaded meanwhile filled the pending entries before these were committed.
@@ -84,6 +90,8 @@ async function mergeAll(ledger: Ledger, { userId }: Caller, changes: unknown[], 
     if (changeId === '') return { status: 422, code: 'invalid_value', rows: [] };
     if (applied.has(changeId)) return { status: 200, rows: await currentRows(rowsWrittenBy(change), ledger) };
     const { writes, ...outcome } = await mergeChange(change, context);
+    if (!ledger.hasRoomFor(writes))
+      return { status: 422, code: 'ledger_full', rows: await currentRows(rowsWrittenBy(change), ledger) };
     if (writes.length > 0) applied.add(changeId);
     for (const item of writes) ledger.put(item);
     return outcome;

@@ -11,6 +11,7 @@ import { ApiBody, ApiOperation } from '@nestjs/swagger';
 import type { Request } from 'express';
 import { type Caller, CurrentCaller } from '../auth/caller';
 import { ApiError } from '../common/api-error';
+import { LargeBody } from '../server/json-bodies';
 import { ChangesService } from './changes.service';
 import { ChangesDto, SyncQueryDto } from './sync.dto';
 import { SyncService } from './sync.service';
@@ -36,6 +37,7 @@ export class SyncController {
   }
 
   @Post('changes')
+  @LargeBody()
   @HttpCode(200)
   @ApiOperation({ summary: 'Apply queued changes. Each result has its own status: 200, 403, 409 or 422' })
   @ApiBody({ type: ChangesDto })

@@ -15,13 +15,15 @@ export const ROWS_PER_PAGE = 2500;
 type Page = Omit<SyncPage, 'server_time' | 'epoch'>;
 
 async function readPage({ tables }: Ledger, since: number): Promise<Page> {
-  const { items, until } = await tables.after(since, ROWS_PER_PAGE);
-  const remaining = items.length < ROWS_PER_PAGE ? 0 : await tables.countAfter(until);
+  const { items, until, full } = await tables.after(since, ROWS_PER_PAGE);
+  const remaining = full ? await tables.countAfter(until) : 0;
+  const damaged = await tables.damagedAmong([...tables.listedDamage, ...tables.metDamage]);
   return {
     changes: items.map(withTripStatus),
     next_since: toTimestamp(until),
     has_more: remaining > 0,
     ...(remaining > 0 && { remaining }),
+    ...(damaged.length > 0 && { damaged: damaged.map(({ entity, id }) => ({ entity, id })) }),
   };
 }
 

@@ -72,7 +72,7 @@ export class TestBackend {
   }
 
   loadRates(...tables) {
-    return this.app.get(RatesService).load(tables);
+    return this.app.get(RatesService).load(tables, { allowJumps: true });
   }
 }
 

@@ -1,7 +1,7 @@
 import type { Day } from '../calendar/days';
 import type { Timestamp } from '../calendar/timestamps';
 import type { Base } from '../edits/versions';
-import type { EntityRow, WritableEntity } from '../entities/entities';
+import type { EntityRow, RowKey, WritableEntity } from '../entities/entities';
 import type { ErrorCode } from '../errors';
 
 export const MAX_CHANGES_PER_REQUEST = 500;
@@ -40,6 +40,8 @@ export interface SyncPage {
   has_more: boolean;
   /** With `has_more`: about how many rows are still to come. */
   remaining?: number;
+  /** Rows that the backend can no longer read. A phone that has one sends it again. */
+  damaged?: RowKey[];
   server_time: Timestamp;
   epoch: string;
 }

@@ -1,10 +1,16 @@
 import Papa from 'papaparse';
-import { type QuotedDay, RateFileError } from './quoted-day';
+import { countOf, type QuotedDay, RateFileError } from './quoted-day';
+
+// The ECB's whole history has about 7,000 lines and 300,000 cells.
+const MAX_LINES = 100_000;
+const MAX_CELLS = 1_000_000;
 
 const HEADER = /^[^\S\n]*(?:"[^\S\n]*)?date(?:[^\S\n]*")?[^\S\t\n]*([,;\t|])/im;
 
 /** The ECB's CSV: a Date column, then a column per currency. Lines above the header are passed over. */
 export function readCsv(text: string): QuotedDay[] {
+  if (['\n', '\r'].some((end) => countOf(end, text, MAX_LINES) === MAX_LINES))
+    throw new RateFileError(`It has more than ${MAX_LINES} lines.`);
   const lines = text.replace(/\r\n?/g, '\n');
   const found = HEADER.exec(lines);
   if (!found) {
@@ -12,7 +18,9 @@ export function readCsv(text: string): QuotedDay[] {
       'Expected UTF-8 text: JSON, XML, or CSV whose header begins with Date and lists currencies.',
     );
   }
-  const firstLine = lines.slice(0, found.index).split('\n').length;
+  if (countOf(found[1] ?? ',', lines, MAX_CELLS) === MAX_CELLS)
+    throw new RateFileError(`It has more than ${MAX_CELLS} cells.`);
+  const firstLine = countOf('\n', lines.slice(0, found.index)) + 1;
   const { data, errors } = Papa.parse<string[]>(lines.slice(found.index), { delimiter: found[1], newline: '\n' });
   if (errors[0]) throw new RateFileError(`At line ${firstLine + (errors[0].row ?? 0)}: ${errors[0].message}.`);
 

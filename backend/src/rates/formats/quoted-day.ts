@@ -9,3 +9,10 @@ export interface QuotedDay {
 }
 
 export class RateFileError extends OperatorError {}
+
+/** Counts without splitting the text, and stops at `limit`. */
+export function countOf(character: string, text: string, limit = Infinity): number {
+  let count = 0;
+  for (let at = text.indexOf(character); at >= 0 && count < limit; at = text.indexOf(character, at + 1)) count++;
+  return count;
+}
