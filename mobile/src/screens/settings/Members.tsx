@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Avatar, Button, Card, confirm, IconButton, RowGroup, SettingsRow, Text, toast } from '@/components';
 import { useAttempt } from '@/features/account';
 import { useConfirmMember, useHandOver, useMe, useMemberAddresses, useMembers, useRemoveMember } from '@/hooks';
+import { useServerSupports } from '@/hooks/capabilities';
 import { useFormat } from '@/i18n';
 
 /** `name` tells the member from any other. */
@@ -13,7 +14,7 @@ function OwnerControls({ member, name }: { member: Member; name: string }) {
   const attempt = useAttempt();
   const removal = useRemoveMember();
   const confirmation = useConfirmMember();
-  const mayHandOver = !member.awaiting_confirmation;
+  const mayHandOver = useServerSupports('handing_over') && !member.awaiting_confirmation;
   const handing = useHandOver();
 
   async function handOver() {
