@@ -1,8 +1,9 @@
 import { groupBy, type RowKey, rowKey } from '@family-ledger/core';
 import { Injectable, type OnModuleDestroy } from '@nestjs/common';
-import { getTableName } from 'drizzle-orm';
+import { eq, getTableName, ne } from 'drizzle-orm';
 import { Log } from '../common/log';
-import { ENTITY_TABLES } from './ledger.schema';
+import { Database } from '../database/database';
+import { ENTITY_TABLES, ledgers } from './ledger.schema';
 import type { LedgerWork } from './open-ledger';
 
 export interface DamagedRow extends RowKey {
@@ -19,7 +20,10 @@ const keyOf = ({ entity, id }: RowKey) => rowKey(entity, id);
 export class DamageReports implements OnModuleDestroy {
   private reporting = Promise.resolve();
 
-  constructor(private readonly log: Log) {}
+  constructor(
+    private readonly database: Database,
+    private readonly log: Log,
+  ) {}
 
   /** The same work, with the damage that it meets reported once its transaction has ended. */
   watching<T>(work: LedgerWork<T>): LedgerWork<T> {
@@ -35,6 +39,7 @@ export class DamageReports implements OnModuleDestroy {
 
   /** After a look at every row: what is not among these has been repaired. */
   async reportAll(rows: DamagedRow[]): Promise<void> {
+    await this.database.system.update(ledgers).set({ damaged: [] }).where(ne(ledgers.damaged, []));
     await this.report(rows);
   }
 
@@ -53,8 +58,19 @@ export class DamageReports implements OnModuleDestroy {
   }
 
   private list(household: string, found: RowKey[]): Promise<void> {
-    for (const { entity, id } of found.slice(0, MAX_LISTED))
-      this.log.error('damaged row', { household, table: getTableName(ENTITY_TABLES[entity]), id });
-    return Promise.resolve();
+    const thisLedger = eq(ledgers.householdId, household);
+    return this.database.transaction(async (tx) => {
+      const [head] = await tx.select({ damaged: ledgers.damaged }).from(ledgers).where(thisLedger).for('update');
+      const listed = new Map(head?.damaged.map((key) => [keyOf(key), key]));
+      for (const { entity, id } of found.slice(0, MAX_LISTED)) {
+        if (!listed.has(rowKey(entity, id)))
+          this.log.error('damaged row', { household, table: getTableName(ENTITY_TABLES[entity]), id });
+        listed.set(rowKey(entity, id), { entity, id });
+      }
+      await tx
+        .update(ledgers)
+        .set({ damaged: [...listed.values()].slice(-MAX_LISTED) })
+        .where(thisLedger);
+    });
   }
 }

@@ -50,7 +50,7 @@ export class LedgerTables {
   ) {
     this.householdId = seal.householdId;
     this.rowCount = head.rowCount;
-    this.listedDamage = [];
+    this.listedDamage = head.damaged;
     this.lastStamp = head.stamp;
   }
 

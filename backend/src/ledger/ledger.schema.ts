@@ -1,10 +1,11 @@
-import type { Entity, WorkKind } from '@family-ledger/core';
+import type { Entity, RowKey, WorkKind } from '@family-ledger/core';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
   index,
   integer,
+  jsonb,
   type PgColumn,
   pgPolicy,
   pgTable,
@@ -32,6 +33,8 @@ export const ledgers = pgTable(
     stamp: bigint('stamp', { mode: 'number' }).notNull().default(0),
     /** Rows of every entity, tombstones included. */
     rowCount: integer('row_count').notNull().default(0),
+    /** Rows that were found not to open. Phones are asked for their copies. */
+    damaged: jsonb('damaged').$type<RowKey[]>().notNull().default([]),
   },
   () => [membersOnly()],
 );

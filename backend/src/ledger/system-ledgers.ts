@@ -47,6 +47,7 @@ export class SystemLedgers {
       inviteHash: null,
       stamp: 0,
       rowCount: 0,
+      damaged: [],
     };
     await tx.insert(ledgers).values(head);
     return runOnLedger(tx, this.keyring, head, work);

@@ -1,0 +1,1 @@
+ALTER TABLE "ledgers" ADD COLUMN "damaged" jsonb DEFAULT '[]'::jsonb NOT NULL;
