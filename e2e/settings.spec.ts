@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
+import { unzipSync } from 'fflate';
 import { expect, SMALL_PHONE, test } from './support';
 
 const path = '/settings';
@@ -77,6 +78,11 @@ test('the export is a UTF-8 file in which a formula stays text', async ({ backen
   await page.getByTestId('settings-export').click();
   const csv = await readFile(await (await download).path(), 'utf8');
   expect(csv).toMatch(/^\ufeff날짜,.*\r\n2025-03-01,지출,민아,,"'=1\+1",12000,KRW,/);
+
+  const workbook = page.waitForEvent('download');
+  await page.getByTestId('settings-export-xlsx').click();
+  const parts = unzipSync(await readFile(await (await workbook).path()));
+  expect(new TextDecoder().decode(parts['xl/sharedStrings.xml'])).toContain('>=1+1</t>');
 });
 
 test('an owner must be alone to leave or delete their account, and is told so', async ({ backend, openPhone }) => {

@@ -1,6 +1,7 @@
 import type { Card } from '../entities/card';
 import type { Transaction } from '../entities/transaction';
 import { type EntryFilter, matcherFor } from '../entries/filter';
+import { isApproximate } from '../entries/pricing';
 import type { Currency } from '../money/currencies';
 import { abs } from '../money/fraction';
 import { type Minor, toMinor } from '../money/money';
@@ -21,6 +22,7 @@ export interface CardSpend {
   /** Selects exactly the entries that `spent` adds up. */
   filter: EntryFilter;
   spent: Total;
+  approximate: boolean;
   goal: Minor;
   /** Null for a goal of 0. */
   progress: Progress | null;
@@ -40,7 +42,8 @@ export const cycleFilter = ({ id, billing_day, earlier_terms }: Card, cycle: Cyc
 /** `entries` must cover the cycle's `cycleSearchRange`, as far as they lie in it. */
 export function cardSpend(card: Card, cycle: Cycle, entries: readonly Transaction[], home: Currency): CardSpend {
   const filter = cycleFilter(card, cycle);
-  const spent = flowOf(entries.filter(matcherFor(filter)), home).expense;
+  const own = entries.filter(matcherFor(filter));
+  const spent = flowOf(own, home).expense;
   const terms = termsIn(card, cycle.month);
   const goal = card.home_currency === home ? toMinor(terms.goal, home) : 0n;
   const progress = progressOf(spent.amount, goal);
@@ -49,5 +52,5 @@ export function cardSpend(card: Card, cycle: Cycle, entries: readonly Transactio
     state: terms.goal_is_limit ? progress.state : asGoal,
     gap: abs(goal - spent.amount),
   };
-  return { card, cycle, filter, spent, goal, progress, standing };
+  return { card, cycle, filter, spent, approximate: own.some(isApproximate), goal, progress, standing };
 }

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card, Divider, IconTile, Money, ProgressBar, Text } from '@/components';
-import { NeedsRateMark } from '@/features/sync';
+import { ApproximateMark, NeedsRateMark } from '@/features/sync';
 import { useHomeCurrency } from '@/hooks';
 import { useFormat } from '@/i18n';
 
-export function BudgetTotal({ summary: { allowance, budgeted, elsewhere } }: { summary: BudgetSummary }) {
+export function BudgetTotal({ summary }: { summary: BudgetSummary & { approximate: boolean } }) {
+  const { allowance, budgeted, elsewhere, approximate } = summary;
   const { t } = useTranslation();
   const format = useFormat();
   const home = useHomeCurrency();
@@ -28,6 +29,7 @@ export function BudgetTotal({ summary: { allowance, budgeted, elsewhere } }: { s
           {t(over ? 'budgets.over' : 'budgets.left')}
         </Text>
         <Money amount={remaining} currency={home} size="hero" tone={over ? 'danger' : 'ink'} testID="budgets-left" />
+        {approximate && <ApproximateMark />}
         <NeedsRateMark count={budgeted.pending} />
       </View>
       <ProgressBar percent={progress?.percent ?? 0} over={over} height={8} />

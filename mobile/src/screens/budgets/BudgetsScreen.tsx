@@ -1,10 +1,11 @@
 import {
+  type BudgetLine,
   budgetSummary,
+  isApproximate,
+  type Month,
   monthOf,
   monthSummary,
   NONE,
-  type BudgetLine,
-  type Month,
   type Total,
 } from '@family-ledger/core';
 import { useNavigation, type RouteProp } from '@react-navigation/native';
@@ -30,7 +31,17 @@ function useBudgetSummary(month: Month) {
   return useMemo(() => {
     if (!entries) return undefined;
     const { byCategory } = monthSummary(entries, month, home);
-    return budgetSummary(month, today, { categories: inDisplayOrder(categories, format), budgets, byCategory, home });
+    const summary = budgetSummary(month, today, {
+      categories: inDisplayOrder(categories, format),
+      budgets,
+      byCategory,
+      home,
+    });
+    const budgeted = new Set(summary.lines.filter((line) => line.allowance).map(({ category }) => category.id));
+    return {
+      ...summary,
+      approximate: entries.some((entry) => isApproximate(entry) && budgeted.has(entry.category_id ?? '')),
+    };
   }, [entries, month, today, categories, budgets, home, format]);
 }
 

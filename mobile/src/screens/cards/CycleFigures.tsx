@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Money, Text } from '@/components';
 import { GoalBar, useGoalWords } from '@/features/cards';
-import { NeedsRateMark } from '@/features/sync';
+import { ApproximateMark, NeedsRateMark } from '@/features/sync';
 import { useHomeCurrency } from '@/hooks';
 import { useFormat } from '@/i18n';
 
@@ -40,6 +40,7 @@ export function CycleFigures({ spend, hero }: { spend: CardSpend; hero?: boolean
           {words.text}
         </Text>
       )}
+      {spend.approximate && <ApproximateMark className={hero ? 'text-center' : ''} />}
       <NeedsRateMark count={spent.pending} className={hero ? 'self-center' : ''} />
     </View>
   );

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Card, Divider, IconButton, Money, Text, Touchable } from '@/components';
 import { SplitBar, useSpokenTotal } from '@/features/charts';
-import { NeedsRateMark } from '@/features/sync';
+import { ApproximateMark, NeedsRateMark } from '@/features/sync';
 import { useFormat } from '@/i18n';
 import { useColors } from '@/theme';
 import { MonthFigure } from './MonthFigure';
@@ -18,7 +18,7 @@ export function MonthCard({ overview, onThisMonth }: { overview: Overview; onThi
   const format = useFormat();
   const colors = useColors();
   const open = useLinks();
-  const { month, today, home, summary, upcoming } = overview;
+  const { month, today, home, summary, upcoming, approximate } = overview;
   const { expense, everyday, travel, income, net } = summary;
   const spoken = useSpokenTotal(home);
   const running = month === monthOf(today);
@@ -30,7 +30,9 @@ export function MonthCard({ overview, onThisMonth }: { overview: Overview; onThi
   return (
     <Card hero testID="home-month" className="px-5 pb-1 pt-4">
       <Touchable
-        aria-label={[title, spoken(expense), included].filter(Boolean).join(', ')}
+        aria-label={[title, spoken(expense), included, approximate && t('common.approximate')]
+          .filter(Boolean)
+          .join(', ')}
         onPress={() => open.ledger(spent)}
         className="items-center"
       >
@@ -43,6 +45,7 @@ export function MonthCard({ overview, onThisMonth }: { overview: Overview; onThi
               {included}
             </Text>
           )}
+          {approximate && <ApproximateMark className="self-center" testID="home-approximate" />}
         </View>
         <Money size="hero" share={0.97} amount={expense.amount} currency={home} testID="home-expense" />
       </Touchable>

@@ -12,6 +12,7 @@ import {
   firstDay,
   type Flow,
   flowOf,
+  isApproximate,
   lastDay,
   matcherFor,
   type Month,
@@ -42,6 +43,8 @@ export interface Overview {
   summary: MonthSummary;
   /** The part of the month's figures that is still to come. */
   upcoming: Flow;
+  /** Some of the month's entries were converted at a rate far from their date. */
+  approximate: boolean;
   comparison: Comparison | null;
   budget: BudgetSummary;
   /** The running cycles for this month, and for another month the cycles that close in it. */
@@ -74,6 +77,7 @@ export function useOverview(month: Month): Overview | undefined {
       summary,
       cycles,
       upcoming: flowOf(own.filter(matcherFor(upcomingFilter(month, today))), home),
+      approximate: own.some(isApproximate),
       comparison: comparisonWithMonthBefore(entries, month, today, home),
       budget: budgetSummary(month, today, { categories, budgets, byCategory: summary.byCategory, home }),
     };

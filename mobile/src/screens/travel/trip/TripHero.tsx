@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card, Money, Text } from '@/components';
-import { NeedsRateMark } from '@/features/sync';
+import { ApproximateMark, NeedsRateMark } from '@/features/sync';
 import { useHomeCurrency, useToday } from '@/hooks';
 import { useFormat } from '@/i18n';
 import { BudgetBar } from '../BudgetBar';
@@ -23,11 +23,7 @@ export function TripHero({ trip, summary }: Omit<TripParts, 'header'>) {
         {`${format.dateRange(trip.start_on, trip.end_on)} · ${statusText(trip, today, t)}`}
       </Text>
       <Money size="hero" amount={summary.total.amount} currency={home} testID="trip-total" className="text-center" />
-      {summary.entries.some(isApproximate) && (
-        <Text size="caption" tone="muted" testID="trip-approximate" className="text-center">
-          {`≈ ${t('common.approximate')}`}
-        </Text>
-      )}
+      {summary.entries.some(isApproximate) && <ApproximateMark testID="trip-approximate" className="text-center" />}
       <NeedsRateMark count={summary.total.pending} className="self-center" />
       {!closed && <BudgetBar allowance={summary.allowance} className="mt-2" />}
       {facts.length > 0 && (
