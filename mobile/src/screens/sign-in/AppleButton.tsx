@@ -1,6 +1,7 @@
 import { Refusal } from '@family-ledger/core';
 import { useQuery } from '@tanstack/react-query';
 import * as Apple from 'expo-apple-authentication';
+import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 
 import { useAttempt } from '@/features/account';
@@ -29,7 +30,8 @@ export function AppleButton() {
   const signIn = useAppleSignIn();
   const scheme = useScheme();
   const available = useQuery({ queryKey: ['apple-sign-in'], queryFn: Apple.isAvailableAsync, networkMode: 'always' });
-  if (!available.data) return null;
+  // A build without Apple's entitlement would fail at the first tap.
+  if (!available.data || Constants.expoConfig?.ios?.usesAppleSignIn === false) return null;
   return (
     <Apple.AppleAuthenticationButton
       buttonType={Apple.AppleAuthenticationButtonType.CONTINUE}
