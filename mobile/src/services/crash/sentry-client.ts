@@ -11,6 +11,7 @@ export function startSentry(dsn: string): (thrown: unknown) => void {
   init({
     dsn,
     release: `family-ledger-${Platform.OS}@${Constants.expoConfig?.version}`,
+    dist: Constants.expoConfig?.extra?.buildNumber,
     // Native reports bypass `beforeSend`, and carry an installation id and strings from memory.
     enableNative: false,
     enableNativeNagger: false,
