@@ -79,6 +79,7 @@ test('a forgotten PIN is cleared by signing in again, and the unsent entry arriv
 
   await page.reload();
   await page.getByTestId('lock-forgot').click();
+  await expect(page.getByText("you can't sign in again yet")).toBeVisible();
   await page.getByTestId('lock-sign-out').click();
   await expect(page.getByTestId('sign-in-email')).toBeVisible();
   await phone.setOffline(false);

@@ -63,6 +63,19 @@ test('the stored PIN is salted', async () => {
   expect(Object.values(first)).not.toContain('1234');
 });
 
+test('a PIN that version 1.0 stored still unlocks, and is then quick to check', async () => {
+  const salt = '00112233445566778899aabbccddeeff';
+  const hash = require('crypto').pbkdf2Sync('2468', Buffer.from(salt, 'hex'), 10_000, 32, 'sha256').toString('hex');
+  const pin = { salt, rounds: 10_000, hash, length: 4 };
+  mockSecrets.set('lock.mina', JSON.stringify({ pin, biometrics: true, wrongTries: 0, lockedOutUntil: 0 }));
+  await restart();
+  expect(await tryPin('2468')).toBe(true);
+  expect(JSON.parse(mockSecrets.get('lock.mina')).pin.rounds).toBe(250);
+  await restart();
+  expect(await tryPin('1234')).toBe(false);
+  expect(await tryPin('2468')).toBe(true);
+});
+
 test.each([
   [59, 'background', false],
   [61, 'background', true],

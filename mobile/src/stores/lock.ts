@@ -7,7 +7,7 @@ import {
   writeLockSettings,
   type LockSettings,
 } from '@/services/lock/lock-settings';
-import { hashPin, matchesPin } from '@/services/lock/pin-hash';
+import { currentHash, hashPin, matchesPin } from '@/services/lock/pin-hash';
 
 const LOCK_AFTER_MS = 60_000;
 const LOCKOUT_MS = 60_000;
@@ -89,7 +89,8 @@ export async function tryPin(pin: string): Promise<boolean> {
   await writeLockSettings(userId, ifWrong);
 
   const right = await matchesPin(pin, settings.pin);
-  await store(right ? { ...settings, wrongTries: 0, lockedOutUntil: 0 } : ifWrong);
+  if (right) await store({ ...settings, pin: await currentHash(pin, settings.pin), wrongTries: 0, lockedOutUntil: 0 });
+  else await store(ifWrong);
   return right;
 }
 

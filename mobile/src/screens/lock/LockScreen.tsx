@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, View } from 'react-native';
 
@@ -42,16 +42,28 @@ function useBiometricPrompt(): (() => void) | null {
   return usable ? prompt : null;
 }
 
+/** The lock stands outside the ledger's screens, and can show before the ledger has opened. */
+function useServerUnreachable(): boolean {
+  const status = useLedgerLifecycle(({ ledger }) => ledger?.status);
+  const trouble = useSyncExternalStore(
+    (changed) => status?.subscribe(changed) ?? (() => undefined),
+    () => status?.getState().trouble,
+  );
+  return trouble === 'offline' || trouble === 'unavailable';
+}
+
 function ForgottenPin({ userId, onCancel }: { userId: string; onCancel: () => void }) {
   const { t } = useTranslation();
   const signOut = useSignOut();
   const onlyCopies = useLedgerLifecycle(holdsUnrestoredRows);
+  const unreachable = useServerUnreachable();
   // The lock goes only after the session has: a failure in between must leave the app shut.
   const start = () => signOut.mutateAsync().then(() => eraseLock(userId));
   return (
     <View className="grow justify-center gap-3 px-2 pb-16">
       <Heading icon="key-outline" title={t('lock.forgot.action')} body={t('lock.forgot.body')} />
       {onlyCopies && <ErrorText>{t('settings.signOut.onlyCopies')}</ErrorText>}
+      {unreachable && <ErrorText>{t('lock.forgot.unreachable')}</ErrorText>}
       <RequestErrorText error={signOut.error} />
       <Button
         label={t('settings.signOut.action')}

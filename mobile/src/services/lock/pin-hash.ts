@@ -4,8 +4,11 @@ import { sha256 } from '@noble/hashes/sha2';
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils';
 import { getRandomBytes } from 'expo-crypto';
 
-/** Sized for a phone's JavaScript engine, which has no JIT. It is stored with each hash, so it can be raised. */
-const ROUNDS = 10_000;
+/**
+ * Sized for a phone's JavaScript engine, which has no JIT. No count could protect six digits from someone who has the
+ * hash: the keychain and the limit on tries do that.
+ */
+const ROUNDS = 250;
 
 export interface PinHash {
   salt: string;
@@ -26,3 +29,7 @@ export async function hashPin(pin: string): Promise<PinHash> {
 
 export const matchesPin = async (pin: string, { salt, rounds, hash }: PinHash): Promise<boolean> =>
   (await stretch(pin, salt, rounds)) === hash;
+
+/** The hash to keep once `pin` has matched it. One that was made with other rounds is made again. */
+export const currentHash = async (pin: string, stored: PinHash): Promise<PinHash> =>
+  stored.rounds === ROUNDS ? stored : hashPin(pin);

@@ -17,6 +17,8 @@ export const lock = {
   forgot: {
     action: 'Forgot your PIN?',
     body: "Sign out, then sign in again to clear the PIN. Changes that haven't been sent are kept for you.",
+    unreachable:
+      "The server can't be reached, so you can't sign in again yet. If you sign out now, the ledger stays closed until it can.",
   },
   turnedOn: 'App lock is on.',
   turnedOff: 'App lock is off.',

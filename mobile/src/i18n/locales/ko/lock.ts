@@ -17,6 +17,8 @@ export const lock: Translation<'lock'> = {
   forgot: {
     action: '잠금 비밀번호를 잊으셨나요?',
     body: '로그아웃한 뒤 다시 로그인하면 잠금 비밀번호가 초기화돼요. 아직 보내지 못한 변경 사항은 그대로 남아요.',
+    unreachable:
+      '지금은 서버에 연결할 수 없어 다시 로그인할 수 없어요. 로그아웃하면 연결될 때까지 가계부를 열 수 없어요.',
   },
   turnedOn: '앱 잠금을 켰어요.',
   turnedOff: '앱 잠금을 껐어요.',
