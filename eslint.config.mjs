@@ -82,6 +82,10 @@ export default defineConfig(
           selector: 'JSXElement[openingElement.name.name!="Text"] > JSXExpressionContainer > Literal[value=" "]',
           message: 'A phone refuses a string outside Text, although a browser takes it.',
         },
+        {
+          selector: 'ImportSpecifier[imported.name=/^local(Day|WallTime)$/]',
+          message: 'After a flight, Date is in the wrong zone on a phone. Use useToday or wallTimeAt.',
+        },
         { selector: 'Literal[value=/#[0-9a-f]{6}\\b|rgba?\\(/i]', message: 'Colours come from the theme.' },
       ],
     },

@@ -1,4 +1,5 @@
 import { lightFormat } from 'date-fns/lightFormat';
+import { type Day, localDay } from './days';
 
 /** What a wall clock shows, 'HH:mm'. Like a Day it has no time zone. */
 export type ClockTime = string;
@@ -9,5 +10,14 @@ export const NO_TIME = '';
 export const isClockTime = (value: unknown): value is ClockTime =>
   typeof value === 'string' && /^([01]\d|2[0-3]):[0-5]\d$/.test(value);
 
-/** The time at that moment in the device's own zone. */
-export const localTime = (moment: Date): ClockTime => lightFormat(moment, 'HH:mm');
+/** What the calendar and the clock on a wall show. */
+export interface WallTime {
+  day: Day;
+  time: ClockTime;
+}
+
+/** In the zone that the JavaScript engine takes for its own. */
+export const localWallTime = (moment: Date): WallTime => ({
+  day: localDay(moment),
+  time: lightFormat(moment, 'HH:mm'),
+});

@@ -1,22 +1,23 @@
-import { fieldErrors, isUpcoming, NO_TIME, purchaseRows, timeOf, timeTypedAt, Transaction } from '..';
+import { fieldErrors, isUpcoming, localWallTime, NO_TIME, purchaseRows, timeOf, timeTypedAt, Transaction } from '..';
 import { entriesIn, entry, id, NOW } from '../testing/rows';
 
 const MORNING = new Date(2027, 2, 20, 10, 18);
+const shownTime = (row) => timeOf(row, localWallTime);
 
 test("last night's dinner, typed this morning, has no time", () => {
-  expect(timeTypedAt(MORNING, '2027-03-20')).toBe('10:18');
-  expect(timeOf(entry({ occurred_time: timeTypedAt(MORNING, '2027-03-19') }))).toBeNull();
+  expect(timeTypedAt(localWallTime(MORNING), '2027-03-20')).toBe('10:18');
+  expect(shownTime(entry({ occurred_time: timeTypedAt(localWallTime(MORNING), '2027-03-19') }))).toBeNull();
 });
 
 test('the time is the one where it was spent, whenever and wherever that was', () => {
-  expect(timeOf(entry({ occurred_time: '13:00', created_at: '2027-03-20T04:00:00.000Z' }))).toBe('13:00');
+  expect(shownTime(entry({ occurred_time: '13:00', created_at: '2027-03-20T04:00:00.000Z' }))).toBe('13:00');
 });
 
 test("an older row keeps the reader's zone, unless it was typed on another day or generated", () => {
   const created_at = MORNING.toISOString();
-  expect(timeOf(entry({ created_at }))).toBe('10:18');
-  expect(timeOf(entry({ created_at, occurred_on: '2027-03-19' }))).toBeNull();
-  expect(timeOf(entry({ created_at, recurring_id: id('rent') }))).toBeNull();
+  expect(shownTime(entry({ created_at }))).toBe('10:18');
+  expect(shownTime(entry({ created_at, occurred_on: '2027-03-19' }))).toBeNull();
+  expect(shownTime(entry({ created_at, recurring_id: id('rent') }))).toBeNull();
 });
 
 test('only the first share of a purchase has its time', () => {

@@ -16,6 +16,7 @@ import { useFormat } from '@/i18n';
 import { useCommit } from '@/components/forms/use-commit';
 import { confirm } from '@/components/overlays/Dialog';
 import { useWhereListed } from '@/features/entry-list';
+import { wallTimeAt } from '@/services/clock/wall-clock';
 
 const comesToNothing = ({ home_amount, home_currency }: Transaction) =>
   home_amount !== null && toMinor(home_amount, home_currency) === 0n;
@@ -52,7 +53,7 @@ export function useSaveDraft(entry: Transaction, months: number, previous: Purch
       : {
           ...entry,
           created_at: now(),
-          occurred_time: entry.occurred_time || timeTypedAt(new Date(), entry.occurred_on),
+          occurred_time: entry.occurred_time || timeTypedAt(wallTimeAt(), entry.occurred_on),
         };
     const rows = purchaseRows(stamped, months, now(), previous);
     const shares = rows.flatMap((item) => (item.entity === 'transaction' && isLive(item.row) ? [item.row] : []));

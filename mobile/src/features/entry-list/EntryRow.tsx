@@ -13,6 +13,7 @@ import { Figure, Money } from '@/components/base/Money';
 import { Text } from '@/components/base/Text';
 import { Touchable } from '@/components/controls/Touchable';
 import { UnsentMark } from '@/features/sync';
+import { wallTimeAt } from '@/services/clock/wall-clock';
 
 const TRANSFER_DISC = { icon: 'swap-horizontal', color: 'gray' } as const;
 const SEGMENT_GLYPHS = { flight: 'airplane', lodging: 'bed', on_trip: 'shape', statement: 'credit-card' } as const;
@@ -52,7 +53,7 @@ function useRowText({ entry, dated, whole, detail, subAmount }: EntryRowProps) {
   const booking = segment === 'flight' || segment === 'lodging';
   const part = type === 'expense' && segment && (booking || !category) && t(`entry.segments.${segment}`);
   const segmentDisc = segment ? ({ icon: SEGMENT_GLYPHS[segment], color: 'gray' } as const) : undefined;
-  const clock = timeOf(entry);
+  const clock = timeOf(entry, wallTimeAt);
   const time = clock ? [format.time(clock)] : [];
   const when = detail !== undefined ? [detail] : dated ? [format.relativeDate(entry.occurred_on), ...time] : time;
   const refunded = refundedPart(entry, useRefundsOf(entry.id) ?? []);

@@ -1,5 +1,6 @@
-import { type ClockTime, daysBetween, localDay, localTime, toLocalDate } from '@family-ledger/core';
+import { type ClockTime, daysBetween, toLocalDate } from '@family-ledger/core';
 import type { TFunction } from 'i18next';
+import { wallTimeAt } from '@/services/clock/wall-clock';
 
 import type { Language } from '../languages';
 import type { Conventions } from './conventions';
@@ -19,11 +20,11 @@ export function dateFormats(language: Language, conventions: Conventions, t: TFu
   const { months, shortMonths, shortWeekdays } = style;
   const nearDayNames = [t('common.today'), t('common.yesterday')];
 
-  const isThisYear = ({ year }: WholeDate) => year === new Date().getFullYear();
+  const isThisYear = ({ year }: WholeDate) => year === partsOf(wallTimeAt().day).year;
   const write = (parts: WholeDate) => style.date(isThisYear(parts) ? { ...parts, year: undefined } : parts);
   const date = (day: string) => write(partsOf(day));
   const weekday = (day: string) => shortWeekdays[toLocalDate(day).getDay()] ?? '';
-  const nearDayName = (day: string) => nearDayNames[daysBetween(day, localDay(new Date()))];
+  const nearDayName = (day: string) => nearDayNames[daysBetween(day, wallTimeAt().day)];
 
   function time(clock: ClockTime): string {
     if (conventions.uses24HourClock) return clock;
@@ -62,6 +63,9 @@ export function dateFormats(language: Language, conventions: Conventions, t: TFu
     time,
     dateAndTime,
     /** A timestamp in the viewer's zone. */
-    dateTime: (timestamp: string) => dateAndTime(localDay(new Date(timestamp)), localTime(new Date(timestamp))),
+    dateTime(timestamp: string): string {
+      const shown = wallTimeAt(new Date(timestamp));
+      return dateAndTime(shown.day, shown.time);
+    },
   };
 }

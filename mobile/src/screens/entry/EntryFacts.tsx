@@ -6,6 +6,7 @@ import { Avatar, Text } from '@/components';
 import { useMembersById } from '@/hooks';
 import { useServerSupports } from '@/hooks/capabilities';
 import { useFormat } from '@/i18n';
+import { wallTimeAt } from '@/services/clock/wall-clock';
 import { PurchaseLink, RefundControl } from './refund-controls';
 
 function MadeBy({ entry }: { entry: Transaction }) {
@@ -13,7 +14,7 @@ function MadeBy({ entry }: { entry: Transaction }) {
   const format = useFormat();
   const member = useMembersById().get(entry.member_id);
   const name = format.memberName(member);
-  const time = timeOf(entry);
+  const time = timeOf(entry, wallTimeAt);
   return (
     <View className="shrink flex-row items-center gap-1.5">
       <Avatar member={member} size={18} />

@@ -1,4 +1,5 @@
-import { type Day, localDay, MAX_DAYS_EARLY, type Timestamp } from '@family-ledger/core';
+import { type Day, MAX_DAYS_EARLY, type Timestamp } from '@family-ledger/core';
+import { wallTimeAt } from '@/services/clock/wall-clock';
 
 /** Below this, a difference is the network's delay rather than the clock's. */
 const TOLERANCE_MS = 1000;
@@ -17,7 +18,7 @@ export class BackendClock {
 
   /** The phone's own date, unless it is so far ahead that months would be generated long before they are due. */
   today(): Day {
-    return localDay(new Date(-this.offset > MAX_DAYS_EARLY * DAY_MS ? this.now() : this.deviceNow()));
+    return wallTimeAt(new Date(-this.offset > MAX_DAYS_EARLY * DAY_MS ? this.now() : this.deviceNow())).day;
   }
 
   /** A slow answer only ever makes the backend look earlier, so a later reading is always believed. */

@@ -14,6 +14,7 @@ import {
 } from '@family-ledger/core';
 
 import type { Format } from '@/i18n';
+import { wallTimeAt } from '@/services/clock/wall-clock';
 import type { Language } from '@/i18n/languages';
 
 export interface Names {
@@ -54,7 +55,7 @@ export function ledgerTable(
     shareCount: (entry) => entry.share_count,
     trip: ({ trip_id: id }) => id && names.trips.get(id)?.name,
     segment: ({ trip_segment: segment }) => segment && EXPORT_SEGMENTS[segment][language],
-    time: timeOf,
+    time: (entry) => timeOf(entry, wallTimeAt),
     merchant: (entry) => entry.merchant,
     id: (entry) => entry.id,
     purchaseId: (entry) => entry.installment_id,

@@ -1,0 +1,3 @@
+import { getCalendars } from 'expo-localization';
+
+export const deviceZone = (): string | null => getCalendars()[0].timeZone;

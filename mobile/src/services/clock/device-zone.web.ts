@@ -1,0 +1,2 @@
+/** A browser's `Date` follows the device from zone to zone. */
+export const deviceZone = (): string | null => null;
