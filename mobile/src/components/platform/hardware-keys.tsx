@@ -5,7 +5,7 @@ export interface HardwareKeysProps {
   onKey: (key: string) => boolean;
 }
 
-/** A phone hands an attached keyboard's keys only to a focused field, so this is one that shows nothing. */
+/** iOS hands an attached keyboard's keys only to a focused field, so this is one that shows nothing. */
 export function HardwareKeys({ onKey }: HardwareKeysProps) {
   return (
     <TextInput

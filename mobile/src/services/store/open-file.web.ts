@@ -8,13 +8,24 @@ const POOL_MADE = 'database.v1';
 const PATIENCE_MS = 5000;
 const RETRY_MS = 50;
 
+/** Only a worker can try a file's lock, and starting one delays the launch. */
+function hasLockedFile(): Promise<boolean> {
+  const probe = new Worker('/lock-probe.js');
+  probe.postMessage(FOLDER);
+  return new Promise<boolean>((resolve) => {
+    probe.onmessage = ({ data }: MessageEvent<boolean>) => resolve(data);
+    probe.onerror = () => resolve(false);
+  }).finally(() => probe.terminate());
+}
+
 /** Removing a folder fails in one way while its files are locked, and in another when it is merely not empty. */
+const isLockError = ({ name }: DOMException) =>
+  // WebKit looks for a lock on the folder alone, so it gives the second error in both cases.
+  navigator.vendor.startsWith('Apple') ? hasLockedFile() : name === 'NoModificationAllowedError';
+
 async function waitForFolder(): Promise<void> {
   const [root, made] = await Promise.all([navigator.storage.getDirectory(), AsyncStorage.getItem(POOL_MADE)]);
-  const isLocked = () =>
-    root
-      .removeEntry(FOLDER, { recursive: !made })
-      .catch(({ name }: DOMException) => name === 'NoModificationAllowedError');
+  const isLocked = () => root.removeEntry(FOLDER, { recursive: !made }).catch(isLockError);
   for (let waited = 0; waited < PATIENCE_MS && (await isLocked()); waited += RETRY_MS) {
     await new Promise((resolve) => setTimeout(resolve, RETRY_MS));
   }
