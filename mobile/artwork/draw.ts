@@ -5,16 +5,16 @@ import subsetFont from 'subset-font';
 
 import { launchOptions } from '../../e2e/support/browser';
 import { GLYPHS } from '../src/components/base/glyphs';
-import { PICTURES } from './mark';
+import { PICTURES, WEB_ICONS } from './mark';
 
 const ICON_FONT = '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf';
 
-async function drawPictures(): Promise<void> {
+async function drawPictures(folder: string, pictures: Record<string, { size: number; shapes: string }>): Promise<void> {
   const browser = await chromium.launch(launchOptions());
-  for (const [name, { size, shapes }] of Object.entries(PICTURES)) {
+  for (const [name, { size, shapes }] of Object.entries(pictures)) {
     const page = await browser.newPage({ viewport: { width: size, height: size } });
     await page.setContent(`<body style="margin:0"><svg viewBox="0 0 1024 1024" display="block">${shapes}</svg>`);
-    await page.screenshot({ path: `assets/images/${name}.png`, omitBackground: name !== 'icon' });
+    await page.screenshot({ path: `${folder}/${name}.png`, omitBackground: name !== 'icon' });
   }
   await browser.close();
 }
@@ -25,4 +25,4 @@ async function cutCategoryFont(): Promise<void> {
   writeFileSync('assets/fonts/CategoryIcons.ttf', font);
 }
 
-void Promise.all([drawPictures(), cutCategoryFont()]);
+void Promise.all([drawPictures('assets/images', PICTURES), drawPictures('public/icons', WEB_ICONS), cutCategoryFont()]);

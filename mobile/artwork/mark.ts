@@ -34,3 +34,10 @@ export const PICTURES = {
   splash: { size: 512, shapes: ground(240) + scaled(1.08, mark) },
   favicon: { size: 96, shapes: ground(240) + scaled(1.3, mark) },
 };
+
+/** For a browser's home screen. The mark stays inside the middle 80%, which no launcher crops. */
+export const WEB_ICONS = {
+  'icon-180': { size: 180, shapes: PICTURES.icon.shapes },
+  'icon-192': { size: 192, shapes: PICTURES.splash.shapes },
+  'icon-512': { size: 512, shapes: ground(0) + mark },
+};

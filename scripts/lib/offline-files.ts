@@ -3,7 +3,7 @@ import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join, sep } from 'node:path';
 
 const WORKER = 'service-worker.js';
-const NEEDED = /\.(html|js|css|wasm|ttf|png)$/;
+const NEEDED = /\.(html|js|css|wasm|ttf|png|webmanifest)$/;
 /** Crash reports cannot be sent offline anyway. */
 const NOT_NEEDED = /service-worker|sentry/;
 

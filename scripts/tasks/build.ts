@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { buildIfStale } from '../lib/cached-build';
 import { requireBuilt, ROOT, runTool } from '../lib/commands';
 import { bundledSettings, runExpo } from '../lib/expo';
+import { writeManifests } from '../lib/manifests';
 import { listOfflineFiles } from '../lib/offline-files';
 import { addPreloads } from '../lib/preloads';
 
@@ -56,6 +57,7 @@ const buildWeb = () =>
     async make(folder) {
       await runExpo(['export', '--platform', 'web', '--output-dir', folder]);
       addPreloads(folder);
+      writeManifests(folder);
       listOfflineFiles(folder);
     },
   });

@@ -23,6 +23,8 @@ export function webApp(settings: Settings): RequestHandler {
     },
   );
   return (request, response, next) => {
+    // By this the service worker tells the server's own answers from a captive portal's or a proxy's.
+    response.setHeader('X-Family-Ledger', '1');
     if (!API_PATH.test(request.path)) return pages(request, response, next);
     response.setHeader('Cache-Control', 'no-store');
     response.setHeader('X-Content-Type-Options', 'nosniff');

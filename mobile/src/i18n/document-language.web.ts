@@ -4,4 +4,5 @@ import type { Language } from './languages';
 export function markDocumentLanguage(language: Language, title: string): void {
   document.documentElement.lang = language;
   document.title = title;
+  document.querySelector('link[rel=manifest]')?.setAttribute('href', `/manifest.${language}.webmanifest`);
 }

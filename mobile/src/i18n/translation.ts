@@ -1,3 +1,5 @@
+import type {} from 'i18next';
+
 import type { en } from './locales/en';
 
 type English = typeof en;

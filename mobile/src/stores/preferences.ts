@@ -22,6 +22,7 @@ interface Preferences {
   lastCardId: string | null;
   /** The outdated rates that this device has asked about, the most recent first. */
   ratesAsked: string[];
+  installHintDismissed: boolean;
   /** Null while Travel Mode is closed. */
   travel: TravelPlace | null;
 }
@@ -34,13 +35,14 @@ const textOrNull = (value: unknown) => (typeof value === 'string' ? value : null
 
 /** Keeps each stored field that is valid, and gives the others their defaults. */
 function readPreferences(stored: unknown): Preferences {
-  const { language, theme, recentCurrencies, lastCardId, ratesAsked, travel } = fieldsOf(stored);
+  const { language, theme, recentCurrencies, lastCardId, ratesAsked, installHintDismissed, travel } = fieldsOf(stored);
   return {
     language: isLanguage(language) ? language : null,
     theme: THEME_CHOICES.find((choice) => choice === theme) ?? 'system',
     recentCurrencies: Array.isArray(recentCurrencies) ? recentCurrencies.filter(isCurrency) : [],
     lastCardId: textOrNull(lastCardId),
     ratesAsked: Array.isArray(ratesAsked) ? ratesAsked.filter((asked) => typeof asked === 'string') : [],
+    installHintDismissed: installHintDismissed === true,
     travel: travel ? { tripId: textOrNull(fieldsOf(travel).tripId) } : null,
   };
 }
@@ -70,6 +72,8 @@ const update = (changes: Partial<Preferences>): void => void usePreferences.setS
 export const chooseLanguage = (language: Language | null) => update({ language });
 
 export const chooseTheme = (theme: ThemeChoice) => update({ theme });
+
+export const dismissInstallHint = () => update({ installHintDismissed: true });
 
 export function rememberCurrency(currency: Currency): void {
   const others = usePreferences.getState().recentCurrencies.filter((recent) => recent !== currency);

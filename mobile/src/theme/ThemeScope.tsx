@@ -3,6 +3,7 @@ import { createContext, useContext, useEffect, useMemo, type ReactNode } from 'r
 import { useColorScheme, View, type ViewProps } from 'react-native';
 
 import { usePreferences } from '@/stores/preferences';
+import { tintBrowserBars } from './browser-bars';
 import { PALETTES, TRAVEL_PALETTES, variableOf, type Palette, type Scheme } from './tokens';
 
 const PaletteContext = createContext(PALETTES.light);
@@ -32,7 +33,9 @@ export function AppTheme({ children }: { children: ReactNode }) {
   const choice = usePreferences((preferences) => preferences.theme);
   // Passes the override on to the keyboard and system prompts.
   useEffect(() => colorScheme.set(choice), [choice]);
-  return <PaletteScope palette={PALETTES[useScheme()]}>{children}</PaletteScope>;
+  const palette = PALETTES[useScheme()];
+  useEffect(() => tintBrowserBars(palette.page), [palette]);
+  return <PaletteScope palette={palette}>{children}</PaletteScope>;
 }
 
 /** Swaps the accent for Travel Mode's, in everything inside. */

@@ -12,6 +12,7 @@ import { Arrivals } from './Arrivals';
 import { BelowTheFold } from './BelowTheFold';
 import { BudgetCard } from './BudgetCard';
 import { CardCycles } from './CardCycles';
+import { InstallHint } from './InstallHint';
 import { MemberStack } from './MemberStack';
 import { MonthCard } from './MonthCard';
 import { NetWorthCard } from './NetWorthCard';
@@ -23,6 +24,7 @@ const Figures = memo(function Figures({ overview, onThisMonth }: { overview: Ove
   return (
     <>
       <MonthCard overview={overview} onThisMonth={onThisMonth} />
+      <InstallHint />
       <TravelControl />
       <View className="flex-row gap-2.5">
         <BudgetCard overview={overview} />

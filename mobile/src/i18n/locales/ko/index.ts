@@ -8,6 +8,7 @@ import { currencies } from './currencies';
 import { entry } from './entry';
 import { errors } from './errors';
 import { home } from './home';
+import { install } from './install';
 import { kit } from './kit';
 import { ledger } from './ledger';
 import { lock } from './lock';
@@ -31,6 +32,7 @@ export const ko = {
   entry,
   errors,
   home,
+  install,
   kit,
   ledger,
   lock,
