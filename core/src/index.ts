@@ -35,6 +35,8 @@ export * from './entries/pricing';
 export * from './entries/refunds';
 export * from './entries/provisional';
 export * from './errors';
+export * from './households/membership';
+export * from './households/upkeep';
 export * from './export/export-layout';
 export * from './imports/protocol';
 export * from './handshake/handshake';

@@ -83,6 +83,3 @@ export class NewHousehold extends MemberName {
 export class JoinRequest extends MemberName {
   @Checked(must(isInviteCode, 'invite_code_invalid')) invite_code: string = '';
 }
-
-export * from '../households/limits';
-export * from '../households/membership';

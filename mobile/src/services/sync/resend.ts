@@ -51,12 +51,17 @@ export async function resendSetAside(
   const isNewer = (item: Written) => item.row.updated_at > (restored.get(keyOf(item))?.row.updated_at ?? '');
   const lacking = new Set(held.filter(isNewer).map(unitOf));
 
+  const sent = held.filter((item) => lacking.has(unitOf(item)));
+  return sendAgain(adopterId ? sent.map((item) => reassigned(item, view, adopterId)) : sent, api, newId);
+}
+
+/** Sends whole rows outside the queue, each after those that it names. Resolves with those that name an unknown row. */
+export async function sendAgain(items: Written[], api: SyncRoutes, newId: () => string): Promise<RowKey[]> {
   const changes = new Map<string, Change>();
-  for (const item of held.sort((a, b) => rankOf(a) - rankOf(b))) {
+  for (const item of [...items].sort((a, b) => rankOf(a) - rankOf(b))) {
     const unit = unitOf(item);
-    if (!lacking.has(unit)) continue;
     if (!changes.has(unit)) changes.set(unit, { change_id: newId(), rows: [] });
-    changes.get(unit)?.rows.push(adopterId ? reassigned(item, view, adopterId) : item);
+    changes.get(unit)?.rows.push(item);
   }
 
   const unresolved = new Set<string>();

@@ -7,6 +7,7 @@ import { isOutdated } from '@/services/store/ledger-store';
 import { inBatches, pushBatch } from './batches';
 import type { BackendClock } from './clock';
 import { joinedWithNext } from './join-pages';
+import { Repairs } from './repair';
 import { resendSetAside } from './resend';
 import type { SyncStatusStore } from './status';
 
@@ -31,8 +32,11 @@ interface Parts {
 export class SyncEngine {
   private caughtUp = false;
   private adopterId?: string;
+  private readonly repairs: Repairs;
 
-  constructor(private readonly parts: Parts) {}
+  constructor(private readonly parts: Parts) {
+    this.repairs = new Repairs(parts.view, parts.api, parts.newId);
+  }
 
   /** Resolves with whether anything was sent or received. */
   async round(hold?: Hold): Promise<boolean> {
@@ -117,6 +121,8 @@ export class SyncEngine {
       await this.save(page);
       if (!next) {
         if (outbox.awaitsPull) await outbox.releaseAccepted();
+        // A failure here is not the member's trouble, and the next answer names the rows again.
+        if (page.damaged) await this.repairs.offer(page.damaged).catch(() => undefined);
         return received;
       }
       page = await next;
