@@ -4,6 +4,7 @@ import { PlatformModule } from './common/platform.module';
 import type { Settings } from './config/settings';
 import { DatabaseModule } from './database/database.module';
 import { HouseholdsModule } from './households/households.module';
+import { ImportsModule } from './imports/imports.module';
 import { MeModule } from './me/me.module';
 import { SyncModule } from './sync/sync.module';
 
@@ -17,6 +18,7 @@ export class AppModule {
         DatabaseModule,
         BackupModule,
         HouseholdsModule,
+        ImportsModule,
         MeModule,
         SyncModule,
       ],

@@ -3,10 +3,11 @@ import { getTableName } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { users } from '../auth/auth.schema';
 import { installation } from '../database/installation.schema';
+import { imports } from '../imports/imports.schema';
 import { appliedChanges, ENTITY_TABLES, holds, ledgers, memberships, stagedRows } from '../ledger/ledger.schema';
 import { rateDays } from '../rates/rates.schema';
 
-/** By name, each after those that it refers to. Sessions, sign-in links and attempt counts are left out. */
+/** By name, each after those that it refers to. Sessions, sign-in links, uploads and attempt counts are left out. */
 export const BACKED_UP = new Map<string, PgTable>(
   [
     installation,
@@ -15,6 +16,7 @@ export const BACKED_UP = new Map<string, PgTable>(
     ledgers,
     memberships,
     appliedChanges,
+    imports,
     holds,
     stagedRows,
     ...Object.values(ENTITY_TABLES),

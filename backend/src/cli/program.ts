@@ -75,6 +75,23 @@ program
   .action(async (file: string, options) => (await import('./check.js')).repair(upkeepSettings(), file, options));
 
 program
+  .command('import')
+  .description("add another app's export or a card statement to a member's ledger: see docs/importing.md")
+  .argument('<file>')
+  .option('--member <email>', 'whose file it is, where the server has more than one member')
+  .option('--dry-run', 'show what it would add, and change nothing')
+  .option('--add-duplicates', 'add the rows that look like entries already in the ledger too')
+  .option('--date-order <order>', 'dmy, mdy or ymd, for dates such as 03/04/2026')
+  .option('--decimal-mark <mark>', '. or , for amounts such as 1.234')
+  .option('--currency <code>', 'of amounts that name none')
+  .option('--encoding <name>', 'such as utf-8, cp949 or cp932, where the text comes out garbled')
+  .option('--columns <list>', 'for a table of no known source, such as date=1,merchant=2,amount=4')
+  .option('--spending-sign <sign>', 'negative or positive, for such a table')
+  .action(async (file: string, options) =>
+    (await import('./import-file.js')).importFile(await settings(), file, options),
+  );
+
+program
   .command('backup')
   .description('write the whole database to a new, encrypted file')
   .argument('<file>')

@@ -10,17 +10,19 @@ import { Shutdown } from '../common/shutdown';
 import { Settings } from '../config/settings';
 import { DatabaseInUse } from '../database/database-in-use';
 import { deriveKey } from '../database/keyring';
+import { type ImportJob, runImportJob } from '../imports/import-job';
 import { RatesService } from '../rates/rates.service';
 import { createApp, openServices } from '../server/create-app';
 import { answerRequests, askServer } from './request-folder';
 
+type KeyedImportJob = ImportJob & { keyMark: string };
 type RatesJob = { rates: RateTable[]; allowJumps: boolean } | { removeRates: Day };
 type UpkeepJob = { keyMark: string } & (
   { backupFile: string } | { check: true } | { repairFrom: string; older: boolean }
 );
 
 /** What a running server does on a command's behalf. */
-export type ServerJob = RatesJob | UpkeepJob | { signIn: string; keyMark: string };
+export type ServerJob = RatesJob | UpkeepJob | { signIn: string; keyMark: string } | KeyedImportJob;
 
 /** Tells master keys apart without giving one away. */
 export const markOf = (masterKey: Buffer): string => deriveKey(masterKey, 'key mark').export().toString('hex');
@@ -31,6 +33,7 @@ async function runJob(app: INestApplicationContext, job: ServerJob, progress?: P
   const settings = app.get(Settings);
   if (job.keyMark !== markOf(settings.masterKey))
     throw new OperatorError("The running server has another master key. Set LEDGER_KEY to the server's key.");
+  if ('importFile' in job) return runImportJob(app, job);
   if ('signIn' in job) return app.get(AuthService).passFromOperator(job.signIn);
   const backups = app.get(BackupsService);
   if ('backupFile' in job) return backups.backUp(job.backupFile, { progress });
@@ -54,6 +57,9 @@ async function runHere(opening: Promise<INestApplicationContext>, job: ServerJob
 /** Through the whole backend, so that pending amounts are filled in too. */
 export const ratesJob = (settings: Settings, job: RatesJob): Promise<unknown> =>
   hereOrByServer(settings, () => runHere(createApp(settings), job), job);
+
+export const importJob = (settings: Settings, job: KeyedImportJob): Promise<string> =>
+  hereOrByServer(settings, () => runHere(createApp(settings), job) as Promise<string>, job);
 
 export const upkeepJob = <T>(settings: Settings, job: UpkeepJob, progress?: Progress): Promise<T> =>
   hereOrByServer(settings, () => runHere(openServices(settings), job, progress) as Promise<T>, job, progress);

@@ -39,6 +39,20 @@ export class RowSeal {
     return { entity, row: { ...BLANKS[entity], id, household_id: this.householdId, ...content } } as EntityRow;
   }
 
+  /** For what is no ledger row. It opens only at the same `place`, such as a table and an id. */
+  sealText(text: string, place: string): string {
+    return seal(this.key, text, `${this.householdId}/${place}`);
+  }
+
+  /** Undefined for text that is damaged. */
+  openText(sealed: string, place: string): string | undefined {
+    try {
+      return unseal(this.key, sealed, `${this.householdId}/${place}`);
+    } catch {
+      return undefined;
+    }
+  }
+
   private placeOf(entity: Entity, id: string): string {
     return `${this.householdId}/${entity}/${id}`;
   }

@@ -1,0 +1,12 @@
+import { Module } from '@nestjs/common';
+import { LedgerModule } from '../ledger/ledger.module';
+import { ImportsController } from './imports.controller';
+import { ImportsService } from './imports.service';
+import { LedgerCopies } from './ledger-copies';
+
+@Module({
+  imports: [LedgerModule],
+  controllers: [ImportsController],
+  providers: [ImportsService, LedgerCopies],
+})
+export class ImportsModule {}
