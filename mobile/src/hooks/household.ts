@@ -1,11 +1,11 @@
-import type { Household, JoinRequest, NewHousehold } from '@family-ledger/core';
+import { type Household, type JoinRequest, type Member, type NewHousehold, valueOf } from '@family-ledger/core';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { errorCode } from '@/services/api/request-error';
-import type { HouseholdEdit, MemberRoutes } from '@/services/api/routes';
+import { errorCode, isUnanswered } from '@/services/api/request-error';
+import type { HouseholdEdit, Leaving, MemberRoutes } from '@/services/api/routes';
 import { keepInvitation } from '@/stores/invitation';
 import { findHousehold, setHousehold, signedIn } from '@/stores/session';
 import { useLedger } from './ledger';
-import { useMe, useMembers } from './tables';
+import { useHousehold, useMe, useMembers } from './tables';
 
 async function enter(request: Promise<Household>): Promise<void> {
   try {
@@ -24,26 +24,67 @@ export const useCreateHousehold = () =>
 export const useJoinHousehold = () =>
   useMutation({ mutationFn: (request: JoinRequest) => enter(signedIn().api.joinHousehold(request)) });
 
-/** These need a connection. Each ends when the phone has pulled what it changed. */
-function useAdministration<Input = void>(request: (api: MemberRoutes, input: Input, me: string) => Promise<unknown>) {
-  const { api, loop, owner } = useLedger();
+interface Administration<Input> {
+  request(api: MemberRoutes, input: Input, me: string): Promise<unknown>;
+  /** Whether the ledger shows that the request has worked. */
+  isDone(now: { household: Household; members: ReadonlyMap<string, Member>; me: string }, input: Input): boolean;
+}
+
+/** These need a connection. Each ends when the phone has pulled what it changed, which also settles a lost answer. */
+function useAdministration<Input>({ request, isDone }: Administration<Input>) {
+  const { api, loop, owner, view } = useLedger();
+  function showsDone(input: Input): boolean {
+    const { household: households, member } = view.tables.getState();
+    const [household] = households.rows;
+    return household !== undefined && isDone({ household, members: member.byId, me: owner.userId }, input);
+  }
   return useMutation({
     async mutationFn(input: Input) {
-      await request(api, input, owner.userId);
+      const unanswered = await request(api, input, owner.userId).then(
+        () => null,
+        (error: unknown) => {
+          if (!isUnanswered(error)) throw error;
+          return error;
+        },
+      );
       await loop.syncNow();
+      if (unanswered && !showsDone(input)) throw unanswered;
     },
   });
 }
 
-export const useUpdateHousehold = () => useAdministration((api, edit: HouseholdEdit) => api.updateHousehold(edit));
+export const useUpdateHousehold = () =>
+  useAdministration<HouseholdEdit>({
+    request: (api, edit) => api.updateHousehold(edit),
+    isDone: ({ household }, edit) =>
+      Object.entries(edit).every(([field, value]) => valueOf(household, field) === value),
+  });
 
-export const useRegenerateInviteCode = () => useAdministration((api) => api.regenerateInviteCode());
+export function useRegenerateInviteCode() {
+  const { invite_code } = useHousehold();
+  return useAdministration<void>({
+    request: (api) => api.regenerateInviteCode(),
+    isDone: ({ household }) => household.invite_code !== invite_code,
+  });
+}
 
-export const useRenameMe = () => useAdministration((api, name: string, me) => api.renameMember(me, name));
+export const useRenameMe = () =>
+  useAdministration<string>({
+    request: (api, name, me) => api.renameMember(me, name),
+    isDone: ({ members, me }, name) => members.get(me)?.display_name === name,
+  });
 
-export const useRemoveMember = () => useAdministration((api, userId: string) => api.removeMember(userId));
+export const useRemoveMember = () =>
+  useAdministration<string>({
+    request: (api, userId) => api.removeMember(userId),
+    isDone: ({ members }, userId) => !members.has(userId),
+  });
 
-export const useHandOver = () => useAdministration((api, userId: string) => api.handOver(userId));
+export const useHandOver = () =>
+  useAdministration<string>({
+    request: (api, userId) => api.handOver(userId),
+    isDone: ({ household }, userId) => household.owner_id === userId,
+  });
 
 /** Looks up the address that a member signs in with. Only the owner is told, and only with a connection. */
 export function useMemberAddresses(): (userId: string) => string | null | undefined {
@@ -60,15 +101,27 @@ export function useMemberAddresses(): (userId: string) => string | null | undefi
   return (userId) => (enabled ? data?.find(({ user_id }) => user_id === userId)?.email : undefined);
 }
 
-export const useConfirmMember = () => useAdministration((api, userId: string) => api.confirmMember(userId));
+export const useConfirmMember = () =>
+  useAdministration<string>({
+    request: (api, userId) => api.confirmMember(userId),
+    isDone: ({ members }, userId) => members.get(userId)?.awaiting_confirmation === false,
+  });
 
 export function useLeaveHousehold() {
   const { api, loop, owner } = useLedger();
   return useMutation({
-    async mutationFn() {
+    async mutationFn(leaving: Leaving) {
       // What is still queued belongs to the household, and cannot be sent after leaving it.
       await loop.syncNow();
-      await api.removeMember(owner.userId);
+      // Sync ends when it finds that they are no longer in this household.
+      if (!loop.isRunning) return;
+      try {
+        await api.removeMember(owner.userId, leaving);
+      } catch (error) {
+        if (isUnanswered(error)) await loop.syncNow();
+        if (loop.isRunning) throw error;
+        return;
+      }
       await setHousehold(null);
     },
   });

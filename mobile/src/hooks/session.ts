@@ -2,20 +2,20 @@ import type { SignedIn } from '@family-ledger/core';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useShallow } from 'zustand/react/shallow';
 import { signInApiAt } from '@/services/api/backend';
-import type { AppleCredential } from '@/services/api/routes';
+import { errorCode } from '@/services/api/request-error';
+import type { AppleCredential, Leaving } from '@/services/api/routes';
 import { currentServer } from '@/services/api/server';
 import { keepInvitation, useInvitationStore } from '@/stores/invitation';
-import { signedIn, signIn, signOut, useSessionStore } from '@/stores/session';
-import { forgetLedger } from '@/stores/ledger-lifecycle';
+import { findHousehold, signedIn, signedInTo, signIn, signOut, useSessionStore } from '@/stores/session';
 
 export const useSession = () =>
   useSessionStore(
-    useShallow(({ status, userId, householdId, notice, lostChanges }) => ({
+    useShallow(({ status, userId, householdId, notice, householdUnknown }) => ({
       status,
       userId,
       householdId,
       notice,
-      lostChanges,
+      householdUnknown,
     })),
   );
 
@@ -55,13 +55,21 @@ export const useAppleSignIn = () =>
 /** Works offline. Unsent changes are kept for this user's next sign-in. */
 export const useSignOut = () => useMutation({ mutationFn: () => signOut() });
 
-export const useDeleteAccount = () =>
-  useMutation({
-    async mutationFn() {
-      const { userId, api } = signedIn();
-      const { householdId } = useSessionStore.getState();
-      await api.deleteAccount();
-      await signOut();
-      if (householdId) forgetLedger({ userId, householdId }, { keepUnsent: false });
+export const useFindHousehold = () => useMutation({ mutationFn: findHousehold });
+
+/** It names the household that the member was asked about, and is refused if that is no longer theirs. */
+export function useDeleteAccount() {
+  const { householdId } = useSession();
+  return useMutation({
+    async mutationFn(leaving: Leaving) {
+      try {
+        await signedInTo(householdId).deleteAccount(leaving);
+      } catch (error) {
+        if (errorCode(error) === 'household_changed' && !householdId) await findHousehold();
+        // An earlier attempt may have worked and lost its answer.
+        if (errorCode(error) !== 'account_deleted') throw error;
+      }
+      await signOut({ deleted: true });
     },
   });
+}

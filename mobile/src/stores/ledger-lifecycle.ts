@@ -6,7 +6,7 @@ import { reportFault } from '@/services/crash/report-fault';
 import { forgetOpeningLink } from '@/services/device/links';
 import { newId } from '@/services/ids';
 import { EntryCache } from '@/services/cache/entry-cache';
-import { type Owner, ownerKey } from '@/services/store/ledger-store';
+import type { Owner } from '@/services/store/ledger-store';
 import { UnrestoredRowsError, refuseIfRowsUnrestored } from '@/services/store/unrestored-rows';
 import { type PhoneLedger, openLedger } from '@/services/ledger/open-ledger';
 import { deletePhoneDatabase, inDatabaseTurn, phoneDatabase } from '@/services/store/phone-database';
@@ -14,14 +14,15 @@ import { reopen } from '@/services/browser-tabs/reopen';
 import { erase } from '@/services/store/schema';
 import { tabLock } from '@/services/browser-tabs/tab-lock';
 import { queryClient } from '@/services/cache/query-client';
-import { discardQueue } from '@/services/queue/write-queue';
+import { discardQueues } from '@/services/queue/write-queue';
 import { RateCache } from '@/services/rates/rate-cache';
 import { createSerial } from '@/services/serial';
 import { asStorageFull } from '@/services/storage/full-storage';
 import { lastHousehold } from '@/services/storage/last-household';
 import { serverStorage } from '@/services/storage/server-storage';
+import { eraseLock } from './lock';
 import { forgetHouseholdPreferences } from './preferences';
-import { findHousehold, followOtherTabs, type Session, setHousehold, useSessionStore } from './session';
+import { findHousehold, followOtherTabs, type Session, setHousehold, signedInTo, useSessionStore } from './session';
 import { useTodayStore } from './today';
 
 export type OpenLedger = PhoneLedger & { api: MemberRoutes; entries: EntryCache; rates: RateCache };
@@ -40,9 +41,11 @@ let stopLedger: (() => void) | undefined;
 const ownerOf = ({ userId, householdId }: Session): Owner | null =>
   userId && householdId ? { userId, householdId } : null;
 
-async function onRemoved({ api, status }: OpenLedger): Promise<void> {
-  if (useSessionStore.getState().api !== api) return;
-  await setHousehold(null, { notice: 'removed', lostChanges: status.getState().unsent.length });
+async function onRemoved(ledger: OpenLedger): Promise<void> {
+  // What stays in the queue is shown as never sent.
+  await ledger.outbox.releaseAccepted().catch(() => undefined);
+  if (useLedgerLifecycle.getState().ledger !== ledger) return;
+  await setHousehold(null, { removed: true });
   await findHousehold();
 }
 
@@ -65,8 +68,8 @@ function run(ledger: OpenLedger): () => void {
 async function open(): Promise<void> {
   const session = useSessionStore.getState();
   const owner = ownerOf(session);
-  const api = session.api;
-  if (!owner || !api || useLedgerLifecycle.getState().ledger) return;
+  if (!owner || useLedgerLifecycle.getState().ledger) return;
+  const api = signedInTo(owner.householdId);
   useLedgerLifecycle.setState({ phase: 'opening' });
   try {
     if (!(await tabLock.claim())) return useLedgerLifecycle.setState({ phase: 'other_tab' });
@@ -86,7 +89,7 @@ async function open(): Promise<void> {
       [-1, 0, 1].map((step) => queryClient.fetchQuery(entries.options({ month: addMonths(month, step) }))),
     );
     const current = useSessionStore.getState();
-    if (current.api !== api || current.householdId !== owner.householdId) return;
+    if (current.api !== session.api || current.householdId !== owner.householdId) return;
     const ledger = { ...opened, api, rates, entries };
     stopLedger = run(ledger);
     useLedgerLifecycle.setState({ phase: 'open', ledger });
@@ -111,30 +114,35 @@ export function holdsUnrestoredRows({ ledger } = useLedgerLifecycle.getState()):
 }
 
 /** Should this fail, the next ledger to be opened erases what is not its own. */
-export function forgetLedger(
-  owner: Owner,
-  { keepUnsent, keepStore }: { keepUnsent: boolean; keepStore?: boolean },
-): void {
+function forgetLedger({ keepStore }: { keepStore: boolean }): void {
   forgetHouseholdPreferences();
   forgetOpeningLink();
   inTurn(async () => {
     queryClient.removeQueries({ queryKey: ['entries'] });
-    if (!keepUnsent)
-      await Promise.all([discardQueue(serverStorage(), ownerKey(owner)), lastHousehold.forget(owner.userId)]);
     if (keepStore || !(await tabLock.claim())) return;
     const db = await phoneDatabase();
     await inDatabaseTurn(() => erase(db));
   }).catch(reportFault);
 }
 
+function forgetAccount(userId: string): void {
+  const storage = serverStorage();
+  inTurn(() => Promise.all([discardQueues(storage, userId), lastHousehold.forget(userId), eraseLock(userId)])).catch(
+    reportFault,
+  );
+}
+
+/** Queues outlive their ledger: one waits for its user's next sign-in, and one of a household that was left is shown. */
 function onSessionChange(session: Session, before: Session): void {
   if (session.api === before.api && session.householdId === before.householdId) return;
   const keepStore = useLedgerLifecycle.getState().phase === 'other_ledger';
   close();
-  const left = ownerOf(before);
-  // Someone who is still signed in has left the household, and their unsent changes have nowhere to go.
-  if (left && !ownerOf(session) && session.notice !== 'expired')
-    forgetLedger(left, { keepUnsent: !session.userId, keepStore });
+  const { userId, notice } = session;
+  if (ownerOf(before) && !ownerOf(session) && notice !== 'expired') {
+    forgetLedger({ keepStore });
+    if (userId) inTurn(() => lastHousehold.forget(userId)).catch(reportFault);
+  }
+  if (before.userId && notice === 'deleted') forgetAccount(before.userId);
   void inTurn(open);
 }
 

@@ -2,49 +2,52 @@ import { Refusal, type Tokens } from '@family-ledger/core';
 import { create } from 'zustand';
 import { authorize } from '@/services/api/authorize';
 import { sendTo, signInApiAt } from '@/services/api/backend';
+import { namingHousehold } from '@/services/api/http';
 import { type MemberRoutes, memberRoutes } from '@/services/api/routes';
 import { currentServer, restoreServer } from '@/services/api/server';
 import { lastHousehold } from '@/services/storage/last-household';
 import { storedSession } from '@/services/storage/stored-session';
 import { restoreInvitation } from './invitation';
 
+type ApiNaming = (householdId: string | null) => MemberRoutes;
+
 export interface Session {
   status: 'loading' | 'signedOut' | 'signedIn';
   userId: string | null;
   householdId: string | null;
-  /** Why the member finds themselves at Sign in or Onboarding, when it was not their own doing. */
-  notice: 'expired' | 'removed' | null;
-  /** With `removed`: how many changes had not been sent, and now cannot be. */
-  lostChanges: number;
+  /** Why the member finds themselves at Sign in or Onboarding. */
+  notice: 'expired' | 'removed' | 'deleted' | null;
+  /** The backend could not be asked, so they may have a household although `householdId` is null. */
+  householdUnknown: boolean;
   /** The routes as this user. It never sends as whoever signs in next. */
   api: MemberRoutes | null;
+  apiNaming: ApiNaming | null;
 }
 
-const NO_ONE = { userId: null, householdId: null, notice: null, lostChanges: 0, api: null };
+const NO_ONE = { userId: null, householdId: null, notice: null, householdUnknown: false, api: null, apiNaming: null };
 const EXPIRED: Session = { status: 'signedOut', ...NO_ONE, notice: 'expired' };
 
 export const useSessionStore = create<Session>(() => ({ status: 'loading', ...NO_ONE }));
 const { getState, setState } = useSessionStore;
 
-function apiFor(userId: string): MemberRoutes {
+function routesFor(userId: string): { api: MemberRoutes; apiNaming: ApiNaming } {
   const server = currentServer();
-  const api: MemberRoutes = memberRoutes(
-    authorize(sendTo(server), {
-      async read() {
-        const session = server === currentServer() ? await storedSession.read() : null;
-        return session?.tokens.user_id === userId ? session.tokens : null;
-      },
-      async write(tokens) {
-        if (server === currentServer()) await storedSession.update(userId, { tokens });
-      },
-      async expire() {
-        if (getState().api !== api) return;
-        await storedSession.remove(userId);
-        setState(EXPIRED);
-      },
-    }),
-  );
-  return api;
+  const send = authorize(sendTo(server), {
+    async read() {
+      const session = server === currentServer() ? await storedSession.read() : null;
+      return session?.tokens.user_id === userId ? session.tokens : null;
+    },
+    async write(tokens) {
+      if (server === currentServer()) await storedSession.update(userId, { tokens });
+    },
+    async expire(accountDeleted) {
+      if (getState().api !== api) return;
+      await storedSession.remove(userId);
+      setState({ ...EXPIRED, notice: accountDeleted ? 'deleted' : 'expired' });
+    },
+  });
+  const api = memberRoutes(send);
+  return { api, apiNaming: (householdId) => memberRoutes(namingHousehold(send, householdId)) };
 }
 
 export function signedIn(): { userId: string; api: MemberRoutes } {
@@ -53,22 +56,27 @@ export function signedIn(): { userId: string; api: MemberRoutes } {
   return { userId, api };
 }
 
-export async function setHousehold(
-  householdId: string | null,
-  told?: Pick<Session, 'notice' | 'lostChanges'>,
-): Promise<void> {
+/** The routes for acting on this household only, or with null on an account that has none. */
+export function signedInTo(householdId: string | null): MemberRoutes {
+  const { apiNaming } = getState();
+  if (!apiNaming) throw new Refusal('session_expired');
+  return apiNaming(householdId);
+}
+
+export async function setHousehold(householdId: string | null, { removed = false } = {}): Promise<void> {
   const { userId } = signedIn();
-  setState({ householdId, notice: null, lostChanges: 0, ...told });
-  await storedSession.update(userId, { householdId });
+  setState({ householdId, notice: removed ? 'removed' : null, householdUnknown: false });
+  await storedSession.update(userId, { householdId, removed });
 }
 
 /** Finds a household that this phone has not heard of: one joined on another device, or whose answer was lost. */
 export async function findHousehold(): Promise<boolean> {
   const { api } = signedIn();
   const profile = await api.profile().catch(() => undefined);
-  if (!profile?.household_id || getState().api !== api) return false;
-  await setHousehold(profile.household_id);
-  return true;
+  if (getState().api !== api) return false;
+  if (profile?.household_id) await setHousehold(profile.household_id);
+  else setState({ householdUnknown: !profile });
+  return Boolean(profile?.household_id);
 }
 
 /** Starts from what the phone remembers, without waiting for the network. */
@@ -78,8 +86,10 @@ export async function restoreSession(): Promise<void> {
     .catch(() => []);
   if (!session) return setState({ status: 'signedOut', ...NO_ONE });
   const userId = session.tokens.user_id;
-  setState({ ...NO_ONE, status: 'signedIn', userId, householdId: session.householdId, api: apiFor(userId) });
-  if (!session.householdId) await findHousehold();
+  const { householdId, removed } = session;
+  const notice = removed ? 'removed' : null;
+  setState({ ...NO_ONE, status: 'signedIn', userId, householdId, notice, ...routesFor(userId) });
+  if (!householdId) await findHousehold();
 }
 
 /** Ends this tab's session once another tab has signed out, or in as someone else. */
@@ -96,18 +106,19 @@ export async function signIn(tokens: Tokens): Promise<void> {
   // The household that this phone last held comes first: if they have since been removed, its sync says so and clears it.
   const known = await lastHousehold.read(userId);
   await storedSession.write({ tokens, householdId: known });
-  const api = apiFor(userId);
+  const routes = routesFor(userId);
   // The link is spent by now, so a failure here must not lose the session: the app looks again when it reconnects.
-  const householdId = known ?? (await api.profile().catch(() => undefined))?.household_id ?? null;
+  const profile = known ? { household_id: known } : await routes.api.profile().catch(() => undefined);
+  const householdId = profile?.household_id ?? null;
   await storedSession.update(userId, { householdId });
-  setState({ ...NO_ONE, status: 'signedIn', userId, householdId, api });
+  setState({ ...NO_ONE, status: 'signedIn', userId, householdId, householdUnknown: !profile, ...routes });
 }
 
-export async function signOut(): Promise<void> {
+export async function signOut({ deleted = false } = {}): Promise<void> {
   const { userId } = getState();
   const server = signInApiAt(currentServer());
   const tokens = userId ? await storedSession.remove(userId) : undefined;
-  setState({ status: 'signedOut', ...NO_ONE });
+  setState({ status: 'signedOut', ...NO_ONE, notice: deleted ? 'deleted' : null });
   // Offline, the session is forgotten here and runs out on the backend.
   if (tokens) server.signOut(tokens.refresh_token).catch(() => undefined);
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSyncStatus } from '@/hooks';
 import { useClashes } from '@/hooks/clashes';
+import { useStrandedChanges } from '@/hooks/stranded';
 import { Mark } from './Mark';
 import { useUnsentLabel } from './use-unsent-label';
 
@@ -20,13 +21,12 @@ export function SyncMark({ className }: { className?: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { trouble, failed, refusedCount, setAside } = useSyncStatus();
+  const unsaved = refusedCount + useStrandedChanges().stranded.length;
   const unsentLabel = useUnsentLabel();
   const clashes = useClashes().length;
   const shared = { className, testID: 'sync-mark', onPress: () => navigation.navigate('UnsentChanges') };
-  if (refusedCount > 0) {
-    return (
-      <Mark {...shared} icon="alert-circle" tone="danger" label={t('sync.refusedCount', { count: refusedCount })} />
-    );
+  if (unsaved > 0) {
+    return <Mark {...shared} icon="alert-circle" tone="danger" label={t('sync.refusedCount', { count: unsaved })} />;
   }
   if (setAside > 0)
     return <Mark {...shared} icon="alert-circle" tone="danger" label={t('sync.setAside', { count: setAside })} />;

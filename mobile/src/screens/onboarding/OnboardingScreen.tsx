@@ -5,7 +5,8 @@ import { View } from 'react-native';
 
 import { Button, Card, Screen, Segmented, Text, useEntityForm } from '@/components';
 import { Heading, LanguageSwitch, SignedInAs, useAccountExits } from '@/features/account';
-import { errorCode, useSession } from '@/hooks';
+import { StrandedChanges } from '@/features/sync/StrandedChanges';
+import { errorCode, useFindHousehold, useSession } from '@/hooks';
 import { useInvitation } from '@/hooks/server';
 import { useDeviceLocale, useFormat } from '@/i18n';
 import { keepInvitation } from '@/stores/invitation';
@@ -29,7 +30,7 @@ function Invited({ code, household }: { code: string; household?: string }) {
 
 function Choice({ staleInvitation }: { staleInvitation: boolean }) {
   const { t } = useTranslation();
-  const { notice, lostChanges } = useSession();
+  const { notice } = useSession();
   const home_currency = suggestedCurrency(useDeviceLocale().conventions.region, useFormat().language);
   // Both forms live here, so that looking at the other one loses nothing.
   const forms = { create: useEntityForm(NewHousehold, { home_currency }), join: useEntityForm(JoinRequest) };
@@ -46,11 +47,11 @@ function Choice({ staleInvitation }: { staleInvitation: boolean }) {
     <>
       <Heading icon="home" title={t('onboarding.title')} body={t('onboarding.body')} />
       {notice === 'removed' && (
-        <Card tint="accent" role="status" className="gap-1">
+        <Card tint="accent" role="status">
           <Text size="support">{t('onboarding.removed')}</Text>
-          {lostChanges > 0 && <Text size="support">{t('sync.lostOnRemoval', { count: lostChanges })}</Text>}
         </Card>
       )}
+      <StrandedChanges />
       {staleInvitation && (
         <Card tint="accent" role="status">
           <Text size="support">{t('signIn.invited.stale')}</Text>
@@ -71,11 +72,33 @@ function Choice({ staleInvitation }: { staleInvitation: boolean }) {
   );
 }
 
+/** Whoever may already have a household is offered nothing that would replace or delete it. */
+function Unchecked() {
+  const { t } = useTranslation();
+  const exits = useAccountExits();
+  const finding = useFindHousehold();
+  return (
+    <Screen header={<LanguageSwitch />} testID="household-unchecked">
+      <View className="grow gap-4 px-2 pt-5">
+        <Heading
+          icon="cloud-offline-outline"
+          title={t('onboarding.uncheckedTitle')}
+          body={t('onboarding.uncheckedBody')}
+        />
+        <Button label={t('common.retry')} busy={finding.isPending} onPress={() => finding.mutate()} />
+      </View>
+      <Button small variant="quiet" label={t('settings.signOut.action')} onPress={() => void exits.signOut()} />
+    </Screen>
+  );
+}
+
 export function OnboardingScreen() {
   const { t } = useTranslation();
   const exits = useAccountExits();
+  const { householdUnknown } = useSession();
   const { code, household, error } = useInvitation();
   const stale = errorCode(error) === 'invite_not_found';
+  if (householdUnknown) return <Unchecked />;
   return (
     <Screen header={<LanguageSwitch />} testID="onboarding">
       <View className="grow gap-2.5 px-2 pt-5">
@@ -88,7 +111,7 @@ export function OnboardingScreen() {
           small
           variant="quiet"
           label={t('settings.deleteAccount.action')}
-          onPress={() => void exits.deleteAccount(t('settings.deleteAccount.aloneBody'))}
+          onPress={() => void exits.deleteAccount(t('settings.deleteAccount.aloneBody'), { keep_household: true })}
         />
       </View>
     </Screen>

@@ -12,11 +12,14 @@ function useExits() {
   const attempt = useAttempt();
   const exits = useAccountExits();
   const leaving = useLeaveHousehold();
-  const count = useUnsentChanges().unsent.length;
+  const { unsent, sendNow } = useUnsentChanges();
+  const count = unsent.length;
+
   const alone = useMembers().length === 1;
   const mustStay = useMe().role === 'owner' && !alone;
 
-  const withUnsent = (body: string) => (count > 0 ? `${body}\n\n${t('settings.unsentLost', { count })}` : body);
+  const withUnsent = (body: string) =>
+    count > 0 && !alone ? `${body}\n\n${t('settings.unsentSentFirst', { count })}` : body;
   const explainStaying = (title: string) => choose({ title, message: t('errors.owner_has_members'), options: [] });
   return {
     signOut() {
@@ -35,12 +38,16 @@ function useExits() {
         danger: true,
         irreversible: true,
       });
-      if (agreed) await attempt(leaving.mutateAsync());
+      if (agreed) await attempt(leaving.mutateAsync({ keep_household: !alone }));
     },
     deleteAccount: () =>
       mustStay
         ? explainStaying(t('settings.deleteAccount.action'))
-        : exits.deleteAccount(withUnsent(t(alone ? 'settings.deleteAccount.soleBody' : 'settings.deleteAccount.body'))),
+        : exits.deleteAccount(
+            withUnsent(t(alone ? 'settings.deleteAccount.soleBody' : 'settings.deleteAccount.body')),
+            { keep_household: !alone },
+            sendNow,
+          ),
   };
 }
 

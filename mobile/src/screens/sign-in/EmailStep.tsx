@@ -61,6 +61,7 @@ export function EmailStep({
       ) : (
         <Heading icon="wallet" title={t('common.appName')} body={t('signIn.tagline')} />
       )}
+      {notice === 'deleted' && <Note text={t('errors.account_deleted')} />}
       {notice === 'expired' && <Note text={t('signIn.expired')} />}
       {errorCode(invitation.error) === 'invite_not_found' && <Note text={t('signIn.invited.stale')} />}
       {!inBrowser && options.isError && <Note text={t('signIn.server.missing', { host: hostOf(server) })} />}

@@ -4,7 +4,9 @@ import { View } from 'react-native';
 
 import { Button, EmptyState, Header, List, Screen, SectionTitle, Text, toast } from '@/components';
 import { TROUBLE_TEXT } from '@/features/sync';
+import { useStrandedChanges } from '@/hooks/stranded';
 import { ChangeCard } from '@/features/sync/ChangeCard';
+import { StrandedChanges } from '@/features/sync/StrandedChanges';
 import { type QueuedChange, useUnsentChanges } from '@/hooks';
 import { RefusalActions } from './RefusalActions';
 import { SetAsideCard } from './SetAsideCard';
@@ -40,6 +42,7 @@ function renderItem({ item }: { item: Heading | QueuedChange }) {
 export function UnsentChangesScreen() {
   const { t } = useTranslation();
   const { unsent, refused, setAside, trouble, sendNow } = useUnsentChanges();
+  const { stranded } = useStrandedChanges();
   const sending = useMutation({
     mutationFn: sendNow,
     onSuccess: (reached) => reached || toast(t('sync.stillWaiting'), { kind: 'warning' }),
@@ -53,14 +56,14 @@ export function UnsentChangesScreen() {
   const footer = trouble && (
     <>
       <Text size="support" tone="muted" className="text-center">
-        {t(TROUBLE_TEXT[trouble])}
+        {t(trouble === 'app_outdated' ? 'sync.outdatedMessage' : TROUBLE_TEXT[trouble])}
       </Text>
       <Button label={label} busy={sending.isPending} onPress={() => sending.mutate()} />
     </>
   );
   return (
     <Screen scroll={false} testID="unsent-changes" header={<Header back title={t('sync.title')} />} footer={footer}>
-      {items.length + setAside === 0 ? (
+      {items.length + setAside + stranded.length === 0 ? (
         <EmptyState
           icon={trouble ? 'cloud-offline-outline' : 'cloud-done-outline'}
           message={t(trouble ? 'sync.nothingWaiting' : 'sync.allSent')}
@@ -72,7 +75,12 @@ export function UnsentChangesScreen() {
           keyExtractor={(item) => item.key}
           getItemType={(item) => ('change' in item ? 'change' : 'heading')}
           renderItem={renderItem}
-          ListHeaderComponent={setAside > 0 ? SetAsideCard : null}
+          ListHeaderComponent={
+            <>
+              {setAside > 0 && <SetAsideCard />}
+              <StrandedChanges className="mb-2.5" />
+            </>
+          }
           contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 8 }}
         />
       )}

@@ -1,4 +1,4 @@
-import { PROTOCOL, PROTOCOL_HEADER } from '@family-ledger/core';
+import { HOUSEHOLD_HEADER, NO_HOUSEHOLD, PROTOCOL, PROTOCOL_HEADER } from '@family-ledger/core';
 import axios, { type AxiosInstance, type AxiosRequestConfig } from 'axios';
 import { RequestError, toRequestError } from './request-error';
 
@@ -19,3 +19,9 @@ export const sendThrough =
     if (status !== 204 && typeof data !== 'object') throw new RequestError(status, 'unavailable');
     return data;
   };
+
+/** Says which household each request is for. The backend refuses it if its sender is in another by then. */
+export const namingHousehold =
+  (send: Send, householdId: string | null): Send =>
+  (request) =>
+    send({ ...request, headers: { ...request.headers, [HOUSEHOLD_HEADER]: householdId ?? NO_HOUSEHOLD } });

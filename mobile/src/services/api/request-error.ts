@@ -24,3 +24,7 @@ export const errorCode = (error: unknown): ErrorCode => (error instanceof Refusa
 /** True when the backend itself answered with that status. */
 export const isAnswer = (error: unknown, status: number): boolean =>
   error instanceof RequestError && error.status === status && error.code !== 'unavailable';
+
+/** True when the backend's answer never came, so the request may or may not have worked. */
+export const isUnanswered = (error: unknown): error is RequestError =>
+  error instanceof RequestError && (error.code === 'offline' || error.code === 'unavailable');

@@ -38,6 +38,11 @@ interface Invited {
   invite_code?: string | null;
 }
 
+export interface Leaving {
+  /** True unless the member was warned that the household goes with them. */
+  keep_household: boolean;
+}
+
 export type HouseholdEdit = Partial<Pick<Household, 'name' | 'home_currency'>>;
 
 export const signInRoutes = (send: Send) => ({
@@ -54,7 +59,7 @@ export const signInRoutes = (send: Send) => ({
 
 export const memberRoutes = (send: Send) => ({
   profile: () => send<Profile>({ url: '/me' }),
-  deleteAccount: () => send({ method: 'delete', url: '/me' }),
+  deleteAccount: (params?: Leaving) => send({ method: 'delete', url: '/me', params }),
   devices: () => send<Device[]>({ url: '/me/devices' }),
   devicePass: () => send<SignInPass>({ method: 'post', url: '/me/devices/code' }),
   endDevice: (id: string) => send({ method: 'delete', url: `/me/devices/${id}` }),
@@ -69,7 +74,8 @@ export const memberRoutes = (send: Send) => ({
   memberAddresses: () => send<MemberAddress[]>({ url: `${HOUSEHOLD}/members` }),
   handOver: (userId: string) => send<Household>({ method: 'post', url: `${HOUSEHOLD}/members/${userId}/owner` }),
   confirmMember: (userId: string) => send<Member>({ method: 'post', url: `${HOUSEHOLD}/members/${userId}/confirm` }),
-  removeMember: (userId: string) => send({ method: 'delete', url: `${HOUSEHOLD}/members/${userId}` }),
+  removeMember: (userId: string, params?: Leaving) =>
+    send({ method: 'delete', url: `${HOUSEHOLD}/members/${userId}`, params }),
 
   /** A held poll is given up soon if nothing answers; catching up may bring thousands of rows, and gets longer. */
   pull: (since: Timestamp | null, wait: number, signal?: AbortSignal) =>

@@ -4,6 +4,7 @@ import {
   isLive,
   newestFirst,
   type RowKey,
+  type Timestamp,
   type Transaction,
   keyOf,
   withImpliedRefund,
@@ -74,6 +75,16 @@ export class LedgerView {
       });
       const shown = this.queued.over(stored).map((entry) => this.present(entry));
       return shown.filter(matcherOf(query)).sort(newestFirst).slice(0, query.limit);
+    });
+  }
+
+  /** The entries that were deleted since then, with every other share of their purchases. */
+  readDeleted(since: Timestamp): Promise<Transaction[]> {
+    return this.inTurn(async () => {
+      const deleted = this.queued.over(await this.store.readDeleted(since)).filter((entry) => !isLive(entry));
+      const ids = new Set(deleted.map((entry) => entry.installment_id ?? entry.id));
+      const related = this.queued.over(await this.store.findEntries([...ids]));
+      return related.filter((entry) => ids.has(entry.installment_id ?? entry.id));
     });
   }
 

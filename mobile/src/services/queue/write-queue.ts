@@ -1,6 +1,7 @@
 import { type Change, type ErrorCode, type Timestamp } from '@family-ledger/core';
 import { asStorageFull } from '@/services/storage/full-storage';
 import type { KeyValueStorage } from '@/services/storage/key-value';
+import { ownerKey } from '@/services/store/ledger-store';
 
 export interface QueuedChange {
   key: string;
@@ -16,9 +17,25 @@ async function keysOf(storage: KeyValueStorage, owner: string): Promise<string[]
   return (await storage.getAllKeys()).filter((key) => key.startsWith(prefixOf(owner))).sort();
 }
 
-export async function discardQueue(storage: KeyValueStorage, owner: string): Promise<void> {
-  const keys = await keysOf(storage, owner);
+async function readItems(storage: KeyValueStorage, keys: string[]): Promise<QueuedChange[]> {
+  const stored = new Map(keys.length > 0 ? await storage.multiGet(keys) : []);
+  return keys.flatMap((key) => {
+    const text = stored.get(key);
+    return text ? [{ ...(JSON.parse(text) as Omit<QueuedChange, 'key'>), key }] : [];
+  });
+}
+
+/** A user's queues for every household. */
+export async function discardQueues(storage: KeyValueStorage, userId: string): Promise<void> {
+  const keys = await keysOf(storage, userId);
   if (keys.length > 0) await storage.multiRemove(keys);
+}
+
+/** What a user had not sent to households that they are no longer in. It is sent if they join that one again. */
+export async function readStranded(storage: KeyValueStorage, userId: string, householdId: string | null) {
+  const current = prefixOf(ownerKey({ userId, householdId: householdId ?? '' }));
+  const keys = (await keysOf(storage, userId)).filter((key) => !key.startsWith(current));
+  return readItems(storage, keys);
 }
 
 /** One user's changes in one household, oldest first. Each has its own key, so every step is one atomic write. */
@@ -34,13 +51,7 @@ export class WriteQueue {
   }
 
   static async open(storage: KeyValueStorage, owner: string): Promise<WriteQueue> {
-    const keys = await keysOf(storage, owner);
-    const stored = new Map(keys.length > 0 ? await storage.multiGet(keys) : []);
-    const items = keys.flatMap((key) => {
-      const text = stored.get(key);
-      return text ? [{ ...(JSON.parse(text) as Omit<QueuedChange, 'key'>), key }] : [];
-    });
-    return new WriteQueue(storage, prefixOf(owner), items);
+    return new WriteQueue(storage, prefixOf(owner), await readItems(storage, await keysOf(storage, owner)));
   }
 
   get waiting(): QueuedChange[] {

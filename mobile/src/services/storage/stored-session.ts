@@ -6,6 +6,8 @@ import { secureStorage } from './secure-storage';
 export interface StoredSession {
   tokens: Tokens;
   householdId: string | null;
+  /** They have no household because their membership ended elsewhere. */
+  removed?: boolean;
 }
 
 const inTurn = createSerial();

@@ -33,6 +33,10 @@ export class SyncLoop {
     void this.run(onRemoved, onFailure);
   }
 
+  get isRunning(): boolean {
+    return this.running;
+  }
+
   stop(): void {
     this.running = false;
     this.wake();

@@ -1,6 +1,8 @@
 export const onboarding = {
   title: 'Set up your household',
   body: 'Start a new ledger, or join the one your family already keeps.',
+  uncheckedTitle: "Couldn't check your household",
+  uncheckedBody: 'You may already have one. Check your connection and try again.',
   removed: 'You are no longer a member of your previous household.',
   create: {
     title: 'Create household',

@@ -99,8 +99,8 @@ export const settings = {
     soleBody: "This can't be undone. The household and its whole ledger are deleted with it.",
     aloneBody: "This can't be undone.",
   },
-  unsentLost_one: "{{count}} change that hasn't been sent will be lost.",
-  unsentLost_other: "{{count}} changes that haven't been sent will be lost.",
+  unsentSentFirst_one: "{{count}} change hasn't been sent yet. The app will try to send it first.",
+  unsentSentFirst_other: "{{count}} changes haven't been sent yet. The app will try to send them first.",
   version: 'Version {{version}}',
   crash: {
     title: 'Something went wrong',

@@ -11,8 +11,9 @@ export const sync = {
   storageFull: 'This device is out of space',
   refusedCount_one: "{{count}} change wasn't saved",
   refusedCount_other: "{{count}} changes weren't saved",
-  lostOnRemoval_one: "{{count}} change you made hadn't been sent, and wasn't saved.",
-  lostOnRemoval_other: "{{count}} changes you made hadn't been sent, and weren't saved.",
+  stranded_one: '{{count}} change never reached your previous household',
+  stranded_other: '{{count}} changes never reached your previous household',
+  strandedMessage: 'What you typed is only on this device, and in no total. Copy what you still need.',
   refusedToast: "A change wasn't saved.",
   view: 'View',
 

@@ -3,6 +3,8 @@ import type { Translation } from '@/i18n/translation';
 export const onboarding: Translation<'onboarding'> = {
   title: '家計簿をはじめる',
   body: '新しく作成するか、家族が使っている家計簿に参加しましょう。',
+  uncheckedTitle: '家計簿を確認できませんでした',
+  uncheckedBody: '参加中の家計簿があるかもしれません。接続を確認して、もう一度お試しください。',
   removed: '以前の家計簿のメンバーではなくなりました。',
   create: {
     title: '家計簿を作成',

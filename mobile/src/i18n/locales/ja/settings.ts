@@ -98,7 +98,7 @@ export const settings: Translation<'settings'> = {
     soleBody: 'この操作は取り消せません。家計簿とすべての記録も削除されます。',
     aloneBody: 'この操作は取り消せません。',
   },
-  unsentLost_other: '未送信の変更{{count}}件は失われます。',
+  unsentSentFirst_other: '未送信の変更{{count}}件は、先に送信を試みます。',
   version: 'バージョン {{version}}',
   crash: {
     title: '問題が発生しました',

@@ -11,7 +11,8 @@ export const sync: Translation<'sync'> = {
   notSentYet: '未送信',
   storageFull: '端末の空き容量が足りません',
   refusedCount_other: '保存されなかった変更 {{count}}件',
-  lostOnRemoval_other: '未送信だった変更{{count}}件は保存されませんでした。',
+  stranded_other: '以前の家計簿に届かなかった変更 {{count}}件',
+  strandedMessage: '入力した内容はこの端末にのみあり、合計には含まれていません。必要な内容はコピーしてください。',
   refusedToast: '保存されなかった変更があります。',
   view: '確認',
 

@@ -98,7 +98,7 @@ export const settings: Translation<'settings'> = {
     soleBody: '되돌릴 수 없어요. 가계부와 모든 내역도 함께 삭제돼요.',
     aloneBody: '되돌릴 수 없어요.',
   },
-  unsentLost_other: '아직 보내지 못한 변경 사항 {{count}}건은 사라져요.',
+  unsentSentFirst_other: '아직 보내지 못한 변경 {{count}}건은 먼저 전송을 시도해요.',
   version: '버전 {{version}}',
   crash: {
     title: '문제가 생겼어요',

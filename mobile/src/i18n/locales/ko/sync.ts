@@ -12,7 +12,8 @@ export const sync: Translation<'sync'> = {
   notSentYet: '아직 보내지 않았어요',
   storageFull: '기기의 저장 공간이 부족해요',
   refusedCount_other: '저장되지 않은 변경 {{count}}건',
-  lostOnRemoval_other: '보내지 못했던 변경 {{count}}건은 저장되지 않았어요.',
+  stranded_other: '이전 가계부에 보내지 못한 변경 {{count}}건',
+  strandedMessage: '입력한 내용은 이 기기에만 있고 합계에는 빠져 있어요. 필요한 내용은 복사해 두세요.',
   refusedToast: '저장되지 않은 변경이 있어요.',
   view: '보기',
 
