@@ -13,6 +13,7 @@ import { Figure, Money } from '@/components/base/Money';
 import { Text } from '@/components/base/Text';
 import { Touchable } from '@/components/controls/Touchable';
 import { UnsentMark } from '@/features/sync';
+import { useUnsentLabel } from '@/features/sync/use-unsent-label';
 import { wallTimeAt } from '@/services/clock/wall-clock';
 
 const TRANSFER_DISC = { icon: 'swap-horizontal', color: 'gray' } as const;
@@ -63,6 +64,7 @@ function useRowText({ entry, dated, whole, detail, subAmount }: EntryRowProps) {
   const months = total && whole ? t('entry.installments.months', { count: total }) : null;
   const upcoming = isUpcoming(entry, useToday()) && t('common.upcoming');
   const unsent = useIsUnsent(entry.id);
+  const unsentLabel = useUnsentLabel();
   const approximate = isApproximate(entry);
   const signed = type === 'income';
   const converted =
@@ -83,7 +85,7 @@ function useRowText({ entry, dated, whole, detail, subAmount }: EntryRowProps) {
     months ?? (number && total && t('entry.installments.share', { number, total })),
     entry.recurring_id && t('entry.recurring'),
     upcoming,
-    unsent && t('common.willRetry'),
+    unsent && unsentLabel,
   ];
   const title = entry.merchant || entry.note || part || kind;
   const lead = when.length > 0 ? when : [format.memberName(member)];

@@ -8,6 +8,8 @@ import { useLedgerLifecycle } from '@/stores/ledger-lifecycle';
 import { signIn } from '@/stores/session';
 import { App } from '../../../App';
 
+jest.mock('expo-apple-authentication', () => ({ isAvailableAsync: async () => false }));
+
 const ledger = () => useLedgerLifecycle.getState().ledger;
 const tap = async (testID) => fireEvent.press(await screen.findByTestId(testID));
 const elsewhere = { name: 'Elsewhere', home_currency: 'JPY', display_name: 'Jun' };
