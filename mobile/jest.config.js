@@ -1,5 +1,6 @@
 const moduleNameMapper = {
   '^@family-ledger/core$': '<rootDir>/../core/src/index.ts',
+  '^@family-ledger/core/(.*)$': '<rootDir>/../core/src/$1/index.ts',
   '^@/(.*)$': '<rootDir>/src/$1',
   '^@test/(.*)$': '<rootDir>/test/$1',
   '^uuid$': require.resolve('uuid'),

@@ -12,6 +12,7 @@ import { installation } from '../database/installation.schema';
 import { Keyring } from '../database/keyring';
 import { InviteCodes } from '../households/invite-codes';
 import { currentMembers, setConfirmed } from '../households/membership';
+import { inboxKeys } from '../inbox/inbox.schema';
 import { settleBatch } from '../ledger/holds';
 import { ENTITY_TABLES, holds, ledgers } from '../ledger/ledger.schema';
 import { runOnLedger } from '../ledger/open-ledger';
@@ -25,7 +26,9 @@ export const restoreBackup = (settings: Settings, file: string, { replace = fals
     database.transaction(async (tx) => {
       if (!replace && (await tx.$count(users)) > 0)
         throw new OperatorError('This database is not empty. To put the backup in its place, add --replace.');
-      await tx.execute(sql`truncate ${sql.join([...BACKED_UP.values(), sessions, signInLinks, attempts], sql`, `)}`);
+      await tx.execute(
+        sql`truncate ${sql.join([...BACKED_UP.values(), inboxKeys, sessions, signInLinks, attempts], sql`, `)}`,
+      );
       const findings = await inspect(async (sink) => {
         for await (const chunk of readChunks(file, settings.masterKey)) {
           const table = BACKED_UP.get(chunk.table);

@@ -125,6 +125,7 @@ export const recurringRules = entityTable('recurring_rules');
 export const assetAccounts = entityTable('asset_accounts');
 export const assetSnapshots = entityTable('asset_snapshots');
 export const typedRates = entityTable('typed_rates');
+export const keptMessages = entityTable('kept_messages');
 export const clashes = entityTable('clashes');
 
 export const members = pgTable('members', rowColumns(), (table) => [
@@ -168,5 +169,6 @@ export const ENTITY_TABLES = {
   asset_snapshot: assetSnapshots,
   typed_rate: typedRates,
   transaction: transactions,
+  kept_message: keptMessages,
   clash: clashes,
 } satisfies Record<Entity, unknown>;

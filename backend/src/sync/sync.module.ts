@@ -12,5 +12,6 @@ import { SyncService } from './sync.service';
   imports: [LedgerModule],
   controllers: [SyncController],
   providers: [{ provide: APP_GUARD, useClass: ProtocolGuard }, ChangesService, HeldPolls, PendingFiller, SyncService],
+  exports: [ChangesService],
 })
 export class SyncModule {}

@@ -42,6 +42,15 @@ export const snapshot = ({ row }, fields?) =>
 export const typedRate = (fields?) =>
   item('typed_rate', { currency: 'CHF', from: '1', to: '1700', as_of: DAY }, fields);
 
+export const keptMessage = (user) =>
+  item('kept_message', {
+    member_id: user.id,
+    text: 'Unread',
+    facts: { cancelled: false },
+    received_on: DAY,
+    created_at: now(),
+  });
+
 /** An installment and its shares, on a stored card. */
 export function purchase(user, { row: { id, household_id, home_currency } }, months, fields = {}) {
   const whole = { ...entry(user).row, household_id, home_currency, card_id: id, updated_at: now(), created_at: now() };
@@ -53,7 +62,7 @@ export async function furnish(user, fields = {}) {
   const pets = category();
   const blue = await user.save(card(user));
   const savings = account(user);
-  await user.save(pets, budget(pets), savings, snapshot(savings), trip(), rule(user), typedRate());
+  await user.save(pets, budget(pets), savings, snapshot(savings), trip(), rule(user), typedRate(), keptMessage(user));
   // Two names for one card, each given without seeing the other, leave a clash.
   for (const name of ['Navy', blue.row.name])
     await user.save({ ...blue, row: { ...blue.row, name, updated_at: now() }, fields: ['name'] });

@@ -3,10 +3,13 @@ import { Card, Installment } from './card';
 import { Budget, Category } from './category';
 import { Clash } from './clash';
 import type { Household, Member } from './household';
+import { KeptMessage } from './kept-message';
 import { RecurringRule } from './recurring-rule';
 import { Transaction } from './transaction';
 import { Trip } from './trip';
 import { TypedRate } from './typed-rate';
+
+export * from './kept-message';
 
 export interface Rows {
   household: Household;
@@ -21,6 +24,7 @@ export interface Rows {
   asset_snapshot: AssetSnapshot;
   typed_rate: TypedRate;
   transaction: Transaction;
+  kept_message: KeptMessage;
   clash: Clash;
 }
 
@@ -62,6 +66,7 @@ export const WRITABLE: { [E in WritableEntity]: Definition<Rows[E]> } = {
       recurring_id: 'recurring_rule',
     },
   },
+  kept_message: { model: KeptMessage, references: { member_id: 'member' } },
   clash: { model: Clash, references: {}, keeper: 'member_id' },
 };
 

@@ -90,6 +90,8 @@ export function useChangeDescription(rows: Written[]): ChangeDescription | undef
         };
       case 'asset_account':
         return { title: row.name, details: [row.currency, row.archived && t('common.archived')] };
+      case 'kept_message':
+        return { title: row.facts.merchant ?? row.text, details: [format.date(row.received_on)] };
       case 'typed_rate':
         return {
           title: format.rate(unitRate(row), row.currency, row.home_currency),
