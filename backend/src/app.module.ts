@@ -5,6 +5,7 @@ import type { Settings } from './config/settings';
 import { DatabaseModule } from './database/database.module';
 import { HouseholdsModule } from './households/households.module';
 import { ImportsModule } from './imports/imports.module';
+import { InboxModule } from './inbox/inbox.module';
 import { MeModule } from './me/me.module';
 import { SyncModule } from './sync/sync.module';
 
@@ -19,6 +20,7 @@ export class AppModule {
         BackupModule,
         HouseholdsModule,
         ImportsModule,
+        InboxModule,
         MeModule,
         SyncModule,
       ],

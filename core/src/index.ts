@@ -20,6 +20,7 @@ export * from './entities/clash';
 export * from './entities/derived-ids';
 export * from './entities/entities';
 export * from './entities/household';
+export * from './entities/kept-message';
 export * from './entities/ledger-row';
 export * from './entities/recurring-rule';
 export * from './entities/transaction';

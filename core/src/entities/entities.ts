@@ -9,8 +9,6 @@ import { Transaction } from './transaction';
 import { Trip } from './trip';
 import { TypedRate } from './typed-rate';
 
-export * from './kept-message';
-
 export interface Rows {
   household: Household;
   member: Member;

@@ -27,11 +27,7 @@ export function ChangeCard({ rows, at, testID, children }: ChangeCardProps) {
   return (
     <Card testID={testID} className="mb-2.5 gap-1">
       <Text size="caption" tone="muted">
-        {joined([
-          t(`sync.kinds.${entity === 'kept_message' ? 'transaction' : entity}`),
-          deleted && t('sync.deletion'),
-          format.dateTime(at),
-        ])}
+        {joined([t(`sync.kinds.${entity}`), deleted && t('sync.deletion'), format.dateTime(at)])}
       </Text>
       <View className="flex-row items-start gap-3">
         <Text selectable className={`flex-1 ${deleted ? 'line-through' : ''}`}>

@@ -65,6 +65,7 @@ export const sync = {
     trip: 'Trip',
     recurring_rule: 'Recurring',
     asset_account: 'Account',
+    kept_message: 'Card message',
     typed_rate: 'Exchange rate',
     asset_snapshot: 'Balance',
   },

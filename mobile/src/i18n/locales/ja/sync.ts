@@ -62,6 +62,7 @@ export const sync: Translation<'sync'> = {
     trip: '旅行',
     recurring_rule: '固定費・定期収入',
     asset_account: '口座',
+    kept_message: 'カードの通知',
     typed_rate: '為替レート',
     asset_snapshot: '残高',
   },

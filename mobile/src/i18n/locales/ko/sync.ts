@@ -62,6 +62,7 @@ export const sync: Translation<'sync'> = {
     trip: '여행',
     recurring_rule: '고정 지출·수입',
     asset_account: '계좌',
+    kept_message: '카드 문자',
     typed_rate: '환율',
     asset_snapshot: '잔액',
   },
