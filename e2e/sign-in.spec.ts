@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from './support';
+import { tap } from './support/entry-form';
+import { call } from './support/http';
 
 const fullWidth = (text: string) => text.replace(/[!-~]/g, (sign) => String.fromCharCode(sign.charCodeAt(0) + 0xfee0));
 const newAddress = () => `${randomUUID()}@example.com`;
@@ -90,4 +92,36 @@ test("Onboarding suggests the region's currency, and takes a code in any width",
   await page.getByTestId('onboarding-submit').click();
   await expect(page.getByTestId('home-expense')).toBeVisible();
   expect((await owner.rows('member')).map((member) => member.display_name)).toContain('Jun');
+});
+
+test('a window that cannot keep the ledger says why, and leaves the link unspent', async ({ backend, openPhone }) => {
+  const path = await backend.signInLink(newAddress());
+  for (const [script, cause] of [
+    ['navigator.storage.getDirectory = () => Promise.reject(new DOMException("", "SecurityError"))', /private window/],
+    ['Object.defineProperty(window, "isSecureContext", { value: false })', /plain http/],
+  ] as const) {
+    const { page } = await openPhone(backend, { path, prepare: (context) => context.addInitScript(script) });
+    await expect(page.getByText(cause)).toBeVisible();
+    await expect(page.getByTestId('sign-in-continue')).toBeHidden();
+  }
+  await call(backend.url, 'POST', '/auth/magic-link/verify', { token: path.split('#token=')[1] });
+});
+
+test('a code from Settings signs in a second device, which the first then signs out', async ({
+  backend,
+  openPhone,
+}) => {
+  const owner = await backend.owner();
+  const first = (await openPhone(owner, { path: '/settings' })).page;
+  await tap(first, 'settings-devices', 'device-add');
+  const second = (await openPhone(backend)).page;
+  await second.getByTestId('sign-in-email').fill(owner.email);
+  await tap(second, 'sign-in-have-code');
+  await second.getByTestId('sign-in-code').fill(await first.getByTestId('device-code').innerText());
+  await expect(second.getByTestId('home-expense')).toBeVisible();
+  await expect(first.getByTestId('device-sheet')).toBeHidden();
+
+  await first.getByTestId('device').filter({ hasText: 'Chrome' }).getByTestId('device-end').click();
+  await tap(first, 'dialog-confirm');
+  await expect(second.getByTestId('sign-in-email')).toBeVisible();
 });

@@ -1,10 +1,13 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { choose, confirm, RowGroup, SectionTitle, SettingsRow } from '@/components';
 import { SignedInAs, useAccountExits, useAttempt } from '@/features/account';
 import { useLeaveHousehold, useMe, useMembers, useRenameMe, useUnsentChanges } from '@/hooks';
+import { useServerSupports } from '@/hooks/capabilities';
 import { holdsUnrestoredRows } from '@/stores/ledger-lifecycle';
 import { NameRow } from './NameRow';
+import { DevicesSheet } from './sharing';
 
 /** The three ways out, each with a question that says what it costs. */
 function useExits() {
@@ -54,6 +57,8 @@ function useExits() {
 export function AccountSection() {
   const { t } = useTranslation();
   const me = useMe();
+  const listsDevices = useServerSupports('devices');
+  const [showingDevices, setShowingDevices] = useState(false);
   const renameMe = useRenameMe();
   const exits = useExits();
   return (
@@ -68,6 +73,14 @@ export function AccountSection() {
           testID="settings-display-name"
           rename={renameMe.mutateAsync}
         />
+        {listsDevices && (
+          <SettingsRow
+            icon="phone-portrait-outline"
+            label={t('sharing.devices.title')}
+            testID="settings-devices"
+            onPress={() => setShowingDevices(true)}
+          />
+        )}
         <SettingsRow
           icon="log-out-outline"
           label={t('settings.signOut.action')}
@@ -89,6 +102,7 @@ export function AccountSection() {
           onPress={() => void exits.deleteAccount()}
         />
       </RowGroup>
+      {showingDevices && <DevicesSheet onClose={() => setShowingDevices(false)} />}
     </>
   );
 }

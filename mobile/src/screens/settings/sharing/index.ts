@@ -1,2 +1,1 @@
-export { DevicesScreen } from './DevicesScreen';
-export { InviteSheet } from './InviteSheet';
+export { DevicesSheet, InviteSheet } from './sheets';

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, confirm, EmptyState, Header, RowGroup, Screen, SettingsRow, toast } from '@/components';
+import { Button, confirm, EmptyState, RowGroup, SettingsRow, Sheet, toast } from '@/components';
 import { Remark, useAttempt } from '@/features/account';
 import { errorCode } from '@/hooks';
 import { useDevicePass, useDevices } from '@/hooks/devices';
@@ -57,7 +57,7 @@ function DeviceRow({ device, onEnd }: { device: Device; onEnd: (id: string) => P
   );
 }
 
-export function DevicesScreen() {
+export function DevicesSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const format = useFormat();
   const attempt = useAttempt();
@@ -73,9 +73,11 @@ export function DevicesScreen() {
   useEffect(() => void (usedLink && toast(t('sharing.devices.added'))), [usedLink, t]);
 
   const add = () => attempt(making.mutateAsync().then((pass) => setOffer({ pass, known: listed.map(({ id }) => id) })));
+  if (shown) return <AddDeviceSheet pass={shown.pass} onRenew={() => void add()} onClose={() => setOffer(null)} />;
   return (
-    <Screen
-      header={<Header back title={t('sharing.devices.title')} />}
+    <Sheet
+      title={t('sharing.devices.title')}
+      onClose={onClose}
       testID="devices"
       footer={
         devices.data && (
@@ -104,7 +106,6 @@ export function DevicesScreen() {
           ))}
         </RowGroup>
       )}
-      {shown && <AddDeviceSheet pass={shown.pass} onRenew={() => void add()} onClose={() => setOffer(null)} />}
-    </Screen>
+    </Sheet>
   );
 }
