@@ -10,10 +10,12 @@ export async function request<Body = unknown>(
   body?: unknown,
   token?: string,
 ): Promise<Answer<Body>> {
+  const isFile = body instanceof Uint8Array;
+  const type = isFile ? 'application/octet-stream' : 'application/json';
   const response = await fetch(url + path, {
     method,
-    headers: { 'Content-Type': 'application/json', ...(token && { Authorization: `Bearer ${token}` }) },
-    body: body === undefined ? undefined : JSON.stringify(body),
+    headers: { 'Content-Type': type, ...(token && { Authorization: `Bearer ${token}` }) },
+    body: isFile ? new Uint8Array(body) : JSON.stringify(body),
   });
   const text = await response.text();
   return { status: response.status, body: (text ? JSON.parse(text) : undefined) as Body };

@@ -8,6 +8,7 @@ import { CategoriesScreen } from '@/screens/budgets';
 import { CardFormScreen, CardScreen, CardsScreen } from '@/screens/cards';
 import { ClashesScreen } from '@/screens/clashes';
 import { EntryScreen } from '@/screens/entry';
+import { ImportScreen } from '@/screens/import';
 import { PinScreen } from '@/screens/lock';
 import { RatesScreen } from '@/screens/rates';
 import { RuleFormScreen, RulesScreen } from '@/screens/recurring';
@@ -53,6 +54,7 @@ export function LedgerStack() {
           <Screen name="RuleForm" getComponent={() => RuleFormScreen} />
           <Screen name="Account" getComponent={() => AccountScreen} />
           <Screen name="AccountForm" getComponent={() => AccountFormScreen} />
+          <Screen name="Import" getComponent={() => ImportScreen} />
           <Screen name="Pin" getComponent={() => PinScreen} />
           <Screen name="UnsentChanges" getComponent={() => UnsentChangesScreen} />
           <Screen name="Clashes" getComponent={() => ClashesScreen} />

@@ -38,6 +38,7 @@ export const linking: LinkingOptions<RootRoutes> = {
       RuleForm: 'recurring-form/:id?',
       Account: 'accounts/:id',
       AccountForm: 'account-form/:id?',
+      Import: 'import',
       Pin: 'settings/pin',
       UnsentChanges: 'unsent',
       Clashes: 'replaced',

@@ -45,6 +45,7 @@ export type RootRoutes = {
   RuleForm: { id?: string } | undefined;
   Account: { id: string };
   AccountForm: { id?: string; kind?: AssetKind } | undefined;
+  Import: { tripId?: string } | undefined;
   Pin: { turnOff?: boolean } | undefined;
   UnsentChanges: undefined;
   Clashes: undefined;

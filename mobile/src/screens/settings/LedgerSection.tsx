@@ -47,6 +47,12 @@ export function LedgerSection() {
           testID="settings-household-name"
           rename={(name) => update.mutateAsync({ name })}
         />
+        <SettingsRow
+          icon="document-text-outline"
+          label={t('imports.title')}
+          testID="settings-import"
+          onPress={() => navigation.navigate('Import')}
+        />
         <ExportRow kind="xlsx" />
         <ExportRow kind="csv" />
       </RowGroup>

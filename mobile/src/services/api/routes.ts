@@ -17,6 +17,7 @@ import type {
   Tokens,
 } from '@family-ledger/core';
 import type { Send } from './http';
+import { importRoutes } from './import-routes';
 
 const BULK_TIMEOUT_MS = 60_000;
 const VERIFY = '/auth/magic-link/verify';
@@ -58,6 +59,7 @@ export const signInRoutes = (send: Send) => ({
 });
 
 export const memberRoutes = (send: Send) => ({
+  ...importRoutes(send),
   profile: () => send<Profile>({ url: '/me' }),
   deleteAccount: (params?: Leaving) => send({ method: 'delete', url: '/me', params }),
   devices: () => send<Device[]>({ url: '/me/devices' }),

@@ -8,6 +8,7 @@ import { currencies } from './currencies';
 import { entry } from './entry';
 import { errors } from './errors';
 import { home } from './home';
+import { imports } from './imports';
 import { install } from './install';
 import { kit } from './kit';
 import { ledger } from './ledger';
@@ -32,6 +33,7 @@ export const ja = {
   entry,
   errors,
   home,
+  imports,
   install,
   kit,
   ledger,

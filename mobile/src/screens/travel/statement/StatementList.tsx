@@ -4,10 +4,11 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FLOATING_CLEARANCE, List, Pill, SectionTitle, Text } from '@/components';
+import { Button, FLOATING_CLEARANCE, List, Pill, SectionTitle, Text } from '@/components';
 import { BilledSheet, differenceText, StatementRow, useStatementChecks } from '@/features/statement';
 import { useFormat } from '@/i18n';
 import { Hint } from '../Hint';
+import { useTravelNavigation } from '../navigation';
 import type { TripParts } from '../trip-data';
 
 /** About one card: more beyond the screen's edge only slows the switch to this view. */
@@ -30,7 +31,8 @@ function itemsOf({ entries, unchecked, checked }: TripSummary, t: TFunction): It
   return [...section('unchecked', unchecked), ...section('charges', charges), ...section('checked', checked)];
 }
 
-export function StatementList({ summary, header }: TripParts) {
+export function StatementList({ trip, summary, header }: TripParts) {
+  const navigation = useTravelNavigation();
   const { t } = useTranslation();
   const format = useFormat();
   const { check, uncheck } = useStatementChecks();
@@ -85,6 +87,16 @@ export function StatementList({ summary, header }: TripParts) {
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: FLOATING_CLEARANCE }}
         ListHeaderComponent={header}
+        ListFooterComponent={
+          <Button
+            small
+            variant="quiet"
+            icon="document-text-outline"
+            label={t('imports.statementFile')}
+            testID="statement-file"
+            onPress={() => navigation.navigate('Import', { tripId: trip.id })}
+          />
+        }
         ListEmptyComponent={<Hint icon="card-outline" text={t('travel.trip.empty.statement')} />}
         renderItem={({ item }) => (
           <View testID={`statement-${item.kind}`} className="pb-2">
