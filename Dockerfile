@@ -1,4 +1,4 @@
-FROM node:20-bookworm-slim AS build
+FROM node:24-bookworm-slim AS build
 WORKDIR /source
 COPY . .
 ARG EXPO_PUBLIC_SENTRY_DSN
@@ -8,7 +8,7 @@ WORKDIR /package/package
 RUN tar -xzf ../*.tgz --strip-components 1 && cp /source/package-lock.json /source/.npmrc . \
   && npm pkg delete workspaces devDependencies && npm install --omit=dev --no-audit --no-fund
 
-FROM node:20-bookworm-slim
+FROM node:24-bookworm-slim
 WORKDIR /app
 COPY --from=build /package/package ./
 RUN chmod +x backend/dist/main.js && ln -s /app/backend/dist/main.js /usr/local/bin/family-ledger \
