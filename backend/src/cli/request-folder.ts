@@ -6,7 +6,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Progress } from '../backup/backups.service';
 import { faultCode } from '../common/faults';
 import { OperatorError } from '../common/operator-error';
-import { adjustBallast } from '../database/data-disk';
+import { dropBallastIfFull } from '../database/data-disk';
 
 // Only one process may open the embedded database, so a command asks the running server through a folder beside it.
 // The request is ID.asked. The server renames it ID.taken, and leaves its reply in ID.answered.
@@ -37,7 +37,7 @@ async function waitUntil(holds: () => boolean, patience: number, failure: string
 export async function askServer(dataDir: string, request: unknown, progress?: Progress): Promise<unknown> {
   const path = join(requestFolderOf(dataDir), randomUUID());
   try {
-    adjustBallast(dataDir);
+    dropBallastIfFull(dataDir);
     await mkdir(requestFolderOf(dataDir), { recursive: true });
     await post(`${path}.asked`, request);
   } catch (error) {

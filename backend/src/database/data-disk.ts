@@ -13,13 +13,15 @@ export function freeBytes(folder: string): number {
   return bavail * bsize;
 }
 
-/**
- * Keeps a small file in `dataDir`, and gives it up when the disk is full. Opening the database, signing in and making
- * a backup each write a little, and must still work then.
- */
-export function adjustBallast(dataDir: string): void {
-  const ballast = join(dataDir, 'ballast');
-  const free = freeBytes(dataDir);
-  if (free < BALLAST_BYTES) rmSync(ballast, { force: true });
-  else if (free > MIN_FREE_BYTES && !existsSync(ballast)) writeFileSync(ballast, Buffer.alloc(BALLAST_BYTES));
+const ballastIn = (dataDir: string) => join(dataDir, 'ballast');
+
+/** Opening the database, signing in and making a backup each write a little, and must still work on a full disk. */
+export function keepBallast(dataDir: string): void {
+  if (existsSync(ballastIn(dataDir)) || freeBytes(dataDir) < MIN_FREE_BYTES) return;
+  writeFileSync(ballastIn(dataDir), Buffer.alloc(BALLAST_BYTES));
+}
+
+/** Call it only at the moment of need, or whatever filled the disk takes this room too. */
+export function dropBallastIfFull(dataDir: string): void {
+  if (freeBytes(dataDir) < BALLAST_BYTES) rmSync(ballastIn(dataDir), { force: true });
 }

@@ -44,6 +44,7 @@ embeddedTest('on a disk that is really full it serves reads, backs up elsewhere,
   if (spawnSync('mount', ['-t', 'tmpfs', '-o', 'size=120m', 'tmpfs', disk]).status !== 0) return;
   const filler = join(disk, 'filler');
   const fill = () => fs.appendFileSync(filler, Buffer.alloc(freeBytes(disk)));
+  const backedUp = { stdout: expect.stringContaining('1 entry'), stderr: '' };
   let server;
   try {
     server = await serve(env);
@@ -52,9 +53,9 @@ embeddedTest('on a disk that is really full it serves reads, backs up elsewhere,
     fill();
     await expect(owner.spend({ amount: '1000' })).rejects.toThrow('503');
     expect((await fetch(`${server.url}/health`)).status).toBe(503);
-    expect((await command(env, 'backup', join(folder, 'served.backup'))).stdout).toContain('1 entry');
+    expect(await command(env, 'backup', join(folder, 'served.backup'))).toMatchObject(backedUp);
     expect(await server.kill('SIGTERM')).toBe(0);
-    expect((await command(env, 'backup', join(folder, 'stopped.backup'))).stdout).toContain('1 entry');
+    expect(await command(env, 'backup', join(folder, 'stopped.backup'))).toMatchObject(backedUp);
 
     await server.resume();
     expect(await owner.rows('transaction')).toHaveLength(1);

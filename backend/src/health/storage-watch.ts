@@ -3,7 +3,7 @@ import { Interval } from '@nestjs/schedule';
 import { ApiError } from '../common/api-error';
 import { Log } from '../common/log';
 import { Settings } from '../config/settings';
-import { freeBytes, MEGABYTE, MIN_FREE_BYTES } from '../database/data-disk';
+import { dropBallastIfFull, freeBytes, MEGABYTE, MIN_FREE_BYTES } from '../database/data-disk';
 
 /** How long PostgreSQL's word that its disk is full is believed. */
 const REPORT_LASTS_MS = 30_000;
@@ -31,9 +31,10 @@ export class StorageWatch {
     if (performance.now() - this.reportedFullAt < REPORT_LASTS_MS) throw diskFull();
   }
 
-  /** A PostgreSQL server's disk cannot be measured from here, so its own error is the only sign. */
+  /** The database has said that its disk is full. A PostgreSQL server's disk cannot be measured from here, so its own error is the only sign. */
   reportFull(): ApiError {
-    this.reportedFullAt = performance.now();
+    if (this.settings.databaseUrl) this.reportedFullAt = performance.now();
+    else dropBallastIfFull(this.settings.dataDir);
     return diskFull();
   }
 
