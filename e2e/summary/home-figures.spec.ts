@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, test, today } from '../support';
-import { between, budgetLeft, closingDay, dayIn, inCycle, sum, won, worthOn } from './plain-sums';
+import { between, budgetLeft, closingDay, dayIn, inCycle, isSpent, sum, won, worthOn } from './plain-sums';
 
 /** Checks a figure, and that the screen it opens shows the same one. */
 async function agrees(page: Page, onHome: string, opened: string, figure: string): Promise<void> {
@@ -19,11 +19,11 @@ for (const offset of [0, -1]) {
     if (offset < 0) await page.getByTestId('month-previous').click();
     const day = today();
     const all = await owner.rows('transaction');
-    const expenses = all.filter(({ type }) => type === 'expense');
+    const expenses = all.filter(isSpent);
     const first = dayIn(day, offset, 1);
     const last = dayIn(day, offset, 31);
     const spent = between(expenses, first, last);
-    const earned = sum(between(all, first, last).filter(({ type }) => type === 'income'));
+    const earned = sum(between(all, first, last).filter(({ type, refund }) => type === 'income' && !refund));
     expect(spent.length).toBeGreaterThan(0);
 
     await agrees(page, 'home-expense', 'ledger-expense', won(sum(spent)));
@@ -60,7 +60,7 @@ for (const offset of [0, -1]) {
     const { page } = await openPhone(owner);
     if (offset < 0) await page.getByTestId('month-previous').click();
     const day = offset === 0 ? today() : dayIn(today(), offset, 31);
-    const expenses = (await owner.rows('transaction')).filter(({ type }) => type === 'expense');
+    const expenses = (await owner.rows('transaction')).filter(isSpent);
 
     for (const { id, name: card, billing_day, goal } of await owner.rows('card')) {
       const closes = offset === 0 ? closingDay(day, billing_day) : dayIn(day, 0, billing_day);
@@ -93,16 +93,15 @@ test("the trip's total and the daily allowance add up", async ({ demo, openPhone
   const { page } = await openPhone(owner);
   const day = today();
   const all = await owner.rows('transaction');
-  const ofType = (wanted: string) => all.filter(({ type }) => type === wanted);
+  const spent = all.filter(isSpent);
 
-  const left = await budgetLeft(owner, between(ofType('expense'), dayIn(day, 0, 1), dayIn(day, 0, 31)), day);
+  const left = await budgetLeft(owner, between(spent, dayIn(day, 0, 1), dayIn(day, 0, 31)), day);
   const days = Number(dayIn(day, 0, 31).slice(8)) - Number(day.slice(8)) + 1;
   const remark = left > 0 ? won(Math.floor(left / days)) : '%';
   await expect(page.getByTestId('home-budget-remark')).toContainText(remark);
 
   const trip = (await owner.rows('trip')).find(({ start_on, end_on }) => start_on <= day && day <= end_on);
-  const onTrip = (type: string) => sum(ofType(type).filter(({ trip_id }) => trip_id === trip?.id));
-  const total = won(onTrip('expense') - onTrip('income'));
+  const total = won(sum(spent.filter(({ trip_id }) => trip_id === trip?.id)));
   await expect(page.getByTestId('home-trip-total')).toHaveText(total);
   await page.getByTestId('home-travel-mode').click();
   await expect(page.getByTestId('trip-total')).toHaveText(total);

@@ -7,7 +7,9 @@ export const won = (amount: number, signed = false): string =>
   `${amount < 0 ? '−' : signed && amount > 0 ? '+' : ''}₩${Math.abs(amount).toLocaleString('en-US')}`;
 
 const add = (amounts: number[]) => amounts.reduce((sum, amount) => sum + amount, 0);
-export const sum = (entries: Transaction[]): number => add(entries.map((entry) => Number(entry.home_amount)));
+export const isSpent = ({ type, refund }: Transaction): boolean => type === 'expense' || refund;
+export const sum = (entries: Transaction[]): number =>
+  add(entries.map((entry) => Number(entry.home_amount) * (entry.refund ? -1 : 1)));
 
 /** That day of the month `offset` months after the date's, or that month's last day if it is shorter. */
 export function dayIn(date: string, offset: number, day: number): string {

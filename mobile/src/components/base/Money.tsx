@@ -2,7 +2,8 @@ import type { Currency, Minor } from '@family-ledger/core';
 import { useWindowDimensions } from 'react-native';
 
 import { useFormat } from '@/i18n';
-import { COLUMN_WIDTH, MAX_FONT_SCALE, TYPE_SCALE, type TextSize } from '@/theme';
+import { COLUMN_WIDTH, TYPE_SCALE, type TextSize } from '@/theme';
+import { useTextScale } from '../platform/text-scale';
 import { fitFigure } from './fit-figure';
 import { Text, type TextProps } from './Text';
 
@@ -20,10 +21,11 @@ interface FigureProps extends Omit<TextProps, 'children'> {
 
 /** One line of figures that never wraps and is never cut. */
 export function Figure({ children, shorten, share, size = 'row', className = '', style, ...text }: FigureProps) {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const textScale = useTextScale();
   const room = (Math.min(width, COLUMN_WIDTH) - CARD_INSET) * (share ?? USUAL_SHARE[size] ?? HALF_A_ROW);
   const [usualSize] = TYPE_SCALE[size];
-  const fitted = fitFigure(children, shorten, usualSize, room / Math.min(fontScale, MAX_FONT_SCALE));
+  const fitted = fitFigure(children, shorten, usualSize, room / textScale);
   return (
     <Text
       bold

@@ -8,7 +8,7 @@ import { useFormat } from '@/i18n';
 import type { IconName } from '@/components/base/Icon';
 import { Pill } from '@/components/controls/Pill';
 import type { EntryDraft } from './use-entry-draft';
-import { useRoominess } from './use-roominess';
+import { usePillsFit } from './use-roominess';
 
 export type PillName = 'date' | 'card' | 'months' | 'trip' | 'segment' | 'note';
 
@@ -96,7 +96,7 @@ export function DetailPills({ draft, names, onOpen, leading }: DetailPillsProps)
   const details = useDetails(draft);
   const pill = (name: PillName) =>
     details[name] && <DetailPill key={name} name={name} {...details[name]} onOpen={onOpen} />;
-  if (useRoominess() !== 'tight' || draft.entry.currency === draft.entry.home_currency) {
+  if (usePillsFit(draft.previous !== undefined) || draft.entry.currency === draft.entry.home_currency) {
     return (
       <View className="flex-row flex-wrap justify-center gap-x-1.5">
         {leading}

@@ -2,12 +2,13 @@ import { useRef, useState } from 'react';
 import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_FONT_SCALE } from '@/theme';
+import { useTextScale } from '@/components/platform/text-scale';
 
 /** The height of a new entry's form without its keys, with its merchants, a home amount and two lines of pills. */
 const BESIDE_KEYS = { tight: 440, snug: 464, roomy: 562 };
 /** What a saved entry adds to that: who made it, and a notice. */
 const SAVED_EXTRA = 56;
+const TIGHT = 620;
 const KEY_ROWS = 4;
 const LARGEST_KEY = 64;
 /** With its margins a key is still 44 high. */
@@ -18,18 +19,25 @@ const PILL_LINE = 44;
 /** About how much of the form's height is text, which grows with the device's text size. */
 const TEXT_HEIGHT = 220;
 
-/** The height that is left to lay out as on a phone of ordinary width and text size. */
+/** The height that is left to lay out as on a phone with text of the ordinary size. */
 function useUsableHeight(): number {
   const { top, bottom } = useSafeAreaInsets();
-  const { width, height, fontScale } = useWindowDimensions();
-  const forLargeText = TEXT_HEIGHT * Math.max(0, Math.min(fontScale, MAX_FONT_SCALE) - 1);
-  return height - top - bottom - forLargeText - (width < NARROW ? PILL_LINE : 0);
+  const forLargeText = TEXT_HEIGHT * Math.max(0, useTextScale() - 1);
+  return useWindowDimensions().height - top - bottom - forLargeText;
 }
+
+const useExtraPillLine = () => (useWindowDimensions().width / useTextScale() < NARROW ? PILL_LINE : 0);
 
 /** How much a screen may spread out and still fit without scrolling: from 320×568 through 375×667 to taller phones. */
 export function useRoominess(): keyof typeof BESIDE_KEYS {
   const height = useUsableHeight();
-  return height < 620 ? 'tight' : height < 750 ? 'snug' : 'roomy';
+  return height < TIGHT ? 'tight' : height < 750 ? 'snug' : 'roomy';
+}
+
+/** Whether the pills can wrap and still leave room for a home amount. */
+export function usePillsFit(editing: boolean): boolean {
+  const extraLine = useExtraPillLine();
+  return useUsableHeight() - (editing ? extraLine : 0) >= TIGHT;
 }
 
 /**
@@ -37,7 +45,7 @@ export function useRoominess(): keyof typeof BESIDE_KEYS {
  * still overflows the scroll view that gets these handlers, they shrink, and never grow back while it is open.
  */
 export function useKeySize(editing: boolean) {
-  const left = useUsableHeight() - BESIDE_KEYS[useRoominess()] - (editing ? SAVED_EXTRA : 0);
+  const left = useUsableHeight() - useExtraPillLine() - BESIDE_KEYS[useRoominess()] - (editing ? SAVED_EXTRA : 0);
   const [shrunk, setShrunk] = useState({ left, size: LARGEST_KEY });
   const usual = Math.max(SMALLEST_KEY, Math.min(LARGEST_KEY, Math.floor(left / KEY_ROWS)));
   const keySize = shrunk.left === left ? Math.min(usual, shrunk.size) : usual;

@@ -91,7 +91,9 @@ export function EntryForm({ start = {}, open, alongside, shortcut, onAnother, gr
       header={
         <Header
           back
-          left={<TypeSwitch value={entry.type} refunding={onTrip || isRefund(entry)} onChange={changeType} />}
+          left={
+            <TypeSwitch value={entry.type} refunding={isRefund(entry) || (onTrip && !open)} onChange={changeType} />
+          }
           right={deleteButton || <View className="w-4" />}
         />
       }
