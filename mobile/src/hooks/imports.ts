@@ -5,8 +5,6 @@ import { useEffect, useRef, useState } from 'react';
 import { pickFile } from '@/services/device/pick-file';
 import { useLedger } from './ledger';
 
-const PROGRESS_EVERY_MS = 400;
-
 const usePastImportsKey = () => ['imports', useLedger().owner.householdId];
 
 export function usePastImports() {
@@ -96,19 +94,4 @@ export function useImportDraft(first: ImportPreview, tripId?: string) {
 export function useUndoImport() {
   const { api } = useLedger();
   return useLedgerChange(({ id, edited }: { id: string; edited?: 'discard' }) => api.undoImport(id, edited));
-}
-
-/** How far the backend is with the household's long work, from 0 to 100. It never goes back. */
-export function useWorkPercent(): number {
-  const { api } = useLedger();
-  const { data } = useQuery({
-    queryKey: ['work'],
-    queryFn: api.workProgress,
-    refetchInterval: PROGRESS_EVERY_MS,
-    gcTime: 0,
-  });
-  const [highest, setHighest] = useState(0);
-  const percent = data?.total ? Math.round((100 * data.done) / data.total) : highest > 0 ? 100 : 0;
-  if (percent > highest) setHighest(percent);
-  return highest;
 }

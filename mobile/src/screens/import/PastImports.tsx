@@ -7,7 +7,7 @@ import { errorCode, useMembersById } from '@/hooks';
 import { usePastImports, useUndoImport } from '@/hooks/imports';
 import { useFormat } from '@/i18n';
 import { countsText, sourceName } from './wording';
-import { WorkBar } from './WorkBar';
+import { WorkBar } from '@/features/long-work';
 
 function PastImportRow({ past }: { past: PastImport }) {
   const { t } = useTranslation();

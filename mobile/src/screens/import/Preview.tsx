@@ -12,7 +12,7 @@ import { OutcomeRows } from './OutcomeRows';
 import { Questions } from './Questions';
 import { ReadingRows } from './ReadingRows';
 import { counting } from './wording';
-import { WorkBar } from './WorkBar';
+import { WorkBar } from '@/features/long-work';
 
 interface PreviewProps {
   first: ImportPreview;

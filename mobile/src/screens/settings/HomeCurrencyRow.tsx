@@ -5,7 +5,9 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { Button, CurrencySheet, ErrorText, Icon, Money, SettingsRow, Sheet, Text, toast } from '@/components';
 import { RequestErrorText } from '@/features/account';
+import { WorkBar } from '@/features/long-work';
 import { useHomeCurrency, useUpdateHousehold } from '@/hooks';
+import { useServerSupports } from '@/hooks/capabilities';
 import { useRestatingPreview } from '@/hooks/restating';
 import { useFormat } from '@/i18n';
 import { useColors } from '@/theme';
@@ -44,6 +46,7 @@ function ChangeSheet({ to, onClose }: { to: Currency; onClose: () => void }) {
   const { t } = useTranslation();
   const from = useHomeCurrency();
   const update = useUpdateHousehold();
+  const tellsProgress = useServerSupports('upkeep');
   function changed() {
     onClose();
     toast(t('settings.homeCurrency.changed'));
@@ -51,6 +54,7 @@ function ChangeSheet({ to, onClose }: { to: Currency; onClose: () => void }) {
   const footer = (
     <>
       <RequestErrorText error={update.error} />
+      {update.isPending && tellsProgress && <WorkBar label={t('settings.homeCurrency.changing')} />}
       <Button
         label={t('settings.homeCurrency.confirm', { currency: to })}
         busy={update.isPending}

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { RowGroup, SectionTitle, SettingsRow } from '@/components';
 import { useHousehold, useMe, useUpdateHousehold } from '@/hooks';
+import { useServerSupports } from '@/hooks/capabilities';
+import { BackupRow } from './BackupRow';
 import { ExportRow } from './ExportRow';
 import { HomeCurrencyRow } from './HomeCurrencyRow';
 import { NameRow } from './NameRow';
@@ -19,6 +21,7 @@ export function LedgerSection() {
   const household = useHousehold();
   const update = useUpdateHousehold();
   const owning = useMe().role === 'owner';
+  const backsUp = useServerSupports('upkeep');
   return (
     <>
       <SectionTitle title={t('settings.sections.ledger')} />
@@ -55,6 +58,7 @@ export function LedgerSection() {
         />
         <ExportRow kind="xlsx" />
         <ExportRow kind="csv" />
+        {owning && backsUp && <BackupRow />}
       </RowGroup>
     </>
   );

@@ -88,3 +88,10 @@ test("a sole owner's Leave says on its title and its button that it deletes the 
   await findText('Leave and delete this household?');
   await shows('dialog-confirm', 'Delete household');
 });
+
+test("the owner sees the date of the server's last backup, and that it is overdue", async () => {
+  const family = createFamily();
+  family.backend.backup.last_backup_at = new Date(2025, 2, 19, 12).toISOString();
+  await openApp('settings', family);
+  await shows('settings-backup', /Last server backup.*Overdue.*Mar 19, 2025/);
+});

@@ -1,4 +1,4 @@
-import type { ImportChoices, ImportPreview, PastImport, WorkProgress } from '@family-ledger/core';
+import type { ImportChoices, ImportPreview, PastImport } from '@family-ledger/core';
 import type { Send } from './http';
 
 /** A large file takes minutes to send over a slow connection, and to apply on a small server. */
@@ -27,5 +27,4 @@ export const importRoutes = (send: Send) => ({
   dropUpload: (id: string) => send({ method: 'delete', url: `/imports/${id}/file` }),
   undoImport: (id: string, edited?: 'discard') =>
     send({ method: 'delete', url: `/imports/${id}`, params: { edited }, timeout }),
-  workProgress: async () => (await send<{ work: WorkProgress | null }>({ url: '/households/current/work' })).work,
 });

@@ -1,4 +1,5 @@
 import type {
+  BackupStatus,
   Change,
   ChangeResult,
   Day,
@@ -15,12 +16,14 @@ import type {
   SyncPage,
   Timestamp,
   Tokens,
+  WorkProgress,
 } from '@family-ledger/core';
 import type { Send } from './http';
 import { importRoutes } from './import-routes';
 
 const BULK_TIMEOUT_MS = 60_000;
 const VERIFY = '/auth/magic-link/verify';
+const RESTATING_TIMEOUT_MS = 10 * 60_000;
 const HOUSEHOLD = '/households/current';
 
 export interface Profile {
@@ -69,7 +72,14 @@ export const memberRoutes = (send: Send) => ({
   createHousehold: (data: NewHousehold) => send<Household>({ method: 'post', url: '/households', data }),
   joinHousehold: (data: JoinRequest) => send<Household>({ method: 'post', url: '/households/join', data }),
   updateHousehold: (data: HouseholdEdit) =>
-    send<Household>({ method: 'patch', url: HOUSEHOLD, data, timeout: BULK_TIMEOUT_MS }),
+    send<Household>({
+      method: 'patch',
+      url: HOUSEHOLD,
+      data,
+      ...(data.home_currency && { timeout: RESTATING_TIMEOUT_MS }),
+    }),
+  workProgress: async () => (await send<{ work: WorkProgress | null }>({ url: `${HOUSEHOLD}/work` })).work,
+  backupStatus: () => send<BackupStatus>({ url: `${HOUSEHOLD}/backup` }),
   regenerateInviteCode: () => send<Household>({ method: 'post', url: `${HOUSEHOLD}/invite-code` }),
   renameMember: (userId: string, display_name: string) =>
     send<Member>({ method: 'patch', url: `${HOUSEHOLD}/members/${userId}`, data: { display_name } }),

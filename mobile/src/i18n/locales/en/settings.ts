@@ -40,6 +40,13 @@ export const settings = {
     regenerateBody: 'The current code stops working. Members who have already joined stay.',
     regenerateConfirm: 'New code',
   },
+  backup: {
+    title: 'Last server backup',
+    none: 'None yet',
+    unknown: "Can't check now",
+    off: 'Automatic backups are off',
+    overdue: "Overdue. Check the server's log.",
+  },
   homeCurrency: {
     title: 'Home currency',
     previewTitle: 'Change the home currency?',
@@ -48,6 +55,7 @@ export const settings = {
     budget: "This month's budget",
     body: "Every member's totals change. Entries are converted at the rate of their own date; budgets and goals at today's. What was spent stays as it is, and switching back restores these figures exactly.",
     confirm: 'Change to {{currency}}',
+    changing: 'Converting the ledger',
     changed: 'Home currency changed.',
   },
   export: {

@@ -41,6 +41,13 @@ export const settings: Translation<'settings'> = {
     regenerateBody: '現在のコードは使えなくなります。参加済みのメンバーには影響しません。',
     regenerateConfirm: '再発行',
   },
+  backup: {
+    title: '最新のサーバーバックアップ',
+    none: 'まだありません',
+    unknown: '確認できません',
+    off: '自動バックアップはオフです',
+    overdue: '遅れています。サーバーのログをご確認ください。',
+  },
   homeCurrency: {
     title: '基本通貨',
     previewTitle: '基本通貨を変更しますか？',
@@ -49,6 +56,7 @@ export const settings: Translation<'settings'> = {
     budget: '今月の予算',
     body: 'メンバー全員の合計が変わります。記録はその日のレートで、予算と目標は今日のレートで換算します。支払った金額は変わらず、通貨を戻せば元の数値に戻ります。',
     confirm: '{{currency}}に変更',
+    changing: '家計簿を換算中',
     changed: '基本通貨を変更しました。',
   },
   export: {

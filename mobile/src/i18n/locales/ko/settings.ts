@@ -41,6 +41,13 @@ export const settings: Translation<'settings'> = {
     regenerateBody: '지금 코드는 더 이상 쓸 수 없어요. 이미 참여한 구성원은 그대로예요.',
     regenerateConfirm: '만들기',
   },
+  backup: {
+    title: '마지막 서버 백업',
+    none: '아직 없음',
+    unknown: '확인할 수 없음',
+    off: '자동 백업이 꺼져 있어요',
+    overdue: '백업이 밀렸어요. 서버 로그를 확인해 주세요.',
+  },
   homeCurrency: {
     title: '기본 통화',
     previewTitle: '기본 통화를 바꿀까요?',
@@ -49,6 +56,7 @@ export const settings: Translation<'settings'> = {
     budget: '이번 달 예산',
     body: '모든 구성원의 합계가 바뀌어요. 내역은 그날의 환율로, 예산과 목표는 오늘 환율로 환산해요. 원래 쓴 금액은 그대로이고, 통화를 되돌리면 지금 금액으로 정확히 돌아와요.',
     confirm: '{{currency}} 기준으로 바꾸기',
+    changing: '가계부를 환산하는 중',
     changed: '기본 통화를 바꿨어요.',
   },
   export: {

@@ -1,5 +1,5 @@
 import { ProgressBar } from '@/components';
-import { useWorkPercent } from '@/hooks/imports';
+import { useWorkPercent } from '@/hooks/upkeep';
 
 /** Follows the backend's work for as long as it is rendered. */
 export function WorkBar({ label }: { label: string }) {
