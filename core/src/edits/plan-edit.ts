@@ -1,10 +1,11 @@
+import { isErased } from '../deleted/tombstones';
 import { isDerivedId } from '../entities/derived-ids';
 import { type EntityRow, keyOf, type Rows, type WritableEntity } from '../entities/entities';
 import { isLive } from '../entities/ledger-row';
 import type { ChangeRow } from '../sync/protocol';
 import { groupsOf, SHARES, UNEDITED_FIELDS } from './field-groups';
 import { changedFields, pickFields, withFieldsOf } from './fields';
-import { bySubject, isComplete, purchaseIdOf, rowsReplacing, type Subject, subjectOf } from './subject';
+import { bySubject, isComplete, purchaseIdOf, rowsFor, rowsReplacing, type Subject, subjectOf } from './subject';
 import { baseOf, type FieldVersion, versionsFor, versionsOf, withVersions } from './versions';
 
 type Item = EntityRow<WritableEntity>;
@@ -53,12 +54,20 @@ export function stillToSet(mine: Subject, held: Subject, fields: readonly string
   return fields.filter((field) => differing.includes(field));
 }
 
+/** `held`, unless it is a tombstone whose content is gone. An edit of that supplies all the content. */
+export function withContent(held: Subject, mine: Subject): Subject {
+  if (!isErased(held.rows[0])) return held;
+  const row = { ...mine.row, deleted_at: held.row.deleted_at };
+  return { ...mine, row, rows: rowsFor(mine, row) };
+}
+
 /** `mine` laid over `held` in these fields. Only the first row names the edit: the others are its purchase's. */
 export function editRows(mine: Subject, held: Subject, fields: string[], seen: object, version: FieldVersion) {
   const { entity } = mine;
   const versions = { ...versionsOf(held.row), ...versionsFor(entity, fields, version) };
-  const row = { ...withFieldsOf(entity, held.row, mine.row, fields), versions, updated_at: version.at };
-  const priced = groupsOf(entity, fields).flat().includes(SHARES) ? mine : held;
+  const under = withContent(held, mine);
+  const row = { ...withFieldsOf(entity, under.row, mine.row, fields), versions, updated_at: version.at };
+  const priced = groupsOf(entity, fields).flat().includes(SHARES) ? mine : under;
   const [first, ...others] = rowsReplacing(held, priced, row);
   const edit: ChangeRow = { ...first, fields, base: baseOf(seen) };
   return [...others.filter(isInstallment), edit, ...others.filter((item) => !isInstallment(item))];

@@ -1,4 +1,5 @@
 import { groupBy } from '../collections';
+import { isErased } from '../deleted/tombstones';
 import type { Meeting } from '../edits/decide-edit';
 import type { Subject } from '../edits/subject';
 import { type FieldVersion, withVersions } from '../edits/versions';
@@ -21,6 +22,8 @@ export function tellLosers(
 ) {
   for (const [key, same] of groupBy(meetings, ({ won, theirs }) => `${won}/${theirs.by}`)) {
     const [{ won, theirs }] = same;
+    // A delete of long ago has left nothing to show its author.
+    if (won && isErased(held.rows[0])) continue;
     const clash = newRow('clash', {
       id: clashId(version, held.row.id, key),
       household_id: draft.context.household.id,

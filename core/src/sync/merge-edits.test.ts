@@ -3,6 +3,7 @@ import {
   budgetRow,
   checkedAgainstStatement,
   deletionRows,
+  erasedTombstone,
   manualRate,
   purchaseRows,
   restate,
@@ -295,6 +296,31 @@ describe('Undo', () => {
     expect([ledger.live(), clashesIn(ledger)]).toMatchObject([[{ note: 'Pizza' }], [{ member_id: OWNER }]]);
     a.pull();
     expect(saved.undo(4).rows).toEqual([]);
+  });
+});
+
+describe('a tombstone whose content is gone', () => {
+  async function erased() {
+    const { ledger, a, b } = couple({ transaction: yen });
+    await a.edit(1, 'transaction', yen, { deleted_at: later(1) }).send();
+    ledger.put('transaction', erasedTombstone({ entity: 'transaction', row: ledger.get('transaction', yen.id) }).row);
+    return { ledger, b };
+  }
+  const restored = [{ ...yen, note: 'Ramen', updated_at: later(3) }];
+
+  test('stays empty through a late edit, whose author can bring all of it back', async () => {
+    const { ledger, b } = await erased();
+    expect(await sendAll([b.edit(2, 'transaction', yen, { note: 'Ramen' })])).toEqual([200]);
+    expect(ledger.get('transaction', yen.id)).toMatchObject({ amount: '', note: '' });
+    b.pull();
+    await b.restore(3, clashesIn(ledger)[0]).send();
+    expect(ledger.live()).toMatchObject(restored);
+  });
+
+  test('takes all of a whole row', async () => {
+    const { ledger } = await erased();
+    await ledger.save('transaction', restored[0], { userId: PARTNER });
+    expect([ledger.live(), clashesIn(ledger)]).toMatchObject([restored, []]);
   });
 });
 

@@ -2,6 +2,7 @@ import { editStamp } from '../calendar/timestamps';
 import { decideEdit, type Edit } from '../edits/decide-edit';
 import { SHARES } from '../edits/field-groups';
 import { figureFields, valueOf, withFieldsOf } from '../edits/fields';
+import { withContent } from '../edits/plan-edit';
 import { rowsFor, rowsReplacing, type Subject } from '../edits/subject';
 import { versionsFor, versionsOf, withVersions } from '../edits/versions';
 import { isLive } from '../entities/ledger-row';
@@ -47,8 +48,9 @@ export function mergeEdit(draft: MergeDraft, held: Subject | undefined, edit: Ed
   const versions = { ...versionsOf(held.row), ...versionsFor(entity, taken, version) };
   // An edit that arrives late still makes a later version of the row.
   const updated_at = taken.length > 0 ? editStamp(Date.parse(version.at), held.row.updated_at) : held.row.updated_at;
-  const merged = withFieldsOf(entity, inCurrencyOfEdit(draft, held, edit, taken), mine.row, taken);
-  const priced = taken.includes(SHARES) ? mine : held;
+  const under = taken.length > 0 ? withContent(held, mine) : held;
+  const merged = withFieldsOf(entity, inCurrencyOfEdit(draft, under, edit, taken), mine.row, taken);
+  const priced = taken.includes(SHARES) ? mine : under;
   // Even a row that stays as it was is written, so that the change counts as applied.
   const rows = rowsReplacing(held, priced, withVersions({ ...merged, updated_at }, versions));
   checkMerged(rows, priced);

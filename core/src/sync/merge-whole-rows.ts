@@ -1,3 +1,4 @@
+import { isErased } from '../deleted/tombstones';
 import { groupsOf } from '../edits/field-groups';
 import { changedFields } from '../edits/fields';
 import { editableFields, hasNaturalKey } from '../edits/plan-edit';
@@ -16,7 +17,8 @@ export async function admitWholeRow(draft: MergeDraft, item: Item, purchases: Se
   const updated_at = draft.capped(item.row.updated_at, stored);
   const decidedByPurchase = stored && 'installment_id' in stored && purchases.has(stored.installment_id ?? '');
   if (stored && updated_at < stored.updated_at && !decidedByPurchase) throw new Refusal('newer_edit');
-  const origin = stored && 'occurred_on' in stored && { member_id: stored.member_id, created_at: stored.created_at };
+  const hasOrigin = stored && 'occurred_on' in stored && !isErased({ entity: 'transaction', row: stored });
+  const origin = hasOrigin && { member_id: stored.member_id, created_at: stored.created_at };
   draft.put(item.entity, withVersions({ ...item.row, ...origin, updated_at }, versionsOf(stored ?? item.row)));
 }
 

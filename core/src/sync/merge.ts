@@ -1,4 +1,5 @@
 import { addDays, latestEntryDay } from '../calendar/days';
+import { isErased } from '../deleted/tombstones';
 import { type EntityRow, referencesOf, type RowKey, rowKey, type WritableEntity } from '../entities/entities';
 import { isLive } from '../entities/ledger-row';
 import { withoutTrip } from '../entries/effect';
@@ -32,7 +33,7 @@ const STATUS: Partial<Record<ErrorCode, ChangeStatus>> = {
 
 async function checkAgainstLedger(draft: MergeDraft): Promise<void> {
   const furthest = latestEntryDay(addDays(draft.today, 1));
-  for (const item of draft.all()) {
+  for (const item of draft.all().filter((one) => !isErased(one))) {
     for (const { entity, id } of referencesOf(item)) {
       if (!(await draft.find(entity, id))) throw new Refusal('unknown_reference');
     }
