@@ -5,6 +5,7 @@ import { editableFields, hasNaturalKey } from '../edits/plan-edit';
 import { purchaseIdOf, type Subject, subjectOf } from '../edits/subject';
 import { type FieldVersion, type Versions, versionsFor, versionsOf, withVersions } from '../edits/versions';
 import { type EntityRow, keyOf, type WritableEntity } from '../entities/entities';
+import { isLive } from '../entities/ledger-row';
 import { Refusal } from '../errors';
 import { tellLosers } from './merge-clashes';
 import type { MergeDraft } from './merge-draft';
@@ -58,16 +59,20 @@ export async function recordWholeRow(
   const after = drafted(draft, held);
   const changed = groupsOf(entity, changedFields(held.entity, held.row, after.row));
   if (changed.length === 0) return;
-  const versions = { ...versionsOf(held.row) };
-  const meetings = changed.flatMap((fields) => {
-    const [group] = fields;
-    const theirs = versions[group];
+  const before = versionsOf(held.row);
+  const deletes = isLive(held.row) && !isLive(after.row);
+  const replaced = deletes ? groupsOf(entity, Object.keys(before)) : changed;
+  const meetings = replaced.flatMap((fields) => {
+    const theirs = before[fields[0]];
+    const unseen = theirs && theirs.by !== version.by && theirs.at > (carried[fields[0]]?.at ?? '');
+    return unseen ? [{ fields: deletes ? [...fields, 'deleted_at'] : fields, theirs, won: true }] : [];
+  });
+  const versions = { ...before };
+  for (const [group] of changed) {
     const seen = carried[group];
     // After a restore a phone sends back edits that the backup lacks, and they keep their authors.
-    versions[group] = seen && seen.at > (theirs?.at ?? '') && seen.at <= version.at ? seen : version;
-    const unseen = theirs && theirs.by !== version.by && theirs.at > (seen?.at ?? '');
-    return unseen ? [{ fields, theirs, won: true }] : [];
-  });
+    versions[group] = seen && seen.at > (before[group]?.at ?? '') && seen.at <= version.at ? seen : version;
+  }
   putVersions(draft, after, versions);
   tellLosers(draft, held, after, version, meetings);
 }

@@ -8,26 +8,41 @@ import {
   firstDay,
   groupShares,
   localDay,
+  madeOn,
   monthOf,
   newRow,
   type Purchase,
   purchaseOf,
   purchaseRows,
+  revisionRows,
   type Rows,
+  rowsOfPurchase,
+  snapshotRow,
   suggestedRate,
   type Transaction,
   withAmount,
   withRate,
+  WRITABLE,
   type WritableEntity,
 } from '@family-ledger/core';
 import type { Written } from '@/services/writing/ledger-writer';
 import type { TestPhone } from '../test-phone';
+import { FieldValues } from './any-field';
 import type { Dice } from './dice';
+import { isEditedByOldPhone, LATER_FIELD } from './whole-rows';
 
-const one = <E extends WritableEntity>(entity: E, row: Rows[E]) => [{ entity, row } as Written];
+export type Release = 'earlier' | 'current' | 'later';
+
+/** Entities that are made below in a way of their own, or by the backend. */
+const MADE_APART = ['transaction', 'installment', 'budget', 'asset_snapshot', 'clash'];
+const NEVER_ALONE = ['transaction', 'installment', 'clash'];
+
+const one = <E extends WritableEntity>(entity: E, row: Rows[E], opened?: Rows[E]) => [
+  { entity, row, opened } as Written,
+];
 
 /** The rows of one thing that a member might do, given what their phone shows. `serial` makes each edit unlike any other. */
-export async function randomEdit(phone: TestPhone, dice: Dice, serial: number): Promise<Written[]> {
+export async function randomEdit(phone: TestPhone, dice: Dice, serial: number, release: Release): Promise<Written[]> {
   const { view, writer, owner } = phone.ledger;
   const tables = view.tables.getState();
   const now = writer.now();
@@ -74,9 +89,43 @@ export async function randomEdit(phone: TestPhone, dice: Dice, serial: number): 
   }
 
   function setBudget(): Written[] {
-    const category_id = tables.category.rows.find((row) => row.translation_key === 'food').id;
+    const category_id = [...tables.category.withDeleted.keys()].sort()[0];
     const key = { id: budgetId(category_id, monthOf(today)), category_id, month: firstDay(monthOf(today)) };
-    return one('budget', newRow('budget', { ...base(), ...key, home_currency, amount: amount() }));
+    const blank = newRow('budget', { ...base(), ...key, home_currency });
+    return one('budget', { ...blank, amount: amount() }, tables.budget.withDeleted.get(key.id) ?? blank);
+  }
+
+  function recordBalance(): Written[] {
+    const blank = { ...snapshotRow(dice.pick(tables.asset_account.rows), today, ''), updated_at: now };
+    return one(
+      'asset_snapshot',
+      { ...blank, balance: amount() },
+      tables.asset_snapshot.withDeleted.get(blank.id) ?? blank,
+    );
+  }
+
+  const values = new FieldValues(dice, tables, name);
+  const entities = Object.keys(WRITABLE) as WritableEntity[];
+  const inOneField = <Row extends object>(entity: WritableEntity, row: Row): Row =>
+    release === 'later' && dice.chance(30)
+      ? { ...row, [LATER_FIELD]: name }
+      : values.edited(entity, row, (field) => release === 'earlier' && !isEditedByOldPhone(field));
+  const ofPurchase = (rows: Written[]) => madeOn(rows, rowsOfPurchase(purchase));
+
+  function makeAny(): Written[] {
+    const entity = dice.pick(entities.filter((one) => !MADE_APART.includes(one)));
+    const row = values.made(entity, { ...base(), home_currency, owner_id: owner.userId, member_id: owner.userId });
+    return row ? one(entity, row as never) : [];
+  }
+
+  function editAny(): Written[] {
+    const entity = dice.pick(entities.filter((one) => !NEVER_ALONE.includes(one) && tables[one].rows.length > 0));
+    const row = dice.pick<never>(tables[entity].rows.slice(0, 2));
+    return one(
+      entity,
+      dice.chance(12) ? ({ ...(row as object), deleted_at: now } as never) : inOneField(entity, row),
+      row,
+    );
   }
 
   const newCard = () => newRow('card', { ...base(), name, home_currency, owner_id: owner.userId, billing_day: 15 });
@@ -94,17 +143,20 @@ export async function randomEdit(phone: TestPhone, dice: Dice, serial: number): 
     });
   const ruleEdit = () => (dice.chance(30) ? { active: !rule.active } : { amount: amount() });
 
+  const repaid = () => paid(dice.chance(60) ? withAmount(purchase.entry, amount()) : purchase.entry, purchase);
+
   return dice.weighted<() => Written[]>([
-    [6, spend],
-    [purchase ? 9 : 0, () => paid(dice.chance(60) ? withAmount(purchase.entry, amount()) : purchase.entry, purchase)],
-    [purchase ? 3 : 0, () => deletionRows(purchase, now, dice.chance(50) ? today : undefined)],
-    [card ? 1 : 8, () => one('card', card && dice.chance(70) ? { ...card, name } : newCard())],
-    [1, () => one('trip', trip ? { ...trip, name, deleted_at: dice.chance(60) ? now : null } : newTrip())],
-    [
-      2,
-      () =>
-        one('recurring_rule', rule && dice.chance(70) ? editedRule(rule, { name, ...ruleEdit() }, today) : newRule()),
-    ],
+    [purchase ? 3 : 12, spend],
+    [purchase ? 6 : 0, () => ofPurchase(repaid())],
+    [purchase ? 8 : 0, () => ofPurchase(revisionRows(purchase, inOneField('transaction', purchase.entry), now))],
+    [purchase ? 3 : 0, () => ofPurchase(deletionRows(purchase, now, dice.chance(50) ? today : undefined))],
+    [card ? 0 : 8, () => one('card', newCard())],
+    [1, () => (trip ? one('trip', { ...trip, deleted_at: now }, trip) : one('trip', newTrip()))],
+    [rule ? 1 : 0, () => one('recurring_rule', editedRule(rule, { name, ...ruleEdit() }, today), rule)],
+    [1, () => one('recurring_rule', newRule())],
     [1, setBudget],
+    [tables.asset_account.rows.length > 0 ? 2 : 0, recordBalance],
+    [3, makeAny],
+    [8, editAny],
   ])();
 }

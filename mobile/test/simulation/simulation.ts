@@ -1,19 +1,21 @@
 import assert from 'node:assert/strict';
-import { type ChangeResult, type EntityRow, RateBook, Refusal } from '@family-ledger/core';
+import { type ChangeResult, type EntityRow, planRestore, RateBook, Refusal } from '@family-ledger/core';
 import type { Backend, Client } from '../../../e2e/support';
 import { createHttp, type Send, sendThrough } from '@/services/api/http';
 import { signInRoutes } from '@/services/api/routes';
-import type { Undo } from '@/services/writing/ledger-writer';
+import type { Undo, Written } from '@/services/writing/ledger-writer';
 import { Killed, PhoneDisk } from '../phone-disk';
 import { openSqlDatabase } from '../sql-database';
 import { TestPhone } from '../test-phone';
 import { checkAppliedOnce, checkEqual, checkRecurring, checkScreen } from './checks';
 import { Dice } from './dice';
-import { randomEdit } from './edits';
+import { randomEdit, type Release } from './edits';
 import { FaultyLink } from './faulty-link';
+import { valuesIn } from './saved-values';
+import { sendingWholeRows } from './whole-rows';
 import { newestStamp, Witness } from './witness';
 
-const STEPS = 90;
+const STEPS = 120;
 const HOUR = 3_600_000;
 const SKEWS = [0, 0, HOUR, -HOUR, 20 * 24 * HOUR, -70 * 24 * HOUR, 365 * 24 * HOUR, -365 * 24 * HOUR];
 
@@ -21,13 +23,17 @@ interface Device {
   phone: TestPhone;
   link: FaultyLink;
   email: string;
+  release: Release;
   close(): void;
   /** In the middle of a round. */
   busy?: boolean;
-  undo?: Undo;
+  last?: { rows: Written[]; undo: Undo };
 }
 
-/** Three phones of two members, living through one seed's edits and faults against a real backend. */
+const clashesOf = ({ ledger, owner }: TestPhone) =>
+  ledger.view.tables.getState().clash.rows.filter(({ member_id }) => member_id === owner.userId);
+
+/** Four phones of three members and three releases, living through one seed's edits and faults against a real backend. */
 export class Simulation {
   private readonly dice: Dice;
   private readonly witness = new Witness();
@@ -49,11 +55,15 @@ export class Simulation {
   async run(): Promise<void> {
     const { owner, partner } = await this.backend.couple();
     try {
-      for (const member of [owner, partner, partner]) await this.addDevice(member);
+      await this.addDevice(owner, 'current');
+      await this.addDevice(partner, 'current');
+      await this.addDevice(partner, 'later');
+      await this.addDevice(await owner.invite('Old phone'), 'earlier');
       for (let step = 0; step < STEPS; step++) await this.step(this.dice.pick(this.devices));
       await this.settle();
       const { changes } = await owner.call<{ changes: EntityRow[] }>('GET', '/sync');
-      checkAppliedOnce(this.witness, changes);
+      checkAppliedOnce(this.witness);
+      this.witness.values.check(changes, this.witness.reported, this.count);
       checkRecurring(this.witness, changes);
       for (const { phone } of this.devices) await checkEqual(phone, changes);
     } finally {
@@ -61,8 +71,9 @@ export class Simulation {
     }
   }
 
-  private async addDevice(member: Client): Promise<void> {
-    const toBackend = this.tamper(sendThrough(createHttp(this.backend.url)));
+  private async addDevice(member: Client, release: Release): Promise<void> {
+    const direct = sendThrough(createHttp(this.backend.url));
+    const toBackend = this.tamper(release === 'earlier' ? sendingWholeRows(direct) : direct);
     const witnessed: Send = async (request) => {
       const answer = await toBackend<{ results: ChangeResult[] }>(request);
       if (request.url === '/changes') this.witness.answered(request.data.changes, answer.results);
@@ -76,7 +87,7 @@ export class Simulation {
     // A phone with no rates saves foreign entries as pending.
     if (this.dice.chance(50)) phone.rates = new RateBook([await member.call('GET', '/rates')]);
     link.meanwhile = () => this.step(this.dice.pick(this.devices));
-    this.devices.push({ phone: await phone.launch(), link, email: member.email, close: db.closeAsync });
+    this.devices.push({ phone: await phone.launch(), link, email: member.email, release, close: db.closeAsync });
   }
 
   private async step(device: Device): Promise<void> {
@@ -111,7 +122,7 @@ export class Simulation {
     count(event);
     try {
       await act();
-      this.noteRefusals(phone);
+      this.noteReports(phone);
       await checkScreen(phone);
     } catch (error) {
       if (!(error instanceof Killed || error instanceof Refusal)) throw error;
@@ -122,34 +133,45 @@ export class Simulation {
     const { phone, email } = device;
     if (phone.disk.running && phone.tokens) return;
     phone.tokens ??= await this.backend.tokensFor(email);
-    device.undo = undefined;
+    device.last = undefined;
     await phone.launch();
   }
 
   private async edit(device: Device): Promise<void> {
-    const { phone, undo } = device;
-    const { writer, view, outbox } = phone.ledger;
-    device.undo = undefined;
-    this.noteRefusals(phone);
-    const lost = phone.status.refused.at(-1);
-    if (undo && this.dice.chance(10)) await this.saving(phone, undo);
-    else if (lost?.refusal === 'newer_edit' && this.dice.chance(15)) {
-      await this.saving(phone, () => writer.save([lost.change.rows]));
-      await outbox.dismiss(lost);
+    const { phone, last, release } = device;
+    const { writer, outbox } = phone.ledger;
+    device.last = undefined;
+    this.noteReports(phone);
+    const refused = phone.status.refused.at(-1);
+    const clash = release === 'earlier' ? undefined : clashesOf(phone).at(-1);
+    if (last && this.dice.chance(15)) await this.saving(phone, last.rows, last.undo);
+    else if (refused?.refusal === 'newer_edit' && this.dice.chance(15)) {
+      await this.saving(phone, refused.change.rows, () => writer.save([refused.change.rows]));
+      await outbox.dismiss(refused);
+    } else if (clash && this.dice.chance(25)) {
+      const restore = () => writer.save([clash.lost], (_, current, version) => planRestore(clash, current, version));
+      if (this.dice.chance(70)) await this.saving(phone, clash.lost, restore);
+      await writer.remove([{ entity: 'clash', row: clash }]);
     } else {
-      const rows = await randomEdit(phone, this.dice, ++this.edits);
+      const rows = await randomEdit(phone, this.dice, ++this.edits, release);
       // The phone may sync while the form is open.
-      if (!device.busy && this.dice.chance(15)) await this.round(device);
-      const seen = newestStamp([...(await view.find(rows)).values()].filter(({ row }) => row.id === rows[0].row.id));
-      device.undo = await this.saving(phone, () => writer.save([rows]), seen);
+      if (!device.busy && release !== 'earlier' && this.dice.chance(15)) await this.round(device);
+      device.last = { rows, undo: await this.saving(phone, rows, () => writer.save([rows]), 'typed') };
     }
   }
 
-  private async saving<Result>(phone: TestPhone, save: () => Promise<Result>, seen = ''): Promise<Result> {
+  /** What a form saves is what was typed in it. What Undo and restoring save is whatever they change on screen. */
+  private async saving<Result>(phone: TestPhone, rows: Written[], save: () => Promise<Result>, typed?: 'typed') {
+    const shown = async () => [...(await phone.ledger.view.find(rows)).values()];
+    const before = await shown();
+    const opened = rows.flatMap(({ entity, opened: row }) => (row ? [{ entity, row } as Written] : []));
     const earlier = new Set(phone.status.unsent);
     const result = await save();
-    const saved = phone.status.unsent.filter((item) => !earlier.has(item));
-    for (const { change } of saved) this.witness.saved.set(change.change_id, { seen });
+    const changeId = phone.status.unsent.find((item) => !earlier.has(item))?.change.change_id;
+    const seen = newestStamp(before.filter(({ row }) => row.id === rows[0].row.id));
+    if (changeId) this.witness.saved.set(changeId, { seen });
+    const after = valuesIn(typed ? rows : await shown());
+    this.witness.values.add(changeId, phone.owner.userId, valuesIn(typed ? opened : before), after);
     this.count('saved changes');
     return result;
   }
@@ -159,7 +181,8 @@ export class Simulation {
     await device.phone.ledger.engine.round().finally(() => (device.busy = false));
   }
 
-  private noteRefusals(phone: TestPhone): void {
+  private noteReports(phone: TestPhone): void {
+    for (const clash of clashesOf(phone)) this.witness.values.clashes.set(clash.id, clash);
     for (const { change } of phone.status.refused) {
       if (!this.witness.reported.has(change.change_id)) this.count('refusals reported');
       this.witness.reported.add(change.change_id);
@@ -180,7 +203,7 @@ export class Simulation {
         await this.revive(device);
         const signInAgain = (error: unknown) => (device.phone.tokens ? Promise.reject(error) : true);
         if (await device.phone.ledger.engine.round().catch(signInAgain)) active = true;
-        this.noteRefusals(device.phone);
+        this.noteReports(device.phone);
       }
     }
   }

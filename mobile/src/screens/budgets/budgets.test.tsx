@@ -146,6 +146,8 @@ test.each([
 });
 
 describe('while a budget sheet is open', () => {
+  const sync = () => act(() => useLedgerLifecycle.getState().ledger.loop.syncNow());
+
   async function openFoodBudget() {
     const family = familyWithFoodBudget();
     family.setBudget(0, '100000');
@@ -159,10 +161,10 @@ describe('while a budget sheet is open', () => {
   test("a partner's new amount outlasts an untouched Save", async () => {
     const family = await openFoodBudget();
     family.setBudget(0, '250000');
-    await shows('budgets-left', '₩250,000');
+    await sync();
     await press('budget-save');
     await eventually(() => expect(screen.queryByTestId('budget-amount')).toBeNull());
-    await act(() => useLedgerLifecycle.getState().ledger.loop.syncNow());
+    await sync();
     expect(family.budgetIn(0)).toBe(250000n);
   });
 
@@ -170,7 +172,7 @@ describe('while a budget sheet is open', () => {
     const family = await openFoodBudget();
     await typeIn('budget-amount', '90000');
     family.backend.households.update(family.me, { home_currency: 'EUR' }, new RateBook([SPEC_RATES]));
-    await shows('budgets-left', '€68.97');
+    await sync();
     await press('budget-save');
     await shows('budgets-left', '€62.07');
   });

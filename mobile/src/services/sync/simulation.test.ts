@@ -7,7 +7,7 @@ import { WriteQueue } from '@/services/queue/write-queue';
 const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1);
 const SEEDS = Number(process.env.SEEDS ?? 10);
 /** Each seed signs in and joins from the same address, and the backend limits that. */
-const SEEDS_PER_BACKEND = 34;
+const SEEDS_PER_BACKEND = 20;
 
 const events = {};
 const count = (event) => (events[event] = (events[event] ?? 0) + 1);
@@ -31,7 +31,7 @@ afterAll(async () => {
 });
 
 test.each(Array.from({ length: SEEDS }, (_, index) => FIRST_SEED + index))(
-  'seed %i: every phone ends equal to the backend, and each saved change was applied once or reported',
+  'seed %i: every phone ends equal to the backend, and no saved value was lost in silence',
   (seed) => simulate(seed),
 );
 
@@ -59,6 +59,16 @@ describe('the simulation fails without a safeguard', () => {
     await expect(failure()).rejects.toThrow('A saved change vanished unreported');
   });
 
+  test('a clash that reaches the member whose value lost', async () => {
+    const tamper = (send) => async (request) => {
+      const answer = await send(request);
+      return request.url === '/sync'
+        ? { ...answer, changes: answer.changes.filter(({ entity }) => entity !== 'clash') }
+        : answer;
+    };
+    await expect(failure(tamper)).rejects.toThrow('A value was lost in silence');
+  });
+
   test('a queue that a pull cannot overwrite', async () => {
     jest.spyOn(Overlay.prototype, 'over').mockImplementation((stored) => stored);
     await expect(failure()).rejects.toThrow('An unsent edit is not shown');
@@ -66,12 +76,12 @@ describe('the simulation fails without a safeguard', () => {
 
   test('a change id that stays the same when the change is sent again', async () => {
     const tamper = withChanges((change) => ({ ...change, change_id: randomUUID() }));
-    await expect(failure(tamper)).rejects.toThrow(/judged again|does not hold the last change/);
+    await expect(failure(tamper)).rejects.toThrow(/judged again|lost in silence/);
   });
 
   test('a stamp that is later than the version edited', async () => {
-    const backdate = ({ entity, row }) => ({
-      entity,
+    const backdate = ({ row, ...item }) => ({
+      ...item,
       row: { ...row, updated_at: new Date(Date.parse(row.updated_at) - 3_600_000) },
     });
     const tamper = withChanges((change) => ({ ...change, rows: change.rows.map(backdate) }));
