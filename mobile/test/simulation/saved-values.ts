@@ -3,10 +3,12 @@ import {
   bySubject,
   type Clash,
   type EntityRow,
+  groupsOf,
   isSameDecimal,
   isWritable,
   subjectOf,
   UNEDITED_FIELDS,
+  type WritableEntity,
 } from '@family-ledger/core';
 import type { Written } from '@/services/writing/ledger-writer';
 
@@ -25,12 +27,13 @@ const DERIVED = [
 ];
 
 type Values = Record<string, unknown>;
+type ValuesById = Map<string, Values & { entity: WritableEntity }>;
 
 /** The fields of each row or whole purchase among these, by its id. */
-export function valuesIn(items: Iterable<EntityRow>): Map<string, Values> {
+export function valuesIn(items: Iterable<EntityRow>): ValuesById {
   const written = [...items].filter((item): item is Written => isWritable(item.entity) && item.entity !== 'clash');
-  const rows = bySubject(written).map((parts) => subjectOf(parts).row);
-  return new Map(rows.map((row) => [row.id, { ...row, deleted_at: row.deleted_at !== null }]));
+  const subjects = bySubject(written).map((parts) => subjectOf(parts));
+  return new Map(subjects.map(({ entity, row }) => [row.id, { ...row, entity, deleted_at: row.deleted_at !== null }]));
 }
 
 const isSame = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b) || isSameDecimal(a, b);
@@ -39,6 +42,7 @@ interface Save {
   /** Undefined when the phone found nothing to send. */
   changeId: string | undefined;
   author: string;
+  entity: WritableEntity;
   id: string;
   /** What the author's screen showed, and what they changed of it. */
   seen: Values | undefined;
@@ -51,14 +55,14 @@ export class SavedValues {
   /** Those that have reached a phone of their own member. */
   readonly clashes = new Map<string, Clash>();
 
-  add(changeId: string | undefined, author: string, before: Map<string, Values>, after: Map<string, Values>): void {
-    for (const [id, values] of after) {
+  add(changeId: string | undefined, author: string, before: ValuesById, after: ValuesById): void {
+    for (const [id, { entity, ...values }] of after) {
       const seen = before.get(id);
       const changed = Object.entries(values).filter(
         ([field, value]) =>
           !UNEDITED_FIELDS.has(field) && !DERIVED.includes(field) && !(seen && isSame(seen[field], value)),
       );
-      this.saves.push({ changeId, author, id, seen, set: Object.fromEntries(changed) });
+      this.saves.push({ changeId, author, entity, id, seen, set: Object.fromEntries(changed) });
     }
   }
 
@@ -87,7 +91,10 @@ export class SavedValues {
       holds(valuesIn(lost).get(save.id));
     if ([...this.clashes.values()].some(tells)) return 'that were reported';
 
-    const replaces = ({ seen, set }: Save) => holds(seen) && (field in set || set.deleted_at === true);
+    // Fields that depend on each other count as one, so whoever edits one of them takes over the others.
+    const [group] = groupsOf(save.entity, [field]);
+    const replaces = (other: Save) =>
+      other !== save && holds(other.seen) && (group.some((one) => one in other.set) || other.set.deleted_at === true);
     const lostItsTrip = field === 'trip_id' && this.saves.some(({ id, set }) => id === value && set.deleted_at);
     return lostItsTrip || ofRow.some(replaces) ? 'replaced in sight' : undefined;
   }
