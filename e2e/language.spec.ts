@@ -5,7 +5,7 @@ import { ko } from '../mobile/src/i18n/locales/ko';
 import { expect, test } from './support';
 import { everShown, recordText } from './support/shown-text';
 
-const SEND = { en: 'Email me a sign-in link', ko: '로그인 링크 받기', ja: 'ログインリンクを受け取る' };
+const SEND = { en: 'Get a sign-in link', ko: '로그인 링크 받기', ja: 'ログインリンクを受け取る' };
 type Language = keyof typeof SEND;
 
 const DEVICES: [string[], Language][] = [

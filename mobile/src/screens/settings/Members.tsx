@@ -94,12 +94,14 @@ export function Members() {
     [
       member.id === me.id && t('settings.members.you'),
       member.role === 'owner' && t('settings.members.owner'),
-      member.id !== me.id && addressOf(member.id),
-      hasNamesake(member) && joined(member),
       member.awaiting_confirmation && t('settings.members.awaiting'),
     ]
       .filter(Boolean)
       .join(' · ');
+  const detail = (member: Member) =>
+    [standing(member), member.id !== me.id && addressOf(member.id), hasNamesake(member) && joined(member)]
+      .filter(Boolean)
+      .join('\n');
   return (
     <>
       {owning && members.some((member) => member.awaiting_confirmation) && (
@@ -113,7 +115,7 @@ export function Members() {
             key={member.id}
             leading={<Avatar member={member} size={36} />}
             label={format.memberName(member)}
-            detail={standing(member)}
+            detail={detail(member)}
             trailing={owning && member.id !== me.id && <OwnerControls member={member} name={distinctName(member)} />}
             testID="settings-member"
           />

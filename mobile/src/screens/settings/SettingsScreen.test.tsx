@@ -30,7 +30,7 @@ test('everyone is told of a newcomer, and the owner hands over to the right one 
   await eventually(() => expect(screen.queryByTestId('home-arrivals')).toBeNull());
 
   await press('tab-settings');
-  await findText(/^other@example.com · Joined/);
+  await findText(/^other@example.com\sJoined/);
   fireEvent.press(screen.getByLabelText('Make Jun (other@example.com) the owner'));
   await eventually(() => expect(screen.getByTestId('dialog-confirm')).toBeEnabled());
   await press('dialog-confirm');

@@ -52,7 +52,6 @@ export function EmailStep({
 
   const inBrowser = Platform.OS === 'web';
   const { code, household } = invitation;
-  const mails = (options.data?.delivery ?? 'mail') === 'mail';
   const needsInvitation = options.data?.sign_up === 'invite' && !household;
   return (
     <>
@@ -79,12 +78,7 @@ export function EmailStep({
         onSubmitEditing={() => void ask()}
       />
       <RequestErrorText error={send.error} />
-      <Button
-        label={t(mails ? 'signIn.send' : 'signIn.continue')}
-        busy={send.isPending}
-        testID="sign-in-send"
-        onPress={() => void ask()}
-      />
+      <Button label={t('signIn.send')} busy={send.isPending} testID="sign-in-send" onPress={() => void ask()} />
       {options.data?.apple && <AppleButton />}
       <Remark>{t(needsInvitation ? 'signIn.needsInvitation' : 'signIn.noPassword')}</Remark>
       <View className="flex-row flex-wrap justify-center">

@@ -65,6 +65,7 @@ describe.each([
           member_id,
           name: 'Rent',
           amount: '700000',
+          currency: 'KRW',
           day_of_month: 25,
           start_month: '2025-01-01',
         }),

@@ -1,7 +1,15 @@
 import { setStringAsync } from 'expo-clipboard';
 import { FILE_KINDS, type FileContent, type FileKind } from './file-kinds';
 
+/** A phone's browser has a share sheet. Elsewhere, or when the sheet is refused, the text is copied. */
 export async function shareText(message: string): Promise<'shared' | 'copied'> {
+  if (matchMedia('(pointer: coarse)').matches && typeof navigator.share === 'function') {
+    const shown = await navigator.share({ text: message }).then(
+      () => true,
+      ({ name }: DOMException) => name === 'AbortError',
+    );
+    if (shown) return 'shared';
+  }
   await setStringAsync(message);
   return 'copied';
 }

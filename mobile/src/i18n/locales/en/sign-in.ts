@@ -2,7 +2,7 @@ export const signIn = {
   tagline: 'One money diary for the whole household: everyday spending, trips and assets.',
   email: 'Email',
   emailExample: 'you@example.com',
-  send: 'Email me a sign-in link',
+  send: 'Get a sign-in link',
   continue: 'Continue',
   noPassword: 'No password needed. New here? Signing in creates your account.',
   needsInvitation: 'No password needed. New here? Ask your family for an invitation.',
