@@ -9,6 +9,7 @@ import { TryLater } from '../database/try-later';
 import { StorageWatch } from '../health/storage-watch';
 import { DamageReports } from './damage-reports';
 import { checkHold, type Hold } from './holds';
+import { checkNamedHousehold } from './named-household';
 import { type LedgerHead, type LedgerWork, runOnLedger } from './open-ledger';
 import { holds, ledgers, MEMBER_ROLE, memberships } from './ledger.schema';
 
@@ -54,13 +55,14 @@ export class MemberLedgers {
     });
   }
 
-  private async headOf(tx: Db, { userId }: Caller): Promise<LedgerHead & { hold: Hold | null }> {
+  private async headOf(tx: Db, caller: Caller): Promise<LedgerHead & { hold: Hold | null }> {
     const [found] = await tx
       .select({ confirmed: memberships.confirmed, head: ledgers, hold: holds })
       .from(memberships)
       .leftJoin(ledgers, eq(ledgers.householdId, memberships.householdId))
       .leftJoin(holds, eq(holds.householdId, memberships.householdId))
-      .where(eq(memberships.userId, userId));
+      .where(eq(memberships.userId, caller.userId));
+    checkNamedHousehold(caller, found?.head?.householdId);
     if (found && !found.confirmed)
       throw new ApiError(403, 'awaiting_confirmation', 'The ledger was restored. Its owner must confirm you first.');
     if (!found?.head) throw noHousehold();
