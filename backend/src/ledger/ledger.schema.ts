@@ -31,6 +31,8 @@ export const ledgers = pgTable(
     inviteHash: text('invite_hash').unique(),
     /** The latest sync stamp, in milliseconds since 1970. */
     stamp: bigint('stamp', { mode: 'number' }).notNull().default(0),
+    /** Rows stamped up to here hold no deleted content. */
+    sweptStamp: bigint('swept_stamp', { mode: 'number' }).notNull().default(0),
     /** Rows of every entity, tombstones included. */
     rowCount: integer('row_count').notNull().default(0),
     /** Rows that were found not to open. Phones are asked for their copies. */
@@ -64,7 +66,11 @@ export const memberships = pgTable(
 
 export const appliedChanges = pgTable(
   'applied_changes',
-  { householdId: householdId(), id: uuid('id').notNull() },
+  {
+    householdId: householdId(),
+    id: uuid('id').notNull(),
+    appliedAt: timestamp('applied_at', { withTimezone: true }).notNull().defaultNow(),
+  },
   (table) => [primaryKey({ columns: [table.householdId, table.id] }), membersOnly()],
 );
 

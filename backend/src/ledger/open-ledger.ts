@@ -5,7 +5,7 @@ import { LedgerTables } from './ledger-tables';
 import type { ledgers } from './ledger.schema';
 import { RowSeal } from './row-seal';
 
-export type LedgerHead = typeof ledgers.$inferSelect;
+export type LedgerHead = Omit<typeof ledgers.$inferSelect, 'sweptStamp'>;
 export type LedgerWork<T> = (ledger: Ledger) => Promise<T>;
 /** Runs the work in a transaction of its own. */
 export type OpenLedger = <T>(work: LedgerWork<T>) => Promise<T>;
