@@ -4,6 +4,7 @@ import { writeNote } from './support/entry-form';
 import { addExpense, keyInExpense } from './support/spending';
 
 const WILL_RETRY = "Couldn't save, will retry";
+const NOT_SENT = 'Not sent yet';
 const amountsOn = async (member: Client) => (await member.rows('transaction')).map(({ amount }) => amount).sort();
 const filesAreKept = (page: Page) => page.waitForFunction(() => navigator.serviceWorker.controller !== null);
 
@@ -22,12 +23,12 @@ test('entries added offline survive a reload, and the partner sees each exactly 
   await addExpense(page, '20');
   await addExpense(page, '3');
   await page.goto('/ledger');
-  await expect(page.getByTestId('ledger-row').filter({ hasText: WILL_RETRY })).toHaveCount(3);
+  await expect(page.getByTestId('ledger-row').filter({ hasText: NOT_SENT })).toHaveCount(3);
   await expect(page.getByTestId('ledger-expense')).toHaveText('₩123');
 
   await context.setOffline(false);
   await expect(other.page.getByTestId('ledger-expense')).toHaveText('₩123');
-  await expect(page.getByText(WILL_RETRY)).toHaveCount(0);
+  await expect(page.getByText(NOT_SENT)).toHaveCount(0);
   await page.reload();
   for (const shown of [page, other.page]) await expect(shown.getByTestId('ledger-row')).toHaveCount(3);
   expect(await amountsOn(owner)).toEqual(['100', '20', '3']);
@@ -63,7 +64,7 @@ test('an expired session goes to Sign in, and the saved entry is sent after it',
   await keyInExpense(page, '900');
   await phone.setOffline(true);
   await page.getByTestId('entry-save').click();
-  await expect(page.getByTestId('sync-mark')).toContainText(WILL_RETRY);
+  await expect(page.getByTestId('sync-mark')).toContainText(NOT_SENT);
   const { refresh_token } = await page.evaluate(() => JSON.parse(localStorage.getItem('session.v1') ?? '').tokens);
   await owner.call('POST', '/auth/sign-out', { refresh_token });
 
@@ -106,7 +107,7 @@ test('an edit that lost to a newer one is reported, and can be saved again', asy
   await writeNote(page, 'What I typed');
   await phone.setOffline(true);
   await page.getByTestId('entry-save').click();
-  await expect(page.getByTestId('sync-mark')).toContainText(WILL_RETRY);
+  await expect(page.getByTestId('sync-mark')).toContainText(NOT_SENT);
   await partner.edit('transaction', entry, { note: 'What Jun typed' });
 
   await phone.setOffline(false);

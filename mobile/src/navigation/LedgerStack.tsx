@@ -11,6 +11,7 @@ import { EntryScreen } from '@/screens/entry';
 import { ImportScreen } from '@/screens/import';
 import { PinScreen } from '@/screens/lock';
 import { RatesScreen } from '@/screens/rates';
+import { RecentlyDeletedScreen } from '@/screens/recently-deleted';
 import { RuleFormScreen, RulesScreen } from '@/screens/recurring';
 import { SpareInvitation } from '@/screens/sign-in';
 import { RefusalToast, UnsentChangesScreen } from '@/screens/sync';
@@ -56,6 +57,7 @@ export function LedgerStack() {
           <Screen name="AccountForm" getComponent={() => AccountFormScreen} />
           <Screen name="Import" getComponent={() => ImportScreen} />
           <Screen name="Pin" getComponent={() => PinScreen} />
+          <Screen name="RecentlyDeleted" getComponent={() => RecentlyDeletedScreen} />
           <Screen name="UnsentChanges" getComponent={() => UnsentChangesScreen} />
           <Screen name="Clashes" getComponent={() => ClashesScreen} />
         </Group>

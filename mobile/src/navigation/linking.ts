@@ -40,6 +40,7 @@ export const linking: LinkingOptions<RootRoutes> = {
       AccountForm: 'account-form/:id?',
       Import: 'import',
       Pin: 'settings/pin',
+      RecentlyDeleted: 'deleted',
       UnsentChanges: 'unsent',
       Clashes: 'replaced',
     },

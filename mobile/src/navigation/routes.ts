@@ -47,6 +47,7 @@ export type RootRoutes = {
   AccountForm: { id?: string; kind?: AssetKind } | undefined;
   Import: { tripId?: string } | undefined;
   Pin: { turnOff?: boolean } | undefined;
+  RecentlyDeleted: undefined;
   UnsentChanges: undefined;
   Clashes: undefined;
 };

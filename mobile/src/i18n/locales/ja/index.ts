@@ -5,6 +5,7 @@ import { categories } from './categories';
 import { clashes } from './clashes';
 import { common } from './common';
 import { currencies } from './currencies';
+import { deleted } from './deleted';
 import { entry } from './entry';
 import { errors } from './errors';
 import { home } from './home';
@@ -30,6 +31,7 @@ export const ja = {
   clashes,
   common,
   currencies,
+  deleted,
   entry,
   errors,
   home,
