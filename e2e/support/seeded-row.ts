@@ -26,7 +26,8 @@ export function seededRow<E extends WritableEntity>(
     owner_id: userId,
     created_at: now,
     updated_at: now,
-    currency: household.home_currency,
+    // A balance takes its account's.
+    currency: entity === 'asset_snapshot' ? null : household.home_currency,
     home_currency: household.home_currency,
     type: 'expense',
     occurred_on: day,

@@ -21,7 +21,7 @@ export function WorthSplit({ worth, onDebts, name }: WorthSplitProps) {
   const { assets, debts } = assetsAndDebts(worth.holdings);
   if (debts === 0n) return null;
   return (
-    <View className="flex-row items-center gap-3">
+    <View className="flex-row items-center gap-3 pb-2">
       <View accessible className="flex-1">
         <Text size="caption" tone="muted">
           {t('assets.totalAssets')}

@@ -8,7 +8,8 @@ import { useFormat } from '@/i18n';
 import type { ColorRole } from '@/theme';
 
 const LOOKS: Record<GoalStanding['state'], { bar: ColorRole; text: TextTone }> = {
-  toGo: { bar: 'accent', text: 'muted' },
+  // The light theme's accent is also the colour of a warning.
+  toGo: { bar: 'muted', text: 'muted' },
   reached: { bar: 'good', text: 'good' },
   ok: { bar: 'good', text: 'muted' },
   near: { bar: 'near', text: 'nearText' },

@@ -53,3 +53,11 @@ test('a debt takes no share of the whole', () => {
   expect(sharesOf([100n], 400n)).toEqual([25]);
   expect(sharesOf([0n, 0n])).toEqual([0, 0]);
 });
+
+test('months before the first balance keep their slots, and neither show nor stretch the line', () => {
+  const { points } = lineThrough([0n, 0n, 100n, 200n], 0, 2);
+  expect(points).toEqual([
+    { x: 62.5, y: 100 },
+    { x: 87.5, y: 0 },
+  ]);
+});

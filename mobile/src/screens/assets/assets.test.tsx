@@ -5,6 +5,7 @@ import { createFamily } from '@test/family';
 import { eventually, find, findText, press, pressText, shows, typeIn } from '@test/gestures';
 import { openApp } from '@test/open-app';
 import { inDays } from '@test/travellers';
+import { useLedgerLifecycle } from '@/stores/ledger-lifecycle';
 
 const monthsAgo = (count) => addMonths(monthOf(inDays(0)), -count);
 
@@ -245,7 +246,7 @@ test('an old rate marks net worth, until a member types the rate of the day for 
   expect(screen.queryByTestId('assets-approximate')).toBeNull();
 });
 
-test("the first use of a currency with an old rate asks for today's, and the second does not", async () => {
+test("the first use of a currency with an old rate asks for today's, but not the second, nor one offline", async () => {
   const family = createFamily();
   family.backend.setRates({ base: 'EUR', asOf: inDays(-32), rates: { KRW: 1400, USD: 1, GBP: 1 } });
   await openApp('account-form', family);
@@ -253,5 +254,13 @@ test("the first use of a currency with an old rate asks for today's, and the sec
   await find('old-rate');
   await press('account-currency', 'currency-USD');
   await shows('account-currency', /USD/);
+  expect(screen.queryByTestId('old-rate')).toBeNull();
+
+  family.backend.offline = true;
+  const { loop, status } = useLedgerLifecycle.getState().ledger;
+  loop.wake();
+  await eventually(() => expect(status.getState().trouble).toBe('offline'));
+  await press('account-currency', 'currency-EUR');
+  await shows('account-currency', /EUR/);
   expect(screen.queryByTestId('old-rate')).toBeNull();
 });

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Text } from '@/components';
 import { changeTone, useWorthChange } from '@/features/assets';
 import { Sparkline, useSpokenTotal } from '@/features/charts';
-import { NeedsRateMark } from '@/features/sync';
+import { ApproximateMark, NeedsRateMark } from '@/features/sync';
 import { firstRecorded, useAccounts, useHomeCurrency, useNetWorth } from '@/hooks';
 import { HowToStart, FigureTile } from './FigureTile';
 import { useLinks } from './use-links';
@@ -29,6 +29,8 @@ export const NetWorthCard = memo(function NetWorthCard({ month }: { month: Month
 
   const tone = changeTone(worth.change);
   const approximate = worth.approximate && t('common.approximate');
+  // Then the line of change already says that the rate is old.
+  const unmoved = worth.change === 0n && worth.newlyRecorded === 0n;
   return (
     <FigureTile
       {...card}
@@ -39,11 +41,7 @@ export const NetWorthCard = memo(function NetWorthCard({ month }: { month: Month
       <Text size="caption" tone={tone} testID="home-net-worth-change">
         {changeOf(worth, 'shortMoney')}
       </Text>
-      {approximate && (
-        <Text size="caption" tone="muted">
-          {approximate}
-        </Text>
-      )}
+      {approximate && !unmoved && <ApproximateMark />}
       <NeedsRateMark count={worth.pending} />
     </FigureTile>
   );

@@ -32,11 +32,11 @@ function RateRow({ currency, rate, onPress }: { currency: Currency; rate: DatedR
       className="min-h-[60px] flex-row items-center gap-3 px-4 py-2"
     >
       <CurrencyTile currency={currency} />
-      <View className="flex-1 gap-0.5">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Text>{format.currencyName(currency)}</Text>
-          {rate && <Figure share={0.65}>{format.rate(unitRate(rate), currency, home)}</Figure>}
-        </View>
+      <View className="flex-1">
+        <Text size="caption" tone="muted">
+          {format.currencyName(currency)}
+        </Text>
+        {rate && <Figure share={0.65}>{format.rate(unitRate(rate), currency, home)}</Figure>}
         <Text size="caption" tone={old || !rate ? 'nearText' : 'muted'}>
           {rate ? sourceOf(rate) : t('common.rateNeeded')}
         </Text>

@@ -21,6 +21,6 @@ export const rates = {
   remove: 'Remove the typed rate',
   removed: 'Typed rate removed',
   old: "This rate is from {{date}}. What is today's?",
-  enter: 'Enter',
+  enter: 'Update',
   skip: 'Skip',
 } as const;
