@@ -16,7 +16,7 @@ export interface PhoneOptions extends BrowserContextOptions {
   prepare?(context: BrowserContext): Promise<unknown>;
 }
 
-const API_PATH = /^\/(auth|changes|households|imports|me|rates|sync|transactions)(\/|$)/;
+const API_PATH = /^\/(auth|changes|households|imports|inbox|me|rates|sync|transactions)(\/|$)/;
 const isAppFile = (url: URL) => !API_PATH.test(url.pathname);
 const serveAppFile = (route: Route) =>
   route

@@ -2,7 +2,7 @@ import express, { type Request, type RequestHandler, Router } from 'express';
 import helmet from 'helmet';
 import type { Settings } from '../config/settings';
 
-const API_PATH = /^\/(auth|changes|health|households|me|rates|sync|transactions)(\/|$)/i;
+const API_PATH = /^\/(auth|changes|health|households|imports|inbox|me|rates|sync|transactions)(\/|$)/i;
 const CONTENT_HASH = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
 const LINKED_PAGES = ['/', '/sign-in'];
 

@@ -15,6 +15,7 @@ export const useRules = () => useTable('recurring_rule').rows;
 export const useAccounts = () => useTable('asset_account').rows;
 export const useSnapshots = () => useTable('asset_snapshot').rows;
 export const useTrips = () => useTable('trip').rows;
+export const useKeptMessages = () => useTable('kept_message').rows;
 export const useRowsById = <E extends SmallEntity>(entity: E) => useTable(entity).byId;
 export const useRowWithDeleted = <E extends SmallEntity>(entity: E, id: string) => useTable(entity).withDeleted.get(id);
 

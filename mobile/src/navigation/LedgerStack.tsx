@@ -10,6 +10,7 @@ import { ClashesScreen } from '@/screens/clashes';
 import { EntryScreen } from '@/screens/entry';
 import { ImportScreen } from '@/screens/import';
 import { PinScreen } from '@/screens/lock';
+import { InboxScreen, PasteScreen, ReviewScreen, usePreloadedMessages } from '@/screens/messages';
 import { RatesScreen } from '@/screens/rates';
 import { RecentlyDeletedScreen } from '@/screens/recently-deleted';
 import { RuleFormScreen, RulesScreen } from '@/screens/recurring';
@@ -39,6 +40,7 @@ function useInitialState() {
 
 export function LedgerStack() {
   usePreloadedCalendar();
+  usePreloadedMessages();
   return (
     <Container linking={linking} initialState={useInitialState()}>
       <Navigator screenOptions={STACK_OPTIONS}>
@@ -46,6 +48,9 @@ export function LedgerStack() {
         <Screen name="Travel" getComponent={() => TravelWorkspace} options={{ ...RISING, gestureEnabled: false }} />
         <Group screenLayout={sceneLayout}>
           <Screen name="Entry" getComponent={() => EntryScreen} options={RISING} />
+          <Screen name="Paste" getComponent={() => PasteScreen} />
+          <Screen name="Review" getComponent={() => ReviewScreen} />
+          <Screen name="Inbox" getComponent={() => InboxScreen} />
           <Screen name="Categories" getComponent={() => CategoriesScreen} />
           <Screen name="Cards" getComponent={() => CardsScreen} />
           <Screen name="Card" getComponent={() => CardScreen} />

@@ -33,9 +33,16 @@ export type RootRoutes = {
         tripId?: string;
         segment?: TripSegment;
         refundOf?: string;
+        /** An entry to start from. */
+        copyOf?: string;
+        /** A kept card message to finish. */
+        messageId?: string;
         futureShares?: 'drop';
       }
     | undefined;
+  Paste: undefined;
+  Review: undefined;
+  Inbox: undefined;
   Categories: undefined;
   Cards: { month?: Month } | undefined;
   Card: { id: string; cycle?: Month };

@@ -10,9 +10,14 @@ import { useFormat } from '@/i18n';
 import type { RootRoutes } from '@/navigation/routes';
 import { usePreferences } from '@/stores/preferences';
 import { TravelTheme } from '@/theme';
+import { CopiedEntry } from './CopiedEntry';
 import { EntryForm } from './EntryForm';
+import { FinishedMessage } from './FinishedMessage';
 import { NewRefund } from './NewRefund';
+import { DuplicatePill, PastePill } from './shortcut-pills';
 import { useOpenPurchase } from './use-open-purchase';
+
+const PASTE = <PastePill />;
 
 /** The params may come from a link, so only known values are taken. */
 function NewEntry({ params: given = {} }: { params: RootRoutes['Entry'] }) {
@@ -39,6 +44,7 @@ function NewEntry({ params: given = {} }: { params: RootRoutes['Entry'] }) {
       key={last?.id}
       start={{ type, day, tripId: trip?.id, segment, usual }}
       greeting={last && t('entry.merchant.savedNext', { amount: format.money(last.amount, last.currency) })}
+      shortcut={PASTE}
       onAnother={setLast}
     />
   );
@@ -47,12 +53,21 @@ function NewEntry({ params: given = {} }: { params: RootRoutes['Entry'] }) {
 function SavedEntry({ id }: { id: string }) {
   const open = useOpenPurchase(id);
   if (open === undefined) return <Screen header={<Header back />}>{null}</Screen>;
-  return open ? <EntryForm open={open} /> : <GoneScreen />;
+  return open ? (
+    <EntryForm
+      open={open}
+      shortcut={open.meanwhile !== 'deleted' && <DuplicatePill entryId={open.purchase.entry.id} />}
+    />
+  ) : (
+    <GoneScreen />
+  );
 }
 
 function formFor(params: RootRoutes['Entry']) {
   if (params?.id) return <SavedEntry key={params.id} id={params.id} />;
   if (params?.refundOf) return <NewRefund purchaseId={params.refundOf} dropShares={params.futureShares === 'drop'} />;
+  if (params?.copyOf) return <CopiedEntry id={params.copyOf} />;
+  if (params?.messageId) return <FinishedMessage id={params.messageId} />;
   return <NewEntry params={params} />;
 }
 

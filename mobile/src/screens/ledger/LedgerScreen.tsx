@@ -14,6 +14,7 @@ import { inMonth } from './ledger-filter';
 import { LedgerEmpty } from './LedgerEmpty';
 import { LedgerHeader } from './LedgerHeader';
 import { LedgerTotals } from './LedgerTotals';
+import { ReviewOffer } from './ReviewOffer';
 import { SelectionActions } from './selection/SelectionActions';
 import { SelectionHeader } from './selection/SelectionHeader';
 import { useSelection } from './selection/use-selection';
@@ -41,6 +42,7 @@ function AboveList({ view, children }: { view: LedgerListing; children: ReactNod
           <LedgerTotals entries={entries} filter={shown} onPending={() => setFilter({ ...filter, pending: true })} />
         )
       )}
+      <ReviewOffer />
       <RateUpdateOffer />
       {entries && <CycleNote entries={entries} filter={shown} />}
       {children}

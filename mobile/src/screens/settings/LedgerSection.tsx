@@ -20,6 +20,7 @@ export function LedgerSection() {
   const navigation = useNavigation();
   const household = useHousehold();
   const update = useUpdateHousehold();
+  const hasInbox = useServerSupports('kept_message');
   const owning = useMe().role === 'owner';
   const backsUp = useServerSupports('upkeep');
   return (
@@ -35,6 +36,14 @@ export function LedgerSection() {
             onPress={() => navigation.navigate(route)}
           />
         ))}
+        {hasInbox && (
+          <SettingsRow
+            icon="chatbox-ellipses-outline"
+            label={t('messages.inbox.title')}
+            testID="settings-inbox"
+            onPress={() => navigation.navigate('Inbox')}
+          />
+        )}
         <HomeCurrencyRow editable={owning} />
         <SettingsRow
           icon="swap-horizontal"

@@ -5,6 +5,7 @@ import type {
   Day,
   Device,
   Household,
+  InboxKey,
   JoinRequest,
   Member,
   MemberAddress,
@@ -99,6 +100,11 @@ export const memberRoutes = (send: Send) => ({
     }),
   push: async (changes: Change[]) =>
     (await send<{ results: ChangeResult[] }>({ method: 'post', url: '/changes', data: { changes } })).results,
+
+  inboxKeys: async () => (await send<{ keys: InboxKey[] }>({ url: '/inbox/keys' })).keys,
+  createInboxKey: (time_zone: string | null) =>
+    send<InboxKey & { key: string }>({ method: 'post', url: '/inbox/keys', data: { time_zone } }),
+  revokeInboxKey: (id: string) => send({ method: 'delete', url: `/inbox/keys/${id}` }),
 
   rates: (on?: Day) => send<RateTable>({ url: '/rates', params: { on } }),
 });

@@ -92,6 +92,7 @@ export const entry = {
     title: 'Merchant',
     placeholder: 'A shop, or who was paid',
     remove: 'Remove the merchant',
+    duplicate: 'Duplicate',
     saveAndAdd: 'Save and add another',
     savedNext: 'Saved {{amount}}. Add the next one.',
   },

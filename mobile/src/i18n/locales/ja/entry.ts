@@ -87,6 +87,7 @@ export const entry: Translation<'entry'> = {
     title: 'お店',
     placeholder: 'お店や取引先の名前',
     remove: 'お店を消す',
+    duplicate: '複製',
     saveAndAdd: '保存して続けて入力',
     savedNext: '{{amount}}を保存しました。続けて入力できます。',
   },

@@ -86,6 +86,7 @@ export const entry: Translation<'entry'> = {
     title: '사용처',
     placeholder: '가게나 거래처 이름',
     remove: '사용처 지우기',
+    duplicate: '복제',
     saveAndAdd: '저장 후 계속 입력',
     savedNext: '{{amount}} 저장했어요. 이어서 입력하세요.',
   },

@@ -14,6 +14,7 @@ import { install } from './install';
 import { kit } from './kit';
 import { ledger } from './ledger';
 import { lock } from './lock';
+import { messages } from './messages';
 import { onboarding } from './onboarding';
 import { rates } from './rates';
 import { recurring } from './recurring';
@@ -40,6 +41,7 @@ export const ko = {
   kit,
   ledger,
   lock,
+  messages,
   onboarding,
   rates,
   recurring,

@@ -1,0 +1,3 @@
+export { InboxScreen } from './InboxScreen';
+export { PasteScreen } from './PasteScreen';
+export { ReviewScreen } from './ReviewScreen';
