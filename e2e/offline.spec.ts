@@ -99,7 +99,7 @@ test('with storage full, Save says that it failed and keeps the form', async ({ 
   await expect.poll(() => amountsOn(owner)).toEqual(['4500']);
 });
 
-test('an edit that lost to a newer one is reported, and can be saved again', async ({ backend, openPhone }) => {
+test('an edit that lost to a newer one is reported, and can be restored', async ({ backend, openPhone }) => {
   const { owner, partner } = await backend.couple();
   const entry = await owner.spend({ amount: '5000' });
   const phone = await openPhone(owner, { path: `/entry/${entry.id}` });
@@ -111,9 +111,10 @@ test('an edit that lost to a newer one is reported, and can be saved again', asy
   await partner.edit('transaction', entry, { note: 'What Jun typed' });
 
   await phone.setOffline(false);
-  await expect(page.getByTestId('sync-mark')).toContainText("1 change wasn't saved");
+  await expect(page.getByTestId('sync-mark')).toContainText('1 of your edits was replaced');
   await page.getByTestId('toast-action').filter({ hasText: 'View' }).click();
-  await expect(page.getByTestId('refused-change')).toContainText('What I typed');
-  await page.getByText('Use my version').click();
+  await expect(page.getByTestId('clash-mine')).toHaveText('What I typed');
+  await expect(page.getByTestId('clash-theirs')).toHaveText('What Jun typed');
+  await page.getByText('Restore mine').click();
   await expect.poll(() => partner.rows('transaction')).toMatchObject([{ note: 'What I typed' }]);
 });

@@ -76,7 +76,10 @@ export function rowsFor(subject: Subject, row: Subject['row']): Subject['rows'] 
   return subject.rows.map((item, index) => {
     const first_month = firstDay(monthOf(occurred_on));
     if (item.entity === 'installment')
-      return { ...item, row: { ...item.row, card_id, first_month, description: note, updated_at, deleted_at } };
+      return {
+        entity: item.entity,
+        row: { ...item.row, card_id, first_month, description: note, updated_at, deleted_at },
+      };
     const dates = moved && { occurred_on: monthsLater(occurred_on, index), purchased_on: occurred_on };
     const time = index > 0 && pickFields(item.row, ['occurred_time']);
     return { entity: item.entity, row: { ...item.row, ...shared, ...dates, ...time, updated_at } };

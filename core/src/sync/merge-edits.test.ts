@@ -4,6 +4,7 @@ import {
   checkedAgainstStatement,
   deletionRows,
   erasedTombstone,
+  madeOn,
   manualRate,
   purchaseRows,
   restate,
@@ -204,6 +205,15 @@ test('a note on a purchase whose future shares were deleted goes on the rest, an
     ['Sofa', 'Sofa'],
     [{ member_id: PARTNER }],
   ]);
+});
+
+test('the rows that an edit of a purchase started from are not sent', () => {
+  const rows = purchaseRows({ ...dinner, card_id: yen.id }, 3, NOW);
+  const ledger = storedLedger();
+  for (const { entity, row } of rows) ledger.put(entity, row);
+  const phone = offlineCopy(ledger, OWNER);
+  const saved = phone.save(1, madeOn(purchaseRows(phone.purchase().entry, 2, NOW, phone.purchase()), rows));
+  expect(column(saved.rows, 'opened')).toEqual(Array(4).fill(undefined));
 });
 
 test('of any edits made apart, each field ends with its latest, and every other author is told', async () => {

@@ -82,6 +82,9 @@ export class SavedValues {
     const holds = (values: Values | undefined) => values !== undefined && isSame(values[field], value);
     if (holds(stored) && (field === 'deleted_at' || !stored.deleted_at)) return 'that survive';
 
+    // The backend stores no month that a wrong clock made, and so no delete of one.
+    if (!stored && field === 'deleted_at' && value === true) return 'that survive';
+
     const ofRow = this.saves.filter(({ id }) => id === save.id);
     // Of two members who set the same value apart, the one whose edit came first stands for both.
     const authors = ofRow.filter(({ set }) => holds(set)).map(({ author }) => author);

@@ -99,7 +99,7 @@ export class LedgerView {
       const keys = [...items.map(keyOf), ...[...ids].map((id) => `installment/${id}`)];
       return byKey([
         ...keys.flatMap((key) => this.queued.rows.get(key) ?? this.records.get(key) ?? []),
-        ...asRows(entries),
+        ...asRows(entries.map((entry) => this.present(entry))),
       ]);
     });
   }
