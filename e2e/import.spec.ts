@@ -1,5 +1,7 @@
+import { readFile } from 'node:fs/promises';
+import { flowOf, groupBy, type ImportPreview, monthOf, type PastImport } from '@family-ledger/core';
 import type { Page } from '@playwright/test';
-import { expect, test } from './support';
+import { type Client, expect, test } from './support';
 
 async function chooseFile(page: Page, name: string, lines: string[]) {
   const chooser = page.waitForEvent('filechooser');
@@ -84,4 +86,25 @@ test("a trip's statement check takes a file", async ({ backend, openPhone }) => 
   await page.getByTestId('import-apply').click();
   await expect(page.getByTestId('trip-total')).toHaveText('₩92,400');
   await expect(page.getByTestId('statement-checked')).toHaveCount(1);
+});
+
+async function flowByMonth(member: Client) {
+  const months = groupBy(await member.rows('transaction'), (entry) => monthOf(entry.occurred_on));
+  return new Map([...months].map(([month, entries]) => [month, flowOf(entries, 'KRW')]));
+}
+
+test('our export, imported into an empty household, gives the same totals for every month', async ({ demo, backend, openPhone }) => {
+  const { owner } = await demo.sampleCouple();
+  const { page } = await openPhone(owner, { locale: 'ja-JP', path: '/settings' });
+  for (const format of ['settings-export', 'settings-export-xlsx']) {
+    const download = page.waitForEvent('download');
+    await page.getByTestId(format).click();
+    const file = await readFile(await (await download).path());
+    const newcomer = await backend.owner();
+    const { id } = await newcomer.call<ImportPreview>('POST', '/imports', file);
+    const done = await newcomer.call<PastImport>('POST', `/imports/${id}/apply`, {});
+    expect(done).toMatchObject({ source: 'family_ledger', added: (await owner.rows('transaction')).length });
+    expect(await flowByMonth(newcomer)).toEqual(await flowByMonth(owner));
+    expect(await newcomer.rows('installment')).toHaveLength((await owner.rows('installment')).length);
+  }
 });

@@ -8,7 +8,7 @@ import {
 } from '@family-ledger/core';
 import { readAmount } from '../cells/amounts';
 import { readDay } from '../cells/dates';
-import { cut, fold } from '../cells/words';
+import { cut, fold, shopName } from '../cells/words';
 import type { Cell, Sheet, SheetRow } from '../file/sheet';
 import { type FileEntry, fileEntry, giveKeys } from './file-entry';
 import { type Line, UnreadableCell } from './line';
@@ -21,7 +21,7 @@ export const leftOutRow = (sheet: Sheet, row: SheetRow, reason: LeftOutReason, t
   sheet: sheet.name,
   row: row.number,
   reason,
-  text: cut(text || row.cells.filter((cell) => cell !== '').join(' '), SHOWN_LENGTH),
+  text: shopName(cut(text || row.cells.filter((cell) => cell !== '').join(' '), SHOWN_LENGTH)),
 });
 
 export interface Spelling {

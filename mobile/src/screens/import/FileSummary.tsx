@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card, Divider, Money, Text } from '@/components';
+import { useHomeCurrency } from '@/hooks';
 import { useFormat } from '@/i18n';
 import { counting, sourceName } from './wording';
 
@@ -17,6 +18,7 @@ const TOTALS = [
 export function FileSummary({ preview }: { preview: ImportPreview }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const home = useHomeCurrency();
   const { source, name, entries, from, to, totals } = preview;
   return (
     <Card hero className="gap-3">
@@ -33,7 +35,7 @@ export function FileSummary({ preview }: { preview: ImportPreview }) {
           </Text>
         ) : null}
       </View>
-      {CURRENCIES.flatMap((currency) => {
+      {[...new Set([home, ...CURRENCIES])].flatMap((currency) => {
         const sums = totals[currency];
         if (!sums) return [];
         return (
