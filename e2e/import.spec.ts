@@ -93,7 +93,11 @@ async function flowByMonth(member: Client) {
   return new Map([...months].map(([month, entries]) => [month, flowOf(entries, 'KRW')]));
 }
 
-test('our export, imported into an empty household, gives the same totals for every month', async ({ demo, backend, openPhone }) => {
+test('our export, imported into an empty household, gives the same totals for every month', async ({
+  demo,
+  backend,
+  openPhone,
+}) => {
   const { owner } = await demo.sampleCouple();
   const { page } = await openPhone(owner, { locale: 'ja-JP', path: '/settings' });
   for (const format of ['settings-export', 'settings-export-xlsx']) {
