@@ -1,5 +1,5 @@
 import type { Currency } from '@family-ledger/core';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
@@ -47,10 +47,12 @@ function ChangeSheet({ to, onClose }: { to: Currency; onClose: () => void }) {
   const from = useHomeCurrency();
   const update = useUpdateHousehold();
   const tellsProgress = useServerSupports('upkeep');
-  function changed() {
+  // The ledger says when it is done, since the request's own answer may be lost with the connection.
+  useEffect(() => {
+    if (from !== to) return;
     onClose();
     toast(t('settings.homeCurrency.changed'));
-  }
+  }, [from, to, onClose, t]);
   const footer = (
     <>
       <RequestErrorText error={update.error} />
@@ -59,7 +61,7 @@ function ChangeSheet({ to, onClose }: { to: Currency; onClose: () => void }) {
         label={t('settings.homeCurrency.confirm', { currency: to })}
         busy={update.isPending}
         testID="home-currency-confirm"
-        onPress={() => update.mutate({ home_currency: to }, { onSuccess: changed })}
+        onPress={() => update.mutate({ home_currency: to })}
       />
     </>
   );
