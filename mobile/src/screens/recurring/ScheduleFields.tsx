@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Button, Field, MonthPicker, NumberPicker, OptionPicker, PickerField, Text, useField } from '@/components';
 import { useToday } from '@/hooks';
+import { useServerSupports } from '@/hooks/capabilities';
 import { useFormat } from '@/i18n';
 
 const DAYS_IN_EVERY_MONTH = 28;
@@ -15,6 +16,7 @@ export function ScheduleFields({ control, begun }: { control: Control<RecurringR
   const format = useFormat();
   const day = useField({ control, name: 'day_of_month' });
   const interval = useField({ control, name: 'interval_months' });
+  const hasIntervals = useServerSupports('recurring_rule.interval_months');
   const intervalName = (months: number) =>
     months === 1
       ? t('recurring.everyMonth')
@@ -44,15 +46,17 @@ export function ScheduleFields({ control, begun }: { control: Control<RecurringR
   );
   return (
     <>
-      <PickerField
-        label={t('recurring.repeats')}
-        value={intervalName(interval.value)}
-        hint={interval.value > 1 ? t('recurring.fromStart') : undefined}
-        testID="rule-interval"
-        picker={(sheet) => (
-          <OptionPicker {...sheet} options={intervals} value={interval.value} onPick={interval.onChange} />
-        )}
-      />
+      {hasIntervals && (
+        <PickerField
+          label={t('recurring.repeats')}
+          value={intervalName(interval.value)}
+          hint={interval.value > 1 ? t('recurring.fromStart') : undefined}
+          testID="rule-interval"
+          picker={(sheet) => (
+            <OptionPicker {...sheet} options={intervals} value={interval.value} onPick={interval.onChange} />
+          )}
+        />
+      )}
       <PickerField
         label={t('recurring.day')}
         value={day.value ? format.dayOfMonth(day.value) : undefined}

@@ -21,6 +21,7 @@ export function LedgerSection() {
   const household = useHousehold();
   const update = useUpdateHousehold();
   const hasInbox = useServerSupports('kept_message');
+  const hasImports = useServerSupports('imports');
   const owning = useMe().role === 'owner';
   const backsUp = useServerSupports('upkeep');
   return (
@@ -59,15 +60,23 @@ export function LedgerSection() {
           testID="settings-household-name"
           rename={(name) => update.mutateAsync({ name })}
         />
-        <SettingsRow
-          icon="document-text-outline"
-          label={t('imports.title')}
-          testID="settings-import"
-          onPress={() => navigation.navigate('Import')}
-        />
+        {hasImports && (
+          <SettingsRow
+            icon="document-text-outline"
+            label={t('imports.title')}
+            testID="settings-import"
+            onPress={() => navigation.navigate('Import')}
+          />
+        )}
         <ExportRow kind="xlsx" />
         <ExportRow kind="csv" />
         {owning && backsUp && <BackupRow />}
+        <SettingsRow
+          icon="trash-bin-outline"
+          label={t('deleted.title')}
+          testID="settings-deleted"
+          onPress={() => navigation.navigate('RecentlyDeleted')}
+        />
       </RowGroup>
     </>
   );

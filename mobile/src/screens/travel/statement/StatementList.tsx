@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, FLOATING_CLEARANCE, List, Pill, SectionTitle, Text } from '@/components';
+import { useServerSupports } from '@/hooks/capabilities';
 import { BilledSheet, differenceText, StatementRow, useStatementChecks } from '@/features/statement';
 import { useFormat } from '@/i18n';
 import { Hint } from '../Hint';
@@ -34,6 +35,7 @@ function itemsOf({ entries, unchecked, checked }: TripSummary, t: TFunction): It
 export function StatementList({ trip, summary, header }: TripParts) {
   const navigation = useTravelNavigation();
   const { t } = useTranslation();
+  const hasImports = useServerSupports('imports');
   const format = useFormat();
   const { check, uncheck } = useStatementChecks();
   const [billing, setBilling] = useState<Transaction | null>(null);
@@ -88,14 +90,16 @@ export function StatementList({ trip, summary, header }: TripParts) {
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: FLOATING_CLEARANCE }}
         ListHeaderComponent={header}
         ListFooterComponent={
-          <Button
-            small
-            variant="quiet"
-            icon="document-text-outline"
-            label={t('imports.statementFile')}
-            testID="statement-file"
-            onPress={() => navigation.navigate('Import', { tripId: trip.id })}
-          />
+          hasImports ? (
+            <Button
+              small
+              variant="quiet"
+              icon="document-text-outline"
+              label={t('imports.statementFile')}
+              testID="statement-file"
+              onPress={() => navigation.navigate('Import', { tripId: trip.id })}
+            />
+          ) : null
         }
         ListEmptyComponent={<Hint icon="card-outline" text={t('travel.trip.empty.statement')} />}
         renderItem={({ item }) => (
