@@ -33,6 +33,7 @@ const WORDS: Record<string, Currency> = {
   뉴질랜드달러: 'NZD',
   달러: 'USD',
   유로: 'EUR',
+  위안화: 'CNY',
   위안: 'CNY',
   파운드: 'GBP',
   프랑: 'CHF',

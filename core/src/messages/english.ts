@@ -21,7 +21,9 @@ const SPENDING = /\b(?:transaction|purchase|cha?rged?|spent|was used|you paid)\b
 const MERCHANT_LABEL = /^(?:merchant|where)(?: name)?(?::\s*|\s+)(.+)/im;
 /** "at SHOP", up to what follows a shop's name. A point ends it only at the end of a sentence, so "SHOP.COM" is whole. */
 const MERCHANT =
-  /\b(?:with|at|from|to) (?!your\b|the card|card\b|\d\d?:\d\d|\n)([^\n]{1,100}?)(?= on (?:\n|your\b|card\b)| (?:was|has|is|for|using|with your|exceed(?:s|ed))\b|,? (?:on )?\n|(?<!\b(?:ST|DR|MR|MT|[A-Z]))\.(?: |$)|\.?$|\n)/m;
+  /\b(?:with|at|from|to) (?!your\b|the card|card\b|\d\d?:\d\d|\n)([^\n]{1,100}?)(?=\. Std | on (?:\n|your\b|card\b)| (?:was|has|is|for|using|with your|exceed(?:s|ed))\b|,? (?:on )?\n|(?<!\b(?:ST|DR|MR|MT|[A-Z]))\.(?: |$)|\.?$|\n)/m;
+/** Where a blanked-out date follows the name, nothing else ends it. */
+const MERCHANT_BEFORE_DATE = /\bwith (?!your\b)([^\n]{1,100}?) on \n/;
 const DIGITS = /(?:\((?:\.{3}|x+|\*+)? ?|ending(?: in| with)?:? |[x*]{2,})(\d{4,5})\b/i;
 const SENDER = /^([A-Z][\w&' ]{1,39}?)(?: Alert)?(?: ?\([.\d]+\))?:/;
 
@@ -60,7 +62,7 @@ export function readEnglish(text: string, { today, home }: ReadingContext): Card
   // A shop's name can look like a date, as "7/11" does.
   const dates = findDates(text, today, 'mdy').filter(({ start }) => !/\b(?:at|with) $/.test(text.slice(0, start)));
   const rest = blankOut(text, [...dates, ...amounts]);
-  const shop = MERCHANT_LABEL.exec(text) ?? MERCHANT.exec(rest);
+  const shop = MERCHANT_LABEL.exec(text) ?? MERCHANT_BEFORE_DATE.exec(rest) ?? MERCHANT.exec(rest);
   const kind = kindOf(blankOut(text, shop ? [spanOf(shop)] : []));
   if (kind === 'not_a_payment') return cardMessage(kind, text);
 

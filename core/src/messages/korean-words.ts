@@ -53,9 +53,9 @@ export const BARE_AMOUNT = new RegExp(
   String.raw`(?<=(?:[출입]금|취소)\s{0,2})${FIGURE}(?![/:*-])|(?<![/:*-])${FIGURE}(?= [출입]금)`,
 );
 
-/** The holder's name, an account's number, a phone number and a country's code. */
+/** The holder's name, an account's number, a phone number and the country's code after a blanked-out amount. */
 export const PERSONAL =
-  /(?<![가-힣A-Za-z\d*])(?:[가-힣]{1,2}\*{1,3}[가-힣]{0,2}(?: ?님)?|[가-힣*]{2,5} ?(?:고객|회원)?님)(?![가-힣A-Za-z*])|(?<![A-Za-z\d*#-])(?=[\d-]{0,14}\*)[\d*-]{6,24}(?![\d*-])|^1\d{3}-\d{4}$|\((?!주\))[A-Z]{2}\)/gm;
+  /(?<![가-힣A-Za-z\d*])(?:[가-힣]{1,2}\*{1,3}[가-힣]{0,2}(?: ?님)?|[가-힣*]{2,5} ?(?:고객|회원)?님)(?![가-힣A-Za-z*])|(?<![A-Za-z\d*#-])(?=[\d-]{0,14}\*)[\d*-]{6,24}(?![\d*-])|^1\d{3}-\d{4}$|(?<=\n{3} ?)\([A-Z]{2}\)/gm;
 
 export const INSTALLMENTS = /(?:할부 ?\(?)?(?<![\d,])(\d\d?) ?개월(?: ?할부)?|할부 ?\(?(\d\d?)(?![\d,/])/;
 

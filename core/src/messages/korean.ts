@@ -58,13 +58,20 @@ function findCard(text: string, figuresFrom: number) {
   };
 }
 
+/** A text names its holder once, so a later "장모님" belongs to the shop. */
+function personalSpans(text: string): Span[] {
+  const found = [...text.matchAll(words.PERSONAL)];
+  const laterNames = found.filter(([part]) => /[가-힣]/.test(part)).slice(1);
+  return found.filter((match) => !laterNames.includes(match)).map(spanOf);
+}
+
 function trimKeywords(fragment: string): string {
   let text = fragment.replace(words.LEADING_KEYWORDS, '');
   while (words.TRAILING_KEYWORD.test(text)) text = text.replace(words.TRAILING_KEYWORD, '');
   return text;
 }
 
-/** The shop is what is left once all else is blanked out. It mostly follows the figures; Lotte begins with it. */
+/** The shop is what is left once all else is blanked out. It mostly follows the figures; Lotte begins with it, and Toss has it after a bar. */
 function findMerchant(rest: string, figures: Span[]): (Span & { name: string }) | undefined {
   const label = words.MERCHANT_LABEL.exec(rest);
   const labelled = label && { ...spanOf(label), name: trimKeywords(label[1] ?? '') };
@@ -76,7 +83,7 @@ function findMerchant(rest: string, figures: Span[]): (Span & { name: string }) 
     })
     .filter(({ name }) => !words.ONLY_KEYWORDS.test(name) && !/^[\d,]{5,}$/.test(name));
   const after = (place: number) => fragments.find(({ start }) => start >= place);
-  const ends = figures.map(({ end }) => end);
+  const ends = [...figures.map(({ end }) => end), ...(/결제[^|]*\|/.test(rest) ? [rest.indexOf('|')] : [])];
   const first = fragments[0];
   const begins = first && first.start === 0 && /^\s*(?:승인|취소)/.test(rest.slice(first.end));
   return labelled ?? (begins ? first : (after(Math.max(...ends)) ?? after(Math.min(...ends)) ?? fragments.at(-1)));
@@ -87,7 +94,8 @@ function kindOf(said: string, paid: FoundAmount | undefined, hasCardAndTime: boo
   if (words.ADVERTISEMENT.test(said)) return 'not_a_payment';
   if (words.REFUSAL.test(said)) return 'refused';
   if (words.CANCELLATION.test(said) && !said.includes('입금취소')) return 'cancellation';
-  if (!words.APPROVAL.test(said) && words.NOTICE.test(said)) return 'not_a_payment';
+  const isApproval = said.includes('승인') || (said.includes('일시불') && hasCardAndTime);
+  if (!isApproval && words.NOTICE.test(said)) return 'not_a_payment';
   if (paid?.negative) return 'unreadable';
   return words.APPROVAL.test(said) || words.SPENDING.test(said) || hasCardAndTime ? 'purchase' : 'unreadable';
 }
@@ -111,9 +119,9 @@ export function readKorean(text: string, context: ReadingContext): CardMessage {
   const figures = [...dates, ...amounts];
   const { spans, cardName, cardDigits } = findCard(rest, Math.min(text.length, ...figures.map(({ start }) => start)));
   rest = blankOut(rest, spans);
-  const installments = words.INSTALLMENTS.exec(rest);
+  const installments = rest.includes('일시불') ? null : words.INSTALLMENTS.exec(rest);
   rest = blankOut(rest, installments ? [spanOf(installments)] : []);
-  rest = blankOut(rest, [...spansOf(rest, words.PERSONAL), ...spansOf(rest, words.OTHER_LABEL)]);
+  rest = blankOut(rest, [...personalSpans(rest), ...spansOf(rest, words.OTHER_LABEL)]);
 
   const shop = findMerchant(rest, figures);
   const date = latestDate(dates);

@@ -68,6 +68,12 @@ const SAMPLES: [text: string, read: string][] = [
     'NH카드8*1* 승인거절\n한도초과\n이*솔\n99,000원\n03/13 20:00\n보리밥집',
     'refused | 99000 | KRW | 2027-03-13 | 20:00 | 보리밥집 | 8*1*',
   ],
+  ['6,000원 결제\nKB국민체크 | 장터국밥(일시불)', 'purchase | 6000 | KRW | 장터국밥'],
+  [
+    '삼성5150승인 이*솔\n9,000원 일시불\n03/09 12:00 장모님 씨유(CU) 24개월점',
+    'purchase | 9000 | KRW | 2027-03-09 | 12:00 | 장모님 씨유(CU) 24개월점 | 5150',
+  ],
+  ['[신한카드] 이*솔님 03/25 결제금액 일시불 512,000원', 'not_a_payment'],
   ['[롯데카드]03/25출금예정512,000원', 'not_a_payment'],
   [
     '◇利用日：2027/03/14 07:45\n◇利用先：ﾐﾅﾄｼｮﾎﾞｳ\n◇利用取引：返品\n◇利用金額：-1,650.00 JPY',
@@ -81,6 +87,10 @@ const SAMPLES: [text: string, read: string][] = [
   [
     'Chase Slate: You made a $2,018.05 transaction with ST. ELM TIRES on Mar 3, 2027 at 12:40 AM ET.',
     'purchase | 2018.05 | USD | 2027-03-03 | 00:40 | ST. ELM TIRES',
+  ],
+  [
+    'Chase Slate: You made a $9.00 transaction with MISC. Goods for Less on Mar 3, 2027 at 1:00 PM ET.',
+    'purchase | 9.00 | USD | 2027-03-03 | 13:00 | MISC. Goods for Less',
   ],
   [
     'Capital One: A chrge or hold for $6.10 on 03/04/2027 was placed on your credit card (5102) at Fernshop.com. Std carrier chrges apply',

@@ -142,15 +142,15 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps) {
                 {fact}
               </Text>
             ))}
-            {card !== undefined && (
-              <Text size="caption" tone="muted" numberOfLines={1} testID="row-card" className="max-w-full">
-                {`· ${card}`}
-              </Text>
-            )}
             {entry.recurring_id !== null && <Icon name="repeat" size={14} tone="muted" />}
             {upcoming && (
               <Text bold size="caption" tone="accentText">
                 {upcoming}
+              </Text>
+            )}
+            {card !== undefined && (
+              <Text size="caption" tone="muted" numberOfLines={1} testID="row-card" className="min-w-0 grow basis-12">
+                {`· ${card}`}
               </Text>
             )}
           </View>

@@ -30,7 +30,8 @@ describe.each([
   });
 
   test('has nothing empty, left in English or in the other script', () => {
-    const words = (text) => text.replace(/{{.*?}}|Apple|https?|CSV|Excel|Face ID|Touch ID|\S+@\S+/g, '');
+    const words = (text) =>
+      text.replace(/{{.*?}}|Apple|iPhone|Android|Authorization|POST|https?|CSV|Excel|Face ID|Touch ID|\S+@\S+/g, '');
     const untranslated = (text) => text.trim() === '' || /[A-Za-z]{4}/.test(words(text)) || otherScript.test(text);
     expect(keysWhere(texts, untranslated)).toEqual([]);
   });
