@@ -63,7 +63,7 @@ export function checkRecurring({ values: { saves } }: Witness, ledger: EntityRow
     if (entity !== 'recurring_rule') continue;
     const entries = entriesIn(ledger).filter(({ recurring_id }) => recurring_id === rule.id);
     const unedited = entries.filter(
-      ({ id, installment_id }) => !edits.some((edit) => edit.id === (installment_id ?? id)),
+      ({ id, installment_id }) => !saves.some((save) => save.id === (installment_id ?? id)),
     );
     const months = unedited.map(({ occurred_on }) => monthOf(occurred_on));
     assert.equal(new Set(months).size, months.length, 'A recurring month was made twice');

@@ -163,7 +163,7 @@ describe('while a budget sheet is open', () => {
     family.setBudget(0, '250000');
     await sync();
     await press('budget-save');
-    await eventually(() => expect(screen.queryByTestId('budget-amount')).toBeNull());
+    await shows('budgets-left', '₩250,000');
     await sync();
     expect(family.budgetIn(0)).toBe(250000n);
   });
