@@ -67,7 +67,8 @@ export function checkRecurring({ values: { saves } }: Witness, ledger: EntityRow
     );
     const months = unedited.map(({ occurred_on }) => monthOf(occurred_on));
     assert.equal(new Set(months).size, months.length, 'A recurring month was made twice');
-    const early = unedited.filter(({ occurred_on }) => occurred_on > addDays(today, MAX_DAYS_EARLY + 1));
+    // By month, because a late edit of the rule may move an entry to another day of it.
+    const early = months.filter((month) => month > monthOf(addDays(today, MAX_DAYS_EARLY + 1)));
     assert.deepEqual(early, [], 'A recurring month was made long before it was due');
     assert.ok((rule.last_generated ?? '') <= addDays(today, MAX_DAYS_EARLY + 1), 'A rule will skip months');
     const missing = dueMonths({ ...rule, last_generated: null }, today).filter(
