@@ -29,7 +29,7 @@ import { countsOf, planImport } from './planning/plan';
 import { previewOf } from './planning/preview';
 import { planUndo, withoutDeleted } from './planning/undo';
 import type { FileReading } from './reading/read-file';
-import { readInThread } from './reading/read-in-thread';
+import { ReadingThread } from './reading/reading-thread';
 
 const pack = async (bytes: Buffer) =>
   (await promisify(deflate)(bytes, { level: constants.Z_BEST_SPEED })).toString('base64');
@@ -46,6 +46,7 @@ export class ImportsService {
     private readonly ledgers: MemberLedgers,
     private readonly longWork: LongWork,
     private readonly copies: LedgerCopies,
+    private readonly thread: ReadingThread,
     private readonly rates: RatesService,
     private readonly database: Database,
     private readonly log: Log,
@@ -105,6 +106,7 @@ export class ImportsService {
   /** Those that changed anything. A member who looks at them is about to choose a file, so the ledger is opened meanwhile. */
   async list(caller: Caller): Promise<PastImport[]> {
     const summaries = await this.ledgers.read(caller, (ledger) => new ImportRecords(ledger).summaries());
+    this.thread.wake();
     // A preview that follows meets the same fault, and reports it.
     this.copies.current(this.readerFor(caller)).catch(() => undefined);
     return summaries.filter(({ added, matched }) => added + matched > 0);
@@ -166,7 +168,7 @@ export class ImportsService {
       remembered: await new ImportRecords(ledger).layouts(),
     }));
     const latest = latestEntryDay(now().slice(0, 10));
-    return readInThread(bytes, { choices, home: household.home_currency, latest, remembered });
+    return this.thread.read(bytes, { choices, home: household.home_currency, latest, remembered });
   }
 
   private async previewFile(caller: Caller, bytes: Buffer, choices: ImportChoices) {

@@ -6,7 +6,12 @@ import { SPEC_RATES, useBackend } from '../testing/test-backend';
 import { csv } from './testing/files';
 
 // A thread cannot load TypeScript. The command's test runs the built one.
-jest.mock('./reading/read-in-thread', () => ({ readInThread: require('./reading/read-file').readFile }));
+jest.mock('./reading/reading-thread', () => ({
+  ReadingThread: class {
+    read = require('./reading/read-file').readFile;
+    wake() {}
+  },
+}));
 
 const backend = useBackend({ LOG_LEVEL: 'silent' });
 beforeAll(() => backend.loadRates(SPEC_RATES));

@@ -11,7 +11,7 @@ export interface OpenedFile {
 }
 
 const SIGNATURES = { zip: '504b0304', compound: 'd0cf11e0', pdf: '25504446' };
-const DETECTED_BYTES = 128 * 1024;
+const DETECTED_BYTES = 32 * 1024;
 
 /** The detector names an encoding's older, narrower form. */
 const USUAL_NAMES = new Map([

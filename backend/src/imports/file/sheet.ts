@@ -20,6 +20,8 @@ export interface Sheet {
 
 export const MEGABYTE = 1024 * 1024;
 export const MAX_COLUMNS = 256;
+/** Excel's own limit, up to which it may pad a row with empty cells. */
+const WIDEST_SHEET = 16_384;
 /** Titles and totals do not count against the limit. */
 export const MAX_SHEET_ROWS = IMPORT_LIMITS.rows + 1000;
 
@@ -43,6 +45,7 @@ const tidy = (cell: Cell): Cell => (typeof cell === 'string' ? cell.replace(INVI
 
 /** Adds the row unless it is blank. */
 export function addRow(sheet: Sheet, number: number, given: Cell[]): void {
+  if (given.length > WIDEST_SHEET) throw fileTooLarge();
   const cells = given.map(tidy);
   const last = cells.findLastIndex((cell) => cell !== '');
   if (last < 0) return;

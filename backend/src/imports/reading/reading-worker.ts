@@ -1,7 +1,7 @@
-import { parentPort, workerData } from 'node:worker_threads';
+import { parentPort } from 'node:worker_threads';
 import { ApiError } from '../../common/api-error';
 import { readFile } from './read-file';
-import type { ReadingJob, ReadingReply } from './read-in-thread';
+import type { ReadingJob, ReadingReply } from './reading-thread';
 
 async function replyTo({ bytes, options }: ReadingJob): Promise<ReadingReply> {
   try {
@@ -14,4 +14,4 @@ async function replyTo({ bytes, options }: ReadingJob): Promise<ReadingReply> {
   }
 }
 
-void replyTo(workerData as ReadingJob).then((reply) => parentPort?.postMessage(reply));
+parentPort?.on('message', (job: ReadingJob) => void replyTo(job).then((reply) => parentPort?.postMessage(reply)));
