@@ -5,6 +5,7 @@ export * from './access/sign-in';
 export * from './budgets/budgets';
 export * from './calendar/clock-time';
 export * from './calendar/days';
+export * from './calendar/periods';
 export * from './calendar/timestamps';
 export * from './cards/card-spend';
 export * from './cards/cycle';

@@ -1,4 +1,14 @@
-import { Checked, checks, CURRENCIES, type Currency, JoinRequest, MemberName, NewHousehold } from '@family-ledger/core';
+import {
+  Checked,
+  checks,
+  CURRENCIES,
+  type Currency,
+  JoinRequest,
+  LATEST_START_DAY,
+  MemberName,
+  NewHousehold,
+  startDayCheck,
+} from '@family-ledger/core';
 import { applyDecorators } from '@nestjs/common';
 import { ApiProperty } from '@nestjs/swagger';
 import { Transform } from 'class-transformer';
@@ -32,4 +42,8 @@ export class HouseholdEditDto {
   @ApiProperty({ type: String, enum: CURRENCIES, required: false, description: 'Restates the whole ledger.' })
   @Checked(checks.optional(checks.currency))
   home_currency?: Currency | null;
+
+  @ApiProperty({ type: Number, minimum: 1, maximum: LATEST_START_DAY, required: false })
+  @Checked(checks.optional(startDayCheck))
+  month_start_day?: number | null;
 }

@@ -91,5 +91,6 @@ export class HouseholdsService {
 async function editHousehold(ledger: Ledger, caller: Caller, edit: HouseholdEditDto): Promise<Household> {
   const before = await ownedHousehold(ledger, caller);
   const currencies = homeCurrencyEdit(before, edit.home_currency ?? before.home_currency, toTimestamp(Date.now()));
-  return ledger.edit('household', before, { name: edit.name ?? before.name, ...currencies });
+  const startDay = edit.month_start_day ? { month_start_day: edit.month_start_day } : {};
+  return ledger.edit('household', before, { name: edit.name ?? before.name, ...currencies, ...startDay });
 }

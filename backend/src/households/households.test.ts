@@ -31,6 +31,13 @@ test.each([
   expect(await (await backend.signIn()).outcome('POST', '/households', { ...NEW, ...fields })).toBe(outcome);
 });
 
+test('months start on a whole day from 1 to 28', async () => {
+  const { owner } = await backend.couple();
+  const setting = (month_start_day) => owner.outcome('PATCH', '/households/current', { month_start_day });
+  for (const day of [0, 29, 1.5, '25']) expect(await setting(day)).toBe('400 invalid_value');
+  expect(await setting(28)).toBe('200');
+});
+
 test('a user has one household, even after two taps at once', async () => {
   const user = await backend.signIn();
   const { household } = await backend.couple();

@@ -1,6 +1,7 @@
+import { LATEST_START_DAY } from '../calendar/periods';
 import type { Timestamp } from '../calendar/timestamps';
 import type { Currency } from '../money/currencies';
-import { Checked, currency, must, name } from './checks';
+import { between, Checked, currency, must, name } from './checks';
 import { type LedgerRow, NO_CURRENCY } from './ledger-row';
 
 export interface Household extends LedgerRow {
@@ -11,7 +12,14 @@ export interface Household extends LedgerRow {
   created_at: Timestamp;
   /** Its last few home currencies, oldest first. Absent until the first change. */
   earlier_currencies?: { currency: Currency; until: Timestamp }[];
+  /** Absent until it is first set. Read it with `startDayOf`. */
+  month_start_day?: number;
 }
+
+/** The day on which the household's months start. */
+export const startDayOf = (household: Household): number => household.month_start_day ?? 1;
+
+export const startDayCheck = between(1, LATEST_START_DAY, 'invalid_value');
 
 const REMEMBERED_CURRENCIES = 20;
 

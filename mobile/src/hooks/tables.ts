@@ -1,4 +1,4 @@
-import type { Currency, Household, Member, Rows } from '@family-ledger/core';
+import { type Currency, type Household, type Member, type Rows, startDayOf } from '@family-ledger/core';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { SmallEntity, Table } from '@/services/ledger/tables';
@@ -28,6 +28,9 @@ export const useHousehold = (): Household =>
   required(useTable('household').withDeleted.get(useLedger().owner.householdId));
 
 export const useHomeCurrency = (): Currency => useHousehold().home_currency;
+
+/** The day on which the household's months start. */
+export const useStartDay = (): number => startDayOf(useHousehold());
 
 /** Former members too, since their entries stay. */
 export const useMembersById = (): ReadonlyMap<string, Member> => useTable('member').withDeleted;

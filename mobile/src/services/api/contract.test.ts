@@ -224,6 +224,14 @@ describe.each([
     ]);
   });
 
+  test('the owner sets the day on which months start, and other edits keep it', async () => {
+    const { owner, partner } = await couple();
+    await refused(partner.updateHousehold({ month_start_day: 25 }), 403, 'owner_only');
+    await owner.updateHousehold({ month_start_day: 25 });
+    await owner.updateHousehold({ name: 'Ours' });
+    expect(rowsOf(await partner.pull(null, 0), 'household')).toMatchObject([{ name: 'Ours', month_start_day: 25 }]);
+  });
+
   test('a new home currency restates the entries, and rates come by day', async () => {
     const { owner, entry } = await couple();
     await owner.push([entryChange(entry())]);

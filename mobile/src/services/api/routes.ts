@@ -48,7 +48,7 @@ export interface Leaving {
   keep_household: boolean;
 }
 
-export type HouseholdEdit = Partial<Pick<Household, 'name' | 'home_currency'>>;
+export type HouseholdEdit = Partial<Pick<Household, 'name' | 'home_currency' | 'month_start_day'>>;
 
 export const signInRoutes = (send: Send) => ({
   options: () => send<SignInOptions>({ url: '/auth/options' }),
