@@ -21,3 +21,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(60),
   };
 });
+
+// Expo's stand-in phone is in New York. Tests work out today from Date, so the phone is put in Date's zone.
+jest.mock('expo-localization', () => {
+  const localization = jest.requireActual('expo-localization');
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  return { ...localization, getCalendars: () => [{ ...localization.getCalendars()[0], timeZone }] };
+});
