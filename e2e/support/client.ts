@@ -17,9 +17,15 @@ import {
   type Transaction,
   type WritableEntity,
 } from '@family-ledger/core';
-import type { Backend } from './backend';
+import type { BackendProcess } from './backend-process';
 import { type Answer, bodyOf, request } from './http';
 import { seededRow } from './seeded-row';
+
+/** What a client needs of the backend that it talks to. */
+interface SignInServer extends BackendProcess {
+  tokensFor(email: string): Promise<Tokens>;
+  signIn(): Promise<Client>;
+}
 
 /** One user, talking to the API directly. */
 export class Client {
@@ -28,7 +34,7 @@ export class Client {
   private since?: string;
 
   constructor(
-    readonly backend: Backend,
+    readonly backend: SignInServer,
     readonly email: string,
     private tokens: Tokens,
   ) {
