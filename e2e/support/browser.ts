@@ -14,13 +14,17 @@ export const SMALL_PHONE = { width: 320, height: 568 };
 /** The date on a phone that has the default time zone and the real clock. */
 export const today = (): string => new Date().toLocaleDateString('sv', { timeZone: PHONE.timezoneId });
 
+export function onPath(names: string[]): string {
+  const folders = (process.env.PATH ?? '').split(delimiter);
+  const found = names.flatMap((name) => folders.map((folder) => join(folder, name))).find(existsSync);
+  if (!found) throw new Error(`No browser found. Put one of these on PATH: ${names.join(', ')}.`);
+  return found;
+}
+
 /** The Chromium on PATH, kept from contacting its maker. */
 export function launchOptions(): LaunchOptions {
-  const folders = (process.env.PATH ?? '').split(delimiter);
-  const executablePath = NAMES.flatMap((name) => folders.map((folder) => join(folder, name))).find(existsSync);
-  if (!executablePath) throw new Error(`No browser found. Put one of these on PATH: ${NAMES.join(', ')}.`);
   return {
-    executablePath,
+    executablePath: onPath(NAMES),
     args: [
       '--disable-gpu',
       '--disable-background-networking',
