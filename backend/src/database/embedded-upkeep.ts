@@ -6,7 +6,7 @@ import { keepBallast, freeBytes, MEGABYTE, MIN_FREE_BYTES } from './data-disk';
 
 const LOOK_EVERY_MS = 200;
 const LOOK_WHEN_IDLE_MS = 2000;
-const VACUUM_EVERY_MS = 10 * 60_000;
+const VACUUM_EVERY_MS = 60 * 60_000;
 const LOG_BYTES = 24 * MEGABYTE;
 const LOG_BYTES_WHEN_LOW = 4 * MEGABYTE;
 
@@ -51,11 +51,10 @@ export class EmbeddedUpkeep {
     if (rows.length > 0) await this.client.exec('checkpoint');
   }
 
-  /** Only the tables in which much has changed, one at a time. */
-  async vacuum(): Promise<void> {
+  /** One table at a time, with requests served in between. */
+  private async vacuum(): Promise<void> {
     const { rows } = await this.client.query<{ name: string }>(
-      `select relid::regclass::text as name from pg_stat_user_tables
-        where greatest(n_dead_tup, n_mod_since_analyze) > 50 + n_live_tup / 10`,
+      `select quote_ident(tablename) as name from pg_tables where schemaname = 'public'`,
     );
     for (const { name } of rows) {
       await giveWay();

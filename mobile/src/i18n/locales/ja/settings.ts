@@ -46,7 +46,7 @@ export const settings: Translation<'settings'> = {
     none: 'まだありません',
     unknown: '確認できません',
     off: '自動バックアップはオフです',
-    overdue: '遅れています。サーバーのログをご確認ください。',
+    overdue: '遅れています。ログをご確認ください',
   },
   homeCurrency: {
     title: '基本通貨',
