@@ -25,7 +25,16 @@ const NO_CARD = '-';
 const figure = (amount: string) => (amount.includes('.') ? amount.replace(/\.?0*$/, '') : amount);
 const priceKey = (type: EntryType, amount: string, currency: string | null) =>
   `${type}/${figure(amount)}/${currency ?? ANY}`;
-const dayNumber = (day: Day) => daysBetween('2000-01-01', day);
+
+/** A ledger names the same days and merchants over and over. */
+function remembering<Key, Value>(work: (key: Key) => Value): (key: Key) => Value {
+  const known = new Map<Key, Value>();
+  return (key) => {
+    const value = known.get(key) ?? work(key);
+    known.set(key, value);
+    return value;
+  };
+}
 
 /** A home amount counts only where a member or a statement gave it: an estimate equals a row by chance. */
 function pricesOfEntry(entry: Transaction): string[] {
@@ -48,13 +57,11 @@ class Candidates {
   private readonly byPrice = new Map<string, Map<number, Map<string, Transaction[]>>>();
   private readonly taken = new Set<Transaction>();
 
-  add(entry: Transaction, price: string): void {
+  add(entry: Transaction, price: string, day: number, merchant: string): void {
     const days = this.byPrice.get(price) ?? new Map<number, Map<string, Transaction[]>>();
     this.byPrice.set(price, days);
-    const day = dayNumber(entry.occurred_on);
     const groups = days.get(day) ?? new Map<string, Transaction[]>();
     days.set(day, groups);
-    const merchant = merchantKey(entry.merchant);
     for (const card of [entry.card_id ?? NO_CARD, ANY]) {
       for (const key of merchant ? [`${card}/`, `${card}/${merchant}`] : [`${card}/`]) {
         const group = groups.get(key);
@@ -102,14 +109,23 @@ export function matchEntries(
 ): (Transaction | undefined)[] {
   const sought = reports.map((report, index) => ({ report, index, prices: pricesOfReport(report) }));
   const soughtPrices = new Set(sought.flatMap(({ prices }) => prices));
+  const dayNumber = remembering((day: Day) => daysBetween('2000-01-01', day));
+  const keyOf = remembering(merchantKey);
   const candidates = new Candidates();
   for (const entry of entries.filter(isLive).reverse()) {
-    for (const price of pricesOfEntry(entry)) if (soughtPrices.has(price)) candidates.add(entry, price);
+    for (const price of pricesOfEntry(entry))
+      if (soughtPrices.has(price)) candidates.add(entry, price, dayNumber(entry.occurred_on), keyOf(entry.merchant));
   }
 
   const possible = sought
     .filter(({ prices }) => prices.some((price) => candidates.has(price)))
-    .map((one) => ({ ...one, day: dayNumber(one.report.occurred_on), merchant: merchantKey(one.report.merchant) }));
+    .map(({ report, index, prices }) => ({
+      report,
+      index,
+      prices,
+      day: dayNumber(report.occurred_on),
+      merchant: keyOf(report.merchant),
+    }));
   const matches = reports.map((): Transaction | undefined => undefined);
   for (const byMerchant of [true, false]) {
     for (const offset of DAY_OFFSETS) {
