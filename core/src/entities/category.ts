@@ -38,7 +38,13 @@ export class Category extends LedgerRow {
   /** Set on a default category until it is renamed, so that each member reads it in their own language. */
   @Checked(optional(oneOf(DEFAULT_CATEGORIES.map((category) => category.translation_key))))
   translation_key: DefaultCategoryKey | null = null;
+  /** Set when the default Refund category is renamed, since a new name must not turn its refunds into income. */
+  @Checked(flag) holds_refunds: boolean = false;
 }
+
+/** Whether income in this category is a refund. */
+export const holdsRefunds = (category: Category | undefined): boolean =>
+  category?.translation_key === 'refund' || category?.holds_refunds === true;
 
 /** Holds from its month until the category's next budget. */
 export class Budget extends LedgerRow {

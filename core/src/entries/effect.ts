@@ -1,4 +1,4 @@
-import type { Category } from '../entities/category';
+import { type Category, holdsRefunds } from '../entities/category';
 import type { EntryType, Transaction } from '../entities/transaction';
 import type { Currency } from '../money/currencies';
 import type { Minor } from '../money/money';
@@ -21,11 +21,8 @@ export const fieldsOfKind = (kind: EntryKind): Pick<Transaction, 'type' | 'refun
 });
 
 /** Makes `refund` say what the entry is: income on a trip or in the default Refund category is one, and only income is. */
-export function withImpliedRefund(
-  entry: Transaction,
-  category: Pick<Category, 'translation_key'> | undefined,
-): Transaction {
-  const refund = isRefund(entry) || (entry.type === 'income' && category?.translation_key === 'refund');
+export function withImpliedRefund(entry: Transaction, category: Category | undefined): Transaction {
+  const refund = isRefund(entry) || (entry.type === 'income' && holdsRefunds(category));
   const refund_of = refund ? entry.refund_of : null;
   return refund === entry.refund && refund_of === entry.refund_of ? entry : { ...entry, refund, refund_of };
 }

@@ -1,4 +1,12 @@
-import { checkedAgainstStatement, homeCurrencyEdit, manualRate, purchaseRows, restate, withRate } from '..';
+import {
+  checkedAgainstStatement,
+  holdsRefunds,
+  homeCurrencyEdit,
+  manualRate,
+  purchaseRows,
+  restate,
+  withRate,
+} from '..';
 import { CARD } from '../testing/arbitraries';
 import { card, category, column, entry, id, NOW, rule, SPEC_RATES, trip } from '../testing/rows';
 import { later, storedLedger } from '../testing/stored-ledger';
@@ -83,6 +91,20 @@ describe('an edit that leaves optional fields out', () => {
     expect(ledger.get('category', food.id)).toMatchObject({ translation_key: 'food', color: 'red' });
     await ledger.save('category', { ...food, name: 'Eating out', updated_at: later(11) });
     expect(ledger.get('category', food.id)).toMatchObject({ translation_key: null, name: 'Eating out' });
+  });
+
+  test('keeps refunds as refunds when their default category is renamed, and renamed again', async () => {
+    const refunds = category({ kind: 'income', name: 'Refund', translation_key: 'refund' });
+    const ledger = storedLedger({ category: refunds });
+    for (const [minutes, name] of [
+      [11, 'Returns'],
+      [12, 'Money back'],
+    ]) {
+      const { holds_refunds, ...known } = ledger.get('category', refunds.id);
+      await ledger.save('category', { ...known, name, updated_at: later(minutes) });
+      expect(ledger.get('category', refunds.id).name).toBe(name);
+      expect(holdsRefunds(ledger.get('category', refunds.id))).toBe(true);
+    }
   });
 });
 

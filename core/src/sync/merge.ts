@@ -1,5 +1,6 @@
 import { addDays, latestEntryDay } from '../calendar/days';
 import { isErased } from '../deleted/tombstones';
+import { holdsRefunds } from '../entities/category';
 import { type EntityRow, referencesOf, type RowKey, rowKey, type WritableEntity } from '../entities/entities';
 import { isLive } from '../entities/ledger-row';
 import { withoutTrip } from '../entries/effect';
@@ -66,7 +67,7 @@ async function settleCategories(draft: MergeDraft): Promise<void> {
   for (const category of draft.rowsOf('category')) {
     const stored = await draft.context.find('category', category.id);
     if (stored?.translation_key && stored.name !== category.name)
-      draft.put('category', { ...category, translation_key: null });
+      draft.put('category', { ...category, translation_key: null, holds_refunds: holdsRefunds(stored) });
   }
 }
 

@@ -7,6 +7,7 @@ import {
   type NameMapping,
   NEW_ROW,
   Refusal,
+  holdsRefunds,
 } from '@family-ledger/core';
 import { cut, nameKey } from '../cells/words';
 import type { FileEntry } from '../reading/file-entry';
@@ -98,7 +99,7 @@ export function mapCategories(context: ImportContext): Mappings {
     const key = nameKey(name);
     const likeDefault =
       DEFAULT_BY_OWN_NAME.get(key) ?? (file.source === 'family_ledger' ? undefined : DEFAULT_BY_OTHER_NAME.get(key));
-    const fitting = categories.filter((category) => category.kind === kind || category.translation_key === 'refund');
+    const fitting = categories.filter((category) => category.kind === kind || holdsRefunds(category));
     const found =
       fitting.find((category) => nameKey(category.name) === key) ??
       fitting.find((category) => category.translation_key === likeDefault);

@@ -1,4 +1,12 @@
-import { addMonths, type Category, type CategoryKind, firstDay, groupBy, monthOf } from '@family-ledger/core';
+import {
+  addMonths,
+  type Category,
+  type CategoryKind,
+  firstDay,
+  groupBy,
+  monthOf,
+  holdsRefunds,
+} from '@family-ledger/core';
 import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -69,7 +77,7 @@ export const CategoryDiscs = memo(function CategoryDiscs({ kind, value, onTrip, 
 
   const usesOf = (category: Category) => uses?.get(category.id)?.length ?? 0;
   // The default Refund category is for older entries: a refund now takes the category of what was bought.
-  const likely = (category: Category) => category.translation_key !== 'refund';
+  const likely = (category: Category) => !holdsRefunds(category);
   const offered = categories.filter((category) => category.kind === kind && !category.archived && likely(category));
   const usual = inDisplayOrder(offered, format)
     .sort((a, b) => usesOf(b) - usesOf(a))

@@ -1,4 +1,10 @@
-import { type Category, DEFAULT_CATEGORIES, type DefaultCategoryKey, foldText } from '@family-ledger/core';
+import {
+  type Category,
+  DEFAULT_CATEGORIES,
+  type DefaultCategoryKey,
+  foldText,
+  holdsRefunds,
+} from '@family-ledger/core';
 
 import type { Format } from '@/i18n';
 import { categories as en } from '@/i18n/locales/en/categories';
@@ -18,14 +24,11 @@ export const namesakeOf = (category: Category, name: string, all: readonly Categ
   });
 
 /** What a new name sets. A default category's name, in the reader's language, brings its translations back. */
-export function renaming(
-  category: Category,
-  name: string,
-  format: Pick<Format, 'categoryName'>,
-): Pick<Category, 'name' | 'translation_key'> {
+export function renaming(category: Category, name: string, format: Pick<Format, 'categoryName'>): Partial<Category> {
   const original = DEFAULT_CATEGORIES.find(
     (each) => each.kind === category.kind && foldText(format.categoryName(each)) === foldText(name),
   );
-  if (!original || category.translation_key) return { name, translation_key: null };
+  if (!original || category.translation_key)
+    return { name, translation_key: null, holds_refunds: holdsRefunds(category) };
   return { name: original.name, translation_key: original.translation_key };
 }
