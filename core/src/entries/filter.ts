@@ -1,10 +1,14 @@
-import { type Day, type DayRange, inRange, type Month, monthRange } from '../calendar/days';
+import { type Day, type DayRange, inRange, type Month } from '../calendar/days';
+import { periodRange } from '../calendar/periods';
 import { type Billing, cycleClosingIn, cycleMonthOf, cycleSearchRange } from '../cards/cycle';
 import { isLive } from '../entities/ledger-row';
 import type { EntryType, Transaction } from '../entities/transaction';
 import { effectOf } from './effect';
 import { isUpcoming } from './entry-time';
 import { isPending } from './pricing';
+import { merchantKey, searchable, searchTerms, searchTextOf } from './search';
+
+export * from './search';
 
 /** Stands for "no category" or "no card" in a filter. */
 export const NONE = 'none';
@@ -12,6 +16,8 @@ export const NONE = 'none';
 /** Selects entries. It is flat so that it fits in a link; every field that is set must match. */
 export interface EntryFilter {
   month?: Month;
+  /** The day on which `month` starts: the 1st unless it is given. */
+  start_day?: number;
   from?: Day;
   to?: Day;
   /** The total that the entries count in, so 'expense' selects refunds too. */
@@ -22,6 +28,9 @@ export interface EntryFilter {
   category_id?: string;
   card_id?: string;
   trip_id?: string;
+  /** In any spelling that has the same `merchantKey`. */
+  merchant?: string;
+  fixed?: 'fixed' | 'variable';
   /** The card cycle that closes in this month on `billing_day`, in place of `month`. */
   cycle?: Month;
   billing_day?: number;
@@ -40,8 +49,8 @@ export function billingOf({ billing_day = 31, earlier_days }: EntryFilter): Bill
 }
 
 /** The dates within which the filter's entries lie, or null for all time. */
-export function filterRange({ cycle, month, from, to }: EntryFilter): DayRange | null {
-  const outer = cycle ? cycleSearchRange(cycle) : month ? monthRange(month) : null;
+export function filterRange({ cycle, month, start_day = 1, from, to }: EntryFilter): DayRange | null {
+  const outer = cycle ? cycleSearchRange(cycle) : month ? periodRange(month, start_day) : null;
   if (!outer && !from && !to) return null;
   const range = outer ?? { from: '1900-01-01', to: '2999-12-31' };
   return { from: from && from > range.from ? from : range.from, to: to && to < range.to ? to : range.to };
@@ -54,24 +63,21 @@ export function dayWithin(filter: EntryFilter, today: Day): Day | undefined {
   return today < range.from ? range.from : range.to;
 }
 
-/** Folds case, width, composed forms and katakana, so that text is found however it was typed. */
-export const foldText = (text: string): string =>
-  text
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/[ァ-ヶ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) - 0x60));
+/** A fixed cost comes from a recurring rule or an installment purchase. */
+export const isFixedCost = (entry: Pick<Transaction, 'recurring_id' | 'installment_id'>): boolean =>
+  entry.recurring_id !== null || entry.installment_id !== null;
 
-/** `textOf` gives what a search looks through, which depends on the reader's language. */
-export function matcherFor(
-  filter: EntryFilter,
-  textOf: (entry: Transaction) => string = (entry) => entry.note,
-): (entry: Transaction) => boolean {
+/** A search also looks through `names`: those of categories and cards by id, in the reader's language. */
+export function matcherFor(filter: EntryFilter, names: Record<string, string> = {}): (entry: Transaction) => boolean {
   const range = filterRange(filter);
   const billing = billingOf(filter);
-  const words = foldText(filter.text ?? '')
-    .split(/\s+/)
-    .filter(Boolean);
-  const hasWords = (text: string) => words.every((word) => text.includes(word));
+  const merchant = merchantKey(filter.merchant);
+  const terms = searchTerms(filter.text);
+  const nameById = new Map<string | null, string>(Object.entries(names).map(([id, name]) => [id, searchable(name)]));
+  const isFound = (entry: Transaction) => {
+    const text = [searchTextOf(entry), nameById.get(entry.category_id), nameById.get(entry.card_id)].join(' ');
+    return terms.every((forms) => forms.some((form) => text.includes(form)));
+  };
   const is = (wanted: string | undefined, actual: string | null) => !wanted || wanted === (actual ?? NONE);
   return (entry) =>
     isLive(entry) &&
@@ -81,11 +87,13 @@ export function matcherFor(
     is(filter.category_id, entry.category_id) &&
     is(filter.card_id, entry.card_id) &&
     is(filter.trip_id, entry.trip_id) &&
+    is(filter.fixed, isFixedCost(entry) ? 'fixed' : 'variable') &&
     (!filter.upcoming_on || isUpcoming(entry, filter.upcoming_on)) &&
     (!range || inRange(entry.occurred_on, range)) &&
     (!filter.cycle || cycleMonthOf(entry, billing) === filter.cycle) &&
     (!filter.pending || isPending(entry)) &&
-    (words.length === 0 || hasWords(foldText(textOf(entry))));
+    (!merchant || merchantKey(entry.merchant) === merchant) &&
+    (terms.length === 0 || isFound(entry));
 }
 
 /** By date, and within a day by when the entry was made. */

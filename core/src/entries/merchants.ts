@@ -1,14 +1,12 @@
 import { groupBy } from '../collections';
 import { MERCHANT_LIMIT, type Transaction } from '../entities/transaction';
 import { type EntryKind, kindOf } from './effect';
-import { foldText, newestFirst } from './filter';
+import { newestFirst } from './filter';
+import { hangulInitials, merchantKey } from './search';
 
 /** A merchant's name as an entry holds it: on one line, cut at the limit, and null when blank. */
 export const fitMerchant = (name: string | null | undefined): string | null =>
   [...(name ?? '').normalize('NFC').replace(/\s+/g, ' ').trim()].slice(0, MERCHANT_LIMIT).join('').trim() || null;
-
-/** The same for two spellings of one merchant. Empty for none. */
-export const merchantKey = (name: string | null | undefined): string => (name ? foldText(name).replace(/\s/g, '') : '');
 
 /** A purchase stands for its later shares, which are dated ahead. */
 const isChosen = (entry: Transaction) => (entry.share_number ?? 1) === 1;
@@ -65,7 +63,7 @@ export function merchantSearch(merchants: readonly Merchant[]): (typed: string, 
   const spelled = merchants.map((merchant) => ({
     merchant,
     letters: lettersOf(merchant.key),
-    initials: merchant.key.normalize('NFD').replace(/[ᅡ-ᇂ]/g, ''),
+    initials: hangulInitials(merchant.key),
   }));
   return (typed, count) => {
     const sought = lettersOf(merchantKey(typed));

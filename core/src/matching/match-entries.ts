@@ -1,7 +1,7 @@
 import { type Day, daysBetween } from '../calendar/days';
 import { isLive } from '../entities/ledger-row';
 import type { EntryType, Transaction } from '../entities/transaction';
-import { merchantKey } from '../entries/merchants';
+import { merchantKey } from '../entries/search';
 import type { Currency } from '../money/currencies';
 
 export const MATCH_WITHIN_DAYS = 3;

@@ -1,7 +1,8 @@
 import type { Card } from '../entities/card';
 import { isLive } from '../entities/ledger-row';
 import type { Transaction } from '../entities/transaction';
-import { foldText, newestFirst } from '../entries/filter';
+import { newestFirst } from '../entries/filter';
+import { foldText } from '../entries/search';
 
 /** What members call each card company. */
 const ISSUERS = [

@@ -3,7 +3,7 @@ import { addDays, type Day, type DayRange } from '../calendar/days';
 import { newRow } from '../entities/entities';
 import { KEPT_TEXT_LIMIT, type KeptMessage, type MessageFacts } from '../entities/kept-message';
 import type { Transaction } from '../entities/transaction';
-import { merchantKey } from '../entries/merchants';
+import { merchantKey } from '../entries/search';
 import { MATCH_WITHIN_DAYS, matchEntries } from '../matching/match-entries';
 import type { CardMessage } from './card-message';
 import { asRefundOf, CANCELLED_WITHIN_DAYS, entryMaker, isPayment, type MessageLedger } from './message-entry';

@@ -17,7 +17,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { useFormat } from '@/i18n';
 import { type EntryQuery, matcherOf } from '@/services/store/entry-query';
 import { useLedger } from './ledger';
-import { useCategories, useRowsById } from './tables';
+import { useCards, useCategories, useRowsById } from './tables';
 import { useToday } from './today';
 
 /** Newest first, and undefined during the few milliseconds of a first read. */
@@ -54,17 +54,30 @@ function partsOf(query: EntryQuery): EntryQuery[] {
     .map((month) => ({ month }));
 }
 
-/** The entries that a filter selects. Its text is looked for in merchants, notes and category names. */
+/** The names that a search looks through, by id. */
+export function useSearchedNames(): Record<string, string> {
+  const categories = useCategories();
+  const cards = useCards();
+  const format = useFormat();
+  return useMemo(
+    () =>
+      Object.fromEntries([
+        ...categories.map((category) => [category.id, format.categoryName(category)] as const),
+        ...cards.map((card) => [card.id, card.name] as const),
+      ]),
+    [categories, cards, format],
+  );
+}
+
+/** The entries that a filter selects. Its text is looked for in merchants, notes, amounts, categories and cards. */
 export function useEntries(filter: EntryFilter & Pick<EntryQuery, 'limit'>): Entries {
   const { entries } = useLedger();
-  const categories = useCategories();
-  const format = useFormat();
+  const names = useSearchedNames();
   const filterKey = hashKey([filter]);
   const query = useMemo((): EntryQuery => {
     const [copy] = JSON.parse(filterKey) as [EntryFilter];
-    const names = categories.map((category) => [category.id, format.categoryName(category)] as const);
-    return copy.text ? { ...copy, categoryNames: Object.fromEntries(names) } : copy;
-  }, [filterKey, categories, format]);
+    return copy.text ? { ...copy, names } : copy;
+  }, [filterKey, names]);
 
   const results = useQueries({ queries: partsOf(query).map((part) => entries.options(part)) });
   const parts = useShallow((data: Entries[]) => data)(results.map(({ data }) => data));

@@ -1,9 +1,9 @@
-import { type EntryFilter, filterRange, kindOf, matcherFor, monthOf, type Transaction } from '@family-ledger/core';
+import { type EntryFilter, filterRange, kindOf, matcherFor, periodOf, type Transaction } from '@family-ledger/core';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useMembersById, useRowsById } from '@/hooks';
+import { useMembersById, useRowsById, useSearchedNames } from '@/hooks';
 import { useFormat } from '@/i18n';
 
 /** The filter of the screen that is in view, or that the entry form lies over. */
@@ -33,6 +33,7 @@ export function useWhereListed(): (rows: Transaction[]) => string | undefined {
   const categories = useRowsById('category');
   const cards = useRowsById('card');
   const trips = useRowsById('trip');
+  const searchedNames = useSearchedNames();
 
   function placeOf(entry: Transaction): string | undefined {
     const trip = trips.get(entry.trip_id ?? '')?.name ?? t('ledger.everyday');
@@ -46,16 +47,14 @@ export function useWhereListed(): (rows: Transaction[]) => string | undefined {
     };
     const missed = NARROWING.find((field) => !matcherFor({ [field]: shown[field] })(entry));
     if (missed) return names[missed];
-    const inOtherMonth = shown.month && shown.month !== monthOf(entry.occurred_on);
-    if (inOtherMonth) return format.month(monthOf(entry.occurred_on));
+    const month = periodOf(entry.occurred_on, shown.start_day ?? 1);
+    if (shown.month && shown.month !== month) return format.month(month);
     return filterRange(shown) || shown.text || shown.pending ? format.date(entry.occurred_on) : undefined;
   }
 
   return (rows) => {
-    const textOf = (entry: Transaction) =>
-      `${entry.note} ${entry.merchant ?? ''} ${format.categoryName(categories.get(entry.category_id ?? ''))}`;
     const [first] = rows;
-    const place = first && !rows.some(matcherFor(shown, textOf)) && placeOf(first);
+    const place = first && !rows.some(matcherFor(shown, searchedNames)) && placeOf(first);
     return place ? t('common.listedUnder', { place }) : undefined;
   };
 }

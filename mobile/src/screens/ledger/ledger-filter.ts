@@ -7,6 +7,8 @@ const isReference = (value: unknown) => value === NONE || isUuid(value);
 
 const VALID: Record<Field, (value: unknown) => boolean> = {
   month: isMonth,
+  // It is the household's, whatever a link says.
+  start_day: () => false,
   cycle: isMonth,
   from: isDay,
   to: isDay,
@@ -19,6 +21,8 @@ const VALID: Record<Field, (value: unknown) => boolean> = {
   category_id: isReference,
   card_id: isReference,
   trip_id: isUuid,
+  merchant: (value) => typeof value === 'string' && value.trim() !== '',
+  fixed: (value) => value === 'fixed' || value === 'variable',
   pending: (value) => value === true,
   text: (value) => typeof value === 'string',
 };
@@ -45,11 +49,14 @@ export function readFilter(params: EntryFilter | undefined, thisMonth: Month): E
 export const paramsFor = (filter: EntryFilter, thisMonth: Month): EntryFilter =>
   filter.month === thisMonth && !isNarrowed(filter) ? without(filter, ['month']) : filter;
 
-/** The same filter over a whole month. */
-export const inMonth = (filter: EntryFilter, month: Month): EntryFilter => ({ ...without(filter, PERIOD), month });
+export const overAllTime = (filter: EntryFilter): EntryFilter => without(filter, PERIOD);
 
-/** What the list shows: a search looks through all time. */
+/** The same filter over a whole month. */
+export const inMonth = (filter: EntryFilter, month: Month): EntryFilter => ({ ...overAllTime(filter), month });
+
+/** What the list shows: a search looks through all time, unless a range of dates was chosen. */
 export function searched(filter: EntryFilter, text: string): EntryFilter {
   const plain = without(filter, ['text']);
-  return text.trim() ? { ...without(plain, PERIOD), text: text.trim() } : plain;
+  if (!text.trim()) return plain;
+  return { ...(filter.month || filter.cycle ? overAllTime(plain) : plain), text: text.trim() };
 }

@@ -40,6 +40,8 @@ export function useActiveFilters(filter: EntryFilter, thisMonth: Month, searchin
     category_id: category_id && format.categoryName(categories.get(category_id)),
     card_id: card_id && (card_id === NONE ? t('kit.noCard') : (cards.get(card_id)?.name ?? t('ledger.deletedFilter'))),
     trip_id: trip_id && (trips.get(trip_id)?.name ?? t('ledger.deletedFilter')),
+    merchant: filter.merchant,
+    fixed: filter.fixed && t(`ledger.costs.${filter.fixed}`),
     upcoming_on: filter.upcoming_on && t('common.upcoming'),
     pending: pending && t('common.rateNeeded'),
   };
@@ -47,7 +49,7 @@ export function useActiveFilters(filter: EntryFilter, thisMonth: Month, searchin
     const label = labels[name];
     return label ? [{ name, label, removed: without(filter, [name]) }] : [];
   });
-  const days = searching ? undefined : period();
+  const days = searching && (month || cycle || !filterRange(filter)) ? undefined : period();
   return days
     ? [...parts, { name: 'period', label: days, removed: inMonth(filter, month ?? cycle ?? thisMonth) }]
     : parts;

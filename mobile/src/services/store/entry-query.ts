@@ -1,13 +1,16 @@
 import {
   type EntryFilter,
   filterRange,
-  foldText,
   habitKey,
   isApproximate,
   matcherFor,
+  merchantKey,
   newestFirst,
   NONE,
+  searchable,
+  searchTerms,
   type Transaction,
+  withoutAccents,
 } from '@family-ledger/core';
 import type { SqlValue } from './database';
 
@@ -21,18 +24,15 @@ export interface EntryQuery extends EntryFilter {
   to_review?: true;
   /** At least the latest entry for each `habitKey`: every merchant, and every card that a message has named. */
   habits?: true;
-  /** By id, in the reader's language. `text` is looked for in an entry's category name as well as its merchant and note. */
-  categoryNames?: Record<string, string>;
+  /** By id, in the reader's language. `text` is also looked for in the names of an entry's category and card. */
+  names?: Record<string, string>;
   /** Only this many of the newest. */
   limit?: number;
 }
 
 export function matcherOf(query: EntryQuery) {
-  const { id, installment_id, linked, approximate, to_review, habits, categoryNames = {}, ...filter } = query;
-  const matchesFilter = matcherFor(
-    filter,
-    (entry) => `${entry.merchant ?? ''} ${entry.note} ${categoryNames[entry.category_id ?? ''] ?? ''}`,
-  );
+  const { id, installment_id, linked, approximate, to_review, habits, names, ...filter } = query;
+  const matchesFilter = matcherFor(filter, names);
   return (entry: Transaction): boolean =>
     (!id || entry.id === id) &&
     (!installment_id || entry.installment_id === installment_id) &&
@@ -48,16 +48,16 @@ type Condition = [sql: string, ...params: SqlValue[]];
 const LATEST_OF_EACH_HABIT = `(habit_key, day) IN
   (SELECT habit_key, max(day) FROM entries WHERE habit_key IS NOT NULL GROUP BY habit_key) AND habit_key IS NOT NULL`;
 
-function wordCondition(word: string, categoryNames: Record<string, string>): Condition {
-  const ids = Object.keys(categoryNames).filter((id) => foldText(categoryNames[id] ?? '').includes(word));
-  return [`(${['instr(search_text, ?)', ...ids.map(() => 'category_id = ?')].join(' OR ')})`, word, ...ids];
+function termCondition(forms: string[], names: Record<string, string>): Condition {
+  const ids = Object.keys(names).filter((id) => forms.some((form) => searchable(names[id] ?? '').includes(form)));
+  const tests = [...forms.map(() => 'instr(search_text, ?)'), ...ids.map(() => '? IN (category_id, card_id)')];
+  return [`(${tests.join(' OR ')})`, ...forms, ...ids];
 }
 
 /** Narrows a read to a superset of the query's entries; `matcherOf` has the last word. */
 export function whereOf(query: EntryQuery): { where: string; params: SqlValue[] } {
   const range = filterRange(query);
   const given = (sql: string, value?: string): Condition[] => (value && value !== NONE ? [[sql, value]] : []);
-  const words = foldText(query.text ?? '').match(/\S+/g) ?? [];
   const conditions: Condition[] = [
     [query.approximate ? 'approximate = 1' : 'deleted_at IS NULL'],
     ...given('day >= ?', range?.from),
@@ -73,7 +73,8 @@ export function whereOf(query: EntryQuery): { where: string; params: SqlValue[] 
     ...given('card_id = ?', query.card_id),
     ...given('category_id = ?', query.category_id),
     ...given('member_id = ?', query.member_id),
-    ...words.map((word) => wordCondition(word, query.categoryNames ?? {})),
+    ...given("instr(replace(search_text, ' ', ''), ?)", withoutAccents(merchantKey(query.merchant))),
+    ...searchTerms(query.text).map((forms) => termCondition(forms, query.names ?? {})),
   ];
   return { where: conditions.map(([sql]) => sql).join(' AND '), params: conditions.flatMap(([, ...params]) => params) };
 }

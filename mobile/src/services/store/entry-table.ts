@@ -1,4 +1,12 @@
-import { foldText, habitKey, homeMinor, isApproximate, isLive, newRow, type Transaction } from '@family-ledger/core';
+import {
+  habitKey,
+  homeMinor,
+  isApproximate,
+  isLive,
+  newRow,
+  searchTextOf,
+  type Transaction,
+} from '@family-ledger/core';
 import { type Database, insertRows, selectJson, type SqlValue } from './database';
 
 /** The fields that are kept in a column instead of in `body`. Changing this list takes a step in `schema.ts`. */
@@ -25,13 +33,13 @@ const DERIVED_COLUMNS: Record<string, (entry: Transaction) => SqlValue> = {
   home_minor: homeAmountInMinorUnits,
   approximate: (entry) => Number(isLive(entry) && isApproximate(entry)),
   refund_of: (entry) => entry.refund_of,
-  search_text: (entry) => foldText(`${entry.merchant ?? ''} ${entry.note}`),
+  search_text: searchTextOf,
   habit_key: (entry) => (isLive(entry) ? habitKey(entry) : null),
   to_review: (entry) => Number(isLive(entry) && entry.to_review),
 };
 
 /** Raise this when a derived column keeps its name and changes its meaning. */
-const DERIVED_REVISION = 1;
+const DERIVED_REVISION = 2;
 
 const COLUMNS = [...Object.keys(FIELD_COLUMNS), ...Object.keys(DERIVED_COLUMNS)];
 const FIELDS = Object.values(FIELD_COLUMNS);

@@ -1,11 +1,15 @@
 import type { Translation } from '@/i18n/translation';
 
 export const ledger: Translation<'ledger'> = {
-  searchPlaceholder: 'お店・メモ・カテゴリを検索',
+  searchPlaceholder: 'お店・メモ・金額・カード',
   closeSearch: '検索を閉じる',
   allTime: '全期間',
   everyday: '日常',
   travel: '旅行',
+  type: '種類',
+  trip: '旅行',
+  dates: '期間',
+  costs: { fixed: '固定費', variable: '変動費' },
   since: '{{date}}から',
   until: '{{date}}まで',
   cycle: 'カード利用期間 {{range}}',

@@ -1,11 +1,15 @@
 import type { Translation } from '@/i18n/translation';
 
 export const ledger: Translation<'ledger'> = {
-  searchPlaceholder: '사용처, 메모, 카테고리 검색',
+  searchPlaceholder: '사용처, 메모, 금액, 카드 검색',
   closeSearch: '검색 닫기',
   allTime: '전체 기간',
   everyday: '생활',
   travel: '여행',
+  type: '유형',
+  trip: '여행',
+  dates: '기간',
+  costs: { fixed: '고정비', variable: '변동비' },
   since: '{{date}}부터',
   until: '{{date}}까지',
   cycle: '카드 이용 기간 {{range}}',
