@@ -8,7 +8,10 @@ import { useLedgerLifecycle } from '@/stores/ledger-lifecycle';
 import { signIn } from '@/stores/session';
 import { App } from '../../../App';
 
-jest.mock('expo-apple-authentication', () => ({ isAvailableAsync: async () => false }));
+jest.mock('expo-apple-authentication', () => ({
+  ...jest.requireActual('expo-apple-authentication'),
+  isAvailableAsync: async () => false,
+}));
 
 const ledger = () => useLedgerLifecycle.getState().ledger;
 const tap = async (testID) => fireEvent.press(await screen.findByTestId(testID));

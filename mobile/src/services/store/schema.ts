@@ -1,3 +1,4 @@
+import { Refusal } from '@family-ledger/core';
 import type { Database } from './database';
 import { CREATE_ENTRIES, rebuildEntries } from './entry-table';
 
@@ -44,7 +45,7 @@ const SELECT_FORMAT = `SELECT user_version AS version, (SELECT sql FROM sqlite_s
 export async function migrate(db: Database): Promise<void> {
   const format = await db.getFirstAsync<{ version: number; entries: string | null }>(SELECT_FORMAT, []);
   const version = format?.version ?? 0;
-  if (version > MIGRATIONS.length) throw new Error('The ledger on this device was written by a newer app');
+  if (version > MIGRATIONS.length) throw new Refusal('app_outdated');
   if (version === MIGRATIONS.length && format?.entries === CREATE_ENTRIES) return;
   await db.withTransactionAsync(async () => {
     await db.execAsync(`${MIGRATIONS.slice(version).join('\n')} PRAGMA user_version = ${MIGRATIONS.length};`);
