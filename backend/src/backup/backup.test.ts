@@ -33,10 +33,10 @@ beforeAll(async () => {
   expect(contents).toMatchObject({ households: 1, entries: 1204, damaged: [] });
 });
 
-test('a backup covers every table but those of sessions and attempts, and shows nothing of them', async () => {
+test('a backup covers every table but those of sessions, keys, uploads and attempts, and shows nothing of them', async () => {
   const tables = await source.query(`select tablename from pg_tables where schemaname = 'public' order by 1`);
   const leftOut = tables.map(({ tablename }) => tablename).filter((name) => !BACKED_UP.has(name));
-  expect(leftOut).toEqual(['attempts', 'sessions', 'sign_in_links']);
+  expect(leftOut).toEqual(['attempts', 'import_files', 'inbox_keys', 'sessions', 'sign_in_links']);
   expect(readFileSync(file, 'utf8')).not.toMatch(new RegExp(`anniversary|transactions|${family.household.id}`));
 });
 

@@ -12,7 +12,6 @@ import { installation } from '../database/installation.schema';
 import { Keyring } from '../database/keyring';
 import { InviteCodes } from '../households/invite-codes';
 import { currentMembers, setConfirmed } from '../households/membership';
-import { inboxKeys } from '../inbox/inbox.schema';
 import { settleBatch } from '../ledger/holds';
 import { ENTITY_TABLES, holds, ledgers } from '../ledger/ledger.schema';
 import { runOnLedger } from '../ledger/open-ledger';
@@ -27,7 +26,7 @@ export const restoreBackup = (settings: Settings, file: string, { replace = fals
       if (!replace && (await tx.$count(users)) > 0)
         throw new OperatorError('This database is not empty. To put the backup in its place, add --replace.');
       await tx.execute(
-        sql`truncate ${sql.join([...BACKED_UP.values(), inboxKeys, sessions, signInLinks, attempts], sql`, `)}`,
+        sql`truncate ${sql.join([...BACKED_UP.values(), sessions, signInLinks, attempts], sql`, `)} cascade`,
       );
       const findings = await inspect(async (sink) => {
         for await (const chunk of readChunks(file, settings.masterKey)) {
