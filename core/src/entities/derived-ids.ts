@@ -15,6 +15,8 @@ export const typedRateId = (currency: string, home: string, day: Day): string =>
 
 export const recurringEntryId = (ruleId: string, month: Month): string => derive('recurring', ruleId, month);
 
+export const cashEntryId = (...key: string[]): string => derive('cash', ...key);
+
 export const clashId = ({ by, change_id }: { by: string; change_id: string }, rowId: string, loser: string): string =>
   derive('clash', by, JSON.stringify(change_id), rowId, loser);
 

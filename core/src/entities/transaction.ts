@@ -30,6 +30,20 @@ export type EntryType = (typeof ENTRY_TYPES)[number];
 export const TRIP_SEGMENTS = ['flight', 'lodging', 'on_trip', 'statement'] as const;
 export type TripSegment = (typeof TRIP_SEGMENTS)[number];
 
+/** What an entry can be to a trip's cash wallet. The last two are spending, and the rest are transfers. */
+export const CASH_MOVES = [
+  'exchange',
+  'withdrawal',
+  'change_back',
+  'swap_in',
+  'swap_out',
+  'carry_in',
+  'carry_out',
+  'fee',
+  'count',
+] as const;
+export type CashMove = (typeof CASH_MOVES)[number];
+
 /** The price that an entry had before it was checked against a card statement. */
 export interface Estimate {
   home_amount: string;
@@ -79,6 +93,11 @@ export class Transaction extends LedgerRow {
   @Checked(optional(uuid)) recurring_id: string | null = null;
   @Checked(optional(uuid)) trip_id: string | null = null;
   @Checked(optional(oneOf(TRIP_SEGMENTS))) trip_segment: TripSegment | null = null;
+
+  /** Read it with `cashMoveOf`. On a transfer, the amount is the foreign cash and the home amount is what that cost. */
+  @Checked(optional(oneOf(CASH_MOVES))) cash_move: CashMove | null = null;
+  /** A fee's exchange, or the other half of a swap or a carry. */
+  @Checked(optional(uuid)) cash_move_of: string | null = null;
 
   /** Marks income as money back for a purchase. `effectOf` says how it counts. */
   @Checked(flag) refund: boolean = false;

@@ -1,6 +1,19 @@
 import { type Day, daysBetween, isDay } from '../calendar/days';
-import type { Currency } from '../money/currencies';
-import { type Check, Checked, currency, day, money, name, notBefore, optional, rateFigure, shape } from './checks';
+import { CURRENCIES, type Currency, isCurrency } from '../money/currencies';
+import {
+  type Check,
+  Checked,
+  currency,
+  day,
+  flag,
+  money,
+  must,
+  name,
+  notBefore,
+  optional,
+  rateFigure,
+  shape,
+} from './checks';
 import { type EachAsSet, LedgerRow, NO_CURRENCY } from './ledger-row';
 
 export const MAX_TRIP_DAYS = 731;
@@ -9,7 +22,12 @@ const tripEnd: Check = (value, row) =>
   notBefore('start_on', day)(value, row) ??
   (isDay(row.start_on) && daysBetween(row.start_on, value as Day) >= MAX_TRIP_DAYS ? 'trip_too_long' : null);
 
-/** Money changed for the trip: `to` of the home currency bought `from` of `currency`. */
+const currencies = must(
+  (value) => Array.isArray(value) && value.length <= CURRENCIES.length && value.every(isCurrency),
+  'currency_unsupported',
+);
+
+/** A first exchange that is kept on the trip itself: `to` of the home currency bought `from` of `currency`. */
 export interface CashRate {
   currency: Currency;
   from: string;
@@ -22,6 +40,9 @@ export class Trip extends LedgerRow {
   @Checked(day) start_on: Day = '';
   @Checked(tripEnd) end_on: Day = '';
   @Checked(currency) local_currency: Currency = NO_CURRENCY;
+  @Checked(currencies) other_currencies: Currency[] = [];
+  /** Its spending counts against no monthly budget. */
+  @Checked(flag) outside_budgets: boolean = false;
   @Checked(optional(money('budget', 'home_currency'))) budget: string | null = null;
   @Checked(optional(shape({ currency, from: rateFigure, to: rateFigure }))) cash_rate: CashRate | null = null;
   @Checked(currency) home_currency: Currency = NO_CURRENCY;

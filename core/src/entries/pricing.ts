@@ -1,6 +1,5 @@
 import { isLive } from '../entities/ledger-row';
 import type { Transaction } from '../entities/transaction';
-import type { Trip } from '../entities/trip';
 import { groupShares, joinShares, purchaseDay, spreadPrice } from '../installments/shares';
 import type { Currency } from '../money/currencies';
 import { type Minor, toMinor } from '../money/money';
@@ -13,18 +12,6 @@ export const isPending = (entry: Transaction): boolean => entry.home_amount === 
 /** Null while the entry waits for a rate, or for the backend to restate it in a new home currency. */
 export const homeMinor = (entry: Transaction, home: Currency): Minor | null =>
   entry.home_amount === null || entry.home_currency !== home ? null : toMinor(entry.home_amount, home);
-
-/** The rate that a new entry takes: its trip's cash rate when it is paid without a card, else its day's. */
-export function suggestedRate(
-  entry: Pick<Transaction, 'currency' | 'home_currency' | 'occurred_on' | 'card_id'>,
-  rates: RateBook,
-  trip?: Trip | null,
-): Rate | null {
-  if (entry.currency === entry.home_currency) return null;
-  const cash = trip?.home_currency === entry.home_currency && entry.card_id === null ? trip.cash_rate : null;
-  if (cash?.currency === entry.currency) return { from: cash.from, to: cash.to, as_of: null, source: 'cash' };
-  return rates.rateOn(entry.occurred_on, entry.currency, entry.home_currency);
-}
 
 /** Reprices the entry. Whatever a card statement said of it no longer holds. */
 export const withRate = (entry: Transaction, rate: Rate | null): Transaction => ({

@@ -1,3 +1,4 @@
+import { billedType } from '../cash/moves';
 import type { Transaction } from '../entities/transaction';
 import { homeMinor, withRate } from '../entries/pricing';
 import { abs } from '../money/fraction';
@@ -10,7 +11,7 @@ import { manualRate, type RateBook } from '../money/rates';
 
 const isOnStatement = (entry: Transaction) => entry.card_id !== null || entry.trip_segment === 'statement';
 
-const isForeign = (entry: Transaction) => entry.type !== 'transfer' && entry.currency !== entry.home_currency;
+const isForeign = (entry: Transaction) => billedType(entry) !== 'transfer' && entry.currency !== entry.home_currency;
 
 /** A foreign card entry that has not yet been compared with the statement. A charge typed with its home amount has. */
 export const awaitsStatement = (entry: Transaction): boolean =>
@@ -60,7 +61,7 @@ interface Comparison {
 
 /** Null where the charge would be far off as the entry's bill. The same amount as spent is the same whatever it cost. */
 function compare(charge: Transaction, entry: Transaction): Comparison | null {
-  if (entry.type !== charge.type) return null;
+  if (billedType(entry) !== charge.type) return null;
   if (sameAmount(charge, entry)) return { likeness: 'same', gap: 0n };
   const billed = homeMinor(charge, charge.home_currency);
   const logged = homeMinor(entry, charge.home_currency);
@@ -107,7 +108,7 @@ function isShareOf(charge: Transaction, entry: Transaction, months: number): boo
  */
 export function alreadyCounted(charge: Transaction, entries: readonly Transaction[]): Transaction | undefined {
   const repeats = entries.filter((entry) => {
-    if (entry.type !== charge.type) return false;
+    if (billedType(entry) !== charge.type) return false;
     if (entry.share_count !== null && isShareOf(charge, entry, entry.share_count)) return true;
     const compared = compare(charge, entry);
     return compared?.gap === 0n && !mayBeBilled(entry, compared);

@@ -1,4 +1,6 @@
 import { type Day, daysOf } from '../calendar/days';
+import { asStatementLines } from '../cash/billing';
+import { type Wallets, walletsOf } from '../cash/wallet';
 import { isLive } from '../entities/ledger-row';
 import type { Transaction, TripSegment } from '../entities/transaction';
 import type { Trip } from '../entities/trip';
@@ -24,10 +26,14 @@ export interface TripSummary {
   /** Of the days so far, and null before the first. */
   dailyAverage: Minor | null;
   byCategory: Map<string | null, Total>;
+  /** The part of `byCategory` that is under On-trip. */
+  onTripByCategory: Map<string | null, Total>;
   byMember: Map<string, Total>;
   byCurrency: Map<Currency, Total>;
   /** The same entries as `byCurrency`, in the currency spent. */
   spentIn: Map<Currency, Minor>;
+  wallets: Wallets;
+  /** As a statement lists them. */
   unchecked: Transaction[];
   checked: Transaction[];
   /** How much more the statements billed than was estimated. */
@@ -39,8 +45,9 @@ export function tripSummary(trip: Trip, rows: readonly Transaction[], today: Day
   const total = emptyTotal();
   const segments = { flight: emptyTotal(), lodging: emptyTotal(), on_trip: emptyTotal(), statement: emptyTotal() };
   const byDay = new Map<Day, Total>();
-  const parts: Pick<TripSummary, 'byCategory' | 'byMember' | 'byCurrency' | 'spentIn'> = {
+  const parts: Pick<TripSummary, 'byCategory' | 'onTripByCategory' | 'byMember' | 'byCurrency' | 'spentIn'> = {
     byCategory: new Map(),
+    onTripByCategory: new Map(),
     byMember: new Map(),
     byCurrency: new Map(),
     spentIn: new Map(),
@@ -52,7 +59,10 @@ export function tripSummary(trip: Trip, rows: readonly Transaction[], today: Day
     const segment = entry.trip_segment ?? 'on_trip';
     addTo(total, cost);
     addTo(segments[segment], cost);
-    if (segment === 'on_trip') addUnder(byDay, entry.occurred_on, cost);
+    if (segment === 'on_trip') {
+      addUnder(byDay, entry.occurred_on, cost);
+      addUnder(parts.onTripByCategory, entry.category_id, cost);
+    }
     addUnder(parts.byCategory, entry.category_id, cost);
     addUnder(parts.byMember, entry.member_id, cost);
     addUnder(parts.byCurrency, currency, cost);
@@ -73,11 +83,12 @@ export function tripSummary(trip: Trip, rows: readonly Transaction[], today: Day
     total,
     segments,
     days,
-    checked,
+    wallets: walletsOf(trip, entries, home),
+    checked: asStatementLines(checked),
     ...parts,
     allowance: budget === null ? null : allowanceOf(budget, total.amount, tripDaysLeft(trip, today)),
     dailyAverage: soFar.length > 0 ? roundHalfUp({ n: spentSoFar, d: BigInt(soFar.length) }, 0) : null,
-    unchecked: entries.filter(awaitsStatement),
+    unchecked: asStatementLines(entries.filter(awaitsStatement)),
     statementDifference: sumOf(checked, (entry) => billedDifference(entry) * effectOf(entry).sign),
   };
 }

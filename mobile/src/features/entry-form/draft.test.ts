@@ -1,4 +1,12 @@
-import { checkedAgainstStatement, manualRate, newRow, purchaseOf, RateBook, withRate } from '@family-ledger/core';
+import {
+  checkedAgainstStatement,
+  manualRate,
+  newRow,
+  purchaseOf,
+  RateBook,
+  walletsOf,
+  withRate,
+} from '@family-ledger/core';
 
 import { choicesOf, drafted } from './draft';
 
@@ -34,8 +42,9 @@ describe('a new entry', () => {
   });
 
   test('takes its trip’s cash rate only without a card', () => {
-    expect(written({}, { trip }).entry.home_amount).toBe('9091');
-    expect(written({ cardId: 'blue' }, { trip }).entry.home_amount).toBe('9063');
+    const wallets = walletsOf(trip, [], 'KRW');
+    expect(written({}, { trip, wallets }).entry.home_amount).toBe('9091');
+    expect(written({ cardId: 'blue' }, { trip, wallets }).entry.home_amount).toBe('9063');
   });
 
   test('is detached from a trip that is gone', () => {

@@ -15,6 +15,7 @@ import {
   type Transaction,
   type Trip,
   type TripSegment,
+  type Wallets,
   withAmount,
   withCard,
   withImpliedRefund,
@@ -74,6 +75,8 @@ interface Surroundings {
   rates: RateBook;
   /** Undefined with no trip, and once the chosen one has been deleted. */
   trip: Trip | undefined;
+  /** The trip's cash, without this entry. */
+  wallets?: Wallets;
   /** The ids that still exist. One that was chosen may have been undone since, here or on another phone. */
   cards: Pick<ReadonlySet<string>, 'has'>;
   categories: Pick<ReadonlySet<string>, 'has'>;
@@ -83,7 +86,7 @@ interface Surroundings {
 
 /** Lays the choices over `base`. A saved entry keeps its rate until its currency changes, a rate is chosen, or it moves from cash to a card. */
 export function drafted(base: Transaction, choices: Choices, around: Surroundings): Drafted {
-  const { rates, trip, cards, categories, previous } = around;
+  const { rates, trip, wallets, cards, categories, previous } = around;
   const { type, currency } = choices;
   const cardId = cards.has(choices.cardId ?? '') ? choices.cardId : null;
   const { value: amount = '0', error } = calculate(choices.keyed, currency);
@@ -105,7 +108,7 @@ export function drafted(base: Transaction, choices: Choices, around: Surrounding
     trip_segment: trip ? choices.segment : null,
   };
   const described = withImpliedRefund(chosenFields, undefined);
-  const suggested = suggestedRate(described, rates, trip);
+  const suggested = suggestedRate(described, rates, wallets);
   const chosen = choices.rate?.currency === currency && choices.rate.home === base.home_currency ? choices.rate : null;
   const keepsRate = previous && !chosen && currency === base.currency && base.home_amount !== null;
   const entry = keepsRate

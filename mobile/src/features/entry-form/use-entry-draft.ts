@@ -13,10 +13,20 @@ import {
   type Transaction,
   type TripSegment,
   typeKey,
+  walletsOf,
 } from '@family-ledger/core';
 import { useCallback, useMemo, useState } from 'react';
 
-import { useHomeCurrency, useMe, useNewRow, useRates, useRowsById, useToday, type Written } from '@/hooks';
+import {
+  useHomeCurrency,
+  useMe,
+  useNewRow,
+  useRates,
+  useRowsById,
+  useToday,
+  useTripEntries,
+  type Written,
+} from '@/hooks';
 import { type Choices, choicesOf, drafted } from './draft';
 import { categoryKindOf, editedChoices, type Edits, withChoices } from './edits';
 import { useSaveDraft } from './use-save-draft';
@@ -27,6 +37,8 @@ export interface DraftStart {
   day?: Day;
   tripId?: string | null;
   segment?: TripSegment | null;
+  /** It was spent during a trip that has closed since, so it joins the trip as an attached entry would. */
+  attached?: boolean;
   /** Whatever else is known already, as for a refund of a purchase. */
   fields?: Partial<Transaction>;
   /** What goes with a type and a segment. Each follows them until the member chooses it. */
@@ -65,7 +77,7 @@ export function useEntryDraft(start: DraftStart, previous?: Purchase) {
   const blank = useBlankEntry(start, today);
   const base = previous?.entry ?? blank;
   const [edits, setEdits] = useState<Edits>({});
-  const [{ usual }] = useState(start);
+  const [{ usual, attached }] = useState(start);
   const firstType = kindOf(base);
   const { type = firstType, segment = base.trip_segment } = edits;
   const [startingRate] = useState({ currency: base.currency, home: base.home_currency, rate: base.rate });
@@ -82,10 +94,22 @@ export function useEntryDraft(start: DraftStart, previous?: Purchase) {
 
   const rates = useRates(choices.currency === base.home_currency ? [] : [choices.day]);
   const trip = useRowsById('trip').get(choices.tripId ?? '');
-  const around = { rates: rates.book, trip, cards: useRowsById('card'), categories: useRowsById('category'), previous };
+  const tripRows = useTripEntries(trip?.id);
+  const wallets = useMemo(
+    () => trip && walletsOf(trip, tripRows?.filter(({ id }) => id !== base.id) ?? [], base.home_currency),
+    [trip, tripRows, base.id, base.home_currency],
+  );
+  const around = {
+    rates: rates.book,
+    trip,
+    wallets,
+    cards: useRowsById('card'),
+    categories: useRowsById('category'),
+    previous,
+  };
   const { entry, months, amountError, suggested } = drafted(base, choices, around);
-  const problem: FieldError | null =
-    amountError ?? Object.values(entryErrors(entry, { today, months, trip, previous: previous?.entry }))[0] ?? null;
+  const circumstances = { today, months, trip: attached ? null : trip, previous: previous?.entry };
+  const problem: FieldError | null = amountError ?? Object.values(entryErrors(entry, circumstances))[0] ?? null;
 
   const choose = useCallback(
     (chosen: Partial<Choices>) => setEdits((held) => withChoices(held, chosen, firstType)),
@@ -110,6 +134,7 @@ export function useEntryDraft(start: DraftStart, previous?: Purchase) {
     entry,
     months,
     trip,
+    wallets,
     previous,
     suggested,
     amountError,

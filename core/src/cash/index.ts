@@ -1,0 +1,4 @@
+export * from './billing';
+export * from './exchanges';
+export * from './moves';
+export * from './wallet';
