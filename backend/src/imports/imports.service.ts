@@ -20,6 +20,7 @@ import { MemberLedgers } from '../ledger/member-ledgers';
 import type { OpenLedger } from '../ledger/open-ledger';
 import { householdRates } from '../rates/household-rates';
 import { RatesService } from '../rates/rates.service';
+import { emptyFile } from './file/sheet';
 import { ImportRecords } from './import-records';
 import { importFiles } from './imports.schema';
 import { LedgerCopies } from './ledger-copies';
@@ -54,6 +55,7 @@ export class ImportsService {
 
   /** Keeps a file that can be read, and previews it. */
   async upload(caller: Caller, name: string, bytes: Buffer, choices: ImportChoices = {}): Promise<ImportPreview> {
+    if (bytes.length === 0) throw emptyFile();
     const id = randomUUID();
     const [preview, content] = await Promise.all([this.previewFile(caller, bytes, choices), pack(bytes)]);
     await this.ledgers.write(caller, (ledger) => new ImportRecords(ledger).keepUpload(id, { name, content }));

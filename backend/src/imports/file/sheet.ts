@@ -27,6 +27,8 @@ export const MAX_SHEET_ROWS = IMPORT_LIMITS.rows + 1000;
 
 export const unreadableFile = (code: ErrorCode, message: string) => new ApiError(422, code, message);
 
+export const emptyFile = () => unreadableFile('file_empty', 'The file has no rows.');
+
 export const damagedFile = (detail: string) => unreadableFile('file_damaged', `The file is damaged: ${detail}.`);
 
 export const lockedFile = () =>

@@ -11,7 +11,7 @@ import {
 import { surveyAmounts } from '../cells/amounts';
 import { surveyDates } from '../cells/dates';
 import { readSheets } from '../file/read-sheets';
-import { type Cell, type Sheet, unreadableFile } from '../file/sheet';
+import { type Cell, emptyFile, type Sheet } from '../file/sheet';
 import { SOURCES } from '../sources';
 import { anyTable, type RememberedLayout } from '../sources/any-table';
 import type { FileEntry } from './file-entry';
@@ -100,7 +100,7 @@ function readTables(source: Source, tables: Table[], { choices, home, latest }: 
 export async function readFile(bytes: Buffer, options: ReadingOptions): Promise<FileReading> {
   const { sheets: all, encoding } = await readSheets(bytes, options.choices.encoding);
   const sheets = all.filter((sheet) => sheet.rows.length > 0);
-  if (sheets.length === 0) throw unreadableFile('file_empty', 'The file has no rows.');
+  if (sheets.length === 0) throw emptyFile();
 
   const known = options.choices.columns ? undefined : knownSource(sheets);
   const other = known ? undefined : anyTable(sheets, options.choices, options.remembered);
