@@ -179,9 +179,11 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await audit('entry-home-amount');
     await tap(page, 'header-back', 'trip-overview');
     await audit('trip-member-total');
-    await tap(page, 'trip-cash-rate');
-    await audit('cash-save');
-    await tap(page, 'sheet-close', 'trip-attach');
+    await tap(page, 'trip-cash');
+    await audit('wallet-left');
+    await tap(page, 'exchange-add');
+    await audit('exchange-save');
+    await tap(page, 'sheet-close', 'header-back', 'trip-attach');
     await audit('attach-apply');
     await tap(page, 'header-back', 'trip-edit');
     await audit('trip-save');

@@ -25,6 +25,7 @@ async function sampleIds(member: Client): Promise<Record<string, (string | undef
     Trip: trips.slice(-3),
     TripForm: trips.slice(-1),
     QuickAdd: trips.slice(-2),
+    Wallet: trips.slice(-3),
     AttachEntries: trips.slice(-1),
     Card: cards.slice(0, 2),
     CardForm: cards.slice(0, 1),

@@ -25,6 +25,8 @@ export const linking: LinkingOptions<RootRoutes> = {
           TripForm: 'form/:id?',
           Trip: 'trip/:id',
           QuickAdd: 'trip/:tripId/add',
+          Wallet: 'trip/:tripId/cash',
+          CompareTrips: 'compare',
           AttachEntries: 'trip/:tripId/attach',
         },
       },

@@ -16,7 +16,10 @@ export type TravelRoutes = {
   Trips: undefined;
   Trip: { id: string; segment?: TripView };
   TripForm: { id?: string } | undefined;
-  QuickAdd: { tripId: string; segment?: TripSegment };
+  /** `forgotten` is for what was spent during a trip that has closed since. */
+  QuickAdd: { tripId: string; segment?: TripSegment; forgotten?: boolean };
+  Wallet: { tripId: string };
+  CompareTrips: undefined;
   AttachEntries: { tripId: string; segment?: TripSegment };
 };
 

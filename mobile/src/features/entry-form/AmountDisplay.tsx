@@ -1,4 +1,12 @@
-import { type Currency, decimalsOf, hasOperator, isApproximate, shareAmounts, tokensOf } from '@family-ledger/core';
+import {
+  currenciesOf,
+  type Currency,
+  decimalsOf,
+  hasOperator,
+  isApproximate,
+  shareAmounts,
+  tokensOf,
+} from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,6 +17,7 @@ import { Text } from '@/components/base/Text';
 import { Pill } from '@/components/controls/Pill';
 import { Touchable } from '@/components/controls/Touchable';
 import { ErrorText } from '@/components/forms/Field';
+import { CashLine } from './CashLine';
 import type { EntryDraft } from './use-entry-draft';
 import { useRoominess } from './use-roominess';
 
@@ -92,8 +101,13 @@ export function AmountDisplay({ draft, onCurrency, onRate }: AmountDisplayProps)
   const splitLine = useSplitLine(draft);
   // Nothing, or the zero that starts "0.5", is not yet a mistake.
   const mistake = /[1-9]/.test(keyed) ? amountError : null;
+  const ofTrip = draft.trip && draft.wallets ? currenciesOf(draft.trip, draft.wallets) : [];
+  const several = ofTrip.length > 1;
+  const besideAmount = !roomy && !several;
   const currencyPill = (
     <Pill
+      key={currency}
+      selected={several}
       label={currency}
       trailingIcon="chevron-down"
       aria-label={t('entry.chosen', { field: t('common.currency'), value: format.currencyName(currency) })}
@@ -101,9 +115,27 @@ export function AmountDisplay({ draft, onCurrency, onRate }: AmountDisplayProps)
       onPress={onCurrency}
     />
   );
+  const pillFor = (other: Currency) =>
+    other === currency ? (
+      currencyPill
+    ) : (
+      <Pill
+        key={other}
+        label={other}
+        aria-label={format.currencyName(other)}
+        testID={`entry-currency-${other}`}
+        onPress={() => draft.choose({ currency: other })}
+      />
+    );
   return (
     <View className="grow items-center justify-center">
-      {roomy && currencyPill}
+      {several ? (
+        <View className="flex-row flex-wrap justify-center gap-x-1.5">
+          {[...new Set([...ofTrip, currency])].map(pillFor)}
+        </View>
+      ) : (
+        roomy && currencyPill
+      )}
       <View className="min-h-[18px] max-w-full flex-row justify-end overflow-hidden">
         <Text
           tabular
@@ -120,19 +152,20 @@ export function AmountDisplay({ draft, onCurrency, onRate }: AmountDisplayProps)
       <View className="flex-row items-center gap-2.5">
         <Figure
           size={roomy ? 'display' : 'hero'}
-          share={roomy ? 1 : 0.76}
+          share={besideAmount ? 0.76 : 1}
           tone={mistake ? 'danger' : keyed ? 'ink' : 'muted'}
           aria-live="polite"
           testID="entry-amount"
         >
           {worked ? format.money(entry.amount, currency) : format.typedMoney(keyed, currency)}
         </Figure>
-        {!roomy && currencyPill}
+        {besideAmount && currencyPill}
       </View>
       {mistake && <ErrorText>{format.error(mistake)}</ErrorText>}
       {currency !== entry.home_currency && (!mistake || mistake === 'home_amount_too_large') && (
         <HomeAmount draft={draft} onPress={onRate} />
       )}
+      <CashLine draft={draft} />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { latestEntryDay } from '@family-ledger/core';
+import { currenciesOf, latestEntryDay } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 
 import { useCards, useToday } from '@/hooks';
@@ -37,14 +37,14 @@ export function DraftSheet({ name, draft, onAddCard, onClose }: DraftSheetProps)
   const { t } = useTranslation();
   const today = useToday();
   const cards = useCards();
-  const { choices, choose, trip, entry } = draft;
+  const { choices, choose, trip, wallets, entry } = draft;
 
   if (name === 'date') {
     const limits = { today, max: latestEntryDay(draft.openedOn) };
     return <DatePicker {...limits} value={choices.day} onPick={(day) => choose({ day })} onClose={onClose} />;
   }
   if (name === 'currency') {
-    const pinned = trip ? [trip.local_currency, entry.home_currency] : [entry.home_currency];
+    const pinned = [...new Set([...(trip && wallets ? currenciesOf(trip, wallets) : []), entry.home_currency])];
     return (
       <CurrencySheet
         pinned={pinned}

@@ -1,4 +1,13 @@
-import { isApproximate, isRefund, isUpcoming, refundedPart, timeOf, type Transaction } from '@family-ledger/core';
+import {
+  cashDirection,
+  cashMoveOf,
+  isApproximate,
+  isRefund,
+  isUpcoming,
+  refundedPart,
+  timeOf,
+  type Transaction,
+} from '@family-ledger/core';
 import { NavigationContext } from '@react-navigation/native';
 import { memo, type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +26,7 @@ import { useUnsentLabel } from '@/features/sync/use-unsent-label';
 import { wallTimeAt } from '@/services/clock/wall-clock';
 
 const TRANSFER_DISC = { icon: 'swap-horizontal', color: 'gray' } as const;
+const CASH_DISC = { icon: 'cash-refund', color: 'gray' } as const;
 const SEGMENT_GLYPHS = { flight: 'airplane', lodging: 'bed', on_trip: 'shape', statement: 'credit-card' } as const;
 const TONES = { expense: 'ink', income: 'good', transfer: 'muted' } as const;
 
@@ -49,10 +59,14 @@ function useRowText({ entry, dated, whole, detail, subAmount }: EntryRowProps) {
   const member = useMembersById().get(entry.member_id);
   const { type, share_number: number, share_count: total, home_amount, home_currency } = entry;
 
-  const kind = type === 'transfer' ? t('common.transfer') : format.categoryName(category);
+  const move = cashMoveOf(entry);
+  const usualKind = type === 'transfer' ? t('common.transfer') : format.categoryName(category);
+  const kind = move && !category ? t(`wallet.moves.${move}`) : usualKind;
   const { trip_segment: segment } = entry;
   const booking = segment === 'flight' || segment === 'lodging';
-  const part = type === 'expense' && segment && (booking || !category) && t(`entry.segments.${segment}`);
+  const inCash = segment === 'on_trip' && !card && !move && type !== 'transfer';
+  const paidWith = inCash ? t('kit.noCard') : card?.name;
+  const part = type === 'expense' && !move && segment && (booking || !category) && t(`entry.segments.${segment}`);
   const segmentDisc = segment ? ({ icon: SEGMENT_GLYPHS[segment], color: 'gray' } as const) : undefined;
   const clock = timeOf(entry, wallTimeAt);
   const time = clock ? [format.time(clock)] : [];
@@ -67,6 +81,9 @@ function useRowText({ entry, dated, whole, detail, subAmount }: EntryRowProps) {
   const unsentLabel = useUnsentLabel();
   const approximate = isApproximate(entry);
   const signed = type === 'income';
+  const direction = cashDirection(entry);
+  const amount = direction === -1n ? `-${entry.amount}` : entry.amount;
+  const signedAmount = signed || direction === 1n;
   const converted =
     entry.currency === home_currency ? null : home_amount && format.money(home_amount, home_currency, { signed });
   const pending = home_amount === null && t('common.rateNeeded');
@@ -75,11 +92,11 @@ function useRowText({ entry, dated, whole, detail, subAmount }: EntryRowProps) {
     entry.note || part,
     kind,
     refundMark,
-    format.money(entry.amount, entry.currency, { signed }),
+    format.money(amount, entry.currency, { signed: signedAmount }),
     subAmount ?? (pending || converted),
     approximate && t('common.approximate'),
     format.memberName(member),
-    card?.name,
+    paidWith,
     detail === undefined && !dated && format.relativeDate(entry.occurred_on),
     ...when,
     months ?? (number && total && t('entry.installments.share', { number, total })),
@@ -93,9 +110,10 @@ function useRowText({ entry, dated, whole, detail, subAmount }: EntryRowProps) {
   return {
     member,
     unsent,
-    disc: type === 'transfer' ? TRANSFER_DISC : (category ?? segmentDisc),
+    figure: { amount, signed: signedAmount },
+    disc: type === 'transfer' ? TRANSFER_DISC : (category ?? (move ? CASH_DISC : segmentDisc)),
     title,
-    card: card?.name,
+    card: paidWith,
     facts: [...lead, ...marks.filter(Boolean).map((mark) => `· ${mark}`)],
     upcoming: detail === undefined && upcoming,
     under: subAmount ?? (pending || (converted && approximate ? `≈ ${converted}` : converted)),
@@ -106,7 +124,7 @@ function useRowText({ entry, dated, whole, detail, subAmount }: EntryRowProps) {
 export const EntryRow = memo(function EntryRow(props: EntryRowProps) {
   const { entry, onPress, onLongPress, selected, trailing, below, testID = 'entry-row' } = props;
   const navigation = useContext(NavigationContext);
-  const { member, unsent, disc, title, card, facts, upcoming, under, label } = useRowText(props);
+  const { member, unsent, figure, disc, title, card, facts, upcoming, under, label } = useRowText(props);
   const row = (
     <Touchable
       {...(selected !== undefined && { role: 'checkbox', 'aria-checked': selected })}
@@ -158,13 +176,7 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps) {
         {unsent && <UnsentMark rowId={entry.id} />}
       </View>
       <View className="items-end gap-0.5">
-        <Money
-          share={0.35}
-          amount={entry.amount}
-          currency={entry.currency}
-          signed={entry.type === 'income'}
-          tone={TONES[entry.type]}
-        />
+        <Money share={0.35} {...figure} currency={entry.currency} tone={TONES[entry.type]} />
         {under ? (
           <Figure bold={false} size="caption" share={0.45} tone={entry.home_amount === null ? 'nearText' : 'muted'}>
             {under}

@@ -1,7 +1,16 @@
-import { checkedAgainstStatement, type Transaction, withCard, withoutStatementCheck } from '@family-ledger/core';
+import {
+  cashMoveOf,
+  checkedAgainstStatement,
+  feeBilledWith,
+  splitBilled,
+  type Transaction,
+  withCard,
+  withoutStatementCheck,
+} from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 
 import { useRates } from '@/hooks';
+import { useLedger } from '@/hooks/ledger';
 import { useRevise } from '@/hooks/revisions';
 import { useFormat } from '@/i18n';
 import { useCommit } from '@/components/forms/use-commit';
@@ -13,18 +22,36 @@ export function useStatementChecks() {
   const commit = useCommit();
   const revise = useRevise();
   const { book } = useRates();
+  const { view } = useLedger();
   const onCard = (whole: Transaction, cardId: string | null) => withCard(whole, whole.card_id ?? cardId, book);
+
+  /** The entries that one line of a statement stands for: the entry, or a withdrawal and its fee. */
+  async function partsOf(line: Transaction): Promise<Transaction[]> {
+    if (cashMoveOf(line) !== 'withdrawal' || !line.trip_id) return [line];
+    const entries = await view.readEntries({ trip_id: line.trip_id });
+    const withdrawal = entries.find(({ id }) => id === line.id) ?? line;
+    const fee = feeBilledWith(withdrawal, entries);
+    return fee ? [withdrawal, fee] : [withdrawal];
+  }
+
+  async function bill(line: Transaction, billed: string, cardId: string | null) {
+    const parts = await partsOf(line);
+    const [withdrawal, fee] = parts;
+    const split = withdrawal && fee && splitBilled(withdrawal, fee, billed);
+    return revise(parts, (whole) => checkedAgainstStatement(onCard(whole, cardId), split?.get(whole.id) ?? billed));
+  }
+
   return {
     /** An entry that was logged as cash moves to `billingCardId`. */
     check: (entry: Transaction, billed: string, billingCardId: string | null = null) =>
       commit(
-        () => revise([entry], (whole) => checkedAgainstStatement(onCard(whole, billingCardId), billed)),
+        () => bill(entry, billed, billingCardId),
         t('travel.statement.checkedToast', { amount: format.money(billed, entry.home_currency) }),
       ),
     moveToCard: (entry: Transaction, cardId: string) => commit(() => revise([entry], (whole) => onCard(whole, cardId))),
     uncheck: (entry: Transaction) =>
       commit(
-        () => revise([entry], (whole) => withoutStatementCheck(whole, book)),
+        async () => revise(await partsOf(entry), (whole) => withoutStatementCheck(whole, book)),
         t('travel.statement.uncheckedToast'),
       ),
   };

@@ -1,4 +1,4 @@
-import { alreadyCounted, likelyMatches, wholeEntries } from '@family-ledger/core';
+import { alreadyCounted, asStatementLines, likelyMatches, wholeEntries } from '@family-ledger/core';
 import { useState } from 'react';
 
 import { useTripEntries } from '@/hooks';
@@ -19,7 +19,7 @@ export function useMatchOffer({ entry, previous }: EntryDraft, { onAdd, onMatche
   const [alike, setAlike] = useState<LookAlikes | null>(null);
 
   function save() {
-    const logged = wholeEntries(rows ?? []).filter(({ id }) => id !== entry.id);
+    const logged = asStatementLines(wholeEntries(rows ?? []).filter(({ id }) => id !== entry.id));
     const matches = likelyMatches(entry, logged);
     const counted = alreadyCounted(entry, logged);
     return matches.length > 0 || counted ? setAlike({ matches, counted }) : onAdd();

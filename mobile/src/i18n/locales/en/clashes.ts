@@ -43,6 +43,8 @@ export const clashes = {
     start_on: 'First day',
     end_on: 'Last day',
     budget: 'Budget',
+    other_currencies: 'Other currencies',
+    outside_budgets: 'Out of monthly budgets',
     cash_rate: 'Cash rate',
     balance: 'Balance',
     goal: 'Goal',

@@ -43,6 +43,8 @@ export const clashes: Translation<'clashes'> = {
     start_on: '開始日',
     end_on: '終了日',
     budget: '予算',
+    other_currencies: 'ほかの通貨',
+    outside_budgets: '月の予算から除外',
     cash_rate: '現金レート',
     balance: '残高',
     goal: '目標額',

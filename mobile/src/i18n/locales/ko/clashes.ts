@@ -42,6 +42,8 @@ export const clashes: Translation<'clashes'> = {
     start_on: '시작일',
     end_on: '종료일',
     budget: '예산',
+    other_currencies: '다른 통화',
+    outside_budgets: '월 예산에서 제외',
     cash_rate: '현금 환율',
     balance: '잔액',
     goal: '목표 금액',

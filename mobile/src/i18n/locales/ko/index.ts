@@ -23,6 +23,7 @@ import { sharing } from './sharing';
 import { signIn } from './sign-in';
 import { sync } from './sync';
 import { travel } from './travel';
+import { wallet } from './wallet';
 
 export const ko = {
   assets,
@@ -50,4 +51,5 @@ export const ko = {
   signIn,
   sync,
   travel,
+  wallet,
 };

@@ -106,7 +106,11 @@ function AttachEntries({ trip, suggested }: { trip: Trip; suggested: TripSegment
           ]}
         />
       </View>
-      {mode === 'attach' ? <LedgerChoices selection={selection} /> : <TripChoices trip={trip} selection={selection} />}
+      {mode === 'attach' ? (
+        <LedgerChoices trip={trip} selection={selection} />
+      ) : (
+        <TripChoices trip={trip} selection={selection} />
+      )}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { monthOf, type Transaction, type Trip } from '@family-ledger/core';
+import { isExchange, monthOf, type Transaction, type Trip } from '@family-ledger/core';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,9 +18,11 @@ const checkboxes = (selection: Selection, whole = false) =>
 const isAttachable = (entry: Transaction) => entry.type !== 'transfer' && (entry.share_number ?? 1) === 1;
 
 /** The entries that belong to no trip: one month's, or those of any month that a search finds. */
-export function LedgerChoices({ selection }: { selection: Selection }) {
+export function LedgerChoices({ trip, selection }: { trip: Trip; selection: Selection }) {
   const { t } = useTranslation();
-  const [month, setMonth] = useState(monthOf(useToday()));
+  const today = useToday();
+  // Before a trip, what there is to attach is its bookings, which are recent.
+  const [month, setMonth] = useState(monthOf(today < trip.end_on ? today : trip.end_on));
   const [typed, setTyped] = useState('');
   const text = useDeferredValue(typed.trim());
   const found = useEntries({ scope: 'everyday', ...(text ? { text } : { month }) });
@@ -62,9 +64,11 @@ export function LedgerChoices({ selection }: { selection: Selection }) {
 
 export function TripChoices({ trip, selection }: { trip: Trip; selection: Selection }) {
   const { t } = useTranslation();
+  const all = useTripSummary(trip)?.entries;
+  const entries = useMemo(() => all?.filter((entry) => !isExchange(entry)), [all]);
   return (
     <EntryList
-      entries={useTripSummary(trip)?.entries}
+      entries={entries}
       renderRow={checkboxes(selection, true)}
       empty={<EmptyState icon="airplane-outline" message={t('travel.attach.emptyTrip')} />}
     />

@@ -14,11 +14,14 @@ import {
   useField,
 } from '@/components';
 import { useHomeCurrency, useNewRow, useRemove, useSave } from '@/hooks';
+import { useServerSupports } from '@/hooks/capabilities';
 import { CurrencyField } from '../CurrencyField';
 import { type TravelScreenProps, useTravelNavigation } from '../navigation';
 import { TravelHeader } from '../TravelHeader';
 import { useTrip } from '../trip-data';
 import { TripGone } from '../TripGone';
+import { OtherCurrencies } from './OtherCurrencies';
+import { PastCost } from './PastCost';
 import { TripDates } from './TripDates';
 
 /** Deleting a trip detaches its entries for good, and undoing a new trip would delete it. So neither offers Undo. */
@@ -33,6 +36,7 @@ function TripForm({ initial }: { initial: Partial<Trip> & Pick<Trip, 'id' | 'hom
   const trip = useTrip(initial.id);
   const { control, handleSubmit, formState, opened } = useEntityForm(Trip, initial);
   const currency = useField({ control, name: 'local_currency' });
+  const hasCurrencies = useServerSupports('trip.other_currencies');
   const leave = useDiscardGuard(formState.isDirty);
 
   const submit = handleSubmit(async (values) => {
@@ -74,6 +78,7 @@ function TripForm({ initial }: { initial: Partial<Trip> & Pick<Trip, 'id' | 'hom
         error={currency.error && t('errors.currency_unsupported')}
         onPick={currency.onChange}
       />
+      {hasCurrencies && <OtherCurrencies control={control} local={currency.value} />}
       <FormAmountField
         control={control}
         name="budget"
@@ -84,6 +89,7 @@ function TripForm({ initial }: { initial: Partial<Trip> & Pick<Trip, 'id' | 'hom
         hint={t('travel.form.budgetHint')}
         testID="trip-budget"
       />
+      <PastCost control={control} />
       {trip && (
         <Button
           variant="danger"

@@ -1,4 +1,4 @@
-import { type Trip, tripStatus, type TripStatus, type TripSummary } from '@family-ledger/core';
+import { currenciesOf, type Trip, tripStatus, type TripStatus, type TripSummary } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -39,6 +39,7 @@ export function TripCard({ trip }: { trip: Trip }) {
   const summary = useTripSummary(trip);
   const status = tripStatus(trip, today);
   const remark = useRemark(status, summary);
+  const currencies = currenciesOf(trip, summary?.wallets ?? new Map());
   return (
     <Card
       testID="trip-card"
@@ -54,7 +55,7 @@ export function TripCard({ trip }: { trip: Trip }) {
         </Text>
       </View>
       <Text size="support" tone="muted">
-        {`${format.dateRange(trip.start_on, trip.end_on)} · ${trip.local_currency}`}
+        {`${format.dateRange(trip.start_on, trip.end_on)} · ${currencies.join(', ')}`}
       </Text>
       <View className="mt-2.5 min-h-7 flex-row flex-wrap items-center gap-x-2">
         {summary && <Money size="figure" share={1} amount={summary.total.amount} currency={home} />}

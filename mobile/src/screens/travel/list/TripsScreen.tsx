@@ -1,9 +1,9 @@
-import { type Trip, tripsByStatus, type TripStatus } from '@family-ledger/core';
+import { type Trip, tripsByStatus, tripStatus, type TripStatus } from '@family-ledger/core';
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { EmptyState, FLOATING_CLEARANCE, FloatingButton, List, Screen, SectionTitle } from '@/components';
+import { EmptyState, FLOATING_CLEARANCE, FloatingButton, IconButton, List, Screen, SectionTitle } from '@/components';
 import { useToday, useTrips } from '@/hooks';
 import { type TravelScreenProps, useRememberedPlace } from '../navigation';
 import { TravelHeader } from '../TravelHeader';
@@ -35,10 +35,20 @@ function TripList({ trips }: { trips: readonly Trip[] }) {
 export function TripsScreen({ navigation }: TravelScreenProps<'Trips'>) {
   const { t } = useTranslation();
   const trips = useTrips();
+  const today = useToday();
   // Under a trip that opens at once, the list leaves the first frame to that trip.
   const drawn = useDeferredValue(true, navigation.isFocused());
   useRememberedPlace(null);
   const create = { label: t('travel.list.new'), testID: 'trip-new', onPress: () => navigation.navigate('TripForm') };
+
+  const compare = trips.filter((trip) => tripStatus(trip, today) !== 'planned').length >= 2 && (
+    <IconButton
+      icon="stats-chart-outline"
+      label={t('travel.compare.title')}
+      testID="trips-compare"
+      onPress={() => navigation.navigate('CompareTrips')}
+    />
+  );
 
   if (trips.length === 0) {
     return (
@@ -48,7 +58,7 @@ export function TripsScreen({ navigation }: TravelScreenProps<'Trips'>) {
     );
   }
   return (
-    <Screen scroll={false} header={<TravelHeader />} floating={<FloatingButton {...create} />}>
+    <Screen scroll={false} header={<TravelHeader>{compare}</TravelHeader>} floating={<FloatingButton {...create} />}>
       {drawn && <TripList trips={trips} />}
     </Screen>
   );

@@ -8,6 +8,7 @@ import {
   tripTakes,
 } from '@family-ledger/core';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Screen, useDiscardGuard } from '@/components';
 import { type DraftStart, EntryComposer, RefundToggle, useEntryDraft } from '@/features/entry-form';
@@ -21,6 +22,7 @@ import { TripGone } from '../TripGone';
 import { startingChoices } from './starting-choices';
 
 const PILLS = ['date', 'card', 'segment', 'note'] as const;
+const FORGOTTEN_PILLS = ['date', 'card', 'note'] as const;
 const BOOKING_PILLS = ['date', 'card', 'months', 'segment', 'note'] as const;
 
 const isBooking = (segment: TripSegment | null) => segment === 'flight' || segment === 'lodging';
@@ -29,9 +31,12 @@ interface QuickAddProps {
   trip: Trip;
   segment: TripSegment;
   rows: Transaction[];
+  /** It was spent during the trip, which has closed since. */
+  forgotten: boolean;
 }
 
-function QuickAdd({ trip, segment, rows }: QuickAddProps) {
+function QuickAdd({ trip, segment, rows, forgotten }: QuickAddProps) {
+  const { t } = useTranslation();
   const navigation = useTravelNavigation();
   const me = useMe();
   const cards = useRowsById('card');
@@ -47,17 +52,22 @@ function QuickAdd({ trip, segment, rows }: QuickAddProps) {
   const usual: DraftStart['usual'] = (_, part) => ({
     currency: startIn(part ?? segment).currency,
     // Filing an expense elsewhere does not change how it was paid.
-    cardId: startIn(part === 'statement' ? part : segment).cardId,
+    cardId: forgotten ? null : startIn(part === 'statement' ? part : segment).cardId,
     categoryId: isBooking(part) ? defaultCategory('travel') : null,
   });
 
-  const draft = useEntryDraft({ tripId: trip.id, segment, usual });
+  const draft = useEntryDraft({
+    tripId: trip.id,
+    segment,
+    usual,
+    ...(forgotten && { attached: true, day: trip.end_on }),
+  });
   const leave = useDiscardGuard(draft.edited);
   const { choices } = draft;
 
   function finish() {
     leave();
-    if (choices.segment && choices.segment !== segment)
+    if (choices.segment && (forgotten || choices.segment !== segment))
       navigation.popTo('Trip', { id: trip.id, segment: choices.segment });
   }
 
@@ -67,6 +77,7 @@ function QuickAdd({ trip, segment, rows }: QuickAddProps) {
     finish();
   }
 
+  const usualPills = isBooking(choices.segment) || draft.months > 1 ? BOOKING_PILLS : PILLS;
   const offer = useMatchOffer(draft, { onAdd: add, onMatched: finish });
 
   return (
@@ -80,7 +91,8 @@ function QuickAdd({ trip, segment, rows }: QuickAddProps) {
     >
       <EntryComposer
         draft={draft}
-        pills={isBooking(choices.segment) || draft.months > 1 ? BOOKING_PILLS : PILLS}
+        pills={forgotten ? FORGOTTEN_PILLS : usualPills}
+        notice={forgotten ? t('travel.forgotten.notice') : undefined}
         onSave={offer.save}
       />
       {offer.sheet}
@@ -99,5 +111,7 @@ export function QuickAddScreen({ route: { params } }: TravelScreenProps<'QuickAd
   if (!trip) return <TripGone />;
   if (!firstRows) return <Screen header={<TravelHeader title={trip.name} />}>{null}</Screen>;
   const asked = TRIP_SEGMENTS.find((segment) => segment === params.segment && tripTakes(trip, segment, today));
-  return <QuickAdd trip={trip} segment={asked ?? likelySegment(trip, today)} rows={firstRows} />;
+  const forgotten = Boolean(params.forgotten) && !tripTakes(trip, 'on_trip', today);
+  const segment = forgotten ? 'on_trip' : (asked ?? likelySegment(trip, today));
+  return <QuickAdd trip={trip} segment={segment} rows={firstRows} forgotten={forgotten} />;
 }

@@ -1,4 +1,12 @@
-import { ascending, type Currency, type Transaction, type Trip, type TripSegment } from '@family-ledger/core';
+import {
+  ascending,
+  cashMoveOf,
+  type Currency,
+  type Transaction,
+  type Trip,
+  type TripSegment,
+  walletsOf,
+} from '@family-ledger/core';
 
 interface Traveller {
   memberId: string;
@@ -9,8 +17,9 @@ interface Traveller {
 
 /**
  * The currency and card that quick add starts with: those of the member's last expense in that segment of the trip, so
- * that groceries logged at home in between change neither. A first flight is bought at home. A statement is in the home
- * currency, and is that of the card last used on the trip.
+ * that groceries logged at home in between change neither. A first flight is bought at home, and a first expense
+ * there is paid from the wallet if it has one. A statement is in the home currency, and is that of the card last used on
+ * the trip.
  */
 export function startingChoices(
   trip: Trip,
@@ -19,7 +28,7 @@ export function startingChoices(
   { memberId, lastCardId, isUsable }: Traveller,
 ): { currency: Currency; cardId: string | null } {
   const expenses = entries
-    .filter((entry) => entry.type === 'expense')
+    .filter((entry) => entry.type === 'expense' && cashMoveOf(entry) === null)
     .sort(ascending((entry) => entry.created_at))
     .reverse();
   const mine = expenses.filter((entry) => entry.member_id === memberId);
@@ -29,6 +38,8 @@ export function startingChoices(
     return { currency: trip.home_currency, cardId: usable([...used, lastCardId]) };
   }
   const last = mine.find((entry) => entry.trip_segment === segment);
+  const hasCash = () => walletsOf(trip, entries, trip.home_currency).has(trip.local_currency);
+  if (!last && segment === 'on_trip' && hasCash()) return { currency: trip.local_currency, cardId: null };
   return {
     currency: last?.currency ?? (segment === 'flight' ? trip.home_currency : trip.local_currency),
     cardId: usable([last ? last.card_id : lastCardId]),

@@ -1,13 +1,11 @@
-import { type Transaction, type TripSegment, tripTakes } from '@family-ledger/core';
+import { isExchange, type Transaction, type TripSegment, tripTakes } from '@family-ledger/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRoominess } from '@/features/entry-form';
 import { EntryList, EntryRow } from '@/features/entry-list';
 import { useToday } from '@/hooks';
 import { Hint } from '../Hint';
 import type { TripParts } from '../trip-data';
-import { SpendingByDay } from './SpendingByDay';
 
 const ICONS = { flight: 'airplane-outline', lodging: 'bed-outline', on_trip: 'walk-outline' } as const;
 
@@ -17,10 +15,8 @@ export function SegmentEntries(props: TripParts & { segment: Exclude<TripSegment
   const { trip, summary, header, segment } = props;
   const { t } = useTranslation();
   const open = tripTakes(trip, segment, useToday());
-  // On a short phone the chart would push every entry off the screen. Overview has it too.
-  const charted = useRoominess() === 'roomy' && segment === 'on_trip';
   const entries = useMemo(
-    () => summary.entries.filter((entry) => (entry.trip_segment ?? 'on_trip') === segment),
+    () => summary.entries.filter((entry) => !isExchange(entry) && (entry.trip_segment ?? 'on_trip') === segment),
     [summary.entries, segment],
   );
   return (
@@ -31,7 +27,6 @@ export function SegmentEntries(props: TripParts & { segment: Exclude<TripSegment
         <>
           {header}
           {!open && <Hint icon="lock-closed-outline" text={t('travel.trip.closedNote')} />}
-          {charted && <SpendingByDay brief summary={summary} />}
         </>
       }
       empty={open ? <Hint icon={ICONS[segment]} text={t(`travel.trip.empty.${segment}`)} /> : undefined}

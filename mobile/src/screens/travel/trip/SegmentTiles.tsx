@@ -1,8 +1,9 @@
-import type { TripSegment, TripSummary } from '@family-ledger/core';
+import { TRIP_SEGMENTS, type TripSegment, type TripSummary } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Money, Text, Touchable } from '@/components';
+import { useTextScale } from '@/components/platform/text-scale';
 import { NeedsRateMark } from '@/features/sync';
 import { useHomeCurrency } from '@/hooks';
 import type { TripView } from '@/navigation/routes';
@@ -12,15 +13,23 @@ const PAIRS = [
   ['on_trip', 'statement'],
 ] as const;
 
+/** The narrowest screen on which all four fit on one line. */
+const ONE_LINE_WIDTH = 375;
+
 interface SegmentTilesProps {
+  /** Asks for one line, to leave room for the entries. */
+  brief: boolean;
   totals: TripSummary['segments'];
   view: TripView;
   onChoose: (segment: TripSegment) => void;
 }
 
-export function SegmentTiles({ totals, view, onChoose }: SegmentTilesProps) {
+export function SegmentTiles({ brief, totals, view, onChoose }: SegmentTilesProps) {
   const { t } = useTranslation();
   const home = useHomeCurrency();
+  const fitsOneLine = useWindowDimensions().width / useTextScale() >= ONE_LINE_WIDTH;
+  const oneLine = brief && fitsOneLine;
+  const shape = oneLine ? 'shrink grow items-center justify-center px-1 py-1.5' : 'flex-1 px-3 py-2';
   const tile = (segment: TripSegment) => {
     const chosen = segment === view;
     return (
@@ -30,21 +39,27 @@ export function SegmentTiles({ totals, view, onChoose }: SegmentTilesProps) {
         aria-selected={chosen}
         testID={`trip-tab-${segment}`}
         onPress={() => onChoose(segment)}
-        className={`flex-1 rounded-tile border bg-card px-3 py-2 ${chosen ? 'border-accent' : 'border-line'}`}
+        className={`rounded-tile border bg-card ${shape} ${chosen ? 'border-accent' : 'border-line'}`}
       >
-        <Text size="caption" bold={chosen} tone={chosen ? 'accentText' : 'muted'}>
+        <Text size={oneLine ? 'tiny' : 'caption'} bold={chosen} tone={chosen ? 'accentText' : 'muted'}>
           {t(`entry.segments.${segment}`)}
         </Text>
-        <Money share={0.44} amount={totals[segment].amount} currency={home} testID={`trip-total-${segment}`} />
+        <Money
+          size={oneLine ? 'support' : 'row'}
+          share={oneLine ? 0.25 : 0.44}
+          amount={totals[segment].amount}
+          currency={home}
+          testID={`trip-total-${segment}`}
+        />
         <NeedsRateMark count={totals[segment].pending} />
       </Touchable>
     );
   };
   return (
     <View role="tablist" aria-label={t('entry.segment')} className="gap-2">
-      {PAIRS.map((pair) => (
-        <View key={pair[0]} className="flex-row gap-2">
-          {pair.map(tile)}
+      {(oneLine ? [TRIP_SEGMENTS] : PAIRS).map((line) => (
+        <View key={line[0]} className={oneLine ? 'flex-row gap-1.5' : 'flex-row gap-2'}>
+          {line.map(tile)}
         </View>
       ))}
     </View>

@@ -6,14 +6,8 @@ import { Card, Divider, Money, Text } from '@/components';
 import { DayChart } from '@/features/charts';
 import { useHomeCurrency, useToday } from '@/hooks';
 
-interface SpendingByDayProps {
-  summary: TripSummary;
-  /** For above the entries, whose headings already give each day's total. */
-  brief?: boolean;
-}
-
 /** Nothing until the trip has started and something was spent on it. */
-export function SpendingByDay({ summary: { days, dailyAverage }, brief }: SpendingByDayProps) {
+export function SpendingByDay({ summary: { days, dailyAverage } }: { summary: TripSummary }) {
   const { t } = useTranslation();
   const home = useHomeCurrency();
   const today = useToday();
@@ -28,9 +22,9 @@ export function SpendingByDay({ summary: { days, dailyAverage }, brief }: Spendi
   );
   return (
     <Card className="mt-1.5 gap-2 py-3">
-      <DayChart days={days} currency={home} today={today} label={t('travel.trip.days')} heading={brief && average} />
-      {!brief && <Divider />}
-      {!brief && average}
+      <DayChart days={days} currency={home} today={today} label={t('travel.trip.days')} />
+      <Divider />
+      {average}
     </Card>
   );
 }

@@ -1,12 +1,12 @@
 import { tripStatus } from '@family-ledger/core';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { type IconName, Pill } from '@/components';
 import { useToday } from '@/hooks';
+import { useServerSupports } from '@/hooks/capabilities';
+import { useTravelNavigation } from '../navigation';
 import type { TripParts } from '../trip-data';
-import { CashRateSheet } from './CashRateSheet';
 import { useShareRecap } from './recap';
 
 /** Below this width the three pills fit on one line only without their icons. */
@@ -22,7 +22,8 @@ export function TripActions({ trip, summary, inOverview, onOverview, onAttach }:
   const { t } = useTranslation();
   const closed = tripStatus(trip, useToday()) === 'closed';
   const share = useShareRecap(trip, summary);
-  const [changingMoney, setChangingMoney] = useState(false);
+  const navigation = useTravelNavigation();
+  const offersCash = useServerSupports('transaction.cash_move') && !closed && summary.wallets.size === 0;
   const narrow = useWindowDimensions().width < NARROW;
   const fitting = (icon: IconName) => (narrow ? undefined : icon);
   return (
@@ -34,18 +35,26 @@ export function TripActions({ trip, summary, inOverview, onOverview, onAttach }:
         testID="trip-overview"
         onPress={onOverview}
       />
-      {closed ? (
+      {closed && (
         <Pill icon={fitting('share-outline')} label={t('travel.trip.share')} testID="trip-share" onPress={share} />
-      ) : (
+      )}
+      {offersCash && (
         <Pill
-          icon={trip.cash_rate ? 'checkmark-circle' : fitting('cash-outline')}
-          label={t('travel.cash.title')}
-          testID="trip-cash-rate"
-          onPress={() => setChangingMoney(true)}
+          icon={fitting('cash-outline')}
+          label={t('wallet.title')}
+          testID="trip-cash"
+          onPress={() => navigation.navigate('Wallet', { tripId: trip.id })}
         />
       )}
       <Pill icon={fitting('link-outline')} label={t('travel.trip.attach')} testID="trip-attach" onPress={onAttach} />
-      {changingMoney && <CashRateSheet trip={trip} onClose={() => setChangingMoney(false)} />}
+      {closed && (
+        <Pill
+          icon="add"
+          label={t('travel.forgotten.add')}
+          testID="trip-forgotten"
+          onPress={() => navigation.navigate('QuickAdd', { tripId: trip.id, forgotten: true })}
+        />
+      )}
     </View>
   );
 }

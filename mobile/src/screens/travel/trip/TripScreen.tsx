@@ -37,7 +37,12 @@ function TripDetail({ trip, chosen }: { trip: Trip; chosen: TripView | undefined
     const header = (
       <View className="gap-2.5">
         <TripHero trip={trip} summary={summary} />
-        <SegmentTiles totals={summary.segments} view={view} onChoose={show} />
+        <SegmentTiles
+          brief={tripStatus(trip, today) === 'active'}
+          totals={summary.segments}
+          view={view}
+          onChoose={show}
+        />
         <View>
           <TripActions
             trip={trip}

@@ -20,6 +20,9 @@ test('a flight in installments counts in full, a refund lowers the total, and th
   await shows('trip-total-on_trip', '₩130,500');
   await shows('trip-left', '₩269,500');
   await shows('trip-perDay', '₩89,833');
+  await shows('trip-today', '₩0');
+  await shows('trip-today-left', '₩89,833');
+  await press('trip-overview');
   await shows('trip-daily-average', '₩43,500');
 
   await press('trip-tab-flight');
@@ -57,27 +60,46 @@ test('a closed trip opens as a recap that can be shared, and takes only charges'
   await shows('entry-segment', 'Card statements');
 });
 
-test('a cash rate refuses zero, then prices new cash entries and leaves card entries alone', async () => {
+test('an exchange refuses zero, then prices new cash entries and leaves card entries alone', async () => {
   const family = createTravellers();
   await openTrip(family);
-  await press('trip-cash-rate');
-  await typeIn('cash-paid', '500,000');
-  await typeIn('cash-received', '0');
-  await press('cash-save');
+  await press('trip-cash', 'exchange-add');
+  await typeIn('exchange-paid', '500,000');
+  await typeIn('exchange-received', '0');
+  await press('exchange-save');
   expect(screen.getByText('Enter an amount greater than 0.')).toBeVisible();
-  expect(screen.getByTestId('cash-paid')).toHaveDisplayValue('500,000');
+  expect(screen.getByTestId('exchange-paid')).toHaveDisplayValue('500,000');
 
-  await typeIn('cash-received', '55000');
-  await shows('cash-quote', '¥100 = ₩909.09');
-  await press('cash-save');
-  await eventually(() => expect(screen.queryByTestId('cash-save')).toBeNull());
+  await typeIn('exchange-received', '55000');
+  await shows('exchange-quote', '¥100 = ₩909.09');
+  await press('exchange-save');
+  await eventually(() => expect(screen.queryByTestId('exchange-save')).toBeNull());
 
+  await press('header-back');
+  await shows('trip-cash-left', '¥55,000');
   await press('trip-quick-add');
   await keyIn('1100');
   await shows('entry-home-amount', '₩10,000');
+  await shows('entry-cash-left', '¥53,900');
   await press('entry-card');
   fireEvent.press(await screen.findByRole('radio', { name: 'Miles' }));
   await shows('entry-home-amount', '₩9,969');
+});
+
+test('a stored cash rate is the first exchange, and editing it makes it an entry', async () => {
+  const family = createTravellers({ cash_rate: { currency: 'JPY', from: '55000', to: '500000' } });
+  family.spend('5000');
+  await openTrip(family, '/cash');
+  await shows('wallet-left', '¥50,000');
+  await press('exchange-stored');
+  await typeIn('exchange-received', '56000');
+  await press('exchange-save');
+  await shows('wallet-left', '¥51,000');
+  await eventually(() => expect(family.ledger.rows('trip')[0].cash_rate).toBeNull());
+
+  await press('exchange-row', 'exchange-delete');
+  await find('exchange-add');
+  await eventually(() => expect(family.stored()).toHaveLength(1));
 });
 
 test.each([
