@@ -3,6 +3,7 @@ import type { Timestamp } from '../calendar/timestamps';
 import type { Currency } from '../money/currencies';
 import { between, Checked, currency, must, name } from './checks';
 import { type LedgerRow, NO_CURRENCY } from './ledger-row';
+import type { Ratio } from './shared-costs';
 
 export interface Household extends LedgerRow {
   name: string;
@@ -14,6 +15,9 @@ export interface Household extends LedgerRow {
   earlier_currencies?: { currency: Currency; until: Timestamp }[];
   /** Absent until it is first set. Read it with `startDayOf`. */
   month_start_day?: number;
+  /** Its members keep their money apart, and are told who owes whom. */
+  settling_up?: boolean;
+  split_ratio?: Ratio;
 }
 
 /** The day on which the household's months start. */

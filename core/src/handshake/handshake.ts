@@ -20,7 +20,7 @@ export const isTooOld = (protocol: string | undefined): boolean =>
   protocol !== undefined && !(Number(protocol) >= OLDEST_PROTOCOL);
 
 /** What a backend offers besides storing rows: a route, or a setting of the household. */
-const FEATURES = ['devices', 'handing_over', 'imports', 'loans', 'month_start_day', 'upkeep'] as const;
+const FEATURES = ['devices', 'handing_over', 'imports', 'loans', 'month_start_day', 'settling_up', 'upkeep'] as const;
 
 type Field = { [E in WritableEntity]: `${E}.${keyof Rows[E] & string}` }[WritableEntity];
 

@@ -35,6 +35,9 @@ const MONEY_KINDS = {
 
 export type MoneyKind = keyof typeof MONEY_KINDS;
 
+export const largestAmount = (kind: MoneyKind, currency: Currency): Minor =>
+  powerOfTen(MONEY_KINDS[kind].digits + decimalsOf(currency)) - 1n;
+
 /** Without a currency, two decimals are allowed. */
 export function moneyError(value: unknown, kind: MoneyKind, currency?: Currency | null): FieldError | null {
   if (value === '' || value === null || value === undefined) return 'required';

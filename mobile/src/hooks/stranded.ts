@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { isTyped } from '@/services/queue/outbox';
 import { readStranded } from '@/services/queue/write-queue';
 import { serverStorage } from '@/services/storage/server-storage';
 import { useSession } from './session';
@@ -17,7 +18,7 @@ export function useStrandedChanges() {
     notifyOnChangeProps: ['data'],
   });
   return {
-    stranded: data.filter(({ change }) => !change.if_absent && change.rows.some(({ entity }) => entity !== 'clash')),
+    stranded: data.filter(({ change }) => isTyped(change)),
     async discard() {
       await serverStorage().multiRemove(data.map(({ key }) => key));
       await refetch();

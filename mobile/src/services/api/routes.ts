@@ -48,7 +48,9 @@ export interface Leaving {
   keep_household: boolean;
 }
 
-export type HouseholdEdit = Partial<Pick<Household, 'name' | 'home_currency' | 'month_start_day'>>;
+export type HouseholdEdit = Partial<
+  Pick<Household, 'name' | 'home_currency' | 'month_start_day' | 'settling_up' | 'split_ratio'>
+>;
 
 export const signInRoutes = (send: Send) => ({
   options: () => send<SignInOptions>({ url: '/auth/options' }),

@@ -5,7 +5,10 @@ import type { SyncStatusStore } from '@/services/sync/status';
 import type { QueuedChange, WriteQueue } from './write-queue';
 
 /** No one typed a generated month or the dismissal of a clash, so no one is told how they fare. */
-const isTyped = ({ if_absent, rows }: Change) => !if_absent && rows[0]?.entity !== 'clash';
+export function isTyped({ if_absent, rows: [first] }: Change): boolean {
+  const generated = if_absent && first?.entity === 'transaction' && first.row.recurring_id !== null;
+  return !generated && first?.entity !== 'clash';
+}
 
 /**
  * Follows each change from Save until the store has it. A change that the backend accepted stays queued, and on screen,

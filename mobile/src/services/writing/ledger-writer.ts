@@ -38,6 +38,8 @@ interface Parts {
 /** Works out the rows of the change that `rows` ask for, given the ledger's own. */
 type Plan = (rows: Written[], current: CurrentRows, version: FieldVersion) => ChangeRow[];
 
+type Marks = Pick<Change, 'undo' | 'if_absent'>;
+
 const versionOf = ({ row }: Written) => `${row.id}/${row.updated_at}`;
 
 const validated = (item: ChangeRow) => ({ ...item, row: readRow(item.entity, item.row) }) as ChangeRow;
@@ -58,13 +60,20 @@ export class LedgerWriter {
   constructor(private readonly parts: Parts) {}
 
   /** Each list of rows is one change, which holds what they alter. Rejects with a Refusal, having saved none of them. */
-  async save(changes: Written[][], plan: Plan = planEdit): Promise<Undo> {
-    const { queued, current: before } = await this.queue(changes, plan);
+  async save(changes: Written[][], plan: Plan = planEdit, marks?: Marks): Promise<Undo> {
+    const { queued, current: before } = await this.queue(changes, plan, marks);
     const inverse: Plan = (rows, current, version) => planUndo(rows, { before, current }, version);
     return async () => {
       const undone = await this.queue(queued.map(({ rows }) => rows).reverse(), inverse, { undo: true });
       if (queued.length > 0 && undone.queued.length === 0) throw new Refusal('changed_since');
     };
+  }
+
+  /** Saves a row that another member may be making too, under the same id. The first to reach the backend stands. */
+  saveOnce(item: Written): Promise<Undo> {
+    const unlessKnown: Plan = (rows, current, version) =>
+      current.has(keyOf(item)) ? [] : planEdit(rows, current, version);
+    return this.save([[item]], unlessKnown, { if_absent: true });
   }
 
   remove(rows: Written[]): Promise<Undo> {
@@ -80,7 +89,7 @@ export class LedgerWriter {
     return toTimestamp(this.parts.clock.now());
   }
 
-  private queue(changes: Written[][], plan: Plan, marks?: Pick<Change, 'undo'>) {
+  private queue(changes: Written[][], plan: Plan, marks?: Marks) {
     return this.inTurn(async () => {
       const { userId, view, outbox, clock, newId, onSaved } = this.parts;
       const editsRule = changes.flat().some(isRule);
