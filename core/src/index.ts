@@ -59,6 +59,7 @@ export * from './net-worth/net-worth';
 export * from './recurring/months';
 export * from './recurring/running';
 export * from './restating/restate';
+export * from './sharing';
 export * from './summary/month';
 export * from './summary/totals';
 export * from './summary/upcoming';

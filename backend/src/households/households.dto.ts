@@ -7,6 +7,8 @@ import {
   LATEST_START_DAY,
   MemberName,
   NewHousehold,
+  type Ratio,
+  ratioCheck,
   startDayCheck,
 } from '@family-ledger/core';
 import { applyDecorators } from '@nestjs/common';
@@ -46,4 +48,12 @@ export class HouseholdEditDto {
   @ApiProperty({ type: Number, minimum: 1, maximum: LATEST_START_DAY, required: false })
   @Checked(checks.optional(startDayCheck))
   month_start_day?: number | null;
+
+  @ApiProperty({ type: Boolean, required: false })
+  @Checked(checks.optional(checks.flag))
+  settling_up?: boolean | null;
+
+  @ApiProperty({ type: Object, required: false, description: 'A weight from 0 to 100 by member id. Empty is equal.' })
+  @Checked(checks.optional(ratioCheck))
+  split_ratio?: Ratio | null;
 }

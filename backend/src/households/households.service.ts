@@ -92,5 +92,9 @@ async function editHousehold(ledger: Ledger, caller: Caller, edit: HouseholdEdit
   const before = await ownedHousehold(ledger, caller);
   const currencies = homeCurrencyEdit(before, edit.home_currency ?? before.home_currency, toTimestamp(Date.now()));
   const startDay = edit.month_start_day ? { month_start_day: edit.month_start_day } : {};
-  return ledger.edit('household', before, { name: edit.name ?? before.name, ...currencies, ...startDay });
+  const sharing = {
+    ...(typeof edit.settling_up === 'boolean' && { settling_up: edit.settling_up }),
+    ...(edit.split_ratio && { split_ratio: edit.split_ratio }),
+  };
+  return ledger.edit('household', before, { name: edit.name ?? before.name, ...currencies, ...startDay, ...sharing });
 }

@@ -28,6 +28,7 @@ const FIELD_GROUPS: { [E in WritableEntity]?: Group<(keyof Rows[E] & string) | t
     PRICE_GROUP,
     ['category_id', 'type', 'refund', 'refund_of'],
     ['occurred_on', 'occurred_time'],
+    ['member_id', 'typed_by'],
     ['trip_id', 'trip_segment'],
   ],
   category: [['name', 'translation_key']],

@@ -17,6 +17,13 @@ export const recurringEntryId = (ruleId: string, month: Month): string => derive
 
 export const cashEntryId = (...key: string[]): string => derive('cash', ...key);
 
+/** `scope` is a trip's id or a month, and `pair` the two members' ids in order. */
+export const settlementId = (scope: string, pair: string[], round: number): string =>
+  derive('settlement', scope, ...pair, round);
+
+export const repaymentId = (purchaseId: string, friend: string, round: number): string =>
+  derive('repayment', purchaseId, JSON.stringify(friend), round);
+
 export const clashId = ({ by, change_id }: { by: string; change_id: string }, rowId: string, loser: string): string =>
   derive('clash', by, JSON.stringify(change_id), rowId, loser);
 

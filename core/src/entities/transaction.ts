@@ -13,6 +13,7 @@ import {
   label,
   money,
   must,
+  name,
   note,
   oneOf,
   optional,
@@ -23,6 +24,7 @@ import {
   uuid,
 } from './checks';
 import { type AsSet, LedgerRow, NO_CURRENCY } from './ledger-row';
+import { type Owed, owedCheck, type Settlement, settlementCheck } from './shared-costs';
 
 export const ENTRY_TYPES = ['expense', 'income', 'transfer'] as const;
 export type EntryType = (typeof ENTRY_TYPES)[number];
@@ -67,6 +69,8 @@ export const MERCHANT_LIMIT = 100;
 /** An entry of the ledger. */
 export class Transaction extends LedgerRow {
   @Checked(uuid) member_id: string = '';
+  /** Who typed it, where that is not the member who spent it. */
+  @Checked(optional(uuid)) typed_by: string | null = null;
   @Checked(oneOf(ENTRY_TYPES)) type: EntryType = '' as EntryType;
   @Checked(money('entry')) amount: string = '';
   @Checked(currency) currency: Currency = NO_CURRENCY;
@@ -103,6 +107,13 @@ export class Transaction extends LedgerRow {
   @Checked(flag) refund: boolean = false;
   /** The purchase that it refunds, by its first share. The refund counts whether or not that still exists. */
   @Checked(optional(uuid)) refund_of: string | null = null;
+
+  /** It is its member's own, and left out of settling up. */
+  @Checked(flag) personal: boolean = false;
+  @Checked(optional(settlementCheck)) settlement: Settlement | null = null;
+  @Checked(optional(owedCheck)) owed: Owed | null = null;
+  /** On a refund: the friend who paid back their part. */
+  @Checked(optional(name)) repaid_by: string | null = null;
 
   @Checked(optional(shape({ key: uuid, card: optional(label), months: shareNumber, partial: flag })))
   message: MessageTrace | null = null;

@@ -45,6 +45,7 @@ export function refundFields(purchase: Transaction, { today, earlier, trip }: Re
     amount: fromMinor(refundablePart(purchase, earlier), currency),
     occurred_on: today,
     trip_segment: trip && !tripTakes(trip, trip_segment, today) ? 'statement' : trip_segment,
+    personal: purchase.personal,
     member_id,
     currency,
     rate,

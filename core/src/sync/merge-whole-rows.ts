@@ -19,7 +19,11 @@ export async function admitWholeRow(draft: MergeDraft, item: Item, purchases: Se
   const decidedByPurchase = stored && 'installment_id' in stored && purchases.has(stored.installment_id ?? '');
   if (stored && updated_at < stored.updated_at && !decidedByPurchase) throw new Refusal('newer_edit');
   const hasOrigin = stored && 'occurred_on' in stored && !isErased({ entity: 'transaction', row: stored });
-  const origin = hasOrigin && { member_id: stored.member_id, created_at: stored.created_at };
+  const origin = hasOrigin && {
+    member_id: stored.member_id,
+    typed_by: stored.typed_by ?? null,
+    created_at: stored.created_at,
+  };
   draft.put(item.entity, withVersions({ ...item.row, ...origin, updated_at }, versionsOf(stored ?? item.row)));
 }
 

@@ -3,6 +3,7 @@ import {
   filterRange,
   habitKey,
   isApproximate,
+  isBetweenPeople,
   matcherFor,
   merchantKey,
   newestFirst,
@@ -22,6 +23,8 @@ export interface EntryQuery extends EntryFilter {
   linked?: true;
   approximate?: true;
   to_review?: true;
+  /** Settlements, and expenses that a friend has a part in. */
+  owing?: true;
   /** At least the latest entry for each `habitKey`: every merchant, and every card that a message has named. */
   habits?: true;
   /** By id, in the reader's language. `text` is also looked for in the names of an entry's category and card. */
@@ -31,7 +34,7 @@ export interface EntryQuery extends EntryFilter {
 }
 
 export function matcherOf(query: EntryQuery) {
-  const { id, installment_id, linked, approximate, to_review, habits, names, ...filter } = query;
+  const { id, installment_id, linked, approximate, to_review, owing, habits, names, ...filter } = query;
   const matchesFilter = matcherFor(filter, names);
   return (entry: Transaction): boolean =>
     (!id || entry.id === id) &&
@@ -39,6 +42,7 @@ export function matcherOf(query: EntryQuery) {
     (!linked || entry.refund_of !== null) &&
     (!approximate || isApproximate(entry)) &&
     (!to_review || entry.to_review) &&
+    (!owing || isBetweenPeople(entry)) &&
     (!habits || habitKey(entry) !== null) &&
     matchesFilter(entry);
 }
@@ -69,6 +73,7 @@ export function whereOf(query: EntryQuery): { where: string; params: SqlValue[] 
     ...given(query.type === 'expense' ? "type IN (?, 'income')" : 'type = ?', query.type),
     ...(query.linked ? [["refund_of > ''"] satisfies Condition] : []),
     ...(query.to_review ? [['to_review = 1'] satisfies Condition] : []),
+    ...(query.owing ? [['owing = 1'] satisfies Condition] : []),
     ...(query.habits ? [[LATEST_OF_EACH_HABIT] satisfies Condition] : []),
     ...given('card_id = ?', query.card_id),
     ...given('category_id = ?', query.category_id),

@@ -2,6 +2,7 @@ import {
   habitKey,
   homeMinor,
   isApproximate,
+  isBetweenPeople,
   isLive,
   newRow,
   searchTextOf,
@@ -36,6 +37,7 @@ const DERIVED_COLUMNS: Record<string, (entry: Transaction) => SqlValue> = {
   search_text: searchTextOf,
   habit_key: (entry) => (isLive(entry) ? habitKey(entry) : null),
   to_review: (entry) => Number(isLive(entry) && entry.to_review),
+  owing: (entry) => Number(isLive(entry) && isBetweenPeople(entry)),
 };
 
 /** Raise this when a derived column keeps its name and changes its meaning. */
@@ -60,6 +62,7 @@ const CREATE_INDEXES = `
   CREATE INDEX entries_by_refunded ON entries (refund_of) WHERE refund_of IS NOT NULL;
   CREATE INDEX entries_by_habit ON entries (habit_key, day) WHERE habit_key IS NOT NULL;
   CREATE INDEX entries_to_review ON entries (to_review) WHERE to_review = 1;
+  CREATE INDEX entries_owing ON entries (owing) WHERE owing = 1;
   CREATE INDEX entries_deleted ON entries (deleted_at) WHERE deleted_at IS NOT NULL;
   CREATE INDEX entries_approximate ON entries (approximate) WHERE approximate = 1;`;
 
