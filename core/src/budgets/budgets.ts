@@ -1,13 +1,5 @@
-import {
-  addMonths,
-  type Day,
-  daysBetween,
-  daysInMonth,
-  firstDay,
-  lastDay,
-  type Month,
-  monthOf,
-} from '../calendar/days';
+import { addMonths, type Day, daysBetween, firstDay, type Month, monthOf } from '../calendar/days';
+import { periodOf, periodRange } from '../calendar/periods';
 import { ascending } from '../collections';
 import type { Budget, Category } from '../entities/category';
 import { budgetId } from '../entities/derived-ids';
@@ -68,9 +60,9 @@ export function budgetKeptAfter(
 }
 
 /** An archived category carries no budget into this month or a later one, whoever set it and whenever. */
-function limitsIn(month: Month, today: Day, { categories, budgets, home }: Sources): Map<string, Minor> {
+function limitsIn(month: Month, today: Day, { categories, budgets, home, startDay = 1 }: Sources): Map<string, Minor> {
   const archived = new Set(categories.filter((category) => category.archived).map(({ id }) => id));
-  const carries = (budget: Budget) => month < monthOf(today) || !archived.has(budget.category_id);
+  const carries = (budget: Budget) => month < periodOf(today, startDay) || !archived.has(budget.category_id);
   const counted = budgets.filter((budget) => carries(budget) || monthOf(budget.month) === month);
   return budgetsIn(counted, month, home);
 }
@@ -100,12 +92,14 @@ interface Sources {
   /** From `monthSummary`. */
   byCategory: ReadonlyMap<string | null, Total>;
   home: Currency;
+  startDay?: number;
 }
 
 export function budgetSummary(month: Month, today: Day, sources: Sources): BudgetSummary {
   const { categories, byCategory } = sources;
   const limits = limitsIn(month, today, sources);
-  const daysLeft = Math.max(0, Math.min(daysInMonth(month), daysBetween(today, lastDay(month)) + 1));
+  const { from, to } = periodRange(month, sources.startDay ?? 1);
+  const daysLeft = Math.max(0, daysBetween(today > from ? today : from, to) + 1);
   const lines = categories
     .filter(isLive)
     .filter(({ id, kind, archived }) => limits.has(id) || byCategory.has(id) || (kind === 'expense' && !archived))

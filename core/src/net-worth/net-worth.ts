@@ -1,5 +1,5 @@
 import { addMonths, type Day, lastDay, type Month, monthOf, monthsOf } from '../calendar/days';
-import { ascending, groupBy } from '../collections';
+import { groupBy } from '../collections';
 import { ASSET_KINDS, type AssetAccount, type AssetKind, type AssetSnapshot } from '../entities/asset';
 import { snapshotId } from '../entities/derived-ids';
 import { newRow } from '../entities/entities';
@@ -39,15 +39,36 @@ export const valuationDay = (month: Month, today: Day): Day => (month < monthOf(
 /** The twelve months that end with this one. */
 export const yearEndingIn = (month: Month): Month[] => monthsOf({ from: addMonths(month, -11), to: month });
 
-/** Each account's snapshots, newest first. */
-export const historiesOf = (snapshots: readonly AssetSnapshot[]): Map<string, AssetSnapshot[]> =>
-  groupBy(
-    snapshots
-      .filter(isLive)
-      .sort(ascending((snapshot) => snapshot.as_of + snapshot.updated_at))
-      .reverse(),
-    (snapshot) => snapshot.account_id,
-  );
+type Histories = ReadonlyMap<string, readonly AssetSnapshot[]>;
+
+const knownHistories = new WeakMap<readonly AssetSnapshot[], Histories>();
+
+function latestFirst(a: AssetSnapshot, b: AssetSnapshot): number {
+  if (a.as_of !== b.as_of) return a.as_of < b.as_of ? 1 : -1;
+  return a.updated_at < b.updated_at ? 1 : -1;
+}
+
+/** Each account's snapshots, newest first. A list is sorted once, however many figures ask, so never change one in place. */
+export function historiesOf(snapshots: readonly AssetSnapshot[]): Histories {
+  const known = knownHistories.get(snapshots);
+  if (known) return known;
+  const histories = groupBy(snapshots.filter(isLive), (snapshot) => snapshot.account_id);
+  for (const history of histories.values()) history.sort(latestFirst);
+  knownHistories.set(snapshots, histories);
+  return histories;
+}
+
+/** The latest snapshot on or before that day, found by halving. */
+function snapshotOn(day: Day, history: readonly AssetSnapshot[] = []): AssetSnapshot | null {
+  let low = 0;
+  let high = history.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if ((history[middle]?.as_of ?? day) > day) low = middle + 1;
+    else high = middle;
+  }
+  return history[low] ?? null;
+}
 
 function holdingOf(account: AssetAccount, snapshot: AssetSnapshot | null, day: Day, { home, rates }: Assets): Holding {
   const balance = snapshot ? toMinor(snapshot.balance, account.currency) : 0n;
@@ -59,7 +80,7 @@ function holdingOf(account: AssetAccount, snapshot: AssetSnapshot | null, day: D
 
 /** A debt counts as a loan whatever its account's kind, so it lowers no kind of asset. */
 export const kindWith = (account: AssetAccount, snapshot: AssetSnapshot | null): AssetKind =>
-  snapshot && toMinor(snapshot.balance, account.currency) < 0n ? 'loan' : account.kind;
+  snapshot?.balance.startsWith('-') && toMinor(snapshot.balance, account.currency) < 0n ? 'loan' : account.kind;
 
 export const kindHeld = ({ account, snapshot }: Holding): AssetKind => kindWith(account, snapshot);
 
@@ -75,7 +96,7 @@ export function netWorthOver(months: Month[], today: Day, assets: Assets): NetWo
   return months.map((month) => {
     const end = lastDay(month);
     const holdings = assets.accounts.filter(isLive).map((account) => {
-      const snapshot = histories.get(account.id)?.find(({ as_of }) => as_of <= end) ?? null;
+      const snapshot = snapshotOn(end, histories.get(account.id));
       return holdingOf(account, snapshot, valuationDay(month, today), assets);
     });
     return worthOf(month, holdings);
@@ -127,8 +148,8 @@ export function isInDebt(
   history: readonly AssetSnapshot[],
   { currency, kind }: Pick<AssetAccount, 'currency' | 'kind'>,
 ): boolean {
-  const latest = history.map(({ balance }) => toMinor(balance, currency)).find((balance) => balance !== 0n);
-  return latest === undefined ? kind === 'loan' : latest < 0n;
+  const latest = history.find(({ balance }) => toMinor(balance, currency) !== 0n);
+  return latest ? toMinor(latest.balance, currency) < 0n : kind === 'loan';
 }
 
 /** The balance of an account that owes this much, whichever sign it was given with. */

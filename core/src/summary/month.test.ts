@@ -80,3 +80,32 @@ test('a month that was made offline is not still to come once its rule moves to 
   const entries = [recurringEntry(rent, MONTH, { ...pricing, now: rent.updated_at })];
   expect(upcomingIn(MONTH, '2027-03-20', { ...pricing, entries, rules: [{ ...rent, day_of_month: 25 }] })).toEqual([]);
 });
+
+describe('with months that start on the 25th', () => {
+  const spent = (occurred_on, amount) => entry({ occurred_on, amount, home_amount: amount });
+  const entries = [
+    spent('2027-01-24', '1'),
+    spent('2027-01-25', '10'),
+    spent('2027-02-24', '100'),
+    spent('2027-02-25', '1000'),
+    spent('2027-03-20', '10000'),
+  ];
+
+  test('January is 25 January to 24 February', () => {
+    expect(monthSummary(entries, '2027-01', 'KRW', 25).expense.amount).toBe(110n);
+  });
+
+  test('on 10 March, February is compared with January up to 10 February', () => {
+    const comparison = comparisonWithMonthBefore(entries, '2027-02', '2027-03-10', 'KRW', 25);
+    expect(comparison).toMatchObject({ difference: 990n, partial: true, until: '2027-02-10' });
+    expect(comparisonWithMonthBefore(entries, '2027-03', '2027-03-10', 'KRW', 25)).toBeNull();
+  });
+
+  test('a rule is to come in the month that holds its day', () => {
+    const rules = [24, 25].map((day_of_month) => rule({ day_of_month, start_month: '2027-03-01' }));
+    const sources = { entries: [], rules, home: 'KRW', rates: SPEC_RATES, startDay: 25 };
+    const days = (month) => upcomingIn(month, '2027-03-10', sources).map((one) => one.entry.occurred_on);
+    expect(days('2027-02')).toEqual(['2027-03-24']);
+    expect(days('2027-03')).toEqual(['2027-03-25', '2027-04-24']);
+  });
+});

@@ -1,4 +1,5 @@
-import { addMonths, type Day, lastDay, type Month, monthOf, monthsLater } from '../calendar/days';
+import { addMonths, type Day, inRange, type Month, monthsLater } from '../calendar/days';
+import { periodOf, periodRange } from '../calendar/periods';
 import { isLive } from '../entities/ledger-row';
 import type { Transaction } from '../entities/transaction';
 import { isSpending, spendingOf } from '../entries/effect';
@@ -16,8 +17,14 @@ export interface MonthSummary extends Flow {
 }
 
 /** Entries of other months are passed over. */
-export function monthSummary(entries: readonly Transaction[], month: Month, home: Currency): MonthSummary {
-  const own = entries.filter((entry) => isLive(entry) && entry.occurred_on.startsWith(month));
+export function monthSummary(
+  entries: readonly Transaction[],
+  month: Month,
+  home: Currency,
+  startDay = 1,
+): MonthSummary {
+  const range = periodRange(month, startDay);
+  const own = entries.filter((entry) => isLive(entry) && inRange(entry.occurred_on, range));
   const summary: MonthSummary = {
     ...flowOf(own, home),
     everyday: emptyTotal(),
@@ -57,13 +64,16 @@ export function comparisonWithMonthBefore(
   month: Month,
   today: Day,
   home: Currency,
+  startDay = 1,
 ): Comparison | null {
   const before = addMonths(month, -1);
-  const partial = month === monthOf(today);
-  const until = partial ? monthsLater(today, -1) : lastDay(before);
-  const current: EntryFilter = { month, type: 'expense', ...(partial && { to: today }) };
-  const previous: EntryFilter = { month: before, type: 'expense', ...(partial && { to: until }) };
-  if (month > monthOf(today) || !entries.some(matcherFor({ month: before, type: 'expense' }))) return null;
+  const thisMonth = periodOf(today, startDay);
+  const partial = month === thisMonth;
+  const until = partial ? monthsLater(today, -1) : periodRange(before, startDay).to;
+  const spending = { start_day: startDay, type: 'expense' } as const;
+  const current: EntryFilter = { ...spending, month, ...(partial && { to: today }) };
+  const previous: EntryFilter = { ...spending, month: before, ...(partial && { to: until }) };
+  if (month > thisMonth || !entries.some(matcherFor({ ...spending, month: before }))) return null;
   const spent = (filter: EntryFilter) => flowOf(entries.filter(matcherFor(filter)), home).expense;
   const now = spent(current);
   const then = spent(previous);

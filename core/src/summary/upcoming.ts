@@ -1,4 +1,5 @@
-import { type Day, type Month, monthOf } from '../calendar/days';
+import { type Day, inRange, type Month, monthsOf } from '../calendar/days';
+import { periodRange } from '../calendar/periods';
 import { ascending } from '../collections';
 import { isLive } from '../entities/ledger-row';
 import type { RecurringRule } from '../entities/recurring-rule';
@@ -20,20 +21,34 @@ interface Sources {
   rules: readonly RecurringRule[];
   home: Currency;
   rates: RateBook;
+  startDay?: number;
 }
 
 /** Selects the month's entries that are still to come. */
-export const upcomingFilter = (month: Month, today: Day): EntryFilter => ({ month, upcoming_on: today });
+export const upcomingFilter = (month: Month, today: Day, startDay = 1): EntryFilter => ({
+  month,
+  start_day: startDay,
+  upcoming_on: today,
+});
 
 /** What is still to come in the month, soonest first: entries dated after today, and rules whose day has not come. */
-export function upcomingIn(month: Month, today: Day, { entries, rules, home, rates }: Sources): Upcoming[] {
+export function upcomingIn(
+  month: Month,
+  today: Day,
+  { entries, rules, home, rates, startDay = 1 }: Sources,
+): Upcoming[] {
+  const range = periodRange(month, startDay);
   const dated = entries
-    .filter((entry) => isUpcoming(entry, today) && isLive(entry) && monthOf(entry.occurred_on) === month)
+    .filter((entry) => isUpcoming(entry, today) && isLive(entry) && inRange(entry.occurred_on, range))
     .map((entry) => ({ entry, rule: null }));
   const made = new Set(entries.filter((entry) => entry.recurring_id !== null).map(({ id }) => id));
-  const expected = rules
-    .filter((rule) => isUngenerated(rule, month) && (dueDay(rule, month) ?? today) > today)
-    .map((rule) => ({ entry: recurringEntry(rule, month, { home, rates, now: rule.updated_at }), rule }))
+  const expectedIn = (due: Month) =>
+    rules
+      .filter((rule) => isUngenerated(rule, due) && (dueDay(rule, due) ?? today) > today)
+      .map((rule) => ({ entry: recurringEntry(rule, due, { home, rates, now: rule.updated_at }), rule }));
+  const expected = monthsOf(range)
+    .flatMap(expectedIn)
+    .filter(({ entry }) => inRange(entry.occurred_on, range))
     // Offline, a rule does not yet know of the month that it has made.
     .filter(({ entry }) => !made.has(entry.id));
   return [...dated, ...expected].sort(ascending(({ entry }) => entry.occurred_on));

@@ -17,7 +17,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { useFormat } from '@/i18n';
 import { type EntryQuery, matcherOf } from '@/services/store/entry-query';
 import { useLedger } from './ledger';
-import { useCards, useCategories, useRowsById } from './tables';
+import { useCards, useCategories, useRowsById, useStartDay } from './tables';
 import { useToday } from './today';
 
 /** Newest first, and undefined during the few milliseconds of a first read. */
@@ -33,17 +33,6 @@ function useRead(query: EntryQuery | null): Entries {
   const { entries } = useLedger();
   const { data } = useQuery({ ...entries.options(query ?? { id: 'none' }), enabled: query !== null });
   return query ? data : NO_ENTRIES;
-}
-
-export function useMonthEntries(month: Month): Entries {
-  const { entries } = useLedger();
-  const data = useRead({ month });
-  const loaded = data !== undefined;
-  useEffect(() => {
-    const timer = loaded ? setTimeout(() => void entries.prefetchAround(month), IDLE_MS) : undefined;
-    return () => clearTimeout(timer);
-  }, [entries, month, loaded]);
-  return data;
 }
 
 function partsOf(query: EntryQuery): EntryQuery[] {
@@ -91,6 +80,9 @@ export function useEntries(filter: EntryFilter & Pick<EntryQuery, 'limit'>): Ent
     return parts.includes(undefined) ? undefined : parts.flatMap((part) => part?.filter(matches) ?? []);
   }, [parts, query]);
 }
+
+/** The entries of one of the household's months. */
+export const useMonthEntries = (month: Month): Entries => useEntries({ month, start_day: useStartDay() });
 
 export const useEntriesBetween = (from: Day, to: Day): Entries => useEntries({ from, to });
 

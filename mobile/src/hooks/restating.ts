@@ -4,12 +4,11 @@ import {
   type Currency,
   type EntityRow,
   type ErrorCode,
-  firstDay,
   flowOf,
   groupShares,
-  lastDay,
   type Minor,
-  monthOf,
+  periodOf,
+  periodRange,
   purchaseDay,
   restateLimits,
   restateShares,
@@ -21,7 +20,7 @@ import { errorCode } from '@/services/api/request-error';
 import { useEntriesBetween } from './entries';
 import { useLedger } from './ledger';
 import { useRates } from './rates';
-import { useBudgets, useHomeCurrency } from './tables';
+import { useBudgets, useHomeCurrency, useStartDay } from './tables';
 import { useToday } from './today';
 
 type KeyFigures = Record<'thisMonth' | 'lastMonth' | 'budget', Minor>;
@@ -47,9 +46,11 @@ export function useRestatingPreview(home: Currency): RestatingPreview {
   const current = useHomeCurrency();
   const today = useToday();
   const budgets = useBudgets();
-  const thisMonth = monthOf(today);
-  const lastMonth = addMonths(monthOf(today), -1);
-  const entries = useWithAllShares(useEntriesBetween(firstDay(lastMonth), lastDay(thisMonth)));
+  const startDay = useStartDay();
+  const thisMonth = periodOf(today, startDay);
+  const lastMonth = addMonths(thisMonth, -1);
+  const days = periodRange(lastMonth, startDay, thisMonth);
+  const entries = useWithAllShares(useEntriesBetween(days.from, days.to));
   const to = { home, today, rates: useRates(entries?.map(purchaseDay)).book };
   const fetchingRates = useIsFetching({ queryKey: ['rates'] }) > 0;
   if (!entries) return {};
@@ -57,7 +58,7 @@ export function useRestatingPreview(home: Currency): RestatingPreview {
   function figures(rows: Transaction[], limits: typeof budgets, currency: Currency): KeyFigures {
     const spentIn = (month: string) =>
       flowOf(
-        rows.filter((entry) => monthOf(entry.occurred_on) === month),
+        rows.filter((entry) => periodOf(entry.occurred_on, startDay) === month),
         currency,
       ).expense.amount;
     const budget = sumOf(budgetsIn(limits, thisMonth, currency).values(), (amount) => amount);

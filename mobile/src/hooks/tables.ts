@@ -1,8 +1,17 @@
-import { type Currency, type Household, type Member, type Rows, startDayOf } from '@family-ledger/core';
+import {
+  type Currency,
+  type Household,
+  type Member,
+  type Month,
+  periodOf,
+  type Rows,
+  startDayOf,
+} from '@family-ledger/core';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { SmallEntity, Table } from '@/services/ledger/tables';
 import { useLedger } from './ledger';
+import { useToday } from './today';
 
 function useTable<E extends SmallEntity>(entity: E): Table<Rows[E]> {
   return useStore(useLedger().view.tables, (tables) => tables[entity]);
@@ -31,6 +40,9 @@ export const useHomeCurrency = (): Currency => useHousehold().home_currency;
 
 /** The day on which the household's months start. */
 export const useStartDay = (): number => startDayOf(useHousehold());
+
+/** The household's month that is running. */
+export const useThisMonth = (): Month => periodOf(useToday(), useStartDay());
 
 /** Former members too, since their entries stay. */
 export const useMembersById = (): ReadonlyMap<string, Member> => useTable('member').withDeleted;

@@ -53,6 +53,9 @@ export function dateFormats(language: Language, conventions: Conventions, t: TFu
       const start = partsOf(first);
       return style.range(start, partsOf(last), !isThisYear(start));
     },
+    /** Never with a year, for under a title that has one. */
+    monthDayRange: (first: string, last: string) =>
+      style.range(partsOf(first), { ...partsOf(last), year: partsOf(first).year }, false),
     /** "25th", for a day that comes every month. */
     dayOfMonth: style.dayOfMonth,
     /** The day alone, for a chart's axis. */

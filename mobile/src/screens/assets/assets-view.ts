@@ -28,9 +28,12 @@ export function viewFor(
   thisMonth: Month,
 ): AssetsView {
   const histories = historiesOf(snapshots);
-  const everHeld = accounts.flatMap((account) =>
-    (histories.get(account.id) ?? [null]).map((snapshot) => kindWith(account, snapshot)),
-  );
+  const everHeld = accounts.flatMap((account) => {
+    const history = histories.get(account.id) ?? [];
+    const latest = kindWith(account, history[0] ?? null);
+    const other = history.find((snapshot) => kindWith(account, snapshot) !== latest);
+    return other ? [latest, kindWith(account, other)] : [latest];
+  });
   const kinds = ASSET_KINDS.filter((kind) => everHeld.includes(kind));
   const linked = monthParam(link.month) ?? thisMonth;
   const month = linked < thisMonth ? linked : thisMonth;

@@ -3,7 +3,6 @@ import {
   budgetSummary,
   isApproximate,
   type Month,
-  monthOf,
   monthSummary,
   NONE,
   type Total,
@@ -13,7 +12,15 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Header, inDisplayOrder, MonthSwitcher, Pill, RowGroup, Screen, SectionTitle } from '@/components';
-import { useBudgets, useCategories, useHomeCurrency, useMonthEntries, useToday } from '@/hooks';
+import {
+  useBudgets,
+  useCategories,
+  useHomeCurrency,
+  useMonthEntries,
+  useStartDay,
+  useThisMonth,
+  useToday,
+} from '@/hooks';
 import { useFormat } from '@/i18n';
 import { monthParam } from '@/navigation/params';
 import type { TabRoutes } from '@/navigation/routes';
@@ -24,32 +31,35 @@ import { BudgetTotal } from './BudgetTotal';
 function useBudgetSummary(month: Month) {
   const format = useFormat();
   const today = useToday();
+  const startDay = useStartDay();
   const home = useHomeCurrency();
   const entries = useMonthEntries(month);
   const categories = useCategories();
   const budgets = useBudgets();
   return useMemo(() => {
     if (!entries) return undefined;
-    const { byCategory } = monthSummary(entries, month, home);
+    const { byCategory } = monthSummary(entries, month, home, startDay);
     const summary = budgetSummary(month, today, {
       categories: inDisplayOrder(categories, format),
       budgets,
       byCategory,
       home,
+      startDay,
     });
     const budgeted = new Set(summary.lines.filter((line) => line.allowance).map(({ category }) => category.id));
     return {
       ...summary,
       approximate: entries.some((entry) => isApproximate(entry) && budgeted.has(entry.category_id ?? '')),
     };
-  }, [entries, month, today, categories, budgets, home, format]);
+  }, [entries, month, startDay, today, categories, budgets, home, format]);
 }
 
 export function BudgetsScreen({ route }: { route: RouteProp<TabRoutes, 'Budgets'> }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const today = useToday();
-  const month = monthParam(route.params?.month) ?? monthOf(today);
+  const startDay = useStartDay();
+  const thisMonth = useThisMonth();
+  const month = monthParam(route.params?.month) ?? thisMonth;
   const summary = useBudgetSummary(month);
   const [editedId, setEditedId] = useState<string>();
   const edited = summary?.lines.find(({ category }) => category.id === editedId);
@@ -73,10 +83,10 @@ export function BudgetsScreen({ route }: { route: RouteProp<TabRoutes, 'Budgets'
     );
 
   // This month stays unnamed, so the screen turns over when it ends.
-  const show = (next: Month) => navigation.setParams({ month: next === monthOf(today) ? undefined : next });
+  const show = (next: Month) => navigation.setParams({ month: next === thisMonth ? undefined : next });
   const header = (
     <Header
-      left={<MonthSwitcher month={month} onChange={show} />}
+      left={<MonthSwitcher month={month} startDay={startDay} onChange={show} />}
       right={
         <Pill
           label={t('budgets.categories.title')}

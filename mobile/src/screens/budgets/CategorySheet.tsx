@@ -1,10 +1,10 @@
-import { Category, foldText, havingSeen, monthOf } from '@family-ledger/core';
+import { Category, foldText, havingSeen } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, closeUnlessEdited, confirm, FormTextField, Sheet, useCommit, useEntityForm } from '@/components';
 import { useRunningRuleNames } from '@/features/recurring';
-import { useBudgets, useHomeCurrency, useRowsById, useToday, type Written } from '@/hooks';
+import { useBudgets, useHomeCurrency, useRowsById, useThisMonth, type Written } from '@/hooks';
 import { useFormat } from '@/i18n';
 import { clearedBudgets } from './archiving';
 import { namesakeOf, renaming } from './category-names';
@@ -17,7 +17,7 @@ export function CategorySheet({ category: given, onClose }: { category: Category
   const categories = useRowsById('category');
   const budgets = useBudgets();
   const home = useHomeCurrency();
-  const today = useToday();
+  const thisMonth = useThisMonth();
   const commit = useCommit();
   const rules = useRunningRuleNames('category_id', given.id);
   const stored = categories.get(given.id);
@@ -60,7 +60,7 @@ export function CategorySheet({ category: given, onClose }: { category: Category
       });
       if (agreed)
         await write(
-          [{ entity: 'category', row, opened }, ...clearedBudgets(row, budgets, monthOf(today), home)],
+          [{ entity: 'category', row, opened }, ...clearedBudgets(row, budgets, thisMonth, home)],
           t('common.archived'),
         );
     });

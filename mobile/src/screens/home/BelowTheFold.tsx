@@ -1,4 +1,3 @@
-import { monthOf } from '@family-ledger/core';
 import { memo, startTransition, useEffect, useState } from 'react';
 
 import { AssetKinds } from './AssetKinds';
@@ -10,8 +9,7 @@ import { WhoSpent } from './WhoSpent';
 
 /** A part with nothing to say is left out. */
 const Digests = memo(function Digests({ overview }: { overview: Overview }) {
-  const { month, today, summary } = overview;
-  const thisMonth = monthOf(today);
+  const { month, thisMonth, worthMonth, summary } = overview;
   return (
     <>
       {summary.byMember.size > 0 && (
@@ -21,7 +19,7 @@ const Digests = memo(function Digests({ overview }: { overview: Overview }) {
         </>
       )}
       {month >= thisMonth && <StillToCome overview={overview} />}
-      <AssetKinds month={month < thisMonth ? month : thisMonth} />
+      <AssetKinds month={worthMonth} />
       {month === thisMonth && <LatestEntries month={month} />}
     </>
   );

@@ -1,4 +1,3 @@
-import { monthOf } from '@family-ledger/core';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -9,11 +8,11 @@ import { Section } from './Section';
 import { HowToStart } from './FigureTile';
 import type { Overview } from './use-overview';
 
-export function CardCycles({ overview: { month, today, cycles, home } }: { overview: Overview }) {
+export function CardCycles({ overview: { month, thisMonth, cycles, home } }: { overview: Overview }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const openCards = () => navigation.navigate('Cards', month === monthOf(today) ? undefined : { month });
+  const openCards = () => navigation.navigate('Cards', month === thisMonth ? undefined : { month });
   return (
     <Section title={t('home.cycle.title')} testID="home-cards" onPress={openCards}>
       {[...cycles]

@@ -26,7 +26,7 @@ export function ComparisonSheet({ title, comparison, overview, onClose }: Compar
   const { t } = useTranslation();
   const format = useFormat();
   const open = useLinks();
-  const { month, today, entries, upcoming, home } = overview;
+  const { month, startDay, today, entries, upcoming, home } = overview;
   const opening = (filter: EntryFilter) => () => {
     onClose();
     open.ledger(filter);
@@ -52,7 +52,7 @@ export function ComparisonSheet({ title, comparison, overview, onClose }: Compar
             label={t('common.upcoming')}
             detail={t('home.compared.upcoming')}
             value={<Money amount={upcoming.expense.amount} currency={home} share={0.34} testID="compared-upcoming" />}
-            onPress={opening({ ...upcomingFilter(month, today), type: 'expense' })}
+            onPress={opening({ ...upcomingFilter(month, today, startDay), type: 'expense' })}
           />
         </RowGroup>
       )}

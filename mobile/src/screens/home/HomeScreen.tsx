@@ -1,4 +1,4 @@
-import { addMonths, dayWithin, type Month, monthOf, monthsBetween } from '@family-ledger/core';
+import { addMonths, dayWithin, type Month, monthsBetween } from '@family-ledger/core';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { FloatingButton, Header, MonthSwitcher, Screen } from '@/components';
 import { useShowsEntries } from '@/features/entry-list';
 import { SyncMark } from '@/features/sync';
-import { useToday } from '@/hooks';
+import { useStartDay, useThisMonth, useToday } from '@/hooks';
 import { Arrivals } from './Arrivals';
 import { BelowTheFold } from './BelowTheFold';
 import { BudgetCard } from './BudgetCard';
@@ -20,7 +20,6 @@ import { TravelControl } from './TravelControl';
 import { type Overview, useOverview } from './use-overview';
 
 const Figures = memo(function Figures({ overview, onThisMonth }: { overview: Overview; onThisMonth: () => void }) {
-  const thisMonth = monthOf(overview.today);
   return (
     <>
       <MonthCard overview={overview} onThisMonth={onThisMonth} />
@@ -28,7 +27,7 @@ const Figures = memo(function Figures({ overview, onThisMonth }: { overview: Ove
       <TravelControl />
       <View className="flex-row gap-2.5">
         <BudgetCard overview={overview} />
-        <NetWorthCard month={overview.month < thisMonth ? overview.month : thisMonth} />
+        <NetWorthCard month={overview.worthMonth} />
       </View>
       <CardCycles overview={overview} />
       <BelowTheFold overview={overview} />
@@ -40,7 +39,8 @@ export function HomeScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const thisMonth = monthOf(today);
+  const startDay = useStartDay();
+  const thisMonth = useThisMonth();
   // Null follows the calendar, so the screen turns over by itself at a month's end.
   const [chosen, setChosen] = useState<Month | null>(null);
   const toThisMonth = useCallback(() => setChosen(null), []);
@@ -50,8 +50,9 @@ export function HomeScreen() {
     const month = addMonths(chosen ?? thisMonth, monthsBetween(shown, next));
     setChosen(month === thisMonth ? null : month);
   };
-  useShowsEntries({ month: shown });
-  const add = () => navigation.navigate('Entry', { day: dayWithin({ month: shown }, today) });
+  const filter = { month: shown, start_day: startDay };
+  useShowsEntries(filter);
+  const add = () => navigation.navigate('Entry', { day: dayWithin(filter, today) });
 
   return (
     <Screen
@@ -59,7 +60,7 @@ export function HomeScreen() {
       testID="home"
       header={
         <>
-          <Header left={<MonthSwitcher month={shown} onChange={step} />} right={<MemberStack />} />
+          <Header left={<MonthSwitcher month={shown} startDay={startDay} onChange={step} />} right={<MemberStack />} />
           <SyncMark className="-mt-2 shrink-0 self-start px-4" />
         </>
       }

@@ -1,4 +1,3 @@
-import { monthOf } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -18,10 +17,10 @@ export function MonthCard({ overview, onThisMonth }: { overview: Overview; onThi
   const format = useFormat();
   const colors = useColors();
   const open = useLinks();
-  const { month, today, home, summary, upcoming, approximate } = overview;
+  const { month, thisMonth, home, summary, upcoming, approximate } = overview;
   const { expense, everyday, travel, income, net } = summary;
   const spoken = useSpokenTotal(home);
-  const running = month === monthOf(today);
+  const running = month === thisMonth;
   const title = running ? t('home.spentThisMonth') : t('home.spentIn', { month: format.monthName(month) });
   const included =
     upcoming.expense.amount !== 0n &&

@@ -1,4 +1,4 @@
-import { abs, type Comparison, dayWithin, monthOf } from '@family-ledger/core';
+import { abs, type Comparison, dayWithin, periodOf } from '@family-ledger/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,10 +15,10 @@ const ONE_LINE = '-mb-1.5 -mt-2.5 min-h-11 justify-center self-center py-3';
 
 const Gap = () => <View className="h-2.5" />;
 
-function FirstEntryPrompt({ overview: { month, today } }: { overview: Overview }) {
+function FirstEntryPrompt({ overview: { month, startDay, today } }: { overview: Overview }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const add = () => navigation.navigate('Entry', { day: dayWithin({ month }, today) });
+  const add = () => navigation.navigate('Entry', { day: dayWithin({ month, start_day: startDay }, today) });
   if (useHasEntries() !== false) return <Gap />;
   return (
     <Touchable testID="home-first-entry" onPress={add} className={ONE_LINE}>
@@ -38,7 +38,7 @@ function Difference({ comparison, overview }: { comparison: Comparison; overview
   const tone = ({ less: 'good', more: 'nearText', same: 'muted' } as const)[direction];
   const sentence = t(`home.compared.${partial ? 'byDay' : 'byMonth'}.${direction}`, {
     amount: format.money(abs(difference), overview.home),
-    when: partial ? format.monthDay(until) : format.monthName(monthOf(until)),
+    when: partial ? format.monthDay(until) : format.monthName(periodOf(until, overview.startDay)),
   });
   return (
     <>

@@ -47,7 +47,7 @@ function PartsSheet({ parts, onClose }: { parts: Part[]; onClose: () => void }) 
 }
 
 /** Installment shares and other entries dated after today, and the recurring rules whose day has not come. */
-export function StillToCome({ overview: { month, today, home, entries } }: { overview: Overview }) {
+export function StillToCome({ overview: { month, startDay, today, home, entries } }: { overview: Overview }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -57,14 +57,18 @@ export function StillToCome({ overview: { month, today, home, entries } }: { ove
   const [count, setCount] = useState(FIRST_ROWS);
   const [choosing, setChoosing] = useState(false);
   const upcoming = useMemo(
-    () => upcomingIn(month, today, { entries, rules, home, rates }),
-    [month, today, entries, rules, home, rates],
+    () => upcomingIn(month, today, { entries, rules, home, rates, startDay }),
+    [month, today, entries, rules, home, rates, startDay],
   );
   if (upcoming.length === 0) return null;
 
   const expected = upcoming.filter(({ rule }) => rule).length;
   const parts: Part[] = [
-    { kind: 'entries', count: upcoming.length - expected, open: () => open.ledger(upcomingFilter(month, today)) },
+    {
+      kind: 'entries',
+      count: upcoming.length - expected,
+      open: () => open.ledger(upcomingFilter(month, today, startDay)),
+    },
     { kind: 'rules', count: expected, open: () => navigation.navigate('Rules') },
   ];
   const openAll = parts.find((part) => part.count === upcoming.length)?.open ?? (() => setChoosing(true));

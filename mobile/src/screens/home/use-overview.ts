@@ -7,7 +7,7 @@ import {
   type Comparison,
   comparisonWithMonthBefore,
   type Currency,
-  cycleForMonth,
+  cycleOn,
   type Day,
   firstDay,
   type Flow,
@@ -19,6 +19,8 @@ import {
   monthOf,
   type MonthSummary,
   monthSummary,
+  periodOf,
+  periodRange,
   type Transaction,
   upcomingFilter,
 } from '@family-ledger/core';
@@ -31,12 +33,18 @@ import {
   useEntriesBetween,
   useHomeCurrency,
   useMonthEntries,
+  useStartDay,
   useToday,
 } from '@/hooks';
 
 export interface Overview {
   month: Month;
+  startDay: number;
   today: Day;
+  /** The household's month that holds today. */
+  thisMonth: Month;
+  /** The calendar month whose net worth goes with this one. */
+  worthMonth: Month;
   home: Currency;
   /** The month's entries and those of its neighbours. */
   entries: Transaction[];
@@ -58,30 +66,39 @@ export function useOverview(month: Month): Overview | undefined {
   const categories = useCategories();
   const budgets = useBudgets();
   const cards = useCards();
-  const running = month === monthOf(today);
+  const startDay = useStartDay();
+  const thisMonth = periodOf(today, startDay);
+  const running = month === thisMonth;
+  const { from, to } = periodRange(month, startDay);
   const own = useMonthEntries(month);
   // The comparison reaches into the month before, and a running cycle can close in the month after.
-  const entries = useEntriesBetween(firstDay(addMonths(month, -1)), lastDay(addMonths(month, running ? 1 : 0)));
+  const entries = useEntriesBetween(
+    firstDay(addMonths(month, -1)),
+    running ? lastDay(addMonths(monthOf(today), 1)) : to,
+  );
 
   const fresh = useMemo((): Overview | undefined => {
     if (!own || !entries) return undefined;
-    const summary = monthSummary(own, month, home);
+    const summary = monthSummary(own, month, home, startDay);
     const cycles = cards
       .filter((card) => !card.archived)
-      .map((card) => cardSpend(card, cycleForMonth(month, today, card), entries, home));
+      .map((card) => cardSpend(card, cycleOn(running ? today : from, card), entries, home));
     return {
       month,
+      startDay,
       today,
+      thisMonth,
+      worthMonth: month < thisMonth ? month : monthOf(today),
       home,
       entries,
       summary,
       cycles,
-      upcoming: flowOf(own.filter(matcherFor(upcomingFilter(month, today))), home),
+      upcoming: flowOf(own.filter(matcherFor(upcomingFilter(month, today, startDay))), home),
       approximate: own.some(isApproximate),
-      comparison: comparisonWithMonthBefore(entries, month, today, home),
-      budget: budgetSummary(month, today, { categories, budgets, byCategory: summary.byCategory, home }),
+      comparison: comparisonWithMonthBefore(entries, month, today, home, startDay),
+      budget: budgetSummary(month, today, { categories, budgets, byCategory: summary.byCategory, home, startDay }),
     };
-  }, [own, entries, month, today, home, categories, budgets, cards]);
+  }, [own, entries, month, startDay, thisMonth, running, from, today, home, categories, budgets, cards]);
 
   const [last, setLast] = useState(fresh);
   if (fresh && fresh !== last) setLast(fresh);

@@ -8,7 +8,7 @@ import type { LedgerListing } from './use-ledger-listing';
 /** The month switcher, or in its place the search field. */
 export function LedgerHeader({ view, onSelect }: { view: LedgerListing; onSelect: () => void }) {
   const { t } = useTranslation();
-  const { filter, setFilter, text, setText, entries } = view;
+  const { filter, setFilter, text, setText, entries, startDay } = view;
   const select = entries !== undefined && entries.length > 0 && (
     <IconButton
       icon="checkmark-circle-outline"
@@ -60,11 +60,18 @@ export function LedgerHeader({ view, onSelect }: { view: LedgerListing; onSelect
     <Header
       title={filter.month ? undefined : t('kit.tabs.Ledger')}
       left={
-        filter.month && <MonthSwitcher month={filter.month} onChange={(month) => setFilter(inMonth(filter, month))} />
+        filter.month && (
+          <MonthSwitcher
+            month={filter.month}
+            startDay={startDay}
+            onChange={(month) => setFilter(inMonth(filter, month))}
+          />
+        )
       }
       right={
         <>
-          {select}
+          {/* Its place is kept in an empty month, so that the arrows do not move. */}
+          {select || <View className="w-9" />}
           <IconButton
             icon="search"
             label={t('common.search')}

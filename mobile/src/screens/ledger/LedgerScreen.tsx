@@ -73,7 +73,7 @@ export function LedgerScreen() {
     ),
     [ids, toggle],
   );
-  const add = () => navigation.navigate('Entry', { day: dayWithin(filter, today) });
+  const add = () => navigation.navigate('Entry', { day: dayWithin({ ...filter, start_day: view.startDay }, today) });
   const turnMonth = (step: number) => {
     if (filter.month && filter.text === undefined) setFilter(inMonth(filter, addMonths(filter.month, step)));
   };

@@ -1,4 +1,4 @@
-import { flowOf, isUpcoming, monthOf, type Transaction } from '@family-ledger/core';
+import { flowOf, isUpcoming, type Transaction } from '@family-ledger/core';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,18 +18,21 @@ interface Fold {
 }
 
 /** This month's list starts at today: what is dated later waits behind one line. A filter or a search hides nothing. */
-export function useUpcomingFold({ entries, shown }: LedgerListing): { listed: LedgerListing['entries']; fold?: Fold } {
+export function useUpcomingFold({ entries, shown, thisMonth }: LedgerListing): {
+  listed: LedgerListing['entries'];
+  fold?: Fold;
+} {
   const today = useToday();
   const [open, setOpen] = useState(false);
   return useMemo(() => {
-    const folds = shown.month === monthOf(today) && !isNarrowed(shown);
+    const folds = shown.month === thisMonth && !isNarrowed(shown);
     const upcoming = (folds && entries?.filter((entry) => isUpcoming(entry, today))) || [];
     if (upcoming.length < LEAST_FOLDED) return { listed: entries };
     return {
       listed: open ? entries : entries?.filter((entry) => !isUpcoming(entry, today)),
       fold: { upcoming, open, toggle: () => setOpen(!open) },
     };
-  }, [entries, shown, today, open]);
+  }, [entries, shown, thisMonth, today, open]);
 }
 
 export function UpcomingFold({ upcoming, open, toggle }: Fold) {

@@ -35,7 +35,8 @@ const only = (filter: EntryFilter, keeps: (field: Field) => boolean): EntryFilte
 export const without = (filter: EntryFilter, fields: Field[]) => only(filter, (field) => !fields.includes(field));
 
 /** Whether anything but the month and the search narrows the list. */
-export const isNarrowed = (filter: EntryFilter) => Object.keys(without(filter, ['month', 'text'])).length > 0;
+export const isNarrowed = (filter: EntryFilter) =>
+  Object.keys(without(filter, ['month', 'start_day', 'text'])).length > 0;
 
 /** Params may come from a link, so what is not valid is dropped. With nothing left, the Ledger shows this month. */
 export function readFilter(params: EntryFilter | undefined, thisMonth: Month): EntryFilter {

@@ -1,9 +1,9 @@
-import { type EntryFilter, monthOf } from '@family-ledger/core';
+import type { EntryFilter } from '@family-ledger/core';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 
-import { useEntries, useToday } from '@/hooks';
+import { useEntries, useStartDay, useThisMonth } from '@/hooks';
 import type { TabRoutes } from '@/navigation/routes';
 import { paramsFor, readFilter, searched } from './ledger-filter';
 
@@ -19,13 +19,17 @@ const FIRST_MATCHES = 100;
 export function useLedgerListing() {
   const navigation = useNavigation<Props['navigation']>();
   const { params } = useRoute<Props['route']>();
-  const thisMonth = monthOf(useToday());
+  const startDay = useStartDay();
+  const thisMonth = useThisMonth();
   const filter = useMemo(() => readFilter(params, thisMonth), [params, thisMonth]);
 
   const [search, setSearch] = useState({ given: filter.text, text: filter.text ?? '', all: false });
   if (search.given !== filter.text) setSearch({ given: filter.text, text: filter.text ?? '', all: false });
 
-  const wanted = useMemo(() => searched(filter, search.text), [filter, search.text]);
+  const wanted = useMemo(() => {
+    const sought = searched(filter, search.text);
+    return sought.month ? { ...sought, start_day: startDay } : sought;
+  }, [filter, search.text, startDay]);
   // The store applies a limit before these conditions, and would come back with too few.
   const limited = wanted.text && !search.all && Object.keys(wanted).length === 1;
   const entries = useEntries(limited ? { ...wanted, limit: FIRST_MATCHES } : wanted);
@@ -35,6 +39,7 @@ export function useLedgerListing() {
   if (entries && (entries !== shown.entries || wanted !== shown.filter)) setShown({ entries, filter: wanted, limited });
 
   return {
+    startDay,
     thisMonth,
     filter,
     setFilter: (next: EntryFilter) => navigation.replaceParams(paramsFor(next, thisMonth)),

@@ -8,6 +8,7 @@ import { BackupRow } from './BackupRow';
 import { ExportRow } from './ExportRow';
 import { HomeCurrencyRow } from './HomeCurrencyRow';
 import { NameRow } from './NameRow';
+import { StartDayRow } from './StartDayRow';
 
 const LINKS = [
   { route: 'Cards', name: 'cards', icon: 'card-outline' },
@@ -22,6 +23,7 @@ export function LedgerSection() {
   const update = useUpdateHousehold();
   const hasInbox = useServerSupports('kept_message');
   const hasImports = useServerSupports('imports');
+  const hasStartDay = useServerSupports('month_start_day');
   const owning = useMe().role === 'owner';
   const backsUp = useServerSupports('upkeep');
   return (
@@ -45,6 +47,7 @@ export function LedgerSection() {
             onPress={() => navigation.navigate('Inbox')}
           />
         )}
+        {hasStartDay && <StartDayRow editable={owning} />}
         <HomeCurrencyRow editable={owning} />
         <SettingsRow
           icon="swap-horizontal"

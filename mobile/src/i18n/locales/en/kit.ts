@@ -8,6 +8,7 @@ export const kit = {
     point: 'Decimal point',
     backspace: 'Delete last digit',
   },
+  chooseMonth: 'Choose a month',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
   previousYear: 'Previous year',

@@ -47,6 +47,13 @@ export const settings = {
     off: 'Automatic backups are off',
     overdue: "Overdue. Check the server's log.",
   },
+  startDay: {
+    title: 'Month starts on',
+    about:
+      'Choose your payday, and Home, the Ledger, Budgets and Reports count each month from it, for everyone. No entry changes, and card cycles keep their dates.',
+    preview: '{{month}} runs {{range}}',
+    changed: 'Months now start on the {{day}}',
+  },
   homeCurrency: {
     title: 'Home currency',
     previewTitle: 'Change the home currency?',

@@ -48,6 +48,13 @@ export const settings: Translation<'settings'> = {
     off: '自動バックアップはオフです',
     overdue: '遅れています。ログをご確認ください',
   },
+  startDay: {
+    title: '月の開始日',
+    about:
+      '給料日を選ぶと、ホーム・明細・予算・レポートがその日から1か月を数えます。メンバー全員に適用され、記録やカードの利用期間は変わりません。',
+    preview: '{{month}}は{{range}}',
+    changed: '月の開始日を{{day}}にしました',
+  },
   homeCurrency: {
     title: '基本通貨',
     previewTitle: '基本通貨を変更しますか？',

@@ -10,6 +10,7 @@ export const kit: Translation<'kit'> = {
     point: '소수점',
     backspace: '한 자리 지우기',
   },
+  chooseMonth: '월 선택',
   previousMonth: '이전 달',
   nextMonth: '다음 달',
   previousYear: '이전 해',
