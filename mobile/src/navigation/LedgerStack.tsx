@@ -1,26 +1,19 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 
-import { usePreloadedCalendar } from '@/components';
+import { calendarCode, useFetchAhead } from '@/components';
 import { useTravelToReopen } from '@/hooks/travel-place';
-import { AccountFormScreen, AccountScreen } from '@/screens/assets';
-import { CategoriesScreen } from '@/screens/budgets';
-import { CardFormScreen, CardScreen, CardsScreen } from '@/screens/cards';
-import { ClashesScreen } from '@/screens/clashes';
 import { EntryScreen } from '@/screens/entry';
-import { ImportScreen } from '@/screens/import';
 import { PinScreen } from '@/screens/lock';
-import { InboxScreen, PasteScreen, ReviewScreen, usePreloadedMessages } from '@/screens/messages';
-import { RatesScreen } from '@/screens/rates';
-import { RecentlyDeletedScreen } from '@/screens/recently-deleted';
-import { RuleFormScreen, RulesScreen } from '@/screens/recurring';
 import { SpareInvitation } from '@/screens/sign-in';
 import { RefusalToast, UnsentChangesScreen } from '@/screens/sync';
 import { TravelWorkspace } from '@/screens/travel';
 import { openingLink } from '@/services/device/links';
 import { Container } from './Container';
+import { later } from './later';
 import { linking } from './linking';
 import type { RootRoutes } from './routes';
+import { screensCode } from './screens-code';
 import { sceneLayout, STACK_OPTIONS } from './stack';
 import { Tabs } from './Tabs';
 
@@ -39,8 +32,8 @@ function useInitialState() {
 }
 
 export function LedgerStack() {
-  usePreloadedCalendar();
-  usePreloadedMessages();
+  useFetchAhead(screensCode);
+  useFetchAhead(calendarCode);
   return (
     <Container linking={linking} initialState={useInitialState()}>
       <Navigator screenOptions={STACK_OPTIONS}>
@@ -48,23 +41,23 @@ export function LedgerStack() {
         <Screen name="Travel" getComponent={() => TravelWorkspace} options={{ ...RISING, gestureEnabled: false }} />
         <Group screenLayout={sceneLayout}>
           <Screen name="Entry" getComponent={() => EntryScreen} options={RISING} />
-          <Screen name="Paste" getComponent={() => PasteScreen} />
-          <Screen name="Review" getComponent={() => ReviewScreen} />
-          <Screen name="Inbox" getComponent={() => InboxScreen} />
-          <Screen name="Categories" getComponent={() => CategoriesScreen} />
-          <Screen name="Cards" getComponent={() => CardsScreen} />
-          <Screen name="Card" getComponent={() => CardScreen} />
-          <Screen name="CardForm" getComponent={() => CardFormScreen} />
-          <Screen name="Rates" getComponent={() => RatesScreen} />
-          <Screen name="Rules" getComponent={() => RulesScreen} />
-          <Screen name="RuleForm" getComponent={() => RuleFormScreen} />
-          <Screen name="Account" getComponent={() => AccountScreen} />
-          <Screen name="AccountForm" getComponent={() => AccountFormScreen} />
-          <Screen name="Import" getComponent={() => ImportScreen} />
+          <Screen name="Paste" component={later('PasteScreen')} />
+          <Screen name="Review" component={later('ReviewScreen')} />
+          <Screen name="Inbox" component={later('InboxScreen')} />
+          <Screen name="Categories" component={later('CategoriesScreen')} />
+          <Screen name="Cards" component={later('CardsScreen')} />
+          <Screen name="Card" component={later('CardScreen')} />
+          <Screen name="CardForm" component={later('CardFormScreen')} />
+          <Screen name="Rates" component={later('RatesScreen')} />
+          <Screen name="Rules" component={later('RulesScreen')} />
+          <Screen name="RuleForm" component={later('RuleFormScreen')} />
+          <Screen name="Account" component={later('AccountScreen')} />
+          <Screen name="AccountForm" component={later('AccountFormScreen')} />
+          <Screen name="Import" component={later('ImportScreen')} />
           <Screen name="Pin" getComponent={() => PinScreen} />
-          <Screen name="RecentlyDeleted" getComponent={() => RecentlyDeletedScreen} />
+          <Screen name="RecentlyDeleted" component={later('RecentlyDeletedScreen')} />
           <Screen name="UnsentChanges" getComponent={() => UnsentChangesScreen} />
-          <Screen name="Clashes" getComponent={() => ClashesScreen} />
+          <Screen name="Clashes" component={later('ClashesScreen')} />
         </Group>
       </Navigator>
       <RefusalToast />

@@ -1,11 +1,9 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
-import { AssetsScreen } from '@/screens/assets';
-import { BudgetsScreen } from '@/screens/budgets';
 import { HomeScreen } from '@/screens/home';
 import { LedgerScreen } from '@/screens/ledger';
-import { SettingsScreen } from '@/screens/settings';
+import { later } from './later';
 import type { TabRoutes } from './routes';
 import { Scene } from './Scene';
 import { STACK_OPTIONS } from './stack';
@@ -21,9 +19,9 @@ export function Tabs() {
     <Navigator backBehavior="history" tabBar={tabBar} screenOptions={STACK_OPTIONS} screenLayout={tabLayout}>
       <Screen name="Home" getComponent={() => HomeScreen} />
       <Screen name="Ledger" getComponent={() => LedgerScreen} />
-      <Screen name="Budgets" getComponent={() => BudgetsScreen} />
-      <Screen name="Assets" getComponent={() => AssetsScreen} />
-      <Screen name="Settings" getComponent={() => SettingsScreen} />
+      <Screen name="Budgets" component={later('BudgetsScreen')} />
+      <Screen name="Assets" component={later('AssetsScreen')} />
+      <Screen name="Settings" component={later('SettingsScreen')} />
     </Navigator>
   );
 }

@@ -7,14 +7,14 @@ import { useFormat } from '@/i18n';
 import { Button } from '../controls/Button';
 import { Pill } from '../controls/Pill';
 import { Sheet } from '../overlays/Sheet';
-import { useCalendarCode } from './calendar-code';
+import { calendarCode } from './calendar-code';
 import type { MonthCalendarProps } from './MonthCalendar';
 import { picking, type PickerProps } from './OptionPicker';
 
 /** As tall as a six-week month, so that the arrows stay under the finger. */
 function CalendarBox(props: MonthCalendarProps) {
-  const { MonthCalendar } = useCalendarCode();
-  return <View className="min-h-[334px]">{MonthCalendar && <MonthCalendar {...props} />}</View>;
+  const { code } = calendarCode.useCode();
+  return <View className="min-h-[334px]">{code && <code.MonthCalendar {...props} />}</View>;
 }
 
 type DateLimits = Pick<MonthCalendarProps, 'today' | 'max'>;

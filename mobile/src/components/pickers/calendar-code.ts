@@ -1,6 +1,4 @@
-import { MonthCalendar } from './MonthCalendar';
+import { codeAtHand } from '../platform/later-code';
+import * as calendar from './MonthCalendar';
 
-/** A phone has all of the app's code already. */
-export function usePreloadedCalendar(): void {}
-
-export const useCalendarCode = (): { MonthCalendar?: typeof MonthCalendar } => ({ MonthCalendar });
+export const calendarCode = codeAtHand(() => calendar);

@@ -8,7 +8,7 @@ import { useFormat } from '@/i18n';
 import type { Language } from '@/i18n/languages';
 import type { FileKind } from '@/services/device/file-kinds';
 import { shareFile } from '@/services/device/share';
-import { loadExport } from './export/load';
+import * as files from './export/files';
 
 const ROWS = {
   csv: { icon: 'download-outline', label: 'settings.export.title', testID: 'settings-export' },
@@ -29,7 +29,7 @@ export function ExportRow({ kind }: { kind: FileKind }) {
   };
   const { mutateAsync: run, isPending } = useMutation({
     async mutationFn() {
-      const [entries, files] = await Promise.all([readAll(), loadExport()]);
+      const entries = await readAll();
       if (entries.length === 0) return toast(t('settings.export.empty'), { kind: 'error' });
       const table = files.ledgerTable(entries, names, i18n.language as Language, format);
       await shareFile(`family-ledger-${today}`, kind, await files[kind](table));

@@ -1,1 +1,2 @@
-export { DevicesSheet, InviteSheet } from './sheets';
+export { DevicesSheet } from './DevicesSheet';
+export { InviteSheet } from './InviteSheet';

@@ -1,0 +1,12 @@
+// The web build keeps these screens, and all that only they import, in one file outside the first load. It is one file
+// because Expo moves whatever two such files share back into the first load.
+export { AccountFormScreen, AccountScreen, AssetsScreen } from '@/screens/assets';
+export { BudgetsScreen, CategoriesScreen } from '@/screens/budgets';
+export { CardFormScreen, CardScreen, CardsScreen } from '@/screens/cards';
+export { ClashesScreen } from '@/screens/clashes';
+export { ImportScreen } from '@/screens/import';
+export { InboxScreen, PasteScreen, ReviewScreen } from '@/screens/messages/screens';
+export { RatesScreen } from '@/screens/rates';
+export { RecentlyDeletedScreen } from '@/screens/recently-deleted';
+export { RuleFormScreen, RulesScreen } from '@/screens/recurring';
+export { SettingsScreen } from '@/screens/settings';

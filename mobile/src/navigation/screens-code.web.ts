@@ -1,0 +1,3 @@
+import { codeToFetch } from '@/components';
+
+export const screensCode = codeToFetch(() => import('./later-screens'));

@@ -1,2 +1,0 @@
-export { DevicesSheet } from './DevicesSheet';
-export { InviteSheet } from './InviteSheet';
