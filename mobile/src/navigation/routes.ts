@@ -57,6 +57,9 @@ export type RootRoutes = {
   AccountForm: { id?: string; kind?: AssetKind } | undefined;
   Import: { tripId?: string } | undefined;
   Pin: { turnOff?: boolean } | undefined;
+  SettleUp: { month?: Month; tripId?: string } | undefined;
+  SettlingSettings: undefined;
+  Owed: { tripId?: string } | undefined;
   RecentlyDeleted: undefined;
   UnsentChanges: undefined;
   Clashes: undefined;

@@ -1,8 +1,9 @@
-import { isSpending } from '@family-ledger/core';
+import { isSettlement, isSpending } from '@family-ledger/core';
 import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { useMembersById } from '@/hooks';
 import { useServerSupports } from '@/hooks/capabilities';
 import { useFormat } from '@/i18n';
 import { Text } from '@/components/base/Text';
@@ -14,6 +15,7 @@ import { DetailPills, type PillName } from './DetailPills';
 import { DraftNotice } from './DraftNotice';
 import { DraftSheet, type SheetName } from './DraftSheet';
 import { MerchantPill, MerchantStrip } from './MerchantStrip';
+import { usePaidByNotice } from './PaidBy';
 import { useAddCard } from './use-add-card';
 import type { EntryDraft } from './use-entry-draft';
 import { useKeySize, useRoominess } from './use-roominess';
@@ -42,9 +44,12 @@ function useSaveLabel({ problem, amountError, choices }: EntryDraft): string {
 export function EntryComposer(props: EntryComposerProps) {
   const { draft, pills, onSave, onSaveAndAdd, notice, leadingPill, shortcut } = props;
   const { t } = useTranslation();
+  const format = useFormat();
+  const members = useMembersById();
   const roominess = useRoominess();
   const { keySize, ...measuring } = useKeySize(draft.previous !== undefined);
   const [sheet, setSheet] = useState<SheetName | null>(null);
+  const paidByNotice = usePaidByNotice(draft);
   const addCard = useAddCard(draft);
   const { entry, problem } = draft;
 
@@ -89,10 +94,12 @@ export function EntryComposer(props: EntryComposerProps) {
           />
         )}
         <AmountDisplay draft={draft} onCurrency={() => setSheet('currency')} onRate={() => setSheet('rate')} />
-        <DraftNotice draft={draft} message={notice} />
+        <DraftNotice draft={draft} message={[notice, paidByNotice].filter(Boolean).join('\n')} />
         {entry.type === 'transfer' ? (
           <Text size="support" tone="muted" className="px-4 py-3 text-center">
-            {t('entry.transferHint')}
+            {isSettlement(entry)
+              ? t('settling.payment', { name: format.memberName(members.get(entry.settlement.to)) })
+              : t('entry.transferHint')}
           </Text>
         ) : (
           <CategoryDiscs

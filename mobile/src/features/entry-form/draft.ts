@@ -8,6 +8,7 @@ import {
   fitsLedger,
   kindOf,
   NO_TIME,
+  type Owed,
   type Purchase,
   type Rate,
   type RateBook,
@@ -20,6 +21,7 @@ import {
   withCard,
   withImpliedRefund,
   withRate,
+  withSpender,
 } from '@family-ledger/core';
 
 /** A rate that a member picked. It lapses once either currency is another. */
@@ -45,6 +47,9 @@ export interface Choices {
   tripId: string | null;
   segment: TripSegment | null;
   rate: ChosenRate | null;
+  memberId: string;
+  personal: boolean;
+  owed: Owed | null;
 }
 
 export const choicesOf = (entry: Transaction, months: number): Choices => ({
@@ -60,6 +65,9 @@ export const choicesOf = (entry: Transaction, months: number): Choices => ({
   tripId: entry.trip_id,
   segment: entry.trip_segment,
   rate: null,
+  memberId: entry.member_id,
+  personal: entry.personal,
+  owed: entry.owed,
 });
 
 export interface Drafted {
@@ -91,7 +99,7 @@ export function drafted(base: Transaction, choices: Choices, around: Surrounding
   const cardId = cards.has(choices.cardId ?? '') ? choices.cardId : null;
   const { value: amount = '0', error } = calculate(choices.keyed, currency);
   const chosenFields: Transaction = {
-    ...base,
+    ...withSpender(base, choices.memberId),
     ...fieldsOfKind(type),
     currency,
     occurred_on: choices.day,
@@ -101,6 +109,8 @@ export function drafted(base: Transaction, choices: Choices, around: Surrounding
     card_id: cardId,
     merchant: choices.merchant,
     note: choices.note,
+    personal: choices.personal,
+    owed: type === 'expense' ? choices.owed : null,
     // The installments that a card message named are the form's once there is a card.
     message: cardId !== null && base.message?.months ? { ...base.message, months: null } : base.message,
     to_review: false,

@@ -14,6 +14,7 @@ import {
   type TripSegment,
   typeKey,
   walletsOf,
+  withSpender,
 } from '@family-ledger/core';
 import { useCallback, useMemo, useState } from 'react';
 
@@ -30,6 +31,8 @@ import {
 import { type Choices, choicesOf, drafted } from './draft';
 import { categoryKindOf, editedChoices, type Edits, withChoices } from './edits';
 import { useSaveDraft } from './use-save-draft';
+
+const TYPED = ['keyed', 'note', 'owed'] as const;
 
 /** What a new entry starts with. */
 export interface DraftStart {
@@ -54,13 +57,13 @@ function useBlankEntry(start: DraftStart, today: Day) {
   const freshRow = useNewRow();
   const [fields] = useState(() => ({
     ...freshRow(),
-    member_id: me.id,
     ...fieldsOfKind(start.type ?? 'expense'),
     currency: home,
     trip_id: start.tripId ?? null,
     trip_segment: start.segment ?? null,
     ...(start.day && { occurred_on: start.day }),
     ...start.fields,
+    ...withSpender({ member_id: me.id, typed_by: null }, start.fields?.member_id ?? me.id),
   }));
   return useMemo(
     () => newRow('transaction', { occurred_on: today, ...fields, created_at: fields.updated_at, home_currency: home }),
@@ -143,7 +146,7 @@ export function useEntryDraft(start: DraftStart, previous?: Purchase) {
     openedOn: today,
     staleRates: rates.stale,
     /** Whether leaving would lose something. On a new entry that is only what was typed. */
-    edited: previous ? changed : choices.keyed !== initial.keyed || choices.note !== initial.note,
+    edited: previous ? changed : TYPED.some((field) => choices[field] !== initial[field]),
     saved,
     choose,
     press,

@@ -3,6 +3,7 @@ import {
   cashMoveOf,
   isApproximate,
   isRefund,
+  isSettlement,
   isUpcoming,
   refundedPart,
   timeOf,
@@ -56,15 +57,20 @@ function useRowText({ entry, dated, whole, detail, subAmount }: EntryRowProps) {
   const format = useFormat();
   const category = useRowsById('category').get(entry.category_id ?? '');
   const card = useRowsById('card').get(entry.card_id ?? '');
-  const member = useMembersById().get(entry.member_id);
+  const members = useMembersById();
+  const member = members.get(entry.member_id);
   const { type, share_number: number, share_count: total, home_amount, home_currency } = entry;
 
   const move = cashMoveOf(entry);
-  const usualKind = type === 'transfer' ? t('common.transfer') : format.categoryName(category);
+  const transfer = () =>
+    isSettlement(entry)
+      ? t('settling.payment', { name: format.memberName(members.get(entry.settlement.to)) })
+      : t('common.transfer');
+  const usualKind = type === 'transfer' ? transfer() : format.categoryName(category);
   const kind = move && !category ? t(`wallet.moves.${move}`) : usualKind;
   const { trip_segment: segment } = entry;
   const booking = segment === 'flight' || segment === 'lodging';
-  const inCash = segment === 'on_trip' && !card && !move && type !== 'transfer';
+  const inCash = segment === 'on_trip' && !card && !move && type !== 'transfer' && !entry.repaid_by;
   const paidWith = inCash ? t('kit.noCard') : card?.name;
   const part = type === 'expense' && !move && segment && (booking || !category) && t(`entry.segments.${segment}`);
   const segmentDisc = segment ? ({ icon: SEGMENT_GLYPHS[segment], color: 'gray' } as const) : undefined;
@@ -72,8 +78,10 @@ function useRowText({ entry, dated, whole, detail, subAmount }: EntryRowProps) {
   const time = clock ? [format.time(clock)] : [];
   const when = detail !== undefined ? [detail] : dated ? [format.relativeDate(entry.occurred_on), ...time] : time;
   const refunded = refundedPart(entry, useRefundsOf(entry.id) ?? []);
+  const refundKind = () =>
+    entry.repaid_by ? t('settling.friends.repaidBy', { name: entry.repaid_by }) : t('common.refund');
   const refundMark = isRefund(entry)
-    ? t('common.refund')
+    ? refundKind()
     : refunded > 0n && t('entry.refund.refunded', { amount: format.money(refunded, entry.currency) });
   const months = total && whole ? t('entry.installments.months', { count: total }) : null;
   const upcoming = isUpcoming(entry, useToday()) && t('common.upcoming');

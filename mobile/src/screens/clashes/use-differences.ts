@@ -3,6 +3,7 @@ import {
   type Clash,
   ENTRY_TYPES,
   figureFields,
+  friendParts,
   isCurrency,
   isDay,
   isDecimal,
@@ -43,6 +44,7 @@ const SHOWN_AS: Partial<Record<string, string>> = {
   installment_id: SHARES,
   share_count: SHARES,
   refund: 'type',
+  typed_by: 'member_id',
   translation_key: 'name',
   earlier_terms: 'goal',
 };
@@ -80,6 +82,11 @@ export function useDifferences(clash: Clash): Difference[] {
     const type = ENTRY_TYPES.find((known) => field === 'type' && known === value);
     const currency = valueOf(row, figureFields(entity).includes(field) ? 'home_currency' : 'currency');
     const { cash_rate, home_currency } = row as Trip;
+    const { owed } = row as Transaction;
+    if (field === 'owed' && owed)
+      return friendParts(owed, row as Transaction)
+        .map(({ name, amount }) => `${name} ${format.money(amount, (row as Transaction).currency)}`)
+        .join(', ');
     if (segment) return t(`entry.segments.${segment}`);
     if (type) return t(`common.${entity === 'transaction' ? kindOf(row as Transaction) : type}`);
     if (field === 'cash_rate' && cash_rate) return format.rate(unitRate(cash_rate), cash_rate.currency, home_currency);

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Header, IconButton, Screen, useDiscardGuard } from '@/components';
-import { type DraftStart, EntryComposer, RefundToggle, useEntryDraft } from '@/features/entry-form';
+import { type DraftStart, EntryComposer, PaidBy, RefundToggle, useEntryDraft } from '@/features/entry-form';
 import { useMatchOffer } from '@/features/statement';
 import type { Written } from '@/hooks';
 import { useServerSupports } from '@/hooks/capabilities';
@@ -94,11 +94,11 @@ export function EntryForm({ start = {}, open, alongside, shortcut, onAnother, gr
           left={
             <TypeSwitch value={entry.type} refunding={isRefund(entry) || (onTrip && !open)} onChange={changeType} />
           }
-          right={deleteButton || <View className="w-4" />}
+          right={open ? deleteButton || <View className="w-4" /> : <PaidBy draft={draft} />}
         />
       }
     >
-      {open && <EntryFacts purchase={open.purchase} gone={open.meanwhile === 'deleted'} />}
+      {open && <EntryFacts draft={draft} purchase={open.purchase} gone={open.meanwhile === 'deleted'} />}
       <EntryComposer
         draft={draft}
         pills={PILLS}

@@ -37,6 +37,8 @@ export const clashes = {
     category_id: 'Category',
     card_id: 'Card',
     member_id: 'Member',
+    personal: 'Left out of settling up',
+    owed: 'Paid for a friend',
     owner_id: 'Member',
     trip_id: 'Trip',
     trip_segment: 'Part of the trip',

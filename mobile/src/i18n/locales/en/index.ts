@@ -19,6 +19,7 @@ import { onboarding } from './onboarding';
 import { rates } from './rates';
 import { recurring } from './recurring';
 import { settings } from './settings';
+import { settling } from './settling';
 import { sharing } from './sharing';
 import { signIn } from './sign-in';
 import { sync } from './sync';
@@ -47,6 +48,7 @@ export const en = {
   rates,
   recurring,
   settings,
+  settling,
   sharing,
   signIn,
   sync,

@@ -37,6 +37,8 @@ export const clashes: Translation<'clashes'> = {
     category_id: 'カテゴリ',
     card_id: 'カード',
     member_id: 'メンバー',
+    personal: '精算に含めない',
+    owed: '友だちの分',
     owner_id: 'メンバー',
     trip_id: '旅行',
     trip_segment: '旅行の区分',

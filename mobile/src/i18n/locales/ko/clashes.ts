@@ -36,6 +36,8 @@ export const clashes: Translation<'clashes'> = {
     category_id: '카테고리',
     card_id: '카드',
     member_id: '구성원',
+    personal: '정산에서 빼기',
+    owed: '친구 몫',
     owner_id: '구성원',
     trip_id: '여행',
     trip_segment: '여행 항목',

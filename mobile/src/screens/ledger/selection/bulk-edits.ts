@@ -8,6 +8,7 @@ import {
   type Transaction,
   type Trip,
   withCard,
+  withSpender,
 } from '@family-ledger/core';
 
 /** Gives a whole purchase as edited, or null where the edit does not fit it. */
@@ -41,4 +42,5 @@ export const toTrip =
 
 export const toMember =
   (memberId: string): BulkEdit =>
-  (entry) => ({ ...entry, member_id: memberId });
+  (entry) =>
+    withSpender(entry, memberId);

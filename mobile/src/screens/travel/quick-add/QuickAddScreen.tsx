@@ -11,7 +11,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen, useDiscardGuard } from '@/components';
-import { type DraftStart, EntryComposer, RefundToggle, useEntryDraft } from '@/features/entry-form';
+import { type DraftStart, EntryComposer, PaidBy, RefundToggle, useEntryDraft } from '@/features/entry-form';
 import { useMatchOffer } from '@/features/statement';
 import { useCategories, useMe, useRowsById, useToday, useTripEntries } from '@/hooks';
 import { rememberCard, usePreferences } from '@/stores/preferences';
@@ -85,6 +85,7 @@ function QuickAdd({ trip, segment, rows, forgotten }: QuickAddProps) {
       scroll={false}
       header={
         <TravelHeader title={trip.name}>
+          <PaidBy draft={draft} />
           <RefundToggle draft={draft} otherwise="expense" />
         </TravelHeader>
       }

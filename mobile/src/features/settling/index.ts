@@ -1,0 +1,2 @@
+export { OwingCard } from './OwingCard';
+export { useDebtText } from './use-debt-text';

@@ -1,0 +1,3 @@
+export { OwedScreen } from './OwedScreen';
+export { SettleUpScreen } from './SettleUpScreen';
+export { SettlingSettingsScreen } from './SettlingSettingsScreen';
