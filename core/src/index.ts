@@ -61,6 +61,7 @@ export * from './recurring/running';
 export * from './restating/restate';
 export * from './sharing';
 export * from './summary/month';
+export * from './summary/tally';
 export * from './summary/totals';
 export * from './summary/upcoming';
 export * from './sync/context';

@@ -20,15 +20,18 @@ export const fieldsOfKind = (kind: EntryKind): Pick<Transaction, 'type' | 'refun
   refund: kind === 'refund',
 });
 
+/** An entry, or a tally of entries. */
+export type Countable = Typed & Partial<Pick<Transaction, 'refund_of'>>;
+
 /** Makes `refund` say what the entry is: income on a trip or in the default Refund category is one, and only income is. */
-export function withImpliedRefund(entry: Transaction, category: Category | undefined): Transaction {
+export function withImpliedRefund<Row extends Countable>(entry: Row, category: Category | undefined): Row {
   const refund = isRefund(entry) || (entry.type === 'income' && holdsRefunds(category));
   const refund_of = refund ? entry.refund_of : null;
   return refund === entry.refund && refund_of === entry.refund_of ? entry : { ...entry, refund, refund_of };
 }
 
 /** Takes an entry off its trip. A refund stays one, unless its category shows that only the trip made it so. */
-export function withoutTrip(entry: Transaction, category: Category | undefined): Transaction {
+export function withoutTrip<Row extends Countable>(entry: Row, category: Category | undefined): Row {
   const refund = isRefund(entry) && category?.kind !== 'income';
   return withImpliedRefund({ ...entry, refund, trip_id: null, trip_segment: null }, category);
 }

@@ -1,4 +1,4 @@
-import { isCurrency, type Currency } from '@family-ledger/core';
+import { isCurrency, type Currency, type Month } from '@family-ledger/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
@@ -23,6 +23,8 @@ interface Preferences {
   /** The outdated rates that this device has asked about, the most recent first. */
   ratesAsked: string[];
   installHintDismissed: boolean;
+  /** The month whose review Home no longer offers. */
+  reviewPutAway: Month | null;
   /** Null while Travel Mode is closed. */
   travel: TravelPlace | null;
 }
@@ -35,7 +37,8 @@ const textOrNull = (value: unknown) => (typeof value === 'string' ? value : null
 
 /** Keeps each stored field that is valid, and gives the others their defaults. */
 function readPreferences(stored: unknown): Preferences {
-  const { language, theme, recentCurrencies, lastCardId, ratesAsked, installHintDismissed, travel } = fieldsOf(stored);
+  const fields = fieldsOf(stored);
+  const { language, theme, recentCurrencies, lastCardId, ratesAsked, installHintDismissed, travel } = fields;
   return {
     language: isLanguage(language) ? language : null,
     theme: THEME_CHOICES.find((choice) => choice === theme) ?? 'system',
@@ -43,6 +46,7 @@ function readPreferences(stored: unknown): Preferences {
     lastCardId: textOrNull(lastCardId),
     ratesAsked: Array.isArray(ratesAsked) ? ratesAsked.filter((asked) => typeof asked === 'string') : [],
     installHintDismissed: installHintDismissed === true,
+    reviewPutAway: textOrNull(fields.reviewPutAway),
     travel: travel ? { tripId: textOrNull(fieldsOf(travel).tripId) } : null,
   };
 }
@@ -75,6 +79,8 @@ export const chooseTheme = (theme: ThemeChoice) => update({ theme });
 
 export const dismissInstallHint = () => update({ installHintDismissed: true });
 
+export const putReviewAway = (month: Month) => update({ reviewPutAway: month });
+
 export function rememberCurrency(currency: Currency): void {
   const others = usePreferences.getState().recentCurrencies.filter((recent) => recent !== currency);
   update({ recentCurrencies: [currency, ...others].slice(0, RECENT_CURRENCY_LIMIT) });
@@ -91,4 +97,4 @@ export const rememberTravel = (travel: TravelPlace | null) => update({ travel })
 
 /** Drops what came from using a ledger, and keeps the language and theme. */
 export const forgetHouseholdPreferences = () =>
-  update({ recentCurrencies: [], lastCardId: null, ratesAsked: [], travel: null });
+  update({ recentCurrencies: [], lastCardId: null, ratesAsked: [], reviewPutAway: null, travel: null });

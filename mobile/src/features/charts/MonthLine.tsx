@@ -3,10 +3,9 @@ import { useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
-import { useFormat } from '@/i18n';
 import { type ColorRole, useColors } from '@/theme';
-import { Axis } from './Axis';
 import { lineThrough, slotCentre } from './geometry';
+import { MonthAxis } from './MonthAxis';
 import { Scrubber } from './Scrubber';
 
 const STRETCHED = { width: '100%', height: '100%', viewBox: '0 0 100 100', preserveAspectRatio: 'none' };
@@ -44,7 +43,6 @@ interface MonthLineProps {
 
 export function MonthLine({ months, start = 0, chosen, onChoose, ...scrubber }: MonthLineProps) {
   const colors = useColors();
-  const format = useFormat();
   const fade = `fade${useId().replace(/\W/g, '')}`;
   const amounts = months.map(({ amount }) => amount);
   const { points, path, zero, base } = lineThrough(amounts, 8, start);
@@ -77,7 +75,7 @@ export function MonthLine({ months, start = 0, chosen, onChoose, ...scrubber }: 
           />
         )}
       </View>
-      <Axis count={months.length} atMost={6} labelOf={(slot) => format.shortMonth(monthAt(slot))} />
+      <MonthAxis months={months.map(({ month }) => month)} />
       <Scrubber {...scrubber} count={months.length} index={index} onChange={(slot) => onChoose(monthAt(slot))} />
     </View>
   );

@@ -7,6 +7,11 @@ import type { LedgerView } from '@/services/ledger/ledger-view';
 const SPARE_MONTHS = 3;
 const SPARE_OTHERS = 4;
 
+/** How long a sum that no screen shows is kept. */
+const SPARE_SUM_MS = 60_000;
+
+const LOCAL_READ = { staleTime: Infinity, networkMode: 'always', retry: false, throwOnError: true } as const;
+
 type EntriesKey = readonly ['entries', string, EntryQuery];
 
 const queryOf = ({ queryKey }: Query) => (queryKey as EntriesKey)[2];
@@ -24,19 +29,28 @@ export class EntryCache {
   ) {
     this.prefix = ['entries', view.position.owner];
     client.removeQueries({ queryKey: ['entries'] });
+    client.removeQueries({ queryKey: ['derived'] });
   }
 
   options(query: EntryQuery) {
     return queryOptions({
       queryKey: [...this.prefix, query] as EntriesKey,
       queryFn: () => this.view.readEntries(query),
-      staleTime: Infinity,
+      ...LOCAL_READ,
       gcTime: Infinity,
-      networkMode: 'always',
-      retry: false,
-      throwOnError: true,
       // Patching keeps identities by itself; only the short lists that are read again need comparing.
       structuralSharing: query.limit !== undefined,
+    });
+  }
+
+  /** For something worked out from many entries. It cannot be patched, so it is read again whenever any of them changes. */
+  derived<Result>(key: unknown, read: () => Promise<Result>) {
+    return queryOptions({
+      queryKey: ['derived', this.view.position.owner, key],
+      queryFn: read,
+      ...LOCAL_READ,
+      gcTime: SPARE_SUM_MS,
+      structuralSharing: false,
     });
   }
 
@@ -89,6 +103,7 @@ export class EntryCache {
       const patched = patchEntries(entries, queryOf(query), patch);
       if (patched !== entries) this.client.setQueryData(query.queryKey, patched);
     }
+    for (const query of this.client.getQueryCache().findAll({ queryKey: ['derived'] })) this.readAgain(query);
   }
 
   /** A read that is under way may be from before the change, so it is replaced rather than joined. */

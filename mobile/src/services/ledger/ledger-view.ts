@@ -1,9 +1,12 @@
 import {
   type Change,
+  type Countable,
+  type Day,
   type EntityRow,
   isLive,
   newestFirst,
   type RowKey,
+  type Tally,
   type Timestamp,
   type Transaction,
   keyOf,
@@ -14,6 +17,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { type Serial, batchWaitingTasks } from '@/services/serial';
 import { type EntryPatch, type EntryQuery, matcherOf } from '@/services/store/entry-query';
 import type { LedgerStore, Position } from '@/services/store/ledger-store';
+import { tallyEntries, type TallyQuery } from '@/services/store/tally-query';
 import { withDefaults } from '@/services/store/with-defaults';
 import { entriesIn, Overlay, spendingIds } from './overlay';
 import { buildTables, SMALL_ENTITIES, type Tables } from './tables';
@@ -75,6 +79,22 @@ export class LedgerView {
       });
       const shown = this.queued.over(stored).map((entry) => this.present(entry));
       return shown.filter(matcherOf(query)).sort(newestFirst).slice(0, query.limit);
+    });
+  }
+
+  readTallies(query: TallyQuery): Promise<Tally[]> {
+    return this.inReadingTurn(async () => {
+      const stored = await this.store.readTallies(query, this.queued.hiddenIds);
+      return stored.concat(tallyEntries(this.queued.over([]), query)).map((tally) => this.present(tally));
+    });
+  }
+
+  /** The date of the earliest entry, or null with none. */
+  readFirstDay(): Promise<Day | null> {
+    return this.inReadingTurn(async () => {
+      const stored = await this.store.readFirstDay(this.queued.hiddenIds);
+      const queued = this.queued.over([]).filter(isLive);
+      return [...stored, ...queued.map((entry) => entry.occurred_on)].sort()[0] ?? null;
     });
   }
 
@@ -157,7 +177,7 @@ export class LedgerView {
    * Entries as they count. An older row does not say that it is a refund, and the backend may not yet have detached the
    * entries of a deleted trip.
    */
-  private present(stored: Transaction): Transaction {
+  private present<Row extends Countable & Pick<Transaction, 'category_id'>>(stored: Row): Row {
     const tables = this.tables.getState();
     const category = tables.category.withDeleted.get(stored.category_id ?? '');
     const trip = stored.trip_id === null ? undefined : tables.trip.withDeleted.get(stored.trip_id);

@@ -38,6 +38,11 @@ export class Overlay {
     return item.entity === 'transaction' ? this.hidesEntry(item.row) : this.rows.has(keyOf(item));
   }
 
+  /** The ids of the entries and purchases whose stored rows it hides. */
+  get hiddenIds(): string[] {
+    return [...this.decided];
+  }
+
   over(stored: Transaction[]): Transaction[] {
     if (this.decided.size === 0) return stored;
     return stored.filter((entry) => !this.hidesEntry(entry)).concat(entriesIn(this.rows.values()));

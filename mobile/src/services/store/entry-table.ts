@@ -3,7 +3,9 @@ import {
   homeMinor,
   isApproximate,
   isBetweenPeople,
+  isFixedCost,
   isLive,
+  monthOf,
   newRow,
   searchTextOf,
   type Transaction,
@@ -38,6 +40,10 @@ const DERIVED_COLUMNS: Record<string, (entry: Transaction) => SqlValue> = {
   habit_key: (entry) => (isLive(entry) ? habitKey(entry) : null),
   to_review: (entry) => Number(isLive(entry) && entry.to_review),
   owing: (entry) => Number(isLive(entry) && isBetweenPeople(entry)),
+  month: (entry) => (isLive(entry) ? monthOf(entry.occurred_on) : null),
+  refund: (entry) => Number(entry.refund),
+  fixed: (entry) => Number(isFixedCost(entry)),
+  merchant: (entry) => entry.merchant,
 };
 
 /** Raise this when a derived column keeps its name and changes its meaning. */
@@ -55,6 +61,10 @@ const ROWS_PER_COPY = 5000;
 export const CREATE_ENTRIES = `CREATE TABLE entries (${COLUMNS.join(', ')}, body TEXT NOT NULL,
   PRIMARY KEY (day, id) /* revision ${DERIVED_REVISION} */) WITHOUT ROWID`;
 
+/** What the entries of one tally have in common. */
+export const TALLIED_COLUMNS =
+  'category_id, card_id, member_id, type, refund, trip_id, fixed, approximate, home_currency';
+
 const CREATE_INDEXES = `
   CREATE UNIQUE INDEX entries_by_id ON entries (id);
   CREATE INDEX entries_by_trip ON entries (trip_id) WHERE trip_id IS NOT NULL;
@@ -63,6 +73,7 @@ const CREATE_INDEXES = `
   CREATE INDEX entries_by_habit ON entries (habit_key, day) WHERE habit_key IS NOT NULL;
   CREATE INDEX entries_to_review ON entries (to_review) WHERE to_review = 1;
   CREATE INDEX entries_owing ON entries (owing) WHERE owing = 1;
+  CREATE INDEX entries_tallied ON entries (month, ${TALLIED_COLUMNS}, day, home_minor) WHERE month IS NOT NULL;
   CREATE INDEX entries_deleted ON entries (deleted_at) WHERE deleted_at IS NOT NULL;
   CREATE INDEX entries_approximate ON entries (approximate) WHERE approximate = 1;`;
 

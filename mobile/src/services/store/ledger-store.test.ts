@@ -41,7 +41,7 @@ test('SQLite totals home amounts exactly, and a table with other derived columns
   family.putEntry({ currency: 'JPY' });
   const phone = await syncedPhone(family);
   const before = await phone.entries();
-  await phone.disk.db.execAsync('ALTER TABLE entries DROP COLUMN home_minor');
+  await phone.disk.db.execAsync('DROP INDEX entries_tallied; ALTER TABLE entries DROP COLUMN home_minor');
   await phone.launch();
 
   const totals =

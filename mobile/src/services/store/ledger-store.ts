@@ -1,10 +1,19 @@
-import { type EntityRow, PROTOCOL, type RowKey, type Timestamp, type Transaction } from '@family-ledger/core';
+import {
+  type Day,
+  type EntityRow,
+  PROTOCOL,
+  type RowKey,
+  type Tally,
+  type Timestamp,
+  type Transaction,
+} from '@family-ledger/core';
 import { entriesIn } from '@/services/ledger/overlay';
 import { asStorageFull } from '@/services/storage/full-storage';
 import { type Database, insertRows, selectJson, type SqlValue } from './database';
 import { type EntryQuery, whereOf } from './entry-query';
 import { ENTRY_OBJECT, insertEntries, selectEntries } from './entry-table';
 import { erase, migrate } from './schema';
+import { selectFirstDay, selectTallies, type TallyQuery } from './tally-query';
 import { withDefaults } from './with-defaults';
 
 export interface Owner {
@@ -75,6 +84,15 @@ export class LedgerStore {
     const { where, params } = whereOf(query);
     const newest = query.limit ? `ORDER BY day DESC, body ->> 'created_at' DESC LIMIT ${query.limit}` : '';
     return this.entries(`${where} ${newest}`, params);
+  }
+
+  /** `leftOut` has the ids of entries and purchases that are not to be counted, here and below. */
+  readTallies(query: TallyQuery, leftOut: string[]): Promise<Tally[]> {
+    return selectTallies(this.db, query, leftOut);
+  }
+
+  readFirstDay(leftOut: string[]): Promise<Day[]> {
+    return selectFirstDay(this.db, leftOut);
   }
 
   readDeleted(since: Timestamp): Promise<Transaction[]> {
