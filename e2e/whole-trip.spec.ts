@@ -82,7 +82,9 @@ test('two members live a whole trip, and every figure is the one worked out befo
     await expect(jun.page.getByTestId('entry-rate')).toContainText('rate as of Nov 9');
     await tap(jun.page, 'entry-save');
 
+    await tap(mina.page, 'trip-overview');
     await expectFigures(mina.page, { 'trip-total-on_trip': '₩271,875', 'trip-daily-average': '₩90,625' });
+    await tap(mina.page, 'trip-tab-on_trip');
     await expectFigures(jun.page, { 'trip-total-on_trip': '₩39,688' });
   });
 

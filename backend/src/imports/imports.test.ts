@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { EXPORT_HEADINGS, EXPORT_TYPES, isLive, readRow } from '@family-ledger/core';
+import { EXPORT_CASH_MOVES, EXPORT_HEADINGS, EXPORT_TYPES, isLive, readRow } from '@family-ledger/core';
 import { Job } from '../ledger/job';
 import { card, entry, trip } from '../testing/rows';
 import { SPEC_RATES, useBackend } from '../testing/test-backend';
@@ -142,6 +142,18 @@ test('a row that was matched to an entry comes in once that entry has been undon
   expect(await bringIn(owner, file)).toMatchObject({ added: 1 });
 });
 
+test('a statement checks a withdrawal with its fee, and adds no spending', async () => {
+  const { owner } = await backend.couple();
+  const paid = { card_id: (await owner.save(card(owner, { name: '신한카드' }))).row.id, occurred_on: '2025-03-03' };
+  const abroad = { ...paid, currency: 'JPY', trip_id: (await owner.save(trip())).row.id };
+  const withdrawal = entry(owner, { ...abroad, type: 'transfer', amount: '20000', cash_move: 'withdrawal' });
+  await owner.save(withdrawal);
+  await owner.save(entry(owner, { ...abroad, amount: '220', cash_move: 'fee', cash_move_of: withdrawal.row.id }));
+  const file = statement('2025-03-03,SEVEN BANK,202200,승인,일시불,JPY,20220');
+  expect(await bringIn(owner, file)).toMatchObject({ added: 0, billed: 1 });
+  expect((await live(owner)).map((row) => row.home_amount).sort()).toEqual(['200000', '2200']);
+});
+
 test('a question must be answered, and a table is read the same way next time', async () => {
   const { owner } = await backend.couple();
   const { id, questions } = await upload(owner, csv('Wann,Wieviel\n03/04/2025,500'));
@@ -180,22 +192,25 @@ test.each(['en', 'ko', 'ja'])('our export in %s keeps its prices, shares, trips 
   const { owner, partner } = await backend.couple();
   const bought = randomUUID();
   const share = { amount: '5000', currency: 'JPY', card: 'Green', shareCount: 2, purchaseId: bought, trip: 'Osaka' };
+  const cash = { amount: '30000', currency: 'JPY', homeAmount: '270000', trip: 'Osaka' };
   const rows = [
     { ...share, date: '2025-01-31', homeAmount: '45313', shareNumber: 1, id: bought, member: 'Jun' },
     { ...share, date: '2025-02-28', homeAmount: '45312', shareNumber: 2, id: randomUUID(), member: 'Jun' },
     { date: '2025-02-01', type: 'refund', amount: '300', currency: 'KRW', homeAmount: '300', refundOf: bought },
+    { ...cash, date: '2025-03-01', type: 'transfer', cashMove: EXPORT_CASH_MOVES.exchange[language] },
   ].map(({ type = 'expense', ...row }) => ({ ...row, type: EXPORT_TYPES[type][language], homeCurrency: 'KRW' }));
   const header = Object.values(EXPORT_HEADINGS).map((heading) => heading[language]);
   const file = csv(
     [header, ...rows.map((row) => Object.keys(EXPORT_HEADINGS).map((column) => row[column]))].join('\n'),
   );
 
-  expect(await bringIn(owner, file)).toMatchObject({ source: 'family_ledger', added: 3 });
-  const [first, second, refund] = await live(owner);
+  expect(await bringIn(owner, file)).toMatchObject({ source: 'family_ledger', added: 4 });
+  const [first, second, refund, exchange] = await live(owner);
   const [osaka] = await live(owner, 'trip');
   expect(first).toMatchObject({ home_amount: '45313', share_number: 1, member_id: partner.id, trip_id: osaka.id });
   expect(second).toMatchObject({ home_amount: '45312', installment_id: first.id, occurred_on: '2025-02-28' });
   expect(refund).toMatchObject({ type: 'income', refund: true, refund_of: first.id });
+  expect(exchange).toMatchObject({ cash_move: 'exchange', home_amount: '270000', trip_id: osaka.id });
   expect(osaka).toMatchObject({ name: 'Osaka', local_currency: 'JPY' });
   expect(await live(owner, 'installment')).toMatchObject([{ id: first.id, total: '10000', months: 2 }]);
   expect(await bringIn(owner, file)).toMatchObject({ added: 0 });

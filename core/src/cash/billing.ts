@@ -38,13 +38,21 @@ function joined(withdrawal: Transaction, fee: Transaction): Transaction {
 
 /** The entries as a statement lists them: each withdrawal includes its fee. For reading only. */
 export function asStatementLines(entries: readonly Transaction[]): Transaction[] {
+  if (!entries.some((entry) => entry.cash_move === 'fee')) return [...entries];
   const fees = new Map(entries.map((entry) => [entry, feeBilledWith(entry, entries)]));
   const included = new Set(fees.values());
   return [...fees].flatMap(([entry, fee]) => (included.has(entry) ? [] : fee ? joined(entry, fee) : entry));
 }
 
-/** Divides what was billed for both by their amounts. Each gets at least one unit. */
-export function splitBilled(withdrawal: Transaction, fee: Transaction, billed: string): Map<string, string> {
+/** The entries that a line stands for: itself, or a withdrawal and its fee as `entries` hold them. */
+export function partsOfLine(line: Transaction, entries: readonly Transaction[]): [Transaction, ...Transaction[]] {
+  const fee = feeBilledWith(line, entries);
+  return fee ? [entries.find(({ id }) => id === line.id) ?? line, fee] : [line];
+}
+
+/** What was billed for each part of a line, by id. They share it by their amounts, and each gets at least one unit. */
+export function splitBilled([withdrawal, fee]: ReturnType<typeof partsOfLine>, billed: string): Map<string, string> {
+  if (!fee) return new Map([[withdrawal.id, billed]]);
   const { currency, home_currency: home } = withdrawal;
   const total = toMinor(billed, home);
   const feeAmount = toMinor(fee.amount, currency);

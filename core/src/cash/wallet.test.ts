@@ -10,6 +10,7 @@ import {
   flowOf,
   likelyMatches,
   nextCashId,
+  partsOfLine,
   restate,
   splitBilled,
   suggestedRate,
@@ -106,7 +107,7 @@ test('a withdrawal is checked together with its fee, which alone is spending', (
   expect(unchecked).toMatchObject([{ id: withdrawal.id, amount: '20220', home_amount: '183244' }]);
   expect(likelyMatches(entry({ amount: '185000', card_id: CARD }), unchecked)).toEqual(unchecked);
 
-  const billed = splitBilled(withdrawal, fee, '202200');
+  const billed = splitBilled(partsOfLine(unchecked[0], tokyo.rows), '202200');
   tokyo.rows = tokyo.rows.map((row) => checkedAgainstStatement(row, billed.get(row.id)));
   expect(tokyo.summary()).toMatchObject({
     total: { amount: 2200n },

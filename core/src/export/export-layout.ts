@@ -1,4 +1,4 @@
-import type { EntryType, TripSegment } from '../entities/transaction';
+import type { CashMove, EntryType, TripSegment } from '../entities/transaction';
 
 type Wording = Record<'en' | 'ko' | 'ja', string>;
 
@@ -31,6 +31,8 @@ export const EXPORT_HEADINGS = {
   refundOf: { en: 'Refund of', ko: '환불 대상 ID', ja: '返金対象ID' },
   /** The home amount that an entry had before it was checked against its card statement. */
   estimate: { en: 'Estimate', ko: '예상 금액', ja: '見込み額' },
+  cashMove: { en: 'Cash wallet', ko: '현금 구분', ja: '現金の区分' },
+  cashMoveOf: { en: 'Cash link', ko: '연결된 현금 내역 ID', ja: '関連する現金記録ID' },
 } as const satisfies Record<string, Wording>;
 
 export type ExportColumn = keyof typeof EXPORT_HEADINGS;
@@ -48,4 +50,16 @@ export const EXPORT_SEGMENTS: Record<TripSegment, Wording> = {
   lodging: { en: 'Lodging', ko: '숙소', ja: '宿泊' },
   on_trip: { en: 'On-trip', ko: '현지 지출', ja: '現地での支出' },
   statement: { en: 'Card statements', ko: '카드 청구', ja: 'カード明細' },
+};
+
+export const EXPORT_CASH_MOVES: Record<CashMove, Wording> = {
+  exchange: { en: 'Exchange', ko: '환전', ja: '両替' },
+  withdrawal: { en: 'ATM withdrawal', ko: 'ATM 인출', ja: 'ATM引き出し' },
+  change_back: { en: 'Changed back', ko: '재환전', ja: '再両替' },
+  swap_in: { en: 'Changed from other cash', ko: '다른 외화에서 환전', ja: '別の外貨から両替' },
+  swap_out: { en: 'Changed for other cash', ko: '다른 외화로 환전', ja: '別の外貨に両替' },
+  carry_in: { en: 'Carried in', ko: '지난 여행에서 가져옴', ja: '前の旅行から繰越' },
+  carry_out: { en: 'Carried out', ko: '다음 여행으로 넘김', ja: '次の旅行へ繰越' },
+  fee: { en: 'Fee', ko: '수수료', ja: '手数料' },
+  count: { en: 'Count', ko: '현금 차액', ja: '現金の過不足' },
 };

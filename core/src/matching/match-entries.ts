@@ -1,4 +1,5 @@
 import { type Day, daysBetween } from '../calendar/days';
+import { billedType } from '../cash/moves';
 import { isLive } from '../entities/ledger-row';
 import type { EntryType, Transaction } from '../entities/transaction';
 import { merchantKey } from '../entries/search';
@@ -38,7 +39,8 @@ function remembering<Key, Value>(work: (key: Key) => Value): (key: Key) => Value
 
 /** A home amount counts only where a member or a statement gave it: an estimate equals a row by chance. */
 function pricesOfEntry(entry: Transaction): string[] {
-  const { type, amount, currency, home_amount, home_currency } = entry;
+  const { amount, currency, home_amount, home_currency } = entry;
+  const type = billedType(entry);
   const prices = [priceKey(type, amount, currency)];
   if (currency === home_currency) return prices;
   prices.push(priceKey(type, amount, null));

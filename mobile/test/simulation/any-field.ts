@@ -79,6 +79,7 @@ export class FieldValues {
       dice.pick(['expense', 'income']),
       dice.pick(['cash', 'savings']),
       dice.pick(['red', 'blue']),
+      [dice.pick(['THB', 'MYR'])],
       `1${dice.below(10)}:00`,
       { currency: 'JPY', from: '10000', to: figure },
     ];

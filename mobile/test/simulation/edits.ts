@@ -5,6 +5,7 @@ import {
   CURRENCIES,
   deletionRows,
   editedRule,
+  exchangeEntries,
   firstDay,
   groupShares,
   localDay,
@@ -20,6 +21,7 @@ import {
   snapshotRow,
   suggestedRate,
   type Transaction,
+  walletsOf,
   withAmount,
   withRate,
   WRITABLE,
@@ -88,6 +90,25 @@ export async function randomEdit(phone: TestPhone, dice: Dice, serial: number, r
     return paid(withRate(entry, suggestedRate(entry, phone.rates)));
   }
 
+  /** Cash comes in, or is spent at its average cost as this phone knows it. */
+  function moveCash(onTrip: Rows['trip']): Written[] {
+    const made = { ...base(), home_currency, member_id: owner.userId, created_at: now, occurred_on: today, note: name };
+    const cash = { amount: amount(), currency: 'THB' } as const;
+    const entry = newRow('transaction', {
+      ...made,
+      ...cash,
+      type: 'expense',
+      trip_id: onTrip.id,
+      trip_segment: 'on_trip',
+    });
+    const around = { rates: phone.rates, wallets: walletsOf(onTrip, all.flat(), home_currency) };
+    if (dice.chance(50)) return one('transaction', withRate(entry, suggestedRate(entry, around.rates, around.wallets)));
+    const given = { amount: amount(), currency: home_currency };
+    const fee = dice.chance(30) ? { ...given, amount: '500' } : null;
+    const terms = { paid: given, received: cash, fee, withdrawn: dice.chance(50), cardId: card?.id ?? null };
+    return exchangeEntries(entry, terms, around).flatMap((row) => one('transaction', row));
+  }
+
   function setBudget(): Written[] {
     const category_id = [...tables.category.withDeleted.keys()].sort()[0];
     const key = { id: budgetId(category_id, monthOf(today)), category_id, month: firstDay(monthOf(today)) };
@@ -154,6 +175,7 @@ export async function randomEdit(phone: TestPhone, dice: Dice, serial: number, r
     [1, () => (trip ? one('trip', { ...trip, deleted_at: now }, trip) : one('trip', newTrip()))],
     [rule ? 1 : 0, () => one('recurring_rule', editedRule(rule, { name, ...ruleEdit() }, today), rule)],
     [1, () => one('recurring_rule', newRule())],
+    [trip ? 4 : 0, () => moveCash(trip)],
     [1, setBudget],
     [tables.asset_account.rows.length > 0 ? 2 : 0, recordBalance],
     [3, makeAny],

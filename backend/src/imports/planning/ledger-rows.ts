@@ -13,8 +13,10 @@ import {
   newRow,
   NO_TIME,
   NOTE_LIMIT,
+  partsOfLine,
   purchaseRows,
   Refusal,
+  splitBilled,
   type Timestamp,
   toMinor,
   type Transaction,
@@ -65,6 +67,7 @@ async function newEntries(context: ImportContext, plan: Plan, named: NamedRows, 
       member_id: named.member(row),
       category_id: named.category(row) ?? usualCategory(row),
       card_id: named.card(row),
+      cash_move: row.cashMove ?? null,
       occurred_on: row.day,
       occurred_time: row.time ?? NO_TIME,
       merchant: fitMerchant(row.merchant?.slice(0, NOTE_LIMIT)),
@@ -83,10 +86,12 @@ function monthsOf({ row, entry }: Added): number {
   return splits && toMinor(entry.amount, entry.currency) >= BigInt(months) ? months : 1;
 }
 
-function linkRefunds(added: Added[]): void {
+function linkEntries(added: Added[]): void {
   const idNow = new Map(added.filter(({ row }) => row.id).map(({ row, entry }) => [row.id, entry.id]));
-  for (const { row, entry } of added)
+  for (const { row, entry } of added) {
     if (row.refundOf && entry.refund) entry.refund_of = idNow.get(row.refundOf) ?? null;
+    if (row.cashMoveOf) entry.cash_move_of = idNow.get(row.cashMoveOf) ?? null;
+  }
 }
 
 /** The rows that carry out a plan, each after those that it refers to. */
@@ -96,17 +101,24 @@ export async function ledgerRows(context: ImportContext, plan: Plan, version: Fi
   const added = await newEntries(context, plan, named, now);
   const shares = added.filter(({ row }) => row.share);
   const installments = [...groupBy(shares, ({ row }) => row.share?.purchase).values()].flatMap(rejoinShares);
-  linkRefunds(added);
+  linkEntries(added);
   const entries = added.flatMap((one): EntityRow[] =>
     monthsOf(one) > 1 ? purchaseRows(one.entry, monthsOf(one), now) : [{ entity: 'transaction', row: one.entry }],
   );
 
   const matched = plan.duplicates.filter(({ addAnyway }) => !addAnyway);
-  const billed = matched.filter(({ bills }) => bills);
+  const stored = context.ledger.all('transaction');
+  const billed = matched
+    .filter(({ bills }) => bills)
+    .flatMap(({ row, entry: line }) => {
+      const parts = partsOfLine(line, stored);
+      const amounts = splitBilled(parts, row.amount);
+      return parts.map((entry) => ({ row, entry, amount: amounts.get(entry.id) ?? row.amount }));
+    });
   const findPurchase = purchaseFinder(context.ledger);
-  const checked = billed.flatMap(({ row, entry }) => {
+  const checked = billed.flatMap(({ row, entry, amount }) => {
     const purchase = findPurchase(entry.id);
-    const revised = { ...checkedAgainstStatement(entry, row.amount), card_id: entry.card_id ?? named.card(row) };
+    const revised = { ...checkedAgainstStatement(entry, amount), card_id: entry.card_id ?? named.card(row) };
     return purchase ? revisedRows(purchase, revised, version) : [];
   });
 

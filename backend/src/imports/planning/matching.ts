@@ -1,7 +1,9 @@
 import {
   abs,
   addDays,
+  asStatementLines,
   awaitsStatement,
+  billedType,
   type Currency,
   fieldsOfKind,
   groupBy,
@@ -52,7 +54,7 @@ function closeEstimates(rows: FileEntry[], entries: Transaction[], cardOf: CardO
     return near.slice(0, MOST_COMPARED).flatMap((entry) => {
       const estimate = homeMinor(entry, home);
       const sameCard = (cardOf(row) ?? entry.card_id) === entry.card_id || entry.card_id === null;
-      if (!estimate || !sameCard || entry.type !== fieldsOfKind(row.kind).type) return [];
+      if (!estimate || !sameCard || billedType(entry) !== fieldsOfKind(row.kind).type) return [];
       const gap = abs(billed - estimate);
       const close = row.abroad ? !isFarOff(billed, estimate) : gap * 20n <= estimate;
       return close ? [{ row, entry, gap: (gap * 10_000n) / estimate }] : [];
@@ -76,7 +78,7 @@ export class Matcher {
     const inThisFile = new Map(reported.map(([key, entryId]) => [entryId, keys.has(key)]));
 
     // A statement has a purchase in installments at its full price. An app may have that, or each share.
-    const stored = ledger.all('transaction');
+    const stored = file.statement ? asStatementLines(ledger.all('transaction')) : ledger.all('transaction');
     const isShare = (entry: Transaction) => entry.installment_id !== null;
     const purchases = file.source === 'family_ledger' ? [] : wholeEntries(stored.filter(isShare));
     for (const entry of [...stored.filter((one) => !file.statement || !isShare(one)), ...purchases]) {

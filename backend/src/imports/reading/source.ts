@@ -1,4 +1,5 @@
 import type {
+  CashMove,
   Currency,
   DateOrder,
   Day,
@@ -37,6 +38,8 @@ export interface Draft {
   share?: { purchase: string; number: number; count: number };
   /** The `id` of the purchase that it refunds. */
   refundOf?: string;
+  cashMove?: CashMove;
+  cashMoveOf?: string;
   /** The home amount that it had before it was checked against a statement. */
   estimate?: string;
   abroad?: boolean;

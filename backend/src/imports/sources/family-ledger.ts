@@ -1,5 +1,6 @@
 import {
   addMonths,
+  EXPORT_CASH_MOVES,
   EXPORT_HEADINGS,
   EXPORT_SEGMENTS,
   EXPORT_TYPES,
@@ -23,6 +24,7 @@ const meanings = <Key extends string>(wordings: Wordings<Key>) =>
 
 const KINDS = meanings(EXPORT_TYPES);
 const SEGMENTS = meanings(EXPORT_SEGMENTS);
+const CASH_MOVES = meanings(EXPORT_CASH_MOVES);
 const HEADINGS = Object.fromEntries(spellings(EXPORT_HEADINGS).map(({ key, words }) => [key, words.join(' ')]));
 
 function shareOf(line: Line<ExportColumn>): Draft['share'] {
@@ -63,6 +65,8 @@ export const familyLedger = defineSource({
         segment: SEGMENTS.get(line.word('segment')),
         share: shareOf(line),
         refundOf: line.text('refundOf') || undefined,
+        cashMove: CASH_MOVES.get(line.word('cashMove')),
+        cashMoveOf: line.text('cashMoveOf') || undefined,
         estimate: line.optionalAmount('estimate') ?? undefined,
       };
     },

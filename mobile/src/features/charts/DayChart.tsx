@@ -1,5 +1,5 @@
 import type { Currency, Day, Total } from '@family-ledger/core';
-import { type ReactNode, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
@@ -19,8 +19,6 @@ interface DayChartProps {
   today: Day;
   /** What the bars show, for a screen reader. */
   label: string;
-  /** Stands in for a day's figure until a bar is touched. */
-  heading?: ReactNode;
 }
 
 const WIDEST_BAR = 10;
@@ -28,7 +26,7 @@ const WIDEST_BAR = 10;
 const MOST_BARE_DAYS = 28;
 
 /** A bar for each day, under the figure of the one that was touched: at first today, or else the first day. */
-export function DayChart({ days, currency, today, label, heading }: DayChartProps) {
+export function DayChart({ days, currency, today, label }: DayChartProps) {
   const colors = useColors();
   const format = useFormat();
   const spoken = useSpokenTotal(currency);
@@ -43,17 +41,15 @@ export function DayChart({ days, currency, today, label, heading }: DayChartProp
   const dayAt = (slot: number) => days[slot]?.day ?? today;
   return (
     <View className="gap-2">
-      {(!touched && heading) || (
-        <View className="flex-row items-center gap-2">
-          <Text size="support" tone="muted" className="flex-1">
-            {format.dayHeading(chosen.day)}
-          </Text>
-          <View className="items-end">
-            <Money amount={chosen.total.amount} currency={currency} testID="day-chart-amount" />
-            <NeedsRateMark count={chosen.total.pending} />
-          </View>
+      <View className="flex-row items-center gap-2">
+        <Text size="support" tone="muted" className="flex-1">
+          {format.dayHeading(chosen.day)}
+        </Text>
+        <View className="items-end">
+          <Money amount={chosen.total.amount} currency={currency} testID="day-chart-amount" />
+          <NeedsRateMark count={chosen.total.pending} />
         </View>
-      )}
+      </View>
       <View>
         <View aria-hidden className="h-14">
           <Svg width="100%" height="100%">

@@ -1,7 +1,7 @@
 import {
   cashMoveOf,
   checkedAgainstStatement,
-  feeBilledWith,
+  partsOfLine,
   splitBilled,
   type Transaction,
   withCard,
@@ -25,20 +25,15 @@ export function useStatementChecks() {
   const { view } = useLedger();
   const onCard = (whole: Transaction, cardId: string | null) => withCard(whole, whole.card_id ?? cardId, book);
 
-  /** The entries that one line of a statement stands for: the entry, or a withdrawal and its fee. */
-  async function partsOf(line: Transaction): Promise<Transaction[]> {
-    if (cashMoveOf(line) !== 'withdrawal' || !line.trip_id) return [line];
-    const entries = await view.readEntries({ trip_id: line.trip_id });
-    const withdrawal = entries.find(({ id }) => id === line.id) ?? line;
-    const fee = feeBilledWith(withdrawal, entries);
-    return fee ? [withdrawal, fee] : [withdrawal];
+  async function partsOf(line: Transaction) {
+    const { trip_id } = line;
+    return partsOfLine(line, trip_id && cashMoveOf(line) === 'withdrawal' ? await view.readEntries({ trip_id }) : []);
   }
 
   async function bill(line: Transaction, billed: string, cardId: string | null) {
     const parts = await partsOf(line);
-    const [withdrawal, fee] = parts;
-    const split = withdrawal && fee && splitBilled(withdrawal, fee, billed);
-    return revise(parts, (whole) => checkedAgainstStatement(onCard(whole, cardId), split?.get(whole.id) ?? billed));
+    const split = splitBilled(parts, billed);
+    return revise(parts, (whole) => checkedAgainstStatement(onCard(whole, cardId), split.get(whole.id) ?? billed));
   }
 
   return {

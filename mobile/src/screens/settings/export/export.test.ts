@@ -39,7 +39,7 @@ const rowsOf = (entries) => parse(csvOf(entries), { header: true }).data;
 test("the file is marked as UTF-8 and written in the reader's language", () => {
   const [heading, row] = csvOf([entry({ trip_id: 'tokyo', share_number: 1, share_count: 3 })], 'ja').split('\r\n');
   expect(heading).toMatch(/^\ufeff日付,種類,/);
-  expect(row).toBe('2027-03-20,支出,민아,食費,,1000,JPY,9.06250000,9063,KRW,,1,3,東京,,19:05,,e1,,,');
+  expect(row).toBe('2027-03-20,支出,민아,食費,,1000,JPY,9.06250000,9063,KRW,,1,3,東京,,19:05,,e1,,,,,');
 });
 
 test.each(['=1+1', '+82 10', '-5', '@sum', '＝1', ' =1', '=1\n+2'])('a note of %j stays text', (note) => {
@@ -69,6 +69,12 @@ test('a refund says what it is and what it refunds, with its merchant, segment a
   });
   expect(rowsOf([refund])).toMatchObject([
     { Type: 'Refund', 'Refund of': 'e0', Merchant: 'Loft', 'Trip segment': 'On-trip', Estimate: '9000' },
+  ]);
+});
+
+test('an exchange is a transfer that says what it is to the wallet', () => {
+  expect(rowsOf([entry({ type: 'transfer', cash_move: 'withdrawal' })])).toMatchObject([
+    { Type: 'Transfer', 'Cash wallet': 'ATM withdrawal', Amount: '1000', 'Home amount': '9063' },
   ]);
 });
 

@@ -1,6 +1,8 @@
 import {
   type Card,
+  cashMoveOf,
   type Category,
+  EXPORT_CASH_MOVES,
   EXPORT_HEADINGS,
   EXPORT_SEGMENTS,
   EXPORT_TYPES,
@@ -61,6 +63,11 @@ export function ledgerTable(
     purchaseId: (entry) => entry.installment_id,
     refundOf: (entry) => entry.refund_of,
     estimate: (entry) => entry.estimate?.home_amount,
+    cashMove(entry) {
+      const move = cashMoveOf(entry);
+      return move && EXPORT_CASH_MOVES[move][language];
+    },
+    cashMoveOf: (entry) => entry.cash_move_of,
   };
   const columns = Object.keys(EXPORT_HEADINGS) as ExportColumn[];
   const oldestFirst = [...entries].sort(newestFirst).reverse();
