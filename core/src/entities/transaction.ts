@@ -107,6 +107,8 @@ export class Transaction extends LedgerRow {
   @Checked(flag) refund: boolean = false;
   /** The purchase that it refunds, by its first share. The refund counts whether or not that still exists. */
   @Checked(optional(uuid)) refund_of: string | null = null;
+  /** On a refund: its purchase's date. Rates are judged by that day, so that a full refund leaves nothing. */
+  @Checked(optional(day)) rate_day: Day | null = null;
 
   /** It is its member's own, and left out of settling up. */
   @Checked(flag) personal: boolean = false;

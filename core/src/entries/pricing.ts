@@ -5,7 +5,7 @@ import type { Currency } from '../money/currencies';
 import { type Minor, toMinor } from '../money/money';
 import { priceAt } from '../money/price';
 import { daysAway, isFarFrom, type Rate, type RateBook } from '../money/rates';
-import { isProvisional, realRateFor } from './provisional';
+import { isProvisional, rateDayOf, realRateFor } from './provisional';
 
 export const isPending = (entry: Transaction): boolean => entry.home_amount === null;
 
@@ -53,7 +53,7 @@ export const fillPending = (entries: Transaction[], rates: RateBook): Transactio
     const whole = joinShares(shares);
     if (!awaitsRate(whole)) return [];
     const { currency, home_currency: home } = whole;
-    const rate = isPending(whole) ? rates.rateOn(purchaseDay(whole), currency, home) : realRateFor(whole, rates);
+    const rate = isPending(whole) ? rates.rateOn(rateDayOf(whole), currency, home) : realRateFor(whole, rates);
     const filled = { ...whole, ...priceAt(whole, home, rate) };
     return isPending(filled) || !fitsLedger(filled) ? [] : spreadPrice(filled, shares.map(withoutStarterAsSet));
   });
@@ -63,7 +63,7 @@ export const fitsLedger = ({ home_amount, rate_to_home }: Transaction): boolean 
   !/^\d{13}/.test(home_amount ?? '') && !/^\d{11}/.test(rate_to_home ?? '');
 
 /** Priced with a rate from more than a week away from its date. */
-export const isApproximate = (entry: Transaction): boolean => isFarFrom(purchaseDay(entry), entry.rate);
+export const isApproximate = (entry: Transaction): boolean => isFarFrom(rateDayOf(entry), entry.rate);
 
 export interface Repricing {
   before: Transaction;
@@ -74,7 +74,7 @@ export interface Repricing {
 export const repricings = (wholes: Transaction[], rates: RateBook): Repricing[] =>
   wholes.filter(isApproximate).flatMap((before) => {
     const home = before.home_currency;
-    const day = purchaseDay(before);
+    const day = rateDayOf(before);
     const rate = rates.rateOn(day, before.currency, home);
     if (!rate || daysAway(day, rate) >= daysAway(day, before.rate)) return [];
     return [{ before, after: withRate(before, rate) }];

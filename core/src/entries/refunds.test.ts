@@ -3,8 +3,11 @@ import {
   budgetSummary,
   cardSpend,
   cycleOn,
+  fillPending,
+  isApproximate,
   kindOf,
   monthSummary,
+  RateBook,
   refundedPart,
   refundFields,
   tripSummary,
@@ -100,4 +103,18 @@ test('a refund stays in its segment until the trip closes', () => {
   const hotel = entry({ trip_id: tokyo.id, trip_segment: 'lodging' });
   const segmentOn = (today) => refundFields(hotel, { today, earlier: [], trip: tokyo }).trip_segment;
   expect(['2027-03-22', '2027-03-23'].map(segmentOn)).toEqual(['lodging', 'statement']);
+});
+
+test.each([
+  ['the starter table', { from: '185', to: '1745', as_of: '2026-05-28', source: 'starter' }],
+  ['no rate', null],
+])("a purchase priced from %s and its later refund both get the rate of the purchase's day", (_, rate) => {
+  const purchase = withRate(entry({ amount: '1000', currency: 'JPY', occurred_on: '2027-03-01' }), rate);
+  const real = new RateBook([
+    { base: 'EUR', asOf: '2027-03-01', rates: { KRW: 1450, JPY: 160 } },
+    { base: 'EUR', asOf: TODAY, rates: { KRW: 1600, JPY: 160 } },
+  ]);
+  const filled = fillPending([purchase, refundOf(purchase)], real);
+  expect(filled.map(({ home_amount }) => home_amount)).toEqual(['9063', '9063']);
+  expect(filled.some(isApproximate)).toBe(false);
 });

@@ -1,6 +1,7 @@
 import type { Day } from '../calendar/days';
 import type { Transaction } from '../entities/transaction';
 import type { Trip } from '../entities/trip';
+import { purchaseDay } from '../installments/shares';
 import { fromMinor, type Minor, sumOf, toMinor } from '../money/money';
 import { convert } from '../money/rates';
 import { tripTakes } from '../trips/status';
@@ -42,6 +43,7 @@ export function refundFields(purchase: Transaction, { today, earlier, trip }: Re
     type: 'income',
     refund: true,
     refund_of: purchase.id,
+    rate_day: purchaseDay(purchase),
     amount: fromMinor(refundablePart(purchase, earlier), currency),
     occurred_on: today,
     trip_segment: trip && !tripTakes(trip, trip_segment, today) ? 'statement' : trip_segment,
