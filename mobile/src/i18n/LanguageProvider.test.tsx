@@ -38,7 +38,7 @@ function Probe() {
     <>
       <Text>{t('common.save')}</Text>
       <Text>{f.fullDate('2027-03-05')}</Text>
-      <Text>{f.time(new Date(2027, 2, 5, 19, 12).toISOString())}</Text>
+      <Text>{f.time('19:12')}</Text>
       <Text testID="first-weekday">{f.calendar.firstWeekday}</Text>
     </>
   );

@@ -21,7 +21,7 @@ test('totals leave out transfers, and say how many entries still need a rate', a
   fireEvent.press(screen.getByRole('button', { name: /needs a rate/ }));
   await rowCount(1);
   expect(screen.getByTestId('ledger-row')).toHaveAccessibleName(
-    /^Ramen, No category, ¥1,000, Rate needed, Jun, Mar 10, 2025, /,
+    /^Ramen, No category, ¥1,000, Rate needed, Jun, Mar 10, 2025$/,
   );
 });
 

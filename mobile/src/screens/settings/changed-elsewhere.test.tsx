@@ -9,7 +9,7 @@ import { signIn } from '@/stores/session';
 import { App } from '../../../App';
 
 jest.mock('expo-apple-authentication', () => ({
-  ...jest.requireActual('expo-apple-authentication'),
+  AppleAuthenticationButtonStyle: {},
   isAvailableAsync: async () => false,
 }));
 
