@@ -55,6 +55,9 @@ export async function writtenBy(member: Client): Promise<string[]> {
   }
   for (const row of await member.rows('category')) texts.add(row.translation_key ? null : row.name);
   for (const row of await member.rows('member')) texts.add(row.display_name);
-  for (const row of await member.rows('transaction')) texts.add(row.note).add(row.merchant);
+  for (const row of await member.rows('transaction')) {
+    texts.add(row.note).add(row.merchant);
+    for (const friend of row.owed?.friends ?? []) texts.add(friend.name);
+  }
   return [...texts].flatMap((text) => text || []).sort((a, b) => b.length - a.length);
 }

@@ -1,5 +1,5 @@
 import { type Household, type JoinRequest, type Member, type NewHousehold, valueOf } from '@family-ledger/core';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { hashKey, useMutation, useQuery } from '@tanstack/react-query';
 import { errorCode, isUnanswered } from '@/services/api/request-error';
 import type { HouseholdEdit, Leaving, MemberRoutes } from '@/services/api/routes';
 import { keepInvitation } from '@/stores/invitation';
@@ -57,7 +57,7 @@ export const useUpdateHousehold = () =>
   useAdministration<HouseholdEdit>({
     request: (api, edit) => api.updateHousehold(edit),
     isDone: ({ household }, edit) =>
-      Object.entries(edit).every(([field, value]) => valueOf(household, field) === value),
+      Object.entries(edit).every(([field, value]) => hashKey([valueOf(household, field)]) === hashKey([value])),
   });
 
 export function useRegenerateInviteCode() {

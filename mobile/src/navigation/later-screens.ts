@@ -10,3 +10,4 @@ export { RatesScreen } from '@/screens/rates';
 export { RecentlyDeletedScreen } from '@/screens/recently-deleted';
 export { RuleFormScreen, RulesScreen } from '@/screens/recurring';
 export { SettingsScreen } from '@/screens/settings';
+export { OwedScreen, SettleUpScreen, SettlingSettingsScreen } from '@/screens/settling';

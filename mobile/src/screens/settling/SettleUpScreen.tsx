@@ -1,10 +1,10 @@
-import { isDay, periodOf, type Trip } from '@family-ledger/core';
+import { isDay, type Trip } from '@family-ledger/core';
 import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, GoneScreen, Header, MonthSwitcher, Screen, Text } from '@/components';
-import { useRowsById, useStartDay, useToday } from '@/hooks';
+import { useRowsById, useStartDay, useThisMonth } from '@/hooks';
 import { useSettlingUp } from '@/hooks/settling';
 import type { RootRoutes } from '@/navigation/routes';
 import { MonthTrips } from './MonthTrips';
@@ -13,11 +13,11 @@ import { Themed } from './Themed';
 
 function ForMonth({ asked }: { asked: string | undefined }) {
   const startDay = useStartDay();
-  const thisMonth = periodOf(useToday(), startDay);
+  const thisMonth = useThisMonth();
   const [month, setMonth] = useState(asked && isDay(`${asked}-01`) ? asked : thisMonth);
   return (
     <>
-      <MonthSwitcher month={month} onChange={setMonth} />
+      <MonthSwitcher month={month} startDay={startDay} onChange={setMonth} />
       <Settling month={month} />
       <MonthTrips month={month} />
     </>
