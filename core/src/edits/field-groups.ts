@@ -33,6 +33,7 @@ const FIELD_GROUPS: { [E in WritableEntity]?: Group<(keyof Rows[E] & string) | t
   ],
   category: [['name', 'translation_key']],
   card: [['goal', 'billing_day', 'goal_is_limit', 'earlier_terms']],
+  asset_account: [['currency', 'target_balance']],
   asset_snapshot: [['balance', 'currency', 'closed_from']],
   typed_rate: [['from', 'to']],
   trip: [['start_on', 'end_on']],

@@ -12,6 +12,9 @@ export class AssetAccount extends LedgerRow {
   @Checked(oneOf(ASSET_KINDS)) kind: AssetKind = 'cash';
   @Checked(currency) currency: Currency = NO_CURRENCY;
   @Checked(flag) archived: boolean = false;
+  /** The balance to reach, in the account's currency. For a debt it is zero or less. */
+  @Checked(optional(money('balance'))) target_balance: string | null = null;
+  @Checked(optional(day)) target_on: Day | null = null;
 }
 
 /** What the account form holds: an account, and perhaps its first balance. */

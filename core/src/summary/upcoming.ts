@@ -53,3 +53,5 @@ export function upcomingIn(
     .filter(({ entry }) => !made.has(entry.id));
   return [...dated, ...expected].sort(ascending(({ entry }) => entry.occurred_on));
 }
+
+export * from './calendar';

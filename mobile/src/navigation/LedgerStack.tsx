@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { calendarCode, useFetchAhead } from '@/components';
 import { useTravelToReopen } from '@/hooks/travel-place';
+import { BalancesScreen } from '@/screens/assets/balances/BalancesScreen';
 import { EntryScreen } from '@/screens/entry';
 import { PinScreen } from '@/screens/lock';
 import { SpareInvitation } from '@/screens/sign-in';
@@ -52,6 +53,7 @@ export function LedgerStack() {
           <Screen name="Rules" component={later('RulesScreen')} />
           <Screen name="RuleForm" component={later('RuleFormScreen')} />
           <Screen name="Account" component={later('AccountScreen')} />
+          <Screen name="Balances" getComponent={() => BalancesScreen} />
           <Screen name="AccountForm" component={later('AccountFormScreen')} />
           <Screen name="Import" component={later('ImportScreen')} />
           <Screen name="Pin" getComponent={() => PinScreen} />

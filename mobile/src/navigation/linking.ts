@@ -42,6 +42,7 @@ export const linking: LinkingOptions<RootRoutes> = {
       Rules: 'recurring',
       RuleForm: 'recurring-form/:id?',
       Account: 'accounts/:id',
+      Balances: 'balances',
       AccountForm: 'account-form/:id?',
       Import: 'import',
       Pin: 'settings/pin',

@@ -3,7 +3,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 
 export type TabRoutes = {
   Home: undefined;
-  Ledger: EntryFilter | undefined;
+  Ledger: (EntryFilter & { view?: 'calendar' }) | undefined;
   Budgets: { month?: Month } | undefined;
   Assets: { kind?: AssetKind; month?: Month } | undefined;
   Settings: undefined;
@@ -54,6 +54,7 @@ export type RootRoutes = {
   Rules: undefined;
   RuleForm: { id?: string } | undefined;
   Account: { id: string };
+  Balances: undefined;
   AccountForm: { id?: string; kind?: AssetKind } | undefined;
   Import: { tripId?: string } | undefined;
   Pin: { turnOff?: boolean } | undefined;

@@ -9,6 +9,7 @@ import { useColors } from '@/theme';
 import { Text } from '../base/Text';
 import { Stepper } from '../controls/Stepper';
 import { Touchable } from '../controls/Touchable';
+import { WeekdayNames } from './WeekdayNames';
 
 export interface MonthCalendarProps {
   today: Day;
@@ -58,7 +59,7 @@ export function MonthCalendar(props: MonthCalendarProps) {
   const format = useFormat();
   const { card } = useColors();
   const [month, setMonth] = useState(monthOf(props.chosen?.from ?? props.today));
-  const { firstWeekday, shortWeekdays } = format.calendar;
+  const { firstWeekday } = format.calendar;
   return (
     <CalendarState value={props}>
       <Stepper
@@ -70,13 +71,7 @@ export function MonthCalendar(props: MonthCalendarProps) {
       >
         <Text bold>{format.month(month)}</Text>
       </Stepper>
-      <View aria-hidden className="flex-row py-1">
-        {shortWeekdays.map((_, column) => (
-          <Text key={column} size="caption" tone="muted" className="flex-1 text-center">
-            {shortWeekdays[(column + firstWeekday) % 7]}
-          </Text>
-        ))}
-      </View>
+      <WeekdayNames />
       <Calendar
         key={month + card}
         current={firstDay(month)}

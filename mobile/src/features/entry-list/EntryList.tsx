@@ -19,30 +19,40 @@ interface EntryListProps {
   renderRow?: (entry: Transaction) => ReactNode;
   /** The list goes back to its top when this changes. */
   resetKey?: string;
+  /** When this changes, and `resetKey` does not, the list scrolls far enough past its header to show what follows. */
+  revealKey?: string;
   testID?: string;
 }
 
 const CONTENT = { paddingHorizontal: 16, paddingBottom: FLOATING_CLEARANCE };
 /** Half of FlashList's default: rows beyond the screen's edge slow every opening and month switch. */
 const DRAW_DISTANCE = 125;
+const REVEALED_HEIGHT = 190;
 const keyOf = (item: DayItem) => item.key;
 const kindOf = (item: DayItem) => item.kind;
 const plainRow = (entry: Transaction) => <EntryRow entry={entry} />;
 
+function reveal(list: FlashListRef<DayItem>): void {
+  const offset = list.getFirstItemOffset() + REVEALED_HEIGHT - list.getWindowSize().height;
+  if (offset > list.getAbsoluteLastScrollOffset()) list.scrollToOffset({ offset, animated: false });
+}
+
 /** A day's rows share one card, under the date and the day's total. */
 export function EntryList(props: EntryListProps) {
-  const { entries, header, footer, empty, renderRow = plainRow, resetKey, testID } = props;
+  const { entries, header, footer, empty, renderRow = plainRow, resetKey, revealKey, testID } = props;
   const list = useRef<FlashListRef<DayItem>>(null);
   const items = useMemo(() => dayItems(entries ?? []), [entries]);
   // At the top a new entry should come into view. Further down, what is being read should stay where it is.
   const [atTop, setAtTop] = useState(true);
   const holdPosition = useMemo(() => ({ disabled: atTop }), [atTop]);
-  const shownKey = useRef(resetKey);
+  const shownKeys = useRef({ resetKey, revealKey });
   useLayoutEffect(() => {
     // Effects also run when a resting screen comes back, and then the position must hold.
-    if (shownKey.current !== resetKey) list.current?.scrollToOffset({ offset: 0, animated: false });
-    shownKey.current = resetKey;
-  }, [resetKey]);
+    const before = shownKeys.current;
+    shownKeys.current = { resetKey, revealKey };
+    if (before.resetKey !== resetKey) list.current?.scrollToOffset({ offset: 0, animated: false });
+    else if (revealKey && before.revealKey !== revealKey && list.current) reveal(list.current);
+  }, [resetKey, revealKey]);
 
   const renderItem = useCallback<ListRenderItem<DayItem>>(
     ({ item }) => {

@@ -1,4 +1,5 @@
 export { CycleNote } from './CycleNote';
+export { DayHeading } from './DayHeading';
 export { EntryList } from './EntryList';
 export { EntryRow } from './EntryRow';
 export { useShowsEntries, useWhereListed } from './shown-entries';

@@ -36,7 +36,8 @@ export function AccountForm({ account, kind }: AccountFormProps) {
     account ?? { ...newRow(), ...usual },
   );
   const leave = useDiscardGuard(formState.isDirty);
-  const fixed = useSnapshots().some(({ account_id }) => account_id === account?.id) ? account?.currency : undefined;
+  const hasBalances = useSnapshots().some(({ account_id }) => account_id === account?.id);
+  const fixed = hasBalances || account?.target_balance ? account?.currency : undefined;
   const isLoan = watch('kind') === 'loan';
 
   const save = handleSubmit(async ({ balance: typed, ...fields }) => {

@@ -6,8 +6,9 @@ import { View } from 'react-native';
 import { Avatar, Figure, Icon, Money, Text, Touchable } from '@/components';
 import { KindTile } from '@/features/assets';
 import { UnsentMark } from '@/features/sync';
-import { useMembersById } from '@/hooks';
+import { useMembersById, useToday } from '@/hooks';
 import { useFormat } from '@/i18n';
+import { TargetBar, useTarget } from './TargetBar';
 import { useBalanceAge } from './use-balance-age';
 import { useHomeValue } from './use-home-value';
 
@@ -20,9 +21,12 @@ export function AccountRow({ holding, day }: { holding: Holding; day: Day }) {
   const owner = useMembersById().get(account.owner_id);
   const age = useBalanceAge(holding, day);
   const converted = useHomeValue(holding);
+  const standing = useTarget(account);
+  const target = day === useToday() ? standing : null;
   const balance = snapshot?.balance ?? '0';
   const facts = account.archived ? `${t('common.archived')} · ${age.text}` : age.text;
   const spoken = [account.name, format.money(balance, account.currency), converted, format.memberName(owner), facts];
+  if (target) spoken.push(t('assets.target.title'), format.percent(target.percent), target.remark);
   return (
     <Touchable
       aria-label={spoken.filter(Boolean).join(', ')}
@@ -59,6 +63,7 @@ export function AccountRow({ holding, day }: { holding: Holding; day: Day }) {
             </Figure>
           )}
         </View>
+        {target && <TargetBar target={target} />}
         <UnsentMark rowId={snapshot?.id ?? account.id} />
       </View>
     </Touchable>

@@ -1,6 +1,6 @@
 import { type AssetAccount, type AssetSnapshot, historiesOf } from '@family-ledger/core';
 import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, GoneScreen, Header, IconButton, Screen, Text } from '@/components';
@@ -11,12 +11,13 @@ import { AccountStanding } from './AccountStanding';
 import { ArchiveControls } from './ArchiveControls';
 import { BalanceHistory } from './BalanceHistory';
 import { BalanceSheet } from './BalanceSheet';
+import { TargetCard } from './TargetCard';
 
 function AccountDetail({ account }: { account: AssetAccount }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const snapshots = useSnapshots();
-  const history = useMemo(() => historiesOf(snapshots).get(account.id) ?? [], [snapshots, account.id]);
+  const history = historiesOf(snapshots).get(account.id) ?? [];
   const keeps = useMayEdit()({ entity: 'asset_account', row: account });
   const [sheet, setSheet] = useState<{ snapshot?: AssetSnapshot } | null>(null);
   const edit = (
@@ -36,6 +37,7 @@ function AccountDetail({ account }: { account: AssetAccount }) {
       }
     >
       <AccountStanding account={account} />
+      <TargetCard account={account} history={history} keeps={keeps} />
       <BalanceHistory account={account} history={history} onPress={(snapshot) => setSheet({ snapshot })} />
       {keeps ? (
         <ArchiveControls account={account} history={history} />

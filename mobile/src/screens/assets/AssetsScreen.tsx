@@ -4,7 +4,7 @@ import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, Header, Pill, Screen } from '@/components';
+import { Button, EmptyState, Header, Pill, Screen } from '@/components';
 import { WorthSplit } from '@/features/assets';
 import { useAccounts, useNetWorth, useSnapshots, useToday } from '@/hooks';
 import type { TabRoutes } from '@/navigation/routes';
@@ -71,6 +71,16 @@ export function AssetsScreen() {
         onChoose={(next) => setTouched({ month: next, since: params })}
         split={!kind && <WorthSplit worth={point} name="assets" onDebts={() => showKind('loan')} />}
       />
+      {all.filter((account) => !account.archived).length > 1 && (
+        <Button
+          small
+          variant="secondary"
+          icon="create-outline"
+          label={t('assets.all.title')}
+          testID="assets-update-all"
+          onPress={() => navigation.navigate('Balances')}
+        />
+      )}
       <AccountGroups worth={point} />
     </Screen>
   );

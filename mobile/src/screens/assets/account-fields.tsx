@@ -35,7 +35,7 @@ export function KindField({ control }: Bound) {
   );
 }
 
-/** Balances are bare numbers, so the currency is `fixed` once there are any. */
+/** Balances and targets are bare numbers, so the currency is `fixed` once there are any. */
 export function CurrencyField({ control, fixed }: Bound & { fixed: Currency | undefined }) {
   const { t } = useTranslation();
   const format = useFormat();

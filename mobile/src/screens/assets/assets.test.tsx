@@ -264,3 +264,50 @@ test("the first use of a currency with an old rate asks for today's, but not the
   await shows('account-currency', /EUR/);
   expect(screen.queryByTestId('old-rate')).toBeNull();
 });
+
+test('all balances are updated in one pass: empty fields are left alone, and a debt stays a debt', async () => {
+  const family = createFamily();
+  const before = firstDay(monthsAgo(1));
+  addAccount(family, { name: 'A' }, { [before]: '100' });
+  addAccount(family, { name: 'B' }, { [before]: '20' });
+  addAccount(family, { name: 'C' }, { [before]: '3' });
+  addAccount(family, { name: 'Loan', kind: 'loan' }, { [before]: '-5000' });
+  await openApp('assets', family);
+  await press('assets-update-all');
+  await find('balances-save');
+  const fields = screen.getAllByTestId('balances-amount');
+  fireEvent.changeText(fields[0], '1,100');
+  fireEvent.press(screen.getAllByTestId('balances-same')[1]);
+  fireEvent.changeText(fields[3], 'lots');
+  await press('balances-save');
+  await screen.findByRole('alert');
+
+  fireEvent.changeText(fields[3], '4000');
+  await press('balances-save');
+  await shows('assets-total', '−₩2,877');
+  const saved = () => family.ledger.rows('asset_snapshot').filter(({ as_of }) => as_of === inDays(0));
+  await eventually(() =>
+    expect(
+      saved()
+        .map(({ balance }) => balance)
+        .sort(),
+    ).toEqual(['-4000', '1100', '20']),
+  );
+});
+
+test('a target shows its progress and what each month needs, and can be removed', async () => {
+  const family = createFamily();
+  const account = addAccount(family, { target_on: firstDay(monthsAgo(-4)) }, { [inDays(0)]: '200' });
+  await openApp(`accounts/${account.id}`, family);
+  await press('account-target');
+  await typeIn('target-amount', '0');
+  await press('target-save');
+  await findText('Enter an amount above zero.');
+  await typeIn('target-amount', '1000');
+  await press('target-save');
+  await shows('target-percent', '20%');
+  await shows('target-remark', 'Needs ₩200 a month');
+
+  await press('account-target', 'target-remove');
+  await findText('Set a target');
+});

@@ -9,8 +9,9 @@ import { overAllTime } from './ledger-filter';
 import { useActiveFilters } from './use-active-filters';
 import type { LedgerListing } from './use-ledger-listing';
 
-/** The filters in force, each removed with a tap, and then those that can be added. */
-export function FilterBar({ view: { filter, setFilter, thisMonth, text } }: { view: LedgerListing }) {
+/** The calendar's switch, the filters in force, each removed with a tap, and then those that can be added. */
+export function FilterBar({ view }: { view: LedgerListing }) {
+  const { filter, setFilter, thisMonth, text, calendarMonth, showCalendar } = view;
   const { t } = useTranslation();
   const [picking, setPicking] = useState<PickedFilter | 'dates' | null>(null);
   const today = useToday();
@@ -24,13 +25,27 @@ export function FilterBar({ view: { filter, setFilter, thisMonth, text } }: { vi
   const narrow = (field: PickedFilter, id: string) =>
     setFilter({ ...(field === 'trip_id' && filter.month ? overAllTime(filter) : filter), [field]: id });
   return (
-    <View>
+    <View className="flex-row items-center">
+      {filter.text === undefined && (
+        <View className="pl-4 pr-1.5">
+          <Pill
+            label={undefined}
+            icon={calendarMonth ? 'calendar' : 'calendar-outline'}
+            role="switch"
+            aria-checked={calendarMonth !== undefined}
+            aria-label={t('ledger.calendar.title')}
+            selected={calendarMonth !== undefined}
+            testID="ledger-calendar-toggle"
+            onPress={() => showCalendar(calendarMonth === undefined)}
+          />
+        </View>
+      )}
       <ScrollView
         key={active.length}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-1.5 px-4"
+        contentContainerClassName={`gap-1.5 pr-4 ${filter.text === undefined ? 'pl-0' : 'pl-4'}`}
       >
         {active.map(({ name, label, removed }) => (
           <Pill

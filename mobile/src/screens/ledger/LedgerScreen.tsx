@@ -9,6 +9,7 @@ import { CycleNote, EntryList, EntryRow, RateUpdateOffer, useShowsEntries } from
 import { SyncMark } from '@/features/sync';
 import { useToday } from '@/hooks';
 import { useFormat } from '@/i18n';
+import { CalendarList } from './calendar/CalendarList';
 import { FilterBar } from './FilterBar';
 import { inMonth } from './ledger-filter';
 import { LedgerEmpty } from './LedgerEmpty';
@@ -20,10 +21,11 @@ import { SelectionHeader } from './selection/SelectionHeader';
 import { useSelection } from './selection/use-selection';
 import { SwipeArea } from './SwipeArea';
 import { UpcomingFold, useUpcomingFold } from './UpcomingFold';
+import { useChosenDay } from './use-chosen-day';
 import { type LedgerListing, useLedgerListing } from './use-ledger-listing';
 
 /** Part of a search's matches gets no total, which could be taken for that of them all. */
-function AboveList({ view, children }: { view: LedgerListing; children: ReactNode }) {
+function AboveList({ view, children }: { view: LedgerListing; children?: ReactNode }) {
   const { entries, shown, filter, setFilter, showAll } = view;
   const { t } = useTranslation();
   const format = useFormat();
@@ -55,11 +57,13 @@ export function LedgerScreen() {
   const navigation = useNavigation();
   const today = useToday();
   const view = useLedgerListing();
-  const { filter, setFilter, shown } = view;
+  const { filter, setFilter, shown, calendarMonth } = view;
   const { listed, fold } = useUpcomingFold(view);
+  const chosen = useChosenDay(view);
+  const day = calendarMonth && chosen.day;
   useShowsEntries(shown);
   const listKey = JSON.stringify(shown);
-  const selection = useSelection(listed, listKey);
+  const selection = useSelection(calendarMonth ? chosen.entries : listed, `${listKey}${day}`);
   const { ids, toggle } = selection;
   const ledgerRow = useCallback(
     (entry: Transaction) => (
@@ -73,7 +77,8 @@ export function LedgerScreen() {
     ),
     [ids, toggle],
   );
-  const add = () => navigation.navigate('Entry', { day: dayWithin({ ...filter, start_day: view.startDay }, today) });
+  const add = () =>
+    navigation.navigate('Entry', { day: day ?? dayWithin({ ...filter, start_day: view.startDay }, today) });
   const turnMonth = (step: number) => {
     if (filter.month && filter.text === undefined) setFilter(inMonth(filter, addMonths(filter.month, step)));
   };
@@ -89,14 +94,27 @@ export function LedgerScreen() {
     >
       <FilterBar view={view} />
       <SwipeArea onSwipe={turnMonth}>
-        <EntryList
-          entries={listed}
-          renderRow={ledgerRow}
-          header={<AboveList view={view}>{fold && <UpcomingFold {...fold} />}</AboveList>}
-          empty={fold ? undefined : <LedgerEmpty view={view} onAdd={add} />}
-          resetKey={listKey}
-          testID="ledger-list"
-        />
+        {calendarMonth ? (
+          <CalendarList
+            view={view}
+            month={calendarMonth}
+            day={day}
+            entries={chosen.entries}
+            renderRow={ledgerRow}
+            header={<AboveList view={view} />}
+            onChoose={chosen.choose}
+            onAdd={add}
+          />
+        ) : (
+          <EntryList
+            entries={listed}
+            renderRow={ledgerRow}
+            header={<AboveList view={view}>{fold && <UpcomingFold {...fold} />}</AboveList>}
+            empty={fold ? undefined : <LedgerEmpty view={view} onAdd={add} />}
+            resetKey={listKey}
+            testID="ledger-list"
+          />
+        )}
       </SwipeArea>
     </Screen>
   );

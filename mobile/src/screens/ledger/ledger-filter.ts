@@ -50,6 +50,8 @@ export function readFilter(params: EntryFilter | undefined, thisMonth: Month): E
 export const paramsFor = (filter: EntryFilter, thisMonth: Month): EntryFilter =>
   filter.month === thisMonth && !isNarrowed(filter) ? without(filter, ['month']) : filter;
 
+export const isWholeMonth = ({ month, from, to }: EntryFilter): boolean => Boolean(month) && !from && !to;
+
 export const overAllTime = (filter: EntryFilter): EntryFilter => without(filter, PERIOD);
 
 /** The same filter over a whole month. */

@@ -1,11 +1,11 @@
-import type { EntryFilter } from '@family-ledger/core';
+import { type EntryFilter, periodOf } from '@family-ledger/core';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 
-import { useEntries, useStartDay, useThisMonth } from '@/hooks';
+import { useEntries, useStartDay, useThisMonth, useToday } from '@/hooks';
 import type { TabRoutes } from '@/navigation/routes';
-import { paramsFor, readFilter, searched } from './ledger-filter';
+import { inMonth, isWholeMonth, paramsFor, readFilter, searched } from './ledger-filter';
 
 type Props = BottomTabScreenProps<TabRoutes, 'Ledger'>;
 
@@ -19,6 +19,7 @@ const FIRST_MATCHES = 100;
 export function useLedgerListing() {
   const navigation = useNavigation<Props['navigation']>();
   const { params } = useRoute<Props['route']>();
+  const today = useToday();
   const startDay = useStartDay();
   const thisMonth = useThisMonth();
   const filter = useMemo(() => readFilter(params, thisMonth), [params, thisMonth]);
@@ -38,11 +39,23 @@ export function useLedgerListing() {
   const [shown, setShown] = useState({ entries, filter: wanted, limited });
   if (entries && (entries !== shown.entries || wanted !== shown.filter)) setShown({ entries, filter: wanted, limited });
 
+  const asCalendar = params?.view === 'calendar';
+  const go = (next: EntryFilter, calendar: boolean) =>
+    navigation.replaceParams({ ...paramsFor(next, thisMonth), ...(calendar && { view: 'calendar' }) });
+
   return {
+    /** The month that is drawn as a calendar. A search or other dates than a month are listed, until they are closed. */
+    calendarMonth:
+      asCalendar && filter.text === undefined && isWholeMonth(shown.filter) ? shown.filter.month : undefined,
+    showCalendar: (calendar: boolean) =>
+      go(
+        calendar ? inMonth(filter, filter.month ?? filter.cycle ?? periodOf(filter.from ?? today, startDay)) : filter,
+        calendar,
+      ),
     startDay,
     thisMonth,
     filter,
-    setFilter: (next: EntryFilter) => navigation.replaceParams(paramsFor(next, thisMonth)),
+    setFilter: (next: EntryFilter) => go(next, asCalendar),
     text: search.text,
     setText: (text: string) => setSearch({ ...search, text, all: false }),
     shown: shown.filter,

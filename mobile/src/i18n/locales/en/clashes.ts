@@ -49,6 +49,8 @@ export const clashes = {
     outside_budgets: 'Out of monthly budgets',
     cash_rate: 'Cash rate',
     balance: 'Balance',
+    target_balance: 'Target',
+    target_on: 'Target date',
     goal: 'Goal',
     goal_is_limit: 'The goal is a limit',
     billing_day: 'Billing day',

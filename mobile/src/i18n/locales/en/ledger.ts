@@ -26,6 +26,16 @@ export const ledger = {
   clearFilters: 'Clear filters',
   thisMonth: 'Go to this month',
   addEntry: 'Add an entry',
+  calendar: {
+    title: 'Calendar',
+    noSpending: 'No spending',
+    noSpendingDays_one: '{{count}} day with no spending',
+    noSpendingDays_other: '{{count}} days with no spending',
+    chooseDay: 'Tap a day to see its entries.',
+    emptyDay: 'Nothing recorded on this day.',
+    addOn: 'Add an entry on {{date}}',
+    expected: 'Expected from recurring rules',
+  },
   select: {
     start: 'Select entries',
     count_one: '{{count}} selected',

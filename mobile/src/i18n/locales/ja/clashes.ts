@@ -49,6 +49,8 @@ export const clashes: Translation<'clashes'> = {
     outside_budgets: '月の予算から除外',
     cash_rate: '現金レート',
     balance: '残高',
+    target_balance: '目標額',
+    target_on: '目標の時期',
     goal: '目標額',
     goal_is_limit: '上限として使う',
     billing_day: '締め日',

@@ -26,6 +26,15 @@ export const ledger: Translation<'ledger'> = {
   clearFilters: '絞り込みをすべて解除',
   thisMonth: '今月に戻る',
   addEntry: '記録を追加',
+  calendar: {
+    title: 'カレンダー',
+    noSpending: '支出なし',
+    noSpendingDays_other: '支出のない日：{{count}}日',
+    chooseDay: '日付をタップすると、その日の記録が表示されます。',
+    emptyDay: 'この日の記録はありません。',
+    addOn: '{{date}}の記録を追加',
+    expected: '予定の固定費・定期収入',
+  },
   select: {
     start: '記録を選択',
     count_other: '{{count}}件を選択中',

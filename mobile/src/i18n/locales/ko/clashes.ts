@@ -48,6 +48,8 @@ export const clashes: Translation<'clashes'> = {
     outside_budgets: '월 예산에서 제외',
     cash_rate: '현금 환율',
     balance: '잔액',
+    target_balance: '목표 금액',
+    target_on: '목표 시기',
     goal: '목표 금액',
     goal_is_limit: '한도로 사용',
     billing_day: '마감일',

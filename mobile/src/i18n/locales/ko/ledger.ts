@@ -26,6 +26,15 @@ export const ledger: Translation<'ledger'> = {
   clearFilters: '필터 모두 해제',
   thisMonth: '이번 달로 이동',
   addEntry: '내역 추가',
+  calendar: {
+    title: '달력',
+    noSpending: '무지출',
+    noSpendingDays_other: '무지출 {{count}}일',
+    chooseDay: '날짜를 누르면 그날의 내역이 보여요.',
+    emptyDay: '이날은 내역이 없어요.',
+    addOn: '{{date}}에 내역 추가',
+    expected: '예정된 고정 지출·수입',
+  },
   select: {
     start: '내역 선택',
     count_other: '{{count}}건 선택',
