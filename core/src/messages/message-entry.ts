@@ -11,6 +11,7 @@ import type { Trip } from '../entities/trip';
 import { fieldsOfKind, isRefund } from '../entries/effect';
 import { newestFirst } from '../entries/filter';
 import { merchantsOf } from '../entries/merchants';
+import { purchaseDay } from '../installments/shares';
 import { merchantKey } from '../entries/search';
 import { withCard, withRate } from '../entries/pricing';
 import type { Currency } from '../money/currencies';
@@ -103,6 +104,7 @@ export function asRefundOf(refund: Transaction, entries: readonly Transaction[],
   const linked: Transaction = {
     ...refund,
     refund_of: purchase.id,
+    rate_day: purchaseDay(purchase),
     merchant: purchase.merchant ?? refund.merchant,
     category_id: purchase.category_id ?? refund.category_id,
     card_id: refund.card_id ?? purchase.card_id,
