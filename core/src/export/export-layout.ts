@@ -33,6 +33,14 @@ export const EXPORT_HEADINGS = {
   estimate: { en: 'Estimate', ko: '예상 금액', ja: '見込み額' },
   cashMove: { en: 'Cash wallet', ko: '현금 구분', ja: '現金の区分' },
   cashMoveOf: { en: 'Cash link', ko: '연결된 현금 내역 ID', ja: '関連する現金記録ID' },
+  typedBy: { en: 'Typed by', ko: '입력한 사람', ja: '入力した人' },
+  /** The member whose own expense it is, which settling up leaves out. */
+  ownOf: { en: 'Own expense of', ko: '개인 지출', ja: '個人の支出' },
+  settledWith: { en: 'Settled with', ko: '정산받은 사람', ja: '精算の相手' },
+  settledMonth: { en: 'Settled month', ko: '정산한 달', ja: '精算した月' },
+  /** Each friend's name and part of the whole purchase, in the entry's currency. */
+  owedBy: { en: "Friends' parts", ko: '친구 몫', ja: '友だちの分' },
+  repaidBy: { en: 'Repaid by', ko: '갚은 사람', ja: '返した人' },
 } as const satisfies Record<string, Wording>;
 
 export type ExportColumn = keyof typeof EXPORT_HEADINGS;

@@ -1,6 +1,7 @@
 import { newRow, suggestedRate, timeTypedAt, type Transaction, withRate, withSpender } from '@family-ledger/core';
 
 import { wallTimeAt } from '@/services/clock/wall-clock';
+import { firstUnusedId } from '@/services/ledger/unused-id';
 import type { Undo } from '@/services/writing/ledger-writer';
 import { useLedger } from './ledger';
 import { useRates } from './rates';
@@ -14,13 +15,7 @@ export function useRecordOnce() {
   const home_currency = useHomeCurrency();
   const { book } = useRates();
 
-  /** The id of the first round that the ledger does not have, live or deleted. */
-  async function nextId(idOf: (round: number) => string): Promise<string> {
-    for (let round = 0; ; round++) {
-      const row = newRow('transaction', { id: idOf(round) });
-      if ((await view.find([{ entity: 'transaction', row }])).size === 0) return row.id;
-    }
-  }
+  const nextId = (idOf: (round: number) => string) => firstUnusedId(view, idOf);
 
   function record(id: string, fields: Fields): Promise<Undo> {
     const now = writer.now();

@@ -57,6 +57,9 @@ export function LedgerStack() {
           <Screen name="AccountForm" component={later('AccountFormScreen')} />
           <Screen name="Import" component={later('ImportScreen')} />
           <Screen name="Pin" getComponent={() => PinScreen} />
+          <Screen name="SettleUp" component={later('SettleUpScreen')} />
+          <Screen name="SettlingSettings" component={later('SettlingSettingsScreen')} />
+          <Screen name="Owed" component={later('OwedScreen')} />
           <Screen name="RecentlyDeleted" component={later('RecentlyDeletedScreen')} />
           <Screen name="UnsentChanges" getComponent={() => UnsentChangesScreen} />
           <Screen name="Clashes" component={later('ClashesScreen')} />

@@ -1,5 +1,6 @@
 import { memo, startTransition, useEffect, useState } from 'react';
 
+import { OwingCard } from '@/features/settling';
 import { AssetKinds } from './AssetKinds';
 import { LatestEntries } from './LatestEntries';
 import { StillToCome } from './StillToCome';
@@ -18,6 +19,7 @@ const Digests = memo(function Digests({ overview }: { overview: Overview }) {
           <TopCategories overview={overview} />
         </>
       )}
+      <OwingCard month={month} />
       {month >= thisMonth && <StillToCome overview={overview} />}
       <AssetKinds month={worthMonth} />
       {month === thisMonth && <LatestEntries month={month} />}

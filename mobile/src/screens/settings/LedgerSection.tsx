@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup, SectionTitle, SettingsRow } from '@/components';
-import { useHousehold, useMe, useUpdateHousehold } from '@/hooks';
+import { useAllMembers, useHousehold, useMe, useUpdateHousehold } from '@/hooks';
 import { useServerSupports } from '@/hooks/capabilities';
 import { BackupRow } from './BackupRow';
 import { ExportRow } from './ExportRow';
 import { HomeCurrencyRow } from './HomeCurrencyRow';
 import { NameRow } from './NameRow';
+import { SettlingRow } from './SettlingRow';
 import { StartDayRow } from './StartDayRow';
 
 const LINKS = [
@@ -24,6 +25,8 @@ export function LedgerSection() {
   const hasInbox = useServerSupports('kept_message');
   const hasImports = useServerSupports('imports');
   const hasStartDay = useServerSupports('month_start_day');
+  const hasPartner = useAllMembers().length > 1;
+  const maySettle = useServerSupports('settling_up') && hasPartner;
   const owning = useMe().role === 'owner';
   const backsUp = useServerSupports('upkeep');
   return (
@@ -48,6 +51,7 @@ export function LedgerSection() {
           />
         )}
         {hasStartDay && <StartDayRow editable={owning} />}
+        {maySettle && <SettlingRow />}
         <HomeCurrencyRow editable={owning} />
         <SettingsRow
           icon="swap-horizontal"

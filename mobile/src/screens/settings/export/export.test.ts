@@ -39,7 +39,7 @@ const rowsOf = (entries) => parse(csvOf(entries), { header: true }).data;
 test("the file is marked as UTF-8 and written in the reader's language", () => {
   const [heading, row] = csvOf([entry({ trip_id: 'tokyo', share_number: 1, share_count: 3 })], 'ja').split('\r\n');
   expect(heading).toMatch(/^\ufeff日付,種類,/);
-  expect(row).toBe('2027-03-20,支出,민아,食費,,1000,JPY,9.06250000,9063,KRW,,1,3,東京,,19:05,,e1,,,,,');
+  expect(row).toBe('2027-03-20,支出,민아,食費,,1000,JPY,9.06250000,9063,KRW,,1,3,東京,,19:05,,e1,,,,,,민아,,,,,');
 });
 
 test.each(['=1+1', '+82 10', '-5', '@sum', '＝1', ' =1', '=1\n+2'])('a note of %j stays text', (note) => {
@@ -76,6 +76,19 @@ test('an exchange is a transfer that says what it is to the wallet', () => {
   expect(rowsOf([entry({ type: 'transfer', cash_move: 'withdrawal' })])).toMatchObject([
     { Type: 'Transfer', 'Cash wallet': 'ATM withdrawal', Amount: '1000', 'Home amount': '9063' },
   ]);
+});
+
+test('shared costs say who typed, settled, owes and repaid', () => {
+  const owed = { ours: 1, friends: ['=Aya', 'Ken'].map((name) => ({ name, amount: null })) };
+  const settlement = { to: 'mina', month: '2027-02', ratio: {} };
+  const rowOf = (fields) => rowsOf([entry(fields)])[0];
+  expect(rowOf({ member_id: 'gone', typed_by: 'mina' })).toMatchObject({ Member: 'Former member', 'Typed by': '민아' });
+  expect(rowOf({ personal: true, owed })).toMatchObject({
+    'Own expense of': '민아',
+    "Friends' parts": "'=Aya 333; Ken 333",
+  });
+  expect(rowOf({ type: 'transfer', settlement })).toMatchObject({ 'Settled with': '민아', 'Settled month': '2027-02' });
+  expect(rowOf({ type: 'income', refund: true, repaid_by: 'Ken' })).toMatchObject({ 'Repaid by': 'Ken' });
 });
 
 test('the spreadsheet keeps text as text, and has real dates and numbers', async () => {

@@ -7,12 +7,17 @@ import {
   EXPORT_SEGMENTS,
   EXPORT_TYPES,
   type ExportColumn,
+  friendParts,
+  fromMinor,
+  isSettlement,
   kindOf,
   type Member,
   newestFirst,
   timeOf,
   type Transaction,
   type Trip,
+  typistOf,
+  wholeEntries,
 } from '@family-ledger/core';
 
 import type { Format } from '@/i18n';
@@ -34,6 +39,12 @@ export interface LedgerTable {
   rows: Cell[][];
 }
 
+const owedText = ({ owed, amount, currency }: Transaction) =>
+  owed &&
+  friendParts(owed, { amount, currency })
+    .map((part) => `${part.name} ${fromMinor(part.amount, currency)}`)
+    .join('; ');
+
 /** One row per entry, oldest first, in the reader's language. Dates and figures are left plain. */
 export function ledgerTable(
   entries: readonly Transaction[],
@@ -41,10 +52,14 @@ export function ledgerTable(
   language: Language,
   format: Format,
 ): LedgerTable {
+  const nameOf = (memberId: string) => format.memberName(names.members.get(memberId));
+  const owedTexts = new Map(
+    wholeEntries(entries.filter(({ owed }) => owed)).map((entry) => [entry.id, owedText(entry)]),
+  );
   const cells: Record<ExportColumn, (entry: Transaction) => Cell> = {
     date: (entry) => entry.occurred_on,
     type: (entry) => EXPORT_TYPES[kindOf(entry)][language],
-    member: (entry) => format.memberName(names.members.get(entry.member_id)),
+    member: (entry) => nameOf(entry.member_id),
     category: ({ category_id: id }) => id && format.categoryName(names.categories.get(id)),
     note: (entry) => entry.note,
     amount: (entry) => entry.amount,
@@ -68,6 +83,12 @@ export function ledgerTable(
       return move && EXPORT_CASH_MOVES[move][language];
     },
     cashMoveOf: (entry) => entry.cash_move_of,
+    typedBy: (entry) => nameOf(typistOf(entry)),
+    ownOf: (entry) => (entry.personal ? nameOf(entry.member_id) : null),
+    settledWith: (entry) => (isSettlement(entry) ? nameOf(entry.settlement.to) : null),
+    settledMonth: (entry) => (isSettlement(entry) && entry.trip_id === null ? entry.settlement.month : null),
+    owedBy: ({ id }) => owedTexts.get(id),
+    repaidBy: (entry) => entry.repaid_by,
   };
   const columns = Object.keys(EXPORT_HEADINGS) as ExportColumn[];
   const oldestFirst = [...entries].sort(newestFirst).reverse();

@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 
 import { Avatar, Button, Card, CategoryDisc, CurrencyTile, FLOATING_CLEARANCE, SectionTitle } from '@/components';
 import { Breakdown, type BreakdownRow } from '@/features/charts';
+import { OwingCard } from '@/features/settling';
 import { useHomeCurrency, useToday } from '@/hooks';
 import { Hint } from '../Hint';
 import type { TripParts } from '../trip-data';
@@ -39,6 +40,7 @@ export function Overview({ trip, summary, header, onCheck }: TripParts & { onChe
           onPress={onCheck}
         />
       )}
+      <OwingCard trip={trip} className="mt-2.5" />
       <SpendingByDay summary={summary} />
       {byMember.length === 0 ? (
         <Hint
