@@ -1,6 +1,16 @@
-import { budgetKeptAfter, budgetRow, budgetsIn, budgetSummary, laterBudgets, monthSummary } from '..';
+import {
+  budgetedOnly,
+  countsInBudgets,
+  matcherFor,
+  budgetKeptAfter,
+  budgetRow,
+  budgetsIn,
+  budgetSummary,
+  laterBudgets,
+  monthSummary,
+} from '..';
 import { TRIP } from '../testing/arbitraries';
-import { category, entry } from '../testing/rows';
+import { category, entry, trip } from '../testing/rows';
 
 const food = category();
 const cafe = category();
@@ -11,6 +21,14 @@ function summary(entries) {
   const budgets = [set('2027-03', '300000')];
   return budgetSummary('2027-03', '2027-03-20', { categories: [food, cafe], budgets, byCategory, home: 'KRW' });
 }
+
+test('a trip that stays out of budgets counts in none, and the budget’s entries leave it out too', () => {
+  const trips = new Map([trip({ outside_budgets: true }), trip()].map((row) => [row.id, row]));
+  const spent = [...trips.keys(), null].map((trip_id) => entry({ amount: '1000', category_id: food.id, trip_id }));
+  const counted = spent.filter((row) => countsInBudgets(row, trips));
+  expect(summary(counted).allowance.remaining).toBe(298000n);
+  expect(spent.filter(matcherFor(budgetedOnly(spent, trips)))).toEqual(spent.slice(1));
+});
 
 test('300,000 with 320,000 spent leaves −20,000, and trip expenses count', () => {
   const spent = [{ amount: '300000' }, { amount: '20000', trip_id: TRIP }];

@@ -5,9 +5,22 @@ import type { Budget, Category } from '../entities/category';
 import { budgetId } from '../entities/derived-ids';
 import { newRow } from '../entities/entities';
 import { isLive } from '../entities/ledger-row';
+import type { Transaction } from '../entities/transaction';
+import type { Trip } from '../entities/trip';
+import type { EntryFilter } from '../entries/filter';
 import type { Currency } from '../money/currencies';
 import { fromMinor, type Minor, sumOf, toMinor } from '../money/money';
 import { type Allowance, allowanceOf, emptyTotal, type Total } from '../summary/totals';
+
+/** Everything does, but for a trip that is set to stay out of monthly budgets. */
+export const countsInBudgets = ({ trip_id }: Pick<Transaction, 'trip_id'>, trips: ReadonlyMap<string, Trip>): boolean =>
+  trip_id === null || !trips.get(trip_id)?.outside_budgets;
+
+/** Narrows a filter so that, of these entries, it selects only those that count in budgets. */
+export function budgetedOnly(entries: readonly Transaction[], trips: ReadonlyMap<string, Trip>): EntryFilter {
+  const ids = new Set(entries.filter((entry) => !countsInBudgets(entry, trips)).map(({ trip_id }) => trip_id));
+  return ids.size > 0 ? { except_trips: [...ids].join('_') } : {};
+}
 
 /** Each category's budget in that month: the latest one set in it or before, unless that one clears it. */
 export function budgetsIn(budgets: readonly Budget[], month: Month, home: Currency): Map<string, Minor> {
@@ -89,7 +102,7 @@ export interface BudgetSummary {
 interface Sources {
   categories: readonly Category[];
   budgets: readonly Budget[];
-  /** From `monthSummary`. */
+  /** From `monthSummary` of the entries that count in budgets. */
   byCategory: ReadonlyMap<string | null, Total>;
   home: Currency;
   startDay?: number;

@@ -28,6 +28,8 @@ export interface EntryFilter {
   category_id?: string;
   card_id?: string;
   trip_id?: string;
+  /** The ids of trips to leave out, joined by "_". */
+  except_trips?: string;
   /** In any spelling that has the same `merchantKey`. */
   merchant?: string;
   fixed?: 'fixed' | 'variable';
@@ -87,6 +89,7 @@ export function matcherFor(filter: EntryFilter, names: Record<string, string> = 
     is(filter.category_id, entry.category_id) &&
     is(filter.card_id, entry.card_id) &&
     is(filter.trip_id, entry.trip_id) &&
+    !(entry.trip_id && filter.except_trips?.includes(entry.trip_id)) &&
     is(filter.fixed, isFixedCost(entry) ? 'fixed' : 'variable') &&
     (!filter.upcoming_on || isUpcoming(entry, filter.upcoming_on)) &&
     (!range || inRange(entry.occurred_on, range)) &&

@@ -11,3 +11,5 @@ export { RecentlyDeletedScreen } from '@/screens/recently-deleted';
 export { RuleFormScreen, RulesScreen } from '@/screens/recurring';
 export { SettingsScreen } from '@/screens/settings';
 export { OwedScreen, SettleUpScreen, SettlingSettingsScreen } from '@/screens/settling';
+export { CompareScreen } from '@/screens/travel/compare/CompareScreen';
+export { WalletScreen } from '@/screens/travel/wallet/WalletScreen';

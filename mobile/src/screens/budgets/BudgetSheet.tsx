@@ -1,4 +1,5 @@
 import {
+  type EntryFilter,
   Budget,
   budgetKeptAfter,
   type BudgetLine,
@@ -28,12 +29,14 @@ import { useFormat } from '@/i18n';
 import { useLaterBudgets } from './use-later-budgets';
 
 interface BudgetSheetProps {
+  /** Narrows the Ledger to what counts in budgets. */
+  scope: EntryFilter | undefined;
   line: BudgetLine;
   month: Month;
   onClose: () => void;
 }
 
-export function BudgetSheet({ line: { category, spent, allowance }, month, onClose }: BudgetSheetProps) {
+export function BudgetSheet({ line: { category, spent, allowance }, month, scope, onClose }: BudgetSheetProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -74,7 +77,10 @@ export function BudgetSheet({ line: { category, spent, allowance }, month, onClo
   const save = handleSubmit(({ amount }) => (formState.isDirty ? write(amount) : onClose()));
   const openEntries = closeUnlessEdited(formState.isDirty, () => {
     onClose();
-    navigation.navigate('Tabs', { screen: 'Ledger', params: { month, type: 'expense', category_id: category.id } });
+    navigation.navigate('Tabs', {
+      screen: 'Ledger',
+      params: { month, type: 'expense', category_id: category.id, ...scope },
+    });
   });
 
   const footer = (

@@ -1,4 +1,4 @@
-import type { BudgetSummary } from '@family-ledger/core';
+import type { BudgetSummary, Total } from '@family-ledger/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,8 +7,14 @@ import { ApproximateMark, NeedsRateMark } from '@/features/sync';
 import { useHomeCurrency } from '@/hooks';
 import { useFormat } from '@/i18n';
 
-export function BudgetTotal({ summary }: { summary: BudgetSummary & { approximate: boolean } }) {
-  const { allowance, budgeted, elsewhere, approximate } = summary;
+interface Shown extends BudgetSummary {
+  approximate: boolean;
+  /** Spent on trips that stay out of budgets. Null in a month with none. */
+  tripsApart: Total | null;
+}
+
+export function BudgetTotal({ summary }: { summary: Shown }) {
+  const { allowance, budgeted, elsewhere, approximate, tripsApart } = summary;
   const { t } = useTranslation();
   const format = useFormat();
   const home = useHomeCurrency();
@@ -22,6 +28,17 @@ export function BudgetTotal({ summary }: { summary: BudgetSummary & { approximat
   }
   const { limit, remaining, progress, perDay } = allowance;
   const over = remaining < 0n;
+  const line = (label: string, total: Total, testID: string) => (
+    <View className="flex-row items-center justify-between gap-3">
+      <View className="shrink">
+        <Text size="support" tone="muted">
+          {label}
+        </Text>
+        <NeedsRateMark count={total.pending} />
+      </View>
+      <Money amount={total.amount} currency={home} size="support" testID={testID} />
+    </View>
+  );
   return (
     <Card hero className="gap-3">
       <View className="items-center pt-1">
@@ -44,15 +61,8 @@ export function BudgetTotal({ summary }: { summary: BudgetSummary & { approximat
         )}
       </View>
       <Divider />
-      <View className="flex-row items-center justify-between gap-3">
-        <View className="shrink">
-          <Text size="support" tone="muted">
-            {t('budgets.elsewhere')}
-          </Text>
-          <NeedsRateMark count={elsewhere.pending} />
-        </View>
-        <Money amount={elsewhere.amount} currency={home} size="support" testID="budgets-elsewhere" />
-      </View>
+      {line(t('budgets.elsewhere'), elsewhere, 'budgets-elsewhere')}
+      {tripsApart && line(t('travel.outsideBudgets.total'), tripsApart, 'budgets-trips-apart')}
     </Card>
   );
 }

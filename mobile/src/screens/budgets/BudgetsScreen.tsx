@@ -1,6 +1,9 @@
 import {
   type BudgetLine,
+  budgetedOnly,
   budgetSummary,
+  countsInBudgets,
+  flowOf,
   isApproximate,
   type Month,
   monthSummary,
@@ -17,6 +20,7 @@ import {
   useCategories,
   useHomeCurrency,
   useMonthEntries,
+  useRowsById,
   useStartDay,
   useThisMonth,
   useToday,
@@ -36,9 +40,12 @@ function useBudgetSummary(month: Month) {
   const entries = useMonthEntries(month);
   const categories = useCategories();
   const budgets = useBudgets();
+  const trips = useRowsById('trip');
   return useMemo(() => {
     if (!entries) return undefined;
-    const { byCategory } = monthSummary(entries, month, home, startDay);
+    const counted = entries.filter((entry) => countsInBudgets(entry, trips));
+    const apart = entries.filter((entry) => !countsInBudgets(entry, trips));
+    const { byCategory } = monthSummary(counted, month, home, startDay);
     const summary = budgetSummary(month, today, {
       categories: inDisplayOrder(categories, format),
       budgets,
@@ -49,9 +56,11 @@ function useBudgetSummary(month: Month) {
     const budgeted = new Set(summary.lines.filter((line) => line.allowance).map(({ category }) => category.id));
     return {
       ...summary,
-      approximate: entries.some((entry) => isApproximate(entry) && budgeted.has(entry.category_id ?? '')),
+      scope: budgetedOnly(apart, trips),
+      tripsApart: apart.length > 0 ? flowOf(apart, home).expense : null,
+      approximate: counted.some((entry) => isApproximate(entry) && budgeted.has(entry.category_id ?? '')),
     };
-  }, [entries, month, startDay, today, categories, budgets, home, format]);
+  }, [entries, month, startDay, today, categories, budgets, trips, home, format]);
 }
 
 export function BudgetsScreen({ route }: { route: RouteProp<TabRoutes, 'Budgets'> }) {
@@ -68,7 +77,7 @@ export function BudgetsScreen({ route }: { route: RouteProp<TabRoutes, 'Budgets'
     lines.map((line) => <BudgetRow key={line.category.id} {...line} onPress={() => setEditedId(line.category.id)} />);
   // It can have no budget, so it opens its entries.
   function uncategorizedRow(spent: Total) {
-    const params = { month, type: 'expense', category_id: NONE } as const;
+    const params = { month, type: 'expense', category_id: NONE, ...summary?.scope } as const;
     const open = () => navigation.navigate('Tabs', { screen: 'Ledger', params });
     return spent.amount > 0n || spent.pending > 0
       ? [<BudgetRow key={NONE} spent={spent} allowance={null} onPress={open} />]
@@ -108,7 +117,9 @@ export function BudgetsScreen({ route }: { route: RouteProp<TabRoutes, 'Budgets'
           ])}
         </>
       )}
-      {edited && <BudgetSheet line={edited} month={month} onClose={() => setEditedId(undefined)} />}
+      {edited && (
+        <BudgetSheet scope={summary?.scope} line={edited} month={month} onClose={() => setEditedId(undefined)} />
+      )}
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import {
   type Day,
   firstDay,
   type Flow,
+  countsInBudgets,
   flowOf,
   isApproximate,
   lastDay,
@@ -33,6 +34,7 @@ import {
   useEntriesBetween,
   useHomeCurrency,
   useMonthEntries,
+  useRowsById,
   useStartDay,
   useToday,
 } from '@/hooks';
@@ -66,6 +68,7 @@ export function useOverview(month: Month): Overview | undefined {
   const categories = useCategories();
   const budgets = useBudgets();
   const cards = useCards();
+  const trips = useRowsById('trip');
   const startDay = useStartDay();
   const thisMonth = periodOf(today, startDay);
   const running = month === thisMonth;
@@ -80,6 +83,8 @@ export function useOverview(month: Month): Overview | undefined {
   const fresh = useMemo((): Overview | undefined => {
     if (!own || !entries) return undefined;
     const summary = monthSummary(own, month, home, startDay);
+    const counted = own.filter((entry) => countsInBudgets(entry, trips));
+    const { byCategory } = counted.length === own.length ? summary : monthSummary(counted, month, home, startDay);
     const cycles = cards
       .filter((card) => !card.archived)
       .map((card) => cardSpend(card, cycleOn(running ? today : from, card), entries, home));
@@ -96,9 +101,9 @@ export function useOverview(month: Month): Overview | undefined {
       upcoming: flowOf(own.filter(matcherFor(upcomingFilter(month, today, startDay))), home),
       approximate: own.some(isApproximate),
       comparison: comparisonWithMonthBefore(entries, month, today, home, startDay),
-      budget: budgetSummary(month, today, { categories, budgets, byCategory: summary.byCategory, home, startDay }),
+      budget: budgetSummary(month, today, { categories, budgets, byCategory, home, startDay }),
     };
-  }, [own, entries, month, startDay, thisMonth, running, from, today, home, categories, budgets, cards]);
+  }, [own, entries, month, startDay, thisMonth, running, from, today, home, categories, budgets, cards, trips]);
 
   const [last, setLast] = useState(fresh);
   if (fresh && fresh !== last) setLast(fresh);

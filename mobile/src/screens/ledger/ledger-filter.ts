@@ -21,6 +21,7 @@ const VALID: Record<Field, (value: unknown) => boolean> = {
   category_id: isReference,
   card_id: isReference,
   trip_id: isUuid,
+  except_trips: (value) => typeof value === 'string' && value.split('_').every(isUuid),
   merchant: (value) => typeof value === 'string' && value.trim() !== '',
   fixed: (value) => value === 'fixed' || value === 'variable',
   pending: (value) => value === true,

@@ -40,6 +40,7 @@ export function useActiveFilters(filter: EntryFilter, thisMonth: Month, searchin
     category_id: category_id && format.categoryName(categories.get(category_id)),
     card_id: card_id && (card_id === NONE ? t('kit.noCard') : (cards.get(card_id)?.name ?? t('ledger.deletedFilter'))),
     trip_id: trip_id && (trips.get(trip_id)?.name ?? t('ledger.deletedFilter')),
+    except_trips: filter.except_trips && t('travel.outsideBudgets.filter'),
     merchant: filter.merchant,
     fixed: filter.fixed && t(`ledger.costs.${filter.fixed}`),
     upcoming_on: filter.upcoming_on && t('common.upcoming'),

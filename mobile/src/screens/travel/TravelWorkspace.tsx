@@ -2,17 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 
+import { later } from '@/navigation/later';
 import type { TravelRoutes } from '@/navigation/routes';
 import { sceneLayout, STACK_OPTIONS } from '@/navigation/stack';
 import { rememberTravel } from '@/stores/preferences';
 import { TravelTheme } from '@/theme';
 import { AttachEntriesScreen } from './attach/AttachEntriesScreen';
-import { CompareScreen } from './compare/CompareScreen';
 import { TripFormScreen } from './form/TripFormScreen';
 import { TripsScreen } from './list/TripsScreen';
 import { QuickAddScreen } from './quick-add/QuickAddScreen';
 import { TripScreen } from './trip/TripScreen';
-import { WalletScreen } from './wallet/WalletScreen';
 import { withWayBack } from './way-back';
 
 const Stack = createNativeStackNavigator<TravelRoutes>();
@@ -29,8 +28,8 @@ export function TravelWorkspace() {
         <Stack.Screen name="TripForm" component={TripFormScreen} />
         <Stack.Screen name="QuickAdd" component={QuickAddScreen} />
         <Stack.Screen name="AttachEntries" component={AttachEntriesScreen} />
-        <Stack.Screen name="Wallet" component={WalletScreen} />
-        <Stack.Screen name="CompareTrips" component={CompareScreen} />
+        <Stack.Screen name="Wallet" component={later('WalletScreen')} />
+        <Stack.Screen name="CompareTrips" component={later('CompareScreen')} />
       </Stack.Navigator>
     </TravelTheme>
   );

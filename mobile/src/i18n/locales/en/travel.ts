@@ -75,6 +75,12 @@ export const travel = {
   },
   today: { spent: 'Spent today', left: 'Left for today', over: 'Over today', total: 'Trip total' },
   forgotten: { add: 'Forgotten expense', notice: 'It will be attached to this trip under On-trip.' },
+  outsideBudgets: {
+    label: 'Keep out of monthly budgets',
+    about: 'It still counts in the month’s spending.',
+    total: 'Trips kept out of budgets',
+    filter: 'Counted in budgets',
+  },
   compare: {
     title: 'Compare trips',
     all: 'Cost per day',

@@ -70,6 +70,12 @@ export const travel: Translation<'travel'> = {
   },
   today: { spent: '今日の支出', left: '今日の残り', over: '今日の超過', total: '旅行の合計' },
   forgotten: { add: '記録し忘れた支出', notice: 'この旅行の「現地での支出」に紐づけます。' },
+  outsideBudgets: {
+    label: '月の予算に含めない',
+    about: '月の支出合計には含まれます。',
+    total: '予算に含めない旅行',
+    filter: '予算の対象のみ',
+  },
   compare: {
     title: '旅行を比較',
     all: '1日あたりの費用',

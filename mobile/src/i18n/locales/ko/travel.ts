@@ -70,6 +70,12 @@ export const travel: Translation<'travel'> = {
   },
   today: { spent: '오늘 쓴 돈', left: '오늘 남은 예산', over: '오늘 예산 초과', total: '총지출' },
   forgotten: { add: '빠뜨린 지출', notice: '이 여행의 현지 지출에 연결돼요.' },
+  outsideBudgets: {
+    label: '월 예산에서 빼기',
+    about: '그달 지출 합계에는 그대로 들어가요.',
+    total: '예산에서 뺀 여행',
+    filter: '예산에 포함된 내역',
+  },
   compare: {
     title: '여행 비교',
     all: '하루 비용',

@@ -20,8 +20,8 @@ import { useHomeCurrency, useRowsById, useToday, useTrips } from '@/hooks';
 import { useFormat } from '@/i18n';
 import { type TravelScreenProps, useTravelNavigation } from '../navigation';
 import { TravelHeader } from '../TravelHeader';
+import { type TripCost, useDailyCosts } from '../use-daily-costs';
 import { PairedBars, SIDE_COLORS } from './PairedBars';
-import { type TripCost, useDailyCosts } from './use-daily-costs';
 
 const FIGURES = ['all', 'onTrip', 'total'] as const;
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useHomeCurrency, useToday, useTrips } from '@/hooks';
 import { useFormat } from '@/i18n';
-import { useDailyCosts } from '../compare/use-daily-costs';
 import { Hint } from '../Hint';
+import { useDailyCosts } from '../use-daily-costs';
 
 const MOST_CANDIDATES = 3;
 

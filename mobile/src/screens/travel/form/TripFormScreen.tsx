@@ -7,7 +7,9 @@ import {
   confirm,
   FormAmountField,
   FormTextField,
+  RowGroup,
   Screen,
+  SettingsRow,
   useCommit,
   useDiscardGuard,
   useEntityForm,
@@ -37,6 +39,8 @@ function TripForm({ initial }: { initial: Partial<Trip> & Pick<Trip, 'id' | 'hom
   const { control, handleSubmit, formState, opened } = useEntityForm(Trip, initial);
   const currency = useField({ control, name: 'local_currency' });
   const hasCurrencies = useServerSupports('trip.other_currencies');
+  const outside = useField({ control, name: 'outside_budgets' });
+  const hasOutside = useServerSupports('trip.outside_budgets');
   const leave = useDiscardGuard(formState.isDirty);
 
   const submit = handleSubmit(async (values) => {
@@ -90,6 +94,17 @@ function TripForm({ initial }: { initial: Partial<Trip> & Pick<Trip, 'id' | 'hom
         testID="trip-budget"
       />
       <PastCost control={control} />
+      {hasOutside && (
+        <RowGroup>
+          <SettingsRow
+            label={t('travel.outsideBudgets.label')}
+            detail={t('travel.outsideBudgets.about')}
+            checked={outside.value}
+            testID="trip-outside-budgets"
+            onPress={() => outside.onChange(!outside.value)}
+          />
+        </RowGroup>
+      )}
       {trip && (
         <Button
           variant="danger"

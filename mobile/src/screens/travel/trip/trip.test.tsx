@@ -102,6 +102,23 @@ test('a stored cash rate is the first exchange, and editing it makes it an entry
   await eventually(() => expect(family.stored()).toHaveLength(1));
 });
 
+test('a count that was undone can be made again', async () => {
+  const family = createTravellers({ cash_rate: { currency: 'JPY', from: '10000', to: '90000' } });
+  await openTrip(family, '/cash');
+  async function count(amount: string) {
+    await press('wallet-count');
+    await typeIn('count-amount', amount);
+    await press('count-save');
+  }
+  await count('9000');
+  await shows('wallet-left', '¥9,000');
+  await eventually(() => expect(family.stored()).toHaveLength(1));
+  await press('toast-action');
+  await eventually(() => expect(family.stored()).toEqual([]));
+  await count('0');
+  await eventually(() => expect(family.stored()).toMatchObject([{ amount: '10000', home_amount: '90000' }]));
+});
+
 test.each([
   ['is marked', -30, 1],
   ['is not marked', -2, 0],

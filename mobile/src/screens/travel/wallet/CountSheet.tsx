@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AmountField, Button, closeUnlessEdited, Sheet, Text, toast, useCommit } from '@/components';
-import { useRates, useToday } from '@/hooks';
+import { useHomeCurrency, useRates, useToday } from '@/hooks';
 import { useFormat } from '@/i18n';
 import { asWritten, useCashEntry, type WalletParts } from './use-cash-entry';
 
@@ -16,7 +16,8 @@ export function CountSheet({ trip, summary, wallet, onClose }: WalletParts & { w
   const today = useToday();
   const newEntry = useCashEntry();
   const { book } = useRates();
-  const [base] = useState(() => newEntry(trip, today < trip.end_on ? today : trip.end_on));
+  const [opened] = useState(() => newEntry(trip, today < trip.end_on ? today : trip.end_on));
+  const base = { ...opened, home_currency: useHomeCurrency() };
   const [typed, setTyped] = useState('');
   const [tried, setTried] = useState(false);
   const { currency } = wallet;

@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCommit } from '@/components';
 import { useRateQuestion } from '@/features/rate-check';
-import { useNow, useRates, useRemove, useToday, type Written } from '@/hooks';
+import { useHomeCurrency, useNow, useRates, useRemove, useToday, type Written } from '@/hooks';
 import { useFormat } from '@/i18n';
 import { type ExchangeForm, formOf, readForm } from './exchange-form';
 import { asWritten, useCashEntry, type WalletParts } from './use-cash-entry';
@@ -47,7 +47,8 @@ export function useExchange({ trip, summary }: WalletParts, start: ExchangeStart
   const read = readForm(form);
 
   const dated = form.day === base.occurred_on ? base : { ...base, occurred_on: form.day, occurred_time: NO_TIME };
-  const around = { rates, wallets: summary.wallets, companions: saved.slice(1) };
+  const wallets = useHomeCurrency() === home ? summary.wallets : new Map();
+  const around = { rates, wallets, companions: saved.slice(1) };
   const entries = read.terms && exchangeEntries(dated, read.terms, around);
   const tooLarge = entries?.every(fitsLedger) === false;
   const foreign = form.received.currency === home ? form.paid.currency : form.received.currency;
