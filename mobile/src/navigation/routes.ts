@@ -23,6 +23,20 @@ export type TravelRoutes = {
   AttachEntries: { tripId: string; segment?: TripSegment };
 };
 
+/** A report's period: a month, a year, two dates, or all time. With none it is this month. */
+export interface PeriodParams {
+  month?: Month;
+  year?: number;
+  from?: Day;
+  to?: Day;
+  all?: boolean;
+}
+
+export interface ReportParams extends PeriodParams {
+  member_id?: string;
+  category_id?: string;
+}
+
 export type RootRoutes = {
   SignIn: undefined;
   Onboarding: undefined;
@@ -43,6 +57,11 @@ export type RootRoutes = {
         futureShares?: 'drop';
       }
     | undefined;
+  /** The Ledger over the screen whose figure opened it, so that Back returns there. */
+  Entries: EntryFilter | undefined;
+  Reports: ReportParams | undefined;
+  CategoryReport: ReportParams | undefined;
+  PeriodReview: PeriodParams | undefined;
   Paste: undefined;
   Review: undefined;
   Inbox: undefined;

@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,6 +9,7 @@ import type { LedgerListing } from './use-ledger-listing';
 /** The month switcher, or in its place the search field. */
 export function LedgerHeader({ view, onSelect }: { view: LedgerListing; onSelect: () => void }) {
   const { t } = useTranslation();
+  const isPushed = useRoute().name === 'Entries';
   const { filter, setFilter, text, setText, entries, startDay } = view;
   const select = entries !== undefined && entries.length > 0 && (
     <IconButton
@@ -58,6 +60,7 @@ export function LedgerHeader({ view, onSelect }: { view: LedgerListing; onSelect
   }
   return (
     <Header
+      back={isPushed}
       title={filter.month ? undefined : t('kit.tabs.Ledger')}
       left={
         filter.month && (

@@ -18,6 +18,7 @@ import { messages } from './messages';
 import { onboarding } from './onboarding';
 import { rates } from './rates';
 import { recurring } from './recurring';
+import { reports } from './reports';
 import { settings } from './settings';
 import { settling } from './settling';
 import { sharing } from './sharing';
@@ -47,6 +48,7 @@ export const ko = {
   onboarding,
   rates,
   recurring,
+  reports,
   settings,
   settling,
   sharing,

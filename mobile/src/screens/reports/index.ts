@@ -1,0 +1,3 @@
+export { CategoryReportScreen } from './CategoryReportScreen';
+export { ReportsScreen } from './ReportsScreen';
+export { PeriodReviewScreen } from './review/PeriodReviewScreen';
