@@ -1,6 +1,6 @@
-import { expect, type Phone, test } from './support';
+import { expect, test } from './support';
 import { tap } from './support/entry-form';
-import { expectFigures, fillQuickAdd, quickAdd } from './support/travel';
+import { expectFigures, fillQuickAdd, noonOn, quickAdd, wakeOn } from './support/travel';
 
 /** ¥1 is ₩10. */
 const BOOKING_RATES = { asOf: '2026-10-05', rates: { KRW: 1450, JPY: 145, USD: 1.16 } };
@@ -8,17 +8,6 @@ const BOOKING_RATES = { asOf: '2026-10-05', rates: { KRW: 1450, JPY: 145, USD: 1
 const DEPARTURE_RATES = { asOf: '2026-11-09', rates: { KRW: 1450, JPY: 160, USD: 1.16 } };
 /** Published while both phones are offline. They must reprice nothing. */
 const UNSEEN_RATES = { asOf: '2026-11-11', rates: { KRW: 1500, JPY: 150, USD: 1.2 } };
-
-const noonOn = (day: string) => `${day}T12:00:00+09:00`;
-
-/** Opens the app again on a later day. */
-async function wakeOn(day: string, ...phones: Phone[]) {
-  for (const { page } of phones) {
-    await page.clock.setSystemTime(noonOn(day));
-    await page.reload();
-    await expect(page.getByTestId('trip-total')).toBeVisible();
-  }
-}
 
 test('two members live a whole trip, and every figure is the one worked out beforehand', async ({
   startBackend,

@@ -3,6 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import { today } from './browser';
 import type { Client } from './client';
 import { keyIn, pickCurrency, pickOption, saveEntry, tap } from './entry-form';
+import type { Phone } from './phone';
 
 /** By default Tokyo, on the third of its five days. */
 export const addTrip = (member: Client, fields: Partial<Trip> = {}): Promise<Trip> =>
@@ -16,6 +17,17 @@ export const addTrip = (member: Client, fields: Partial<Trip> = {}): Promise<Tri
 
 export async function expectFigures(page: Page, figures: Record<string, string>): Promise<void> {
   for (const [testId, text] of Object.entries(figures)) await expect(page.getByTestId(testId), testId).toHaveText(text);
+}
+
+export const noonOn = (day: string) => `${day}T12:00:00+09:00`;
+
+/** Opens the app again, on its trip, on a later day. */
+export async function wakeOn(day: string, ...phones: Phone[]): Promise<void> {
+  for (const { page } of phones) {
+    await page.clock.setSystemTime(noonOn(day));
+    await page.reload();
+    await expect(page.getByTestId('trip-total')).toBeVisible();
+  }
 }
 
 interface QuickEntry {

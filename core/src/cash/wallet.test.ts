@@ -92,6 +92,15 @@ test('an earlier booking and a statement’s charge take no cash, and a cash ref
   expect(tokyo.wallet().left).toBe(30300n);
 });
 
+test('a friend repays in cash during the trip, and some other way after it', () => {
+  const tokyo = new Journey();
+  tokyo.change('KRW 270000', 'JPY 30000');
+  const repaid = { type: 'income', refund: true, repaid_by: 'Sora' };
+  tokyo.spend('JPY 1000', repaid);
+  tokyo.spend('JPY 2000', { ...repaid, occurred_on: '2027-03-23' });
+  expect(tokyo.wallet().left).toBe(31000n);
+});
+
 test('an entry dated before a later exchange takes the cost of its own day', () => {
   const tokyo = new Journey({ cash_rate: { currency: 'JPY', from: '10000', to: '90000' } });
   tokyo.change('KRW 110000', 'JPY 10000');

@@ -21,6 +21,8 @@ export interface Wallet {
   takenOut: Minor;
   /** The day on which cash first came in. */
   since: Day;
+  /** The trip's last day. */
+  until: Day;
   /** The average cost of the cash on hand after each exchange, oldest first. */
   costs: { from: Day; rate: Rate }[];
 }
@@ -32,10 +34,14 @@ const cashRate = (from: string, to: string): Rate => ({ from, to, as_of: null, s
 /** What the cash on hand costs now. Null while no exchange has a price. */
 export const averageCost = (wallet: Wallet): Rate | null => wallet.costs.at(-1)?.rate ?? null;
 
-/** Spending without a card. A booking from before there was any cash, a statement's charge and a fee were paid otherwise. */
+/**
+ * Spending without a card. A booking from before there was any cash, a statement's charge and a fee were paid otherwise,
+ * and so is what a friend repays once the trip is over.
+ */
 export function isPaidFrom(wallet: Wallet, entry: Transaction): boolean {
   if (entry.currency !== wallet.currency || entry.card_id !== null || !isSpending(entry)) return false;
   if (entry.trip_segment === 'statement' || cashMoveOf(entry) === 'fee') return false;
+  if (entry.repaid_by && entry.occurred_on > wallet.until) return false;
   const isBooking = entry.trip_segment === 'flight' || entry.trip_segment === 'lodging';
   return !isBooking || entry.rate?.source === 'cash' || entry.occurred_on >= wallet.since;
 }
@@ -69,9 +75,10 @@ function apply(wallet: Wallet, entry: Transaction, home: Currency): void {
   wallet.left += change;
 }
 
-const emptyWallet = (currency: Currency, since: Day): Wallet => ({
+const emptyWallet = (currency: Currency, since: Day, until: Day): Wallet => ({
   currency,
   since,
+  until,
   left: 0n,
   received: 0n,
   spent: 0n,
@@ -80,11 +87,11 @@ const emptyWallet = (currency: Currency, since: Day): Wallet => ({
 });
 
 /** A trip's stored cash rate is its first exchange. */
-function storedWallet({ cash_rate, start_on, home_currency }: Trip, home: Currency): Wallet[] {
+function storedWallet({ cash_rate, start_on, end_on, home_currency }: Trip, home: Currency): Wallet[] {
   if (!cash_rate) return [];
   const received = toMinor(cash_rate.from, cash_rate.currency);
   const costs = home_currency === home ? [{ from: '', rate: cashRate(cash_rate.from, cash_rate.to) }] : [];
-  return [{ ...emptyWallet(cash_rate.currency, start_on), left: received, received, costs }];
+  return [{ ...emptyWallet(cash_rate.currency, start_on, end_on), left: received, received, costs }];
 }
 
 const inOrderMade = ascending<Transaction>((entry) => entry.occurred_on + entry.created_at + entry.id);
@@ -94,7 +101,7 @@ export function walletsOf(trip: Trip, rows: readonly Transaction[], home: Curren
   const own = rows.filter((row) => isLive(row) && row.trip_id === trip.id);
   const wallets = new Map(storedWallet(trip, home).map((wallet) => [wallet.currency, wallet]));
   for (const { currency, occurred_on } of own.filter((row) => cashDirection(row) === 1n).sort(inOrderMade)) {
-    if (!wallets.has(currency)) wallets.set(currency, emptyWallet(currency, occurred_on));
+    if (!wallets.has(currency)) wallets.set(currency, emptyWallet(currency, occurred_on, trip.end_on));
   }
   for (const [currency, entries] of groupBy(own, (row) => row.currency)) {
     const wallet = wallets.get(currency);
