@@ -1,35 +1,8 @@
-import { IMPORT_LIMITS } from '@family-ledger/core';
-import { unzipSync, type UnzipFileInfo, type Unzipped, zipSync } from 'fflate';
-import { damagedFile, fileTooLarge, lockedFile, MAX_SHEET_ROWS, MEGABYTE } from './sheet';
+import { zipSync } from 'fflate';
+import { fileTooLarge, MAX_SHEET_ROWS } from './sheet';
+import type { Unpacked } from './unpack';
 
-const MAX_FILES = 2000;
-const FLAGS_AT = 6;
-const ENCRYPTED_FLAG = 1;
-const AES_METHOD = 99;
-
-function unzip(bytes: Buffer, filter: (file: UnzipFileInfo) => boolean): Unzipped {
-  try {
-    return unzipSync(bytes, { filter });
-  } catch {
-    throw damagedFile('it does not unpack');
-  }
-}
-
-/** A zip's files by name. No file grows past the size that the zip declares for it. */
-export function unpack(bytes: Buffer): Unzipped {
-  const listed: UnzipFileInfo[] = [];
-  unzip(bytes, (file) => {
-    listed.push(file);
-    return false;
-  });
-  const size = listed.reduce((sum, file) => sum + file.originalSize, 0);
-  if ((bytes[FLAGS_AT] ?? 0) & ENCRYPTED_FLAG || listed.some((file) => file.compression === AES_METHOD))
-    throw lockedFile();
-  if (listed.length > MAX_FILES || size > IMPORT_LIMITS.unpackedMegabytes * MEGABYTE) throw fileTooLarge();
-  return unzip(bytes, (file) => !file.name.endsWith('/') && !file.name.startsWith('__MACOSX'));
-}
-
-export const isWorkbook = (files: Unzipped): boolean => '[Content_Types].xml' in files || 'content.xml' in files;
+export const isWorkbook = (files: Unpacked): boolean => '[Content_Types].xml' in files || 'content.xml' in files;
 
 function countRows(xml: Buffer): number {
   let count = 0;
@@ -48,7 +21,7 @@ function withEmojiSpelledOut(xml: Buffer): Buffer {
 }
 
 /** The workbook again, uncompressed, so that SheetJS unpacks nothing that has not been measured. */
-export function repackWorkbook(files: Unzipped): Uint8Array {
+export function repackWorkbook(files: Unpacked): Uint8Array {
   let rows = 0;
   const parts = Object.entries(files).map(([name, content]): [string, Uint8Array] => {
     const bytes = Buffer.from(content.buffer, content.byteOffset, content.length);

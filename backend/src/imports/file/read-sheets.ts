@@ -1,8 +1,10 @@
+import { IMPORT_LIMITS } from '@family-ledger/core';
 import { detect } from 'chardet';
 import { decode, encodingExists } from 'iconv-lite';
-import { isWorkbook, repackWorkbook, unpack } from './archive';
+import { isWorkbook, repackWorkbook } from './archive';
 import { readSeparatedText } from './separated-text';
-import { fileTooLarge, MAX_SHEET_ROWS, type Sheet, unreadableFile } from './sheet';
+import { fileTooLarge, MAX_SHEET_ROWS, MEGABYTE, type Sheet, unreadableFile } from './sheet';
+import { type Allowance, unpack } from './unpack';
 
 export interface OpenedFile {
   sheets: Sheet[];
@@ -40,14 +42,15 @@ async function readText(bytes: Buffer, chosen?: string): Promise<OpenedFile> {
   return { sheets: [await readHtml(text)], encoding };
 }
 
-async function readArchive(bytes: Buffer, encoding: string | undefined, packed: boolean): Promise<OpenedFile> {
-  const files = unpack(bytes);
+async function readArchive(bytes: Buffer, encoding?: string, outer?: Allowance): Promise<OpenedFile> {
+  const allowance = outer ?? { bytes: IMPORT_LIMITS.unpackedMegabytes * MEGABYTE };
+  const files = await unpack(bytes, allowance);
   if (isWorkbook(files)) return readWorkbook(repackWorkbook(files));
   const tables = Object.entries(files).filter(([name]) => /\.(csv|tsv|txt|xlsx?)$/i.test(name));
-  if (packed || tables.length === 0) throw notATable();
+  if (outer || tables.length === 0) throw notATable();
   const opened: OpenedFile = { sheets: [] };
   for (const [name, content] of tables) {
-    const inner = await readSheets(Buffer.from(content), encoding, true);
+    const inner = await readSheets(Buffer.from(content), encoding, allowance);
     opened.sheets.push(...inner.sheets.map((sheet) => ({ ...sheet, name: sheet.name ?? name })));
     opened.encoding ??= inner.encoding;
     checkRowCount(opened);
@@ -60,13 +63,13 @@ function checkRowCount(file: OpenedFile): OpenedFile {
   return file;
 }
 
-/** Opens a file by what its bytes are, whatever its name. `packed` is for a file that came out of a zip. */
-export async function readSheets(bytes: Buffer, encoding?: string, packed = false): Promise<OpenedFile> {
+/** Opens a file by what its bytes are, whatever its name. `outer` is for a file that came out of a zip. */
+export async function readSheets(bytes: Buffer, encoding?: string, outer?: Allowance): Promise<OpenedFile> {
   switch (bytes.toString('hex', 0, 4)) {
     case SIGNATURES.pdf:
       throw unreadableFile('file_pdf', 'A PDF cannot be read. Download the statement as CSV or Excel.');
     case SIGNATURES.zip:
-      return checkRowCount(await readArchive(bytes, encoding, packed));
+      return checkRowCount(await readArchive(bytes, encoding, outer));
     case SIGNATURES.compound:
       return checkRowCount(await readWorkbook(bytes));
     default:

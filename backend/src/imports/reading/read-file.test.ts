@@ -95,6 +95,7 @@ test('an emoji written as a character reference stays whole', async () => {
 test('a file that cannot be read is refused with its cause', async () => {
   const zip = () => Buffer.from(zipSync({ 'ledger.csv': table('2025-01-01;A;5') }));
   const locked = zip().fill(1, 6, 7);
+  locked[locked.lastIndexOf('PK\x01\x02') + 8] = 1;
   const swollen = Buffer.from(zipSync({ 'ledger.csv': randomBytes(300_000) }));
   swollen.writeUInt32LE(2 ** 28, swollen.lastIndexOf('PK\x01\x02') + 24);
   expect(await refusal(zip())).toBe('read');
@@ -106,6 +107,17 @@ test('a file that cannot be read is refused with its cause', async () => {
   expect(await refusal(Buffer.from('89504e470d0a1a0a0000000d494844520000', 'hex'))).toBe('file_unsupported');
   expect(await refusal(Buffer.from(' \n,,\n'))).toBe('file_empty');
   expect(await refusal(Buffer.from('1\n'.repeat(IMPORT_LIMITS.rows + 2000)))).toBe('file_too_large');
+});
+
+test.each([
+  [0, 9],
+  [100, 9],
+  [100, 0],
+] as const)('a workbook that declares %i bytes for a larger part, at level %i, is refused', async (size, level) => {
+  const parts = { ...unzipSync(workbook({ rows: [['2025-01-01', 5]] })), 'padding.bin': new Uint8Array(500_000) };
+  const zip = Buffer.from(zipSync(parts, { level }));
+  zip.writeUInt32LE(size, zip.lastIndexOf('PK\x01\x02') + 24);
+  expect(await refusal(zip)).toBe('file_damaged');
 });
 
 const purchases = fc.array(
