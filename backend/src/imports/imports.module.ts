@@ -2,12 +2,11 @@ import { Module } from '@nestjs/common';
 import { LedgerModule } from '../ledger/ledger.module';
 import { ImportsController } from './imports.controller';
 import { ImportsService } from './imports.service';
-import { LedgerCopies } from './ledger-copies';
 import { ReadingThread } from './reading/reading-thread';
 
 @Module({
   imports: [LedgerModule],
   controllers: [ImportsController],
-  providers: [ImportsService, LedgerCopies, ReadingThread],
+  providers: [ImportsService, ReadingThread],
 })
 export class ImportsModule {}

@@ -15,6 +15,7 @@ import type { Caller } from '../auth/caller';
 import { ApiError } from '../common/api-error';
 import { Log } from '../common/log';
 import { Database } from '../database/database';
+import { readGlances } from '../ledger/entry-lookup';
 import { LongWork } from '../ledger/long-work';
 import { MemberLedgers } from '../ledger/member-ledgers';
 import type { OpenLedger } from '../ledger/open-ledger';
@@ -23,8 +24,8 @@ import { RatesService } from '../rates/rates.service';
 import { emptyFile } from './file/sheet';
 import { ImportRecords } from './import-records';
 import { importFiles } from './imports.schema';
-import { LedgerCopies } from './ledger-copies';
 import type { ImportContext } from './planning/context';
+import { excerptForFile, excerptForUndo } from './planning/excerpts';
 import { ledgerRows } from './planning/ledger-rows';
 import { countsOf, planImport } from './planning/plan';
 import { previewOf } from './planning/preview';
@@ -46,7 +47,6 @@ export class ImportsService {
   constructor(
     private readonly ledgers: MemberLedgers,
     private readonly longWork: LongWork,
-    private readonly copies: LedgerCopies,
     private readonly thread: ReadingThread,
     private readonly rates: RatesService,
     private readonly database: Database,
@@ -83,7 +83,9 @@ export class ImportsService {
     }
 
     return this.longWork.run(caller, 'import', async (job) => {
-      const context = { ...(await this.standing((work) => job.step(work))), file, choices, userId: caller.userId };
+      const open: OpenLedger = (work) => job.step(work);
+      const ledger = await excerptForFile(open, await readGlances(open), file);
+      const context = { ...(await this.standing(open)), ledger, file, choices, userId: caller.userId };
       const done = context.earlier.find(({ summary }) => summary.id === id);
       if (done) return done.summary;
       const plan = await planImport(context);
@@ -96,8 +98,8 @@ export class ImportsService {
       });
       job.total = rows.length;
       await job.put(rows);
-      return job.finish(async (ledger) => {
-        const records = new ImportRecords(ledger);
+      return job.finish(async (held) => {
+        const records = new ImportRecords(held);
         if (!(await records.dropUpload(id))) throw noSuchImport();
         await records.save({ summary, trace });
         return summary;
@@ -105,12 +107,10 @@ export class ImportsService {
     });
   }
 
-  /** Those that changed anything. A member who looks at them is about to choose a file, so the ledger is opened meanwhile. */
+  /** Those that changed anything. A member who looks at them is about to choose a file, so the reader starts meanwhile. */
   async list(caller: Caller): Promise<PastImport[]> {
     const summaries = await this.ledgers.read(caller, (ledger) => new ImportRecords(ledger).summaries());
     this.thread.wake();
-    // A preview that follows meets the same fault, and reports it.
-    this.copies.current(this.readerFor(caller)).catch(() => undefined);
     return summaries.filter(({ added, matched }) => added + matched > 0);
   }
 
@@ -124,11 +124,12 @@ export class ImportsService {
     if (await this.dropUpload(caller, id)) return;
     await this.applied(caller, id);
     await this.longWork.run(caller, 'import', async (job) => {
-      const { earlier, ledger, rates } = await this.standing((work) => job.step(work));
+      const open: OpenLedger = (work) => job.step(work);
+      const { earlier, rates } = await this.standing(open);
       const record = earlier.find(({ summary }) => summary.id === id);
       if (!record) throw noSuchImport();
       const version = { change_id: randomUUID(), by: caller.userId, at: now() };
-      const { rows, edited, deletedIds } = await planUndo(record, ledger, rates, version);
+      const { rows, edited, deletedIds } = await planUndo(record, await excerptForUndo(open, record), rates, version);
       if (edited > 0 && !withEdits) {
         const message = `${edited} of its entries were edited since. Add ?edited=discard to undo it all the same.`;
         throw new ApiError(409, 'import_edited', message);
@@ -153,10 +154,6 @@ export class ImportsService {
     }
   }
 
-  private readerFor(caller: Caller): OpenLedger {
-    return (work) => this.ledgers.read(caller, work);
-  }
-
   private async applied(caller: Caller, id: string): Promise<PastImport> {
     const summaries = await this.ledgers.read(caller, (ledger) => new ImportRecords(ledger).summaries());
     const summary = summaries.find((past) => past.id === id);
@@ -174,18 +171,19 @@ export class ImportsService {
   }
 
   private async previewFile(caller: Caller, bytes: Buffer, choices: ImportChoices) {
-    const [file, standing] = await Promise.all([
+    const open: OpenLedger = (work) => this.ledgers.read(caller, work);
+    const [file, glances, standing] = await Promise.all([
       this.read(caller, bytes, choices),
-      this.standing(this.readerFor(caller)),
+      readGlances(open),
+      this.standing(open),
     ]);
-    return previewOf(file, await planImport({ ...standing, file, choices, userId: caller.userId }));
+    const ledger = await excerptForFile(open, glances, file);
+    return previewOf(file, await planImport({ ...standing, ledger, file, choices, userId: caller.userId }));
   }
 
-  private async standing(open: OpenLedger): Promise<Pick<ImportContext, 'household' | 'ledger' | 'earlier' | 'rates'>> {
+  private async standing(open: OpenLedger): Promise<Pick<ImportContext, 'household' | 'earlier' | 'rates'>> {
     const published = await this.rates.book();
-    const ledger = await this.copies.current(open);
     return open(async (stored) => ({
-      ledger,
       household: await stored.household(),
       earlier: await new ImportRecords(stored).all(),
       rates: await householdRates(stored, published),

@@ -1,14 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import {
-  type Day,
-  inRange,
-  isLive,
-  type MessageFacts,
-  purchaseDay,
-  savingRows,
-  toTimestamp,
-  wholeEntries,
-} from '@family-ledger/core';
+import { type Day, isLive, type MessageFacts, savingRows, toTimestamp, wholeEntries } from '@family-ledger/core';
 import {
   type CardMessage,
   daysAround,
@@ -23,9 +14,11 @@ import {
 } from '@family-ledger/core/messages';
 import { Injectable } from '@nestjs/common';
 import { ApiError } from '../common/api-error';
+import { habitsAmong, openEntries, readGlances } from '../ledger/entry-lookup';
+import { dayNumber, FLAGS, type Glance, merchantMark, textMark } from '../ledger/glance';
 import { isAnyOf } from '../ledger/ledger-tables';
-import { LongWork } from '../ledger/long-work';
 import { MemberLedgers } from '../ledger/member-ledgers';
+import type { OpenLedger } from '../ledger/open-ledger';
 import { householdRates } from '../rates/household-rates';
 import { RatesService } from '../rates/rates.service';
 import { ChangesService } from '../sync/changes.service';
@@ -68,7 +61,6 @@ function rowsFor(plan: MessagePlan, ledger: PlanningLedger): object[] {
 export class InboxService {
   constructor(
     private readonly ledgers: MemberLedgers,
-    private readonly longWork: LongWork,
     private readonly changes: ChangesService,
     private readonly rates: RatesService,
   ) {}
@@ -99,7 +91,7 @@ export class InboxService {
     });
     if (messages.length === 0) throw new ApiError(400, 'bad_request', 'The body holds no text.');
 
-    const entries = await this.entriesFor(sender, messages, today);
+    const entries = await this.entriesFor(sender, messages, tables.householdId, today);
     const ledger: PlanningLedger = { ...tables, memberId: sender.userId, today, now, entries };
     const plans = planMessages(messages, ledger);
     const refused = await this.write(sender, plans, (plan) => rowsFor(plan, ledger));
@@ -109,16 +101,22 @@ export class InboxService {
     return plans.map((plan) => ({ ...received(plan), ...(refused.includes(plan) && { outcome: 'kept' }) }));
   }
 
-  /** Dates are sealed, so every entry is opened, a page at a time. Those that could matter are kept. */
-  private async entriesFor(sender: Sender, messages: CardMessage[], today: Day) {
+  /** Those that the messages could repeat, match, cancel or learn from. */
+  private async entriesFor(sender: Sender, messages: CardMessage[], householdId: string, today: Day) {
     if (messages.every(({ amount }) => amount === null)) return [];
+    const open: OpenLedger = (work) => this.ledgers.read(sender, work);
+    const glances = await readGlances(open);
+    const keys = new Set(messages.map((message) => textMark(messageKey(message, householdId, today))));
     const days = daysAround(messages, today);
-    const entries = [];
-    for await (const page of this.longWork.pages(sender, 'transaction')) {
-      const live = page.filter(isLive);
-      entries.push(...live.filter((entry) => entry.merchant || entry.message || inRange(purchaseDay(entry), days)));
-    }
-    return wholeEntries(entries);
+    const from = dayNumber(days.from);
+    const to = dayNumber(days.to);
+    // A purchase's other refunds may be of any later day.
+    const cancels = messages.some(({ kind }) => kind === 'cancellation');
+    const isNear = ({ purchaseDay, flags }: Glance) =>
+      purchaseDay >= from && (purchaseDay <= to || (cancels && (flags & FLAGS.income) !== 0));
+    const related = glances.filter((glance) => isNear(glance) || keys.has(glance.messageKey));
+    const habits = habitsAmong(glances, new Set(messages.map(({ merchant }) => merchantMark(merchant))));
+    return wholeEntries(await openEntries(open, [...related, ...habits]));
   }
 
   /** Gives the plans that were refused. A row's id is its message's key, so two requests at once make one row. */

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { RowSeal } from '../ledger/row-seal';
 import { card, entry } from '../testing/rows';
 import { useBackend } from '../testing/test-backend';
 import { TestUser } from '../testing/test-user';
@@ -55,6 +57,50 @@ test('a typed purchase is neither doubled nor changed, and an unreadable text is
     { entry_id: null, text: 'Meet me at the lighthouse' },
   ]);
   expect(JSON.stringify(await backend.query('select * from kept_messages'))).not.toContain('lighthouse');
+});
+
+async function withHistory() {
+  const inbox = await withInbox();
+  const { partner } = inbox;
+  const old = (fields) => entry(partner, { currency: 'JPY', occurred_on: '2024-01-05', ...fields });
+  const [other, usual] = (await partner.rows('category')).filter(({ kind }) => kind === 'expense');
+  const blue = await partner.save(card(partner));
+  const message = { key: randomUUID(), card: 'テストカード', months: null, partial: false };
+  await partner.save(
+    ...Array.from({ length: 30 }, () => old({ merchant: 'みなと書房', category_id: other.id })),
+    old({ merchant: 'みなと書房', category_id: usual.id, occurred_on: '2024-02-01' }),
+    old({ merchant: 'みなと書房', category_id: null, occurred_on: '2024-03-01' }),
+    old({ merchant: '花屋', card_id: blue.row.id, message }),
+  );
+  return { ...inbox, learned: { category_id: usual.id, card_id: blue.row.id } };
+}
+
+async function entriesOpenedBy(work) {
+  const open = jest.spyOn(RowSeal.prototype, 'open');
+  await work();
+  const opened = open.mock.calls.filter(([{ entity }]) => entity === 'transaction').length;
+  open.mockRestore();
+  return opened;
+}
+
+test('a message opens only the entries that teach it, and the database cannot tell which entries are alike', async () => {
+  const { partner, household, post, learned } = await withHistory();
+  expect(await entriesOpenedBy(() => post(mail('みなと書房', '1,650')))).toBeLessThan(10);
+  expect((await partner.rows('transaction')).at(-1)).toMatchObject({ amount: '1650', ...learned });
+  const stored = await backend.query(`select glance from transactions where household_id = '${household.id}'`);
+  const blocks = stored.flatMap(({ glance }) => Buffer.from(glance, 'base64').toString('hex').match(/.{32}/g));
+  expect(new Set(blocks).size).toBe(3 * stored.length);
+});
+
+test.each([
+  ['null', 0],
+  [`repeat('!', 64)`, 33],
+])('entries whose glance is %s are found all the same', async (glance, stillOpened) => {
+  const { partner, household, post, learned } = await withHistory();
+  await backend.query(`update transactions set glance = ${glance} where household_id = '${household.id}'`);
+  await post(mail('みなと書房', '1,650'));
+  expect((await partner.rows('transaction')).at(-1)).toMatchObject({ amount: '1650', ...learned });
+  expect(await entriesOpenedBy(() => post(mail('みなと書房', '900')))).toBeLessThan(stillOpened + 10);
 });
 
 test('a key opens nothing else, is not stored, and is no access token', async () => {

@@ -33,7 +33,12 @@ export async function* pagesOf<E extends Entity>(
   }
 }
 
-async function withWholePurchases(ledger: Ledger, entries: Transaction[], seen: Set<string>): Promise<Transaction[]> {
+/** In place of a share, all the shares of its purchase, unless that is among the `seen`. */
+export async function withWholePurchases(
+  ledger: Ledger,
+  entries: Transaction[],
+  seen: Set<string>,
+): Promise<Transaction[]> {
   const purchases = entries.flatMap(({ installment_id: id }) => (id && !seen.has(id) ? [id] : []));
   for (const id of purchases) seen.add(id);
   const shares = purchases.length > 0 ? await ledger.all('transaction', isAnyOf('installment_id', purchases)) : [];

@@ -12,6 +12,7 @@ import {
 import { eq, type SQL, sql } from 'drizzle-orm';
 import { type Db, READ_IN_INDEX_ORDER, rowsOf } from '../database/connection';
 import { announcement, announceStamp, type Batch, upsertRecords } from './batches';
+import { glanceOf } from './glance';
 import { ENTITY_TABLES, ledgers } from './ledger.schema';
 import type { LedgerHead } from './open-ledger';
 import type { RowSeal, SealedRow } from './row-seal';
@@ -24,11 +25,12 @@ export type Selection = [entity: Entity, condition: SQL];
 export const isAnyOf = (column: string, ids: string[]): SQL =>
   sql`${sql.identifier(column)} = any(${sql.param(ids)}::uuid[])`;
 
-const lookupColumns = (item: EntityRow) =>
+const lookupColumns = (item: EntityRow, seal: RowSeal) =>
   item.entity === 'transaction' && {
     installment_id: item.row.installment_id,
     trip_id: item.row.trip_id,
     pending: isLive(item.row) && awaitsRate(item.row),
+    glance: seal.glances.seal(glanceOf(item.row)),
   };
 
 type StampedRow = SealedRow & { stamp: string | number };
@@ -179,7 +181,7 @@ export class LedgerTables {
       id: item.row.id,
       stamp,
       sealed: this.seal.seal(item),
-      ...lookupColumns(item),
+      ...lookupColumns(item, this.seal),
     };
   }
 }

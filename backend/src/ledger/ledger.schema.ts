@@ -139,7 +139,7 @@ export const members = pgTable('members', rowColumns(), (table) => [
   index('members_user').on(table.id),
 ]);
 
-/** The three extra columns repeat what entries are looked up by. */
+/** The extra columns repeat what entries are looked up by. */
 export const transactions = pgTable(
   'transactions',
   {
@@ -147,6 +147,8 @@ export const transactions = pgTable(
     installmentId: uuid('installment_id'),
     tripId: uuid('trip_id'),
     pending: boolean('pending').notNull(),
+    /** Sealed. Null until an entry of an earlier release is first looked for. */
+    glance: text('glance'),
   },
   (table) => [
     ...rowRules('transactions', table),

@@ -80,7 +80,9 @@ test('pages give each entry once, with the shares of a purchase together', async
   await owner.save(...purchase(owner, await owner.save(card(owner)), 36));
   await runAs(owner, (job) => job.put(entries(family, MANY)));
   const pages = [];
-  for await (const page of longWork().pages({ userId: owner.id }, 'transaction')) pages.push(page);
+  await runAs(owner, async (job) => {
+    for await (const page of job.pages('transaction')) pages.push(page);
+  });
   expect(pages.flat()).toHaveLength(MANY + 36);
   expect(pages.map((page) => page.filter((row) => row.installment_id).length).filter(Boolean)).toEqual([36]);
 });

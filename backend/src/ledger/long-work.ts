@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import type { Entity, Rows, WorkKind, WorkProgress } from '@family-ledger/core';
+import type { WorkKind, WorkProgress } from '@family-ledger/core';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Interval } from '@nestjs/schedule';
-import { eq, type SQL } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Caller } from '../auth/caller';
 import { giveWay } from '../common/give-way';
 import { Log } from '../common/log';
@@ -11,7 +11,6 @@ import { Database } from '../database/database';
 import { StorageWatch } from '../health/storage-watch';
 import { type Hold, HOLD_EXPIRY, settleBatch, takeLapsedHolds } from './holds';
 import { Job } from './job';
-import { pagesOf } from './ledger-pages';
 import { holds, memberships } from './ledger.schema';
 import { MemberLedgers } from './member-ledgers';
 import type { LedgerWork } from './open-ledger';
@@ -55,11 +54,6 @@ export class LongWork implements OnModuleInit {
       if (error !== gone) throw error;
       return undefined;
     });
-  }
-
-  /** Reads in short transactions without holding the household, so rows may change between pages. */
-  pages<E extends Entity>(caller: Caller, entity: E, condition?: SQL): AsyncGenerator<Rows[E][]> {
-    return pagesOf((work) => this.members.read(caller, work), entity, condition);
   }
 
   async progress({ userId }: Caller): Promise<WorkProgress | null> {

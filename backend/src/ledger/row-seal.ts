@@ -1,6 +1,7 @@
 import type { KeyObject } from 'node:crypto';
 import { ENTITIES, type Entity, type EntityRow, isWritable, newRow } from '@family-ledger/core';
 import { seal, unseal } from '../database/sealing';
+import { GlanceSeal } from './glance';
 
 export interface SealedRow {
   entity: Entity;
@@ -14,10 +15,16 @@ const BLANKS = Object.fromEntries(
 
 /** Seals a household's rows, each bound to its table and id. A field that a stored row lacks takes its default. */
 export class RowSeal {
+  private glanceSeal?: GlanceSeal;
+
   constructor(
     readonly householdId: string,
     private readonly key: KeyObject,
   ) {}
+
+  get glances(): GlanceSeal {
+    return (this.glanceSeal ??= new GlanceSeal(this.key));
+  }
 
   seal({ entity, row }: EntityRow): string {
     const content: Record<string, unknown> = {};

@@ -1,6 +1,6 @@
 import type { Household, ImportChoices, RateBook } from '@family-ledger/core';
 import type { ImportRecord } from '../import-records';
-import type { LedgerCopy } from '../ledger-copies';
+import type { LedgerExcerpt } from '../ledger-excerpt';
 import type { FileReading } from '../reading/read-file';
 
 /** A file that has been read, and the ledger that it is to go into. */
@@ -9,7 +9,7 @@ export interface ImportContext {
   choices: ImportChoices;
   userId: string;
   household: Household;
-  ledger: LedgerCopy;
+  ledger: LedgerExcerpt;
   /** Latest first. */
   earlier: ImportRecord[];
   rates: RateBook;

@@ -14,10 +14,10 @@ import {
   type Shares,
   type Transaction,
 } from '@family-ledger/core';
-import type { LedgerCopy } from '../ledger-copies';
+import type { LedgerExcerpt } from '../ledger-excerpt';
 
 /** Finds the whole purchase that an entry is, or is a share of. */
-export function purchaseFinder(ledger: LedgerCopy): (entryId: string) => Purchase | undefined {
+export function purchaseFinder(ledger: LedgerExcerpt): (entryId: string) => Purchase | undefined {
   const shares = ledger.all('transaction').filter((entry) => entry.installment_id !== null);
   const byPurchase = groupBy(shares.sort(ascending((share) => share.occurred_on)), (share) => share.installment_id);
   return (entryId) => {

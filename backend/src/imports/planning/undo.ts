@@ -14,7 +14,7 @@ import {
 } from '@family-ledger/core';
 import { giveWay } from '../../common/give-way';
 import type { ImportRecord } from '../import-records';
-import type { LedgerCopy } from '../ledger-copies';
+import type { LedgerExcerpt } from '../ledger-excerpt';
 import { editedRows, purchaseFinder, revisedRows } from './revisions';
 
 type Item = EntityRow<WritableEntity>;
@@ -27,7 +27,7 @@ interface Undoing {
 }
 
 /** What the import made, unless something that stays refers to it or a member has made it their own by editing it. */
-function unusedRows({ summary, trace }: ImportRecord, ledger: LedgerCopy, gone: Set<string>): Item[] {
+function unusedRows({ summary, trace }: ImportRecord, ledger: LedgerExcerpt, gone: Set<string>): Item[] {
   if (trace.made.length === 0) return [];
   const used = new Set<string>();
   for (const entity of (Object.keys(WRITABLE) as Entity[]).filter(isWritable)) {
@@ -40,7 +40,7 @@ function unusedRows({ summary, trace }: ImportRecord, ledger: LedgerCopy, gone: 
   });
 }
 
-export async function planUndo(record: ImportRecord, ledger: LedgerCopy, rates: RateBook, version: FieldVersion) {
+export async function planUndo(record: ImportRecord, ledger: LedgerExcerpt, rates: RateBook, version: FieldVersion) {
   const { summary, trace } = record;
   const findPurchase = purchaseFinder(ledger);
   const undoing: Undoing = { rows: [], edited: 0, deletedIds: new Set() };
