@@ -90,11 +90,13 @@ function ratioFor(scope: SettlingScope, payers: string[], settlements: Settlemen
 function reckonIn(currency: Currency, scope: SettlingScope, rows: Transaction[], sharers: Sharers): Reckoning {
   const spending = rows.filter(isSpending);
   const settlements = rows.filter(isSettlement).sort(ascending((entry) => `${entry.created_at}${entry.id}`));
+  const ownIds = new Set<string | null>(spending.filter(({ personal }) => personal).map(({ id }) => id));
+  const isOwn = ({ personal, refund_of }: Transaction) => personal || ownIds.has(refund_of);
   const shared = emptyTotal();
   const paid = new Map<string, Minor>();
   const settled = new Map<string, Minor>();
   const add = (sums: Map<string, Minor>, id: string, amount: Minor) => sums.set(id, (sums.get(id) ?? 0n) + amount);
-  for (const entry of spending.filter(({ personal }) => !personal)) {
+  for (const entry of spending.filter((one) => !isOwn(one))) {
     const cost = spendingOf(entry, currency);
     addTo(shared, cost);
     add(paid, entry.member_id, cost ?? 0n);
@@ -122,7 +124,7 @@ function reckonIn(currency: Currency, scope: SettlingScope, rows: Transaction[],
     ratio,
     standings,
     settlements,
-    own: spending.filter(({ personal }) => personal),
+    own: spending.filter(isOwn),
     debts: debtsOf(standings),
     pending: shared.pending + settlements.filter((entry) => homeMinor(entry, currency) === null).length,
   };

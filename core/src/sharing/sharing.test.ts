@@ -78,6 +78,12 @@ describe('settling up', () => {
     });
   });
 
+  test("a refund is left out with a purchase that was marked as someone's own afterwards", () => {
+    const coat = paid(OWNER, '89000', { personal: true });
+    const refund = paid(OWNER, '30000', { type: 'income', refund: true, refund_of: coat.id });
+    expect(reckon(MARCH, [coat, refund], couple()).debts).toEqual([]);
+  });
+
   test('a settlement counts in the month that it settles, and moves no total', () => {
     const entries = settled(MARCH, worked, SIXTY_FORTY);
     const april = { tripId: null, month: '2027-04', range: periodRange('2027-04', 1) };

@@ -1,10 +1,11 @@
-import { newestFirst, type Transaction, wholeEntries } from '@family-ledger/core';
+import { isExchange, newestFirst, type Transaction, wholeEntries } from '@family-ledger/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, RowGroup, SectionTitle } from '@/components';
+import { Button, EmptyState, RowGroup, SectionTitle, Text } from '@/components';
 import { EntryRow } from '@/features/entry-list';
 import { NeedsRateMark } from '@/features/sync';
+import { useTripEntries } from '@/hooks';
 import { type Settled, useReckoning, useSettlingScope } from '@/hooks/settling';
 import { DebtCard, EvenCard } from './DebtCard';
 import { Working } from './Working';
@@ -37,6 +38,7 @@ export function Settling(settled: Settled) {
   const { t } = useTranslation();
   const scope = useSettlingScope(settled);
   const reckoning = useReckoning(scope);
+  const exchanged = useTripEntries(scope.tripId)?.some(isExchange);
   if (!reckoning) return null;
   const { debts, standings, settlements, own, pending } = reckoning;
   const hasShared = settlements.length > 0 || pending > 0 || standings.some(({ paid }) => paid !== 0n);
@@ -51,6 +53,11 @@ export function Settling(settled: Settled) {
         <Working reckoning={reckoning} />
       ) : (
         <EmptyState icon="people-outline" message={t('settling.nothing')} />
+      )}
+      {hasShared && exchanged && (
+        <Text size="caption" tone="muted" className="px-1">
+          {t('settling.working.cash')}
+        </Text>
       )}
       <Entries title={t('settling.payments')} entries={settlements} testID="settlement-row" />
       <Entries title={t('settling.leftOut')} entries={own} testID="own-row" />

@@ -27,6 +27,7 @@ export const settling = {
     received: 'Received to settle up',
     owes: 'Owes',
     isOwed: 'Is owed',
+    cash: "Cash counts as paid by whoever spent it. If it was someone else's money, change Paid by on those entries.",
     earlierCurrency: 'Settled in the earlier home currency: {{currency}}',
   },
   settings: {

@@ -29,6 +29,7 @@ export const settling: Translation<'settling'> = {
     received: '精算で受け取った額',
     owes: '渡す額',
     isOwed: '受け取る額',
+    cash: '現金は使った人の支払いとして計算します。ほかの人が両替したお金なら、その記録の支払った人を変更してください。',
     earlierCurrency: '以前の基本通貨（{{currency}}）で精算しました',
   },
   settings: {

@@ -29,6 +29,7 @@ export const settling: Translation<'settling'> = {
     received: '정산으로 받은 돈',
     owes: '보낼 돈',
     isOwed: '받을 돈',
+    cash: '현금은 쓴 사람이 낸 것으로 계산해요. 다른 사람이 환전한 돈이면 그 내역의 낸 사람을 바꾸세요.',
     earlierCurrency: '이전 기본 통화({{currency}}) 기준으로 정산했어요',
   },
   settings: {
