@@ -40,7 +40,8 @@ export async function extremeHousehold(backend: Backend): Promise<ExtremeHouseho
 
   for (const [index, kind] of [...ASSET_KINDS, ...ASSET_KINDS].entries()) {
     const currency = index === 2 ? 'USD' : 'IDR';
-    const account = await owner.add('asset_account', { name: longName(index), kind, currency });
+    const target = { target_balance: kind === 'loan' ? '0' : '98765432109876', target_on: addDays(day, 99) };
+    const account = await owner.add('asset_account', { name: longName(index), kind, currency, ...target });
     for (const ago of index === 5 ? [9] : [11, 6, 0]) {
       const size = index === 2 ? '987654321.09' : `${ago === 6 ? 9 : 4}876543210987`;
       const balance = index === 7 || (ago === 11 && index > 0) ? `-${size}` : size;

@@ -4,13 +4,15 @@ import { expect, PHONE, SMALL_PHONE, test } from '../support';
 import { faultsOn } from '../walk/faults';
 import { type ExtremeHousehold, extremeHousehold } from './extreme-household';
 
-/** Goes through Home, Assets and what they open, stopping to look at each. */
+/** Goes through Home, the calendar, Assets and what they open, stopping to look at each. */
 async function tour(page: Page, look: (place: string) => Promise<void>): Promise<void> {
   const stops = [
     [[], 'home-latest-row'],
     [['home-comparison'], 'compared-current'],
-    [['sheet-close', 'tab-assets'], 'account-row'],
-    [['account-row'], 'balance-row'],
+    [['sheet-close', 'tab-ledger', 'ledger-calendar-toggle'], 'calendar-trip'],
+    [['tab-assets'], 'account-row'],
+    [['assets-update-all'], 'balances-amount'],
+    [['header-back', 'account-row'], 'balance-row'],
     [['account-update'], 'balance-amount'],
     [['sheet-close', 'account-archive'], 'archive-close'],
     [['dialog-cancel', 'account-edit'], 'account-name'],

@@ -8,8 +8,6 @@ import { isUpcoming } from './entry-time';
 import { isPending } from './pricing';
 import { merchantKey, searchable, searchTerms, searchTextOf } from './search';
 
-export * from './search';
-
 /** Stands for "no category" or "no card" in a filter. */
 export const NONE = 'none';
 

@@ -193,5 +193,3 @@ export const closingRow = (account: AssetAccount, latest: AssetSnapshot, today: 
 /** Gives a closed account its balance again from today, so the months in between stay at zero. Null if it was not closed. */
 export const reopeningRow = (account: AssetAccount, latest: AssetSnapshot, today: Day): AssetSnapshot | null =>
   latest.closed_from === null ? null : snapshotRow(account, newestDay(latest, today), latest.closed_from);
-
-export * from './target';

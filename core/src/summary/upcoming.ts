@@ -53,5 +53,3 @@ export function upcomingIn(
     .filter(({ entry }) => !made.has(entry.id));
   return [...dated, ...expected].sort(ascending(({ entry }) => entry.occurred_on));
 }
-
-export * from './calendar';

@@ -1,11 +1,10 @@
 import { addMonths, type Month, periodOf, periodRange } from '@family-ledger/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useToday } from '@/hooks/today';
 import { useFormat } from '@/i18n';
-import type { Language } from '@/i18n/languages';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
 import { MonthPicker } from '../pickers/MonthPicker';
@@ -16,7 +15,8 @@ import { Stepper } from './Stepper';
 import { Touchable } from './Touchable';
 
 /** Room for the longest month's title, so that the arrows stay under the finger. */
-const TITLE_WIDTH: Record<Language, number> = { en: 160, ko: 122, ja: 122 };
+const TITLE_WIDTH = { spelledOut: 160, brief: 122 };
+const LEAST_WINDOW_TO_SPELL_OUT = 375;
 const ARROWS_WIDTH = 80;
 
 interface MonthSwitcherProps {
@@ -31,7 +31,10 @@ export function MonthSwitcher({ month, startDay = 1, onChange }: MonthSwitcherPr
   const { t } = useTranslation();
   const format = useFormat();
   const thisMonth = periodOf(useToday(), startDay);
-  const width = TITLE_WIDTH[format.language] * useTextScale() + ARROWS_WIDTH;
+  const textScale = useTextScale();
+  const isWide = useWindowDimensions().width >= LEAST_WINDOW_TO_SPELL_OUT * textScale;
+  const spelledOut = isWide && format.language === 'en';
+  const width = TITLE_WIDTH[spelledOut ? 'spelledOut' : 'brief'] * textScale + ARROWS_WIDTH;
   const [open, setOpen] = useState(false);
   const picker = { onPick: onChange, onClose: () => setOpen(false) };
   const { from, to } = periodRange(month, startDay);
@@ -51,7 +54,7 @@ export function MonthSwitcher({ month, startDay = 1, onChange }: MonthSwitcherPr
         >
           <View className="flex-row items-center justify-center gap-1">
             <Text bold size="title" role="heading" testID="month-title" className="shrink text-center">
-              {format.month(month)}
+              {spelledOut ? format.month(month) : format.briefMonth(month)}
             </Text>
             <Icon name="caret-down" size={10} tone="muted" />
           </View>

@@ -19,7 +19,8 @@ export function useDrawDistance(
   const [header, setHeader] = useState<number>();
   // A header that changes size by itself is only measured when the list draws again.
   const [, setContentHeight] = useState(0);
-  if (scrolled) return { drawDistance };
+  // On the web a size is reported from a timer, which throws if its handler has gone meanwhile.
+  if (scrolled) return { drawDistance, onContentSizeChange: () => undefined };
 
   const measure = () => {
     if (list.current)

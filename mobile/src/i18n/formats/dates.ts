@@ -61,6 +61,13 @@ export function dateFormats(language: Language, conventions: Conventions, t: TFu
     /** The day alone, for a chart's axis. */
     shortDay: (day: string) => style.date({ day: partsOf(day).day }),
     month: (month: string) => style.monthOfYear(partsOf(month).year, partsOf(month).month),
+    /** "Sep 2027", where the month's full name has no room. */
+    briefMonth(month: string): string {
+      const parts = partsOf(month);
+      return style
+        .monthOfYear(parts.year, parts.month)
+        .replace(months[parts.month - 1] ?? '', shortMonths[parts.month - 1] ?? '');
+    },
     monthName: (month: string) => months[partsOf(month).month - 1] ?? '',
     shortMonth: (month: string) => shortMonths[partsOf(month).month - 1] ?? '',
     time,

@@ -44,8 +44,8 @@ function AboveList({ view, children }: { view: LedgerListing; children?: ReactNo
           <LedgerTotals entries={entries} filter={shown} onPending={() => setFilter({ ...filter, pending: true })} />
         )
       )}
-      <ReviewOffer />
-      <RateUpdateOffer />
+      {!view.calendarMonth && <ReviewOffer />}
+      {!view.calendarMonth && <RateUpdateOffer />}
       {entries && <CycleNote entries={entries} filter={shown} />}
       {children}
     </View>

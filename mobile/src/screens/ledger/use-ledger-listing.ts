@@ -40,6 +40,7 @@ export function useLedgerListing() {
   if (entries && (entries !== shown.entries || wanted !== shown.filter)) setShown({ entries, filter: wanted, limited });
 
   const asCalendar = params?.view === 'calendar';
+  const nearestMonth = filter.month ?? filter.cycle ?? periodOf(filter.from ?? today, startDay);
   const go = (next: EntryFilter, calendar: boolean) =>
     navigation.replaceParams({ ...paramsFor(next, thisMonth), ...(calendar && { view: 'calendar' }) });
 
@@ -47,11 +48,7 @@ export function useLedgerListing() {
     /** The month that is drawn as a calendar. A search or other dates than a month are listed, until they are closed. */
     calendarMonth:
       asCalendar && filter.text === undefined && isWholeMonth(shown.filter) ? shown.filter.month : undefined,
-    showCalendar: (calendar: boolean) =>
-      go(
-        calendar ? inMonth(filter, filter.month ?? filter.cycle ?? periodOf(filter.from ?? today, startDay)) : filter,
-        calendar,
-      ),
+    showCalendar: (calendar: boolean) => go(calendar ? inMonth(filter, nearestMonth) : filter, calendar),
     startDay,
     thisMonth,
     filter,

@@ -52,7 +52,7 @@ export const settings: Translation<'settings'> = {
     title: '月の開始日',
     about:
       '給料日を選ぶと、ホーム・明細・予算・レポートがその日から1か月を数えます。メンバー全員に適用され、記録やカードの利用期間は変わりません。',
-    preview: '{{month}}は{{range}}',
+    preview: '{{month}}の期間：{{range}}',
     changed: '月の開始日を{{day}}にしました',
   },
   homeCurrency: {

@@ -52,7 +52,7 @@ export const settings: Translation<'settings'> = {
     title: '한 달 시작일',
     about:
       '월급날을 고르면 홈, 내역, 예산, 리포트가 그날부터 한 달을 계산해요. 모든 구성원에게 적용되고, 내역과 카드 이용 기간은 그대로예요.',
-    preview: '{{month}}은 {{range}}',
+    preview: '{{month}} 기간: {{range}}',
     changed: '이제 매달 {{day}}에 시작해요',
   },
   homeCurrency: {

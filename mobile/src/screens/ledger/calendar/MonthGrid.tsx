@@ -26,20 +26,20 @@ const columns = (count: number) => `${(count * 100) / 7}%` as const;
 
 /** Square at an end where the trip goes on into another week. */
 function Band({ band: { trip, from, to, lane }, week }: { band: TripBand; week: DayRange }) {
-  const start = from === trip.start_on ? 'rounded-l-full' : 'rounded-l-none';
-  const end = to === trip.end_on ? 'rounded-r-full' : 'rounded-r-none';
+  const start = from === trip.start_on ? 'rounded-l-full border-l' : 'rounded-l-none border-l-0';
+  const end = to === trip.end_on ? 'rounded-r-full border-r' : 'rounded-r-none border-r-0';
   return (
     <View
       aria-hidden
       testID="calendar-trip"
-      className={`pointer-events-none absolute h-4 justify-center bg-travel px-1.5 ${start} ${end}`}
+      className={`pointer-events-none absolute h-4 justify-center border-y border-travel-edge bg-travel-wash px-1.5 ${start} ${end}`}
       style={{
         left: columns(daysBetween(week.from, from)),
         width: columns(daysBetween(from, to) + 1),
-        bottom: 3 + lane * LANE_HEIGHT,
+        bottom: 4 + lane * LANE_HEIGHT,
       }}
     >
-      <Text bold size="tiny" tone="onTravel" numberOfLines={1} allowFontScaling={false}>
+      <Text bold size="tiny" tone="travel" numberOfLines={1} allowFontScaling={false}>
         {trip.name}
       </Text>
     </View>
@@ -77,7 +77,7 @@ export function MonthGrid({ range, days, chosen, onChoose }: MonthGridProps) {
     const bands = tripBands(overlapOf(week, range), trips);
     const lanes = Math.max(0, ...bands.map(({ lane }) => lane + 1));
     return (
-      <View key={row} className="flex-row">
+      <View key={row} className="flex-row border-t border-line py-px">
         {daysOf(week).map((day, column) => {
           const figures = byDay.get(day);
           if (!figures) return <View key={column} className="flex-1 border border-transparent" />;
@@ -90,7 +90,7 @@ export function MonthGrid({ range, days, chosen, onChoose }: MonthGridProps) {
               chosen={day === chosen}
               namesMonth={dayOfMonth(day) === 1 && day !== range.from}
               trips={bands.flatMap((band) => (inRange(day, band) ? band.trip.name : [])).join(', ')}
-              footRoom={2 + lanes * LANE_HEIGHT}
+              footRoom={1 + lanes * LANE_HEIGHT}
               onPress={onChoose}
             />
           );
