@@ -28,7 +28,7 @@ export async function checkScreen(phone: TestPhone): Promise<void> {
     entries.map((row): EntityRow => ({ entity: 'transaction', row })),
     subjectOf,
   );
-  const unsent = new Map(phone.status.unsent.map(({ change }) => [subjectOf(change.rows[0]), change.rows]));
+  const unsent = new Map(phone.status.unsent.flatMap(({ change }) => [...groupBy(change.rows, subjectOf)]));
   for (const [subject, rows] of unsent) {
     if (entriesIn(rows).length > 0)
       assert.deepEqual(typedIn(shown.get(subject) ?? []), typedIn(rows), 'An unsent edit is not shown');
