@@ -41,7 +41,7 @@ export { ChoiceGrid, NumberPicker } from './pickers/GridPicker';
 export { MonthPicker } from './pickers/MonthPicker';
 export { OptionPicker, type Option } from './pickers/OptionPicker';
 export { HardwareKeys } from './platform/hardware-keys';
-export { codeAtHand, codeToFetch, useFetchAhead } from './platform/later-code';
+export { memoByValue } from './platform/memo-by-value';
 export { EasedWidth } from './platform/motion';
 export { NativeProviders } from './platform/NativeProviders';
 export { PortalHost } from './platform/portal';

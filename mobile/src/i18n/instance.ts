@@ -3,15 +3,13 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import { en } from './locales/en';
-import { ja } from './locales/ja';
-import { ko } from './locales/ko';
+import { bundledText } from './language-code';
 
 export const i18n = createInstance();
 
-// All text is bundled, so starting and switching language both finish before the call returns.
+// i18next itself fetches nothing, so starting and switching language both finish before the call returns.
 void i18n.use(initReactI18next).init({
-  resources: { en: { translation: en }, ko: { translation: ko }, ja: { translation: ja } },
+  resources: bundledText,
   lng: 'en',
   fallbackLng: 'en',
   initAsync: false,

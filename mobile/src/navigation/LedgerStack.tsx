@@ -1,7 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 
-import { calendarCode, useFetchAhead } from '@/components';
 import { useTravelToReopen } from '@/hooks/travel-place';
 import { BalancesScreen } from '@/screens/assets/balances/BalancesScreen';
 import { EntryScreen } from '@/screens/entry';
@@ -10,11 +9,12 @@ import { SpareInvitation } from '@/screens/sign-in';
 import { RefusalToast, UnsentChangesScreen } from '@/screens/sync';
 import { TravelWorkspace } from '@/screens/travel';
 import { openingLink } from '@/services/device/links';
+import { useFetchAhead } from '@/services/later-code';
 import { Container } from './Container';
+import { FETCHED_AHEAD } from './fetched-ahead';
 import { later } from './later';
 import { linking } from './linking';
 import type { RootRoutes } from './routes';
-import { screensCode } from './screens-code';
 import { sceneLayout, STACK_OPTIONS } from './stack';
 import { Tabs } from './Tabs';
 
@@ -33,8 +33,7 @@ function useInitialState() {
 }
 
 export function LedgerStack() {
-  useFetchAhead(screensCode);
-  useFetchAhead(calendarCode);
+  useFetchAhead(FETCHED_AHEAD);
   return (
     <Container linking={linking} initialState={useInitialState()}>
       <Navigator screenOptions={STACK_OPTIONS}>

@@ -8,13 +8,13 @@ import { screensCode } from './screens-code';
 
 type Screens = typeof screens;
 
-function NotHereYet({ failed }: { failed?: boolean }) {
+function NotFetched() {
   const { t } = useTranslation();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const retry = { label: t('common.retry'), onPress: screensCode.load };
   return (
     <Screen header={<Header back={!isTab} />}>
-      {failed && <EmptyState icon="cloud-offline-outline" message={t('errors.offline')} action={retry} />}
+      <EmptyState icon="cloud-offline-outline" message={t('errors.offline')} action={retry} />
     </Screen>
   );
 }
@@ -23,7 +23,8 @@ const standInFor = (name: keyof Screens) =>
   function LaterScreen(props: object) {
     const { code, failed } = screensCode.useCode();
     const Loaded = code?.[name] as ComponentType | undefined;
-    return Loaded ? <Loaded {...props} /> : <NotHereYet failed={failed} />;
+    if (Loaded) return <Loaded {...props} />;
+    return failed ? <NotFetched /> : null;
   };
 
 const standIns: Partial<Record<keyof Screens, ComponentType>> = {};

@@ -1,3 +1,3 @@
-import { codeToFetch } from '@/components';
+import { codeToFetch } from '@/services/later-code';
 
 export const screensCode = codeToFetch(() => import('./later-screens'));

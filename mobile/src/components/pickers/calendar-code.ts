@@ -1,4 +1,4 @@
-import { codeAtHand } from '../platform/later-code';
+import { codeAtHand } from '@/services/later-code';
 import * as calendar from './MonthCalendar';
 
 export const calendarCode = codeAtHand(() => calendar);

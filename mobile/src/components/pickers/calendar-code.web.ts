@@ -1,3 +1,3 @@
-import { codeToFetch } from '../platform/later-code';
+import { codeToFetch } from '@/services/later-code';
 
 export const calendarCode = codeToFetch(() => import('./MonthCalendar'));

@@ -24,8 +24,10 @@ import { useRoominess } from './use-roominess';
 const SHOWN = 4;
 const MORE = { icon: 'dots-horizontal', color: 'gray' } as const;
 
+type Uses = ReadonlyMap<string | null, unknown[]> | undefined;
+
 /** How often each category was chosen since the start of last month. Counted once, so that no disc moves under a finger. */
-function useUses(onTrip: boolean): ReadonlyMap<string | null, unknown[]> | undefined {
+function useUses(onTrip: boolean): Uses {
   const today = useToday();
   const [scope] = useState<'travel' | 'everyday'>(onTrip ? 'travel' : 'everyday');
   const entries = useEntries({ from: firstDay(addMonths(monthOf(today), -1)), to: today, scope });
@@ -67,12 +69,11 @@ interface CategoryDiscsProps {
   choose: (choices: Partial<Choices>) => void;
 }
 
-/** The most-used categories, one tap each, and the rest behind More. */
-export const CategoryDiscs = memo(function CategoryDiscs({ kind, value, onTrip, choose }: CategoryDiscsProps) {
+/** Apart from the counting, so that a saved entry does not draw the discs again. */
+const Discs = memo(function Discs({ kind, value, uses, choose }: Omit<CategoryDiscsProps, 'onTrip'> & { uses: Uses }) {
   const { t } = useTranslation();
   const format = useFormat();
   const categories = useCategories();
-  const uses = useUses(onTrip);
   const [picking, setPicking] = useState(false);
 
   const usesOf = (category: Category) => uses?.get(category.id)?.length ?? 0;
@@ -113,4 +114,9 @@ export const CategoryDiscs = memo(function CategoryDiscs({ kind, value, onTrip, 
       )}
     </View>
   );
+});
+
+/** The most-used categories, one tap each, and the rest behind More. */
+export const CategoryDiscs = memo(function CategoryDiscs({ onTrip, ...discs }: CategoryDiscsProps) {
+  return <Discs {...discs} uses={useUses(onTrip)} />;
 });

@@ -1,4 +1,4 @@
-import { type EntryKind, usualMerchants } from '@family-ledger/core';
+import { type EntryKind, type Merchant, usualMerchants } from '@family-ledger/core';
 import { memo, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -40,10 +40,8 @@ interface MerchantStripProps extends Pick<EntryDraft, 'choose' | 'previous'> {
   action?: ReactNode;
 }
 
-/** The entry's merchant. A new entry that has none is offered the household's usual ones, one tap each. */
-export const MerchantStrip = memo(function MerchantStrip(props: MerchantStripProps) {
-  const { kind, chosen, previous, onOpen, action } = props;
-  const merchants = useMerchants(kind);
+const Strip = memo(function Strip(props: MerchantStripProps & { merchants: Merchant[] | undefined }) {
+  const { merchants, chosen, previous, onOpen, action } = props;
   const chooseMerchant = useChooseMerchant(props);
   const usual = useMemo(() => usualMerchants(merchants ?? [], MOST_OFFERED), [merchants]);
   const offered = chosen === null && !previous ? usual : [];
@@ -69,4 +67,9 @@ export const MerchantStrip = memo(function MerchantStrip(props: MerchantStripPro
       {action}
     </View>
   );
+});
+
+/** The entry's merchant. A new entry that has none is offered the household's usual ones, one tap each. */
+export const MerchantStrip = memo(function MerchantStrip(props: MerchantStripProps) {
+  return <Strip {...props} merchants={useMerchants(props.kind)} />;
 });

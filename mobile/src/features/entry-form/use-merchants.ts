@@ -1,5 +1,5 @@
 import { addMonths, type EntryKind, firstDay, type Merchant, merchantsOf, monthOf } from '@family-ledger/core';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { type Entries, useEntries, useRowsById, useToday } from '@/hooks';
 import type { Choices } from './draft';
@@ -8,7 +8,8 @@ import type { EntryDraft } from './use-entry-draft';
 /** The merchants since the start of last month, and those of `older` entries, latest first. */
 export function useMerchants(kind: EntryKind, older?: Entries): Merchant[] | undefined {
   const today = useToday();
-  const recent = useEntries({ from: firstDay(addMonths(monthOf(today), -1)), to: today });
+  // A form closes on Save, and need not count its own entry first.
+  const recent = useDeferredValue(useEntries({ from: firstDay(addMonths(monthOf(today), -1)), to: today }));
   return useMemo(
     () => recent && merchantsOf([...new Map([...(older ?? []), ...recent].map((one) => [one.id, one])).values()], kind),
     [recent, older, kind],

@@ -18,12 +18,7 @@ export function CardCycles({ overview: { month, thisMonth, cycles, home } }: { o
       {[...cycles]
         .sort((a, b) => format.compareNames(a.card.name, b.card.name))
         .map((spend) => (
-          <CycleBar
-            key={spend.card.id}
-            spend={spend}
-            currency={home}
-            onPress={() => navigation.navigate('Card', { id: spend.card.id, cycle: spend.cycle.month })}
-          />
+          <CycleBar key={spend.card.id} spend={spend} currency={home} />
         ))}
       {cycles.length === 0 && (
         <Touchable onPress={() => navigation.navigate('CardForm')} className="pb-2">

@@ -1,8 +1,9 @@
 import type { CardSpend, Currency } from '@family-ledger/core';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Money, Text, Touchable } from '@/components';
+import { memoByValue, Money, Text, Touchable } from '@/components';
 import { GoalBar, useGoalWords } from '@/features/cards';
 import { useSpokenTotal } from '@/features/charts';
 import { NeedsRateMark } from '@/features/sync';
@@ -11,13 +12,13 @@ import { useFormat } from '@/i18n';
 interface CycleBarProps {
   spend: CardSpend;
   currency: Currency;
-  onPress: () => void;
 }
 
 /** A card's spending in one cycle, against its goal if it has one. */
-export function CycleBar({ spend, currency, onPress }: CycleBarProps) {
+export const CycleBar = memoByValue(function CycleBar({ spend, currency }: CycleBarProps) {
   const { t } = useTranslation();
   const format = useFormat();
+  const navigation = useNavigation();
   const spoken = useSpokenTotal(currency);
   const { card, cycle, spent, goal, progress } = spend;
   const words = useGoalWords(spend);
@@ -32,7 +33,7 @@ export function CycleBar({ spend, currency, onPress }: CycleBarProps) {
           : t('home.cycle.spoken', facts)
       }
       accessibilityHint={words?.text}
-      onPress={onPress}
+      onPress={() => navigation.navigate('Card', { id: card.id, cycle: cycle.month })}
       className="min-h-11 justify-center gap-1.5 py-1.5"
     >
       <View className="flex-row items-baseline gap-1.5">
@@ -76,4 +77,4 @@ export function CycleBar({ spend, currency, onPress }: CycleBarProps) {
       <NeedsRateMark count={spent.pending} />
     </Touchable>
   );
-}
+});

@@ -1,9 +1,9 @@
-import { upcomingFilter, upcomingIn } from '@family-ledger/core';
+import { type Transaction, upcomingFilter, upcomingIn } from '@family-ledger/core';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, RowGroup, SettingsRow, Sheet } from '@/components';
+import { Button, memoByValue, RowGroup, SettingsRow, Sheet } from '@/components';
 import { EntryRow } from '@/features/entry-list';
 import { useRates, useRules } from '@/hooks';
 import { useFormat } from '@/i18n';
@@ -46,10 +46,22 @@ function PartsSheet({ parts, onClose }: { parts: Part[]; onClose: () => void }) 
   );
 }
 
+const UpcomingRow = memoByValue(function UpcomingRow({ entry, ruleId }: { entry: Transaction; ruleId?: string }) {
+  const format = useFormat();
+  const navigation = useNavigation();
+  return (
+    <EntryRow
+      entry={entry}
+      detail={format.date(entry.occurred_on)}
+      testID="home-upcoming-row"
+      onPress={ruleId ? () => navigation.navigate('RuleForm', { id: ruleId }) : undefined}
+    />
+  );
+});
+
 /** Installment shares and other entries dated after today, and the recurring rules whose day has not come. */
 export function StillToCome({ overview: { month, startDay, today, home, entries } }: { overview: Overview }) {
   const { t } = useTranslation();
-  const format = useFormat();
   const navigation = useNavigation();
   const open = useLinks();
   const rules = useRules();
@@ -75,13 +87,7 @@ export function StillToCome({ overview: { month, startDay, today, home, entries 
   return (
     <Section flush title={t('home.toCome.title')} testID="home-upcoming" onPress={openAll}>
       {upcoming.slice(0, count).map(({ entry, rule }) => (
-        <EntryRow
-          key={entry.id}
-          entry={entry}
-          detail={format.date(entry.occurred_on)}
-          testID="home-upcoming-row"
-          onPress={rule ? () => navigation.navigate('RuleForm', { id: rule.id }) : undefined}
-        />
+        <UpcomingRow key={entry.id} entry={entry} ruleId={rule?.id} />
       ))}
       {upcoming.length > count && (
         <Button

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 import { create } from 'zustand';
 
 interface Arrival<Code> {
@@ -18,21 +18,26 @@ export const codeAtHand = <Code>(getCode: () => Code): LaterCode<Code> => ({
   useCode: () => ({ code: getCode() }),
 });
 
+const RETRY_MS = 5000;
+
 /** For a `.web.ts` twin. React's `lazy` holds back even a loaded component for 300 ms, and never retries a failure. */
 export function codeToFetch<Code>(fetchCode: () => Promise<Code>): LaterCode<Code> {
   const useArrival = create<Arrival<Code>>(() => ({}));
+  let retry: ReturnType<typeof setTimeout> | undefined;
+  const fail = () => {
+    useArrival.setState({ failed: true });
+    clearTimeout(retry);
+    retry = setTimeout(load, RETRY_MS);
+  };
   const load = () => {
-    if (useArrival.getState().code) return;
-    fetchCode().then(
-      (code) => useArrival.setState({ code }, true),
-      () => useArrival.setState({ failed: true }),
-    );
+    if (!useArrival.getState().code) fetchCode().then((code) => useArrival.setState({ code }, true), fail);
   };
   return {
     load,
     useCode() {
-      useEffect(load, []);
-      return useArrival();
+      const arrival = useArrival();
+      useLayoutEffect(() => (arrival.failed ? undefined : load()), [arrival]);
+      return arrival;
     },
   };
 }
@@ -40,9 +45,9 @@ export function codeToFetch<Code>(fetchCode: () => Promise<Code>): LaterCode<Cod
 const AFTER_LAUNCH_MS = 600;
 
 /** Fetches code once the first screen has settled, so that it opens at once, also after the connection has gone. */
-export function useFetchAhead({ load }: LaterCode<unknown>): void {
+export function useFetchAhead(codes: readonly LaterCode<unknown>[]): void {
   useEffect(() => {
-    const timer = setTimeout(load, AFTER_LAUNCH_MS);
+    const timer = setTimeout(() => codes.forEach(({ load }) => load()), AFTER_LAUNCH_MS);
     return () => clearTimeout(timer);
-  }, [load]);
+  }, [codes]);
 }
