@@ -3,11 +3,9 @@ import { useState } from 'react';
 
 import { useTravelToReopen } from '@/hooks/travel-place';
 import { BalancesScreen } from '@/screens/assets/balances/BalancesScreen';
-import { EntryScreen } from '@/screens/entry';
 import { PinScreen } from '@/screens/lock';
 import { SpareInvitation } from '@/screens/sign-in';
 import { RefusalToast, UnsentChangesScreen } from '@/screens/sync';
-import { TravelWorkspace } from '@/screens/travel';
 import { openingLink } from '@/services/device/links';
 import { useFetchAhead } from '@/services/later-code';
 import { Container } from './Container';
@@ -38,9 +36,9 @@ export function LedgerStack() {
     <Container linking={linking} initialState={useInitialState()}>
       <Navigator screenOptions={STACK_OPTIONS}>
         <Screen name="Tabs" component={Tabs} />
-        <Screen name="Travel" getComponent={() => TravelWorkspace} options={{ ...RISING, gestureEnabled: false }} />
+        <Screen name="Travel" component={later('TravelWorkspace')} options={{ ...RISING, gestureEnabled: false }} />
         <Group screenLayout={sceneLayout}>
-          <Screen name="Entry" getComponent={() => EntryScreen} options={RISING} />
+          <Screen name="Entry" component={later('EntryScreen')} options={RISING} />
           <Screen name="Paste" component={later('PasteScreen')} />
           <Screen name="Review" component={later('ReviewScreen')} />
           <Screen name="Inbox" component={later('InboxScreen')} />

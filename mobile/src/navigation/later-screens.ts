@@ -4,8 +4,9 @@ export { AccountFormScreen, AccountScreen, AssetsScreen } from '@/screens/assets
 export { BudgetsScreen, CategoriesScreen } from '@/screens/budgets';
 export { CardFormScreen, CardScreen, CardsScreen } from '@/screens/cards';
 export { ClashesScreen } from '@/screens/clashes';
+export { EntryScreen } from '@/screens/entry';
 export { ImportScreen } from '@/screens/import';
-export { InboxScreen, PasteScreen, ReviewScreen } from '@/screens/messages/screens';
+export { InboxScreen, PasteScreen, ReviewScreen } from '@/screens/messages';
 export { RatesScreen } from '@/screens/rates';
 export { RecentlyDeletedScreen } from '@/screens/recently-deleted';
 export { RuleFormScreen, RulesScreen } from '@/screens/recurring';
@@ -13,3 +14,4 @@ export { SettingsScreen } from '@/screens/settings';
 export { OwedScreen, SettleUpScreen, SettlingSettingsScreen } from '@/screens/settling';
 export { CompareScreen } from '@/screens/travel/compare/CompareScreen';
 export { WalletScreen } from '@/screens/travel/wallet/WalletScreen';
+export { TravelWorkspace } from '@/screens/travel';

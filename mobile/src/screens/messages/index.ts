@@ -1,4 +1,3 @@
-export * from './screens';
-
-/** A phone has all of the app's code already. */
-export function usePreloadedMessages(): void {}
+export { InboxScreen } from './InboxScreen';
+export { PasteScreen } from './PasteScreen';
+export { ReviewScreen } from './ReviewScreen';

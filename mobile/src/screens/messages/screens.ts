@@ -1,3 +1,0 @@
-export { InboxScreen } from './InboxScreen';
-export { PasteScreen } from './PasteScreen';
-export { ReviewScreen } from './ReviewScreen';
