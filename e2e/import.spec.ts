@@ -68,6 +68,34 @@ for (const file of FILES) {
   });
 }
 
+test('a missing column is warned of, and undoing asks again once an entry was edited', async ({
+  backend,
+  openPhone,
+}) => {
+  const owner = await backend.owner();
+  const { page } = await openPhone(owner, { path: '/settings' });
+  await page.getByTestId('settings-import').click();
+  await chooseFile(page, 'card.csv', ['거래일,가맹점명,금액', '2025.03.04,국밥집,9000']);
+  await expect(page.getByTestId('import-gaps')).toContainText('Canceled purchases may count as spending.');
+  await page.getByTestId('import-apply').click();
+  await expect(page.getByTestId('past-import')).toBeVisible();
+  const updated_at = new Date().toISOString();
+  const edits = (await owner.rows('transaction')).map((entry) => ({ ...entry, note: 'With Jun', updated_at }));
+  await owner.push(edits.map((row) => ({ rows: [{ entity: 'transaction', row }] })));
+
+  async function undoAnswering(answer: string) {
+    await page.getByTestId('import-undo').click();
+    await page.getByTestId('dialog-confirm').click();
+    await expect(page.getByText('Some entries were edited since')).toBeVisible();
+    await page.getByTestId(answer).click();
+  }
+  await undoAnswering('dialog-cancel');
+  expect(await owner.rows('transaction')).toMatchObject([{ note: 'With Jun' }]);
+  await undoAnswering('dialog-confirm');
+  await expect(page.getByTestId('past-import')).toHaveCount(0);
+  expect(await owner.rows('transaction')).toEqual([]);
+});
+
 test("a trip's statement check takes a file", async ({ backend, openPhone }) => {
   const owner = await backend.owner();
   const card = await owner.add('card', { name: 'Green', billing_day: 15 });

@@ -1,4 +1,11 @@
-import { groupBy, type ImportCounts, type ImportPreview, type LeftOutReason, NEW_ROW } from '@family-ledger/core';
+import {
+  groupBy,
+  type ImportCounts,
+  type ImportGap,
+  type ImportPreview,
+  type LeftOutReason,
+  NEW_ROW,
+} from '@family-ledger/core';
 import { counted } from '../common/terminal';
 
 const REASONS: Record<LeftOutReason, string> = {
@@ -22,6 +29,16 @@ const REASONS: Record<LeftOutReason, string> = {
   imported_before: 'imported before',
 };
 
+const GAPS: Record<ImportGap, string> = {
+  layout: "a table is not read as its source's, and may be misread or left out",
+  amount: 'some amounts may be wrong or left out',
+  type: 'transfers, refunds and income may be mistaken',
+  currency: 'all amounts are taken to be in one currency',
+  cancellation: 'cancelled purchases may count as spending',
+  installments: 'installments may count as single payments',
+  exclusion: 'rows that the other app kept out of its totals are counted',
+};
+
 export const describeCounts = ({ added, matched, billed }: ImportCounts): string =>
   `${counted(added, 'entry', 'entries')} added, ${matched} already in the ledger` +
   (billed > 0 ? `, of which ${billed} with a billed amount filled in` : '');
@@ -35,6 +52,7 @@ export function describePreview(preview: ImportPreview): string[] {
     const figures = Object.entries(sums).map(([kind, sum]) => `${kind} ${sum}`);
     lines.push(`  ${currency}: ${figures.join(', ')}`);
   }
+  for (const gap of preview.gaps) lines.push(`Warning: a column is missing or empty, so ${GAPS[gap]}.`);
   for (const sort of ['categories', 'cards'] as const) {
     const names = preview[sort].filter((mapping) => mapping.to === NEW_ROW).map(({ name }) => name);
     if (names.length > 0) lines.push(`New ${sort}: ${names.join(', ')}`);

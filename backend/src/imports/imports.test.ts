@@ -1,8 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { join } from 'node:path';
 import { EXPORT_CASH_MOVES, EXPORT_HEADINGS, EXPORT_TYPES, isLive, readRow } from '@family-ledger/core';
+import { BackupsService } from '../backup/backups.service';
+import { restoreBackup } from '../backup/restore';
 import { Job } from '../ledger/job';
+import { RowSeal } from '../ledger/row-seal';
 import { card, entry, trip } from '../testing/rows';
-import { SPEC_RATES, useBackend } from '../testing/test-backend';
+import { useScratch } from '../testing/scratch';
+import { SPEC_RATES, TestBackend, useBackend } from '../testing/test-backend';
 import { csv } from './testing/files';
 
 // A thread cannot load TypeScript. The command's test runs the built one.
@@ -14,6 +19,7 @@ jest.mock('./reading/reading-thread', () => ({
 }));
 
 const backend = useBackend({ LOG_LEVEL: 'silent' });
+const newScratch = useScratch();
 beforeAll(() => backend.loadRates(SPEC_RATES));
 afterEach(() => jest.restoreAllMocks());
 
@@ -121,6 +127,40 @@ test("a trip's statement fills in billed amounts, and undoing it brings the esti
   expect(await onTrip()).toEqual(['1000 9300  statement', '10000 92400 90625 on_trip', '2000 18500 18125 on_trip']);
   await owner.call('DELETE', `/imports/${done.id}`);
   expect(await onTrip()).toEqual(['10000 90625  on_trip', '2000 18125  on_trip']);
+});
+
+test('only the entries that a file could match or learn from are opened', async () => {
+  const { owner } = await backend.couple();
+  const cafe = (await live(owner, 'category')).find(({ translation_key }) => translation_key === 'cafe');
+  await bringIn(owner, csv('이용일,이용가맹점,이용금액,할부개월\n2025-03-04,가구점,100000,3'));
+  await owner.save(
+    entry(owner, { amount: '4000', occurred_on: '2025-03-06' }),
+    entry(owner, { merchant: '커피집', category_id: cafe.id, occurred_on: '2024-01-01' }),
+    ...Array.from({ length: 20 }, () => entry(owner, { amount: '4000', occurred_on: '2025-03-07' })),
+    ...Array.from({ length: 20 }, () => entry(owner, { amount: '4001', occurred_on: '2025-03-03' })),
+  );
+  const open = jest.spyOn(RowSeal.prototype, 'open');
+  const preview = await upload(owner, statement(COFFEE, COFFEE, '2025-03-05,가구점,100000,승인,할부(3개월),,'));
+  expect(open.mock.calls.filter(([{ entity }]) => entity === 'transaction').length).toBeLessThan(10);
+  const cards = [{ name: '신한카드', to: (await live(owner, 'card'))[0].id }];
+  expect(await owner.call('POST', `/imports/${preview.id}/apply`, { cards })).toMatchObject({ added: 1, matched: 2 });
+  expect((await live(owner)).at(-1)).toMatchObject({ amount: '4000', category_id: cafe.id });
+});
+
+test('an import is known, and can be undone, after a backup is restored', async () => {
+  const { owner } = await backend.couple();
+  const done = await bringIn(owner, diary);
+  const file = join(backend.scratch.folder, 'family.backup');
+  await backend.app.get(BackupsService).backUp(file);
+  const target = await newScratch({ LEDGER_KEY: backend.scratch.env.LEDGER_KEY });
+  await restoreBackup(target.settings, file);
+  await TestBackend.on(target, async (restored) => {
+    const again = await restored.signIn(owner.email);
+    expect(await again.call('GET', '/imports')).toEqual({ imports: [done] });
+    expect(await upload(again, diary)).toMatchObject({ added: 0 });
+    expect(await again.outcome('DELETE', `/imports/${done.id}`)).toBe('204');
+    expect([await live(again), await live(again, 'card')]).toEqual([[], []]);
+  });
 });
 
 test('undoing asks first when an entry was edited since', async () => {

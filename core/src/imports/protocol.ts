@@ -92,6 +92,21 @@ export interface ImportQuestion {
   value: string;
 }
 
+/**
+ * What a file cannot say because a column is missing or empty. With `layout`, a table is nearly a known source's, and is
+ * not read as that. `exclusion` is which rows the other app kept out of its totals.
+ */
+export const IMPORT_GAPS = [
+  'layout',
+  'amount',
+  'type',
+  'currency',
+  'cancellation',
+  'installments',
+  'exclusion',
+] as const;
+export type ImportGap = (typeof IMPORT_GAPS)[number];
+
 /** Rows that should have been entries, and could not be read. */
 export const UNREADABLE_REASONS = ['date', 'amount', 'currency', 'type', 'extra_cells'] as const;
 
@@ -158,6 +173,7 @@ export interface ImportPreview extends ImportCounts, Record<MappedEntity, (NameM
   to: Day | null;
   first_entries: (PreviewedEntry & { kind: ImportedKind })[];
   questions: ImportQuestion[];
+  gaps: ImportGap[];
   reading: ReadingChoices;
   /** For `columns`: each column's heading and first value. */
   table: { heading: string; example: string }[];

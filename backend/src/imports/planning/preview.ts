@@ -58,6 +58,7 @@ export function previewOf(file: FileReading, plan: Plan): Omit<ImportPreview, 'i
     to: days.at(-1) ?? null,
     first_entries: file.entries.slice(0, FIRST_ENTRIES).map((entry) => ({ ...shown(entry), kind: entry.kind })),
     questions: file.questions,
+    gaps: file.gaps,
     reading: file.reading,
     table: file.table,
     categories: plan.mappings.categories.list,

@@ -2,6 +2,8 @@ import {
   type Currency,
   type Day,
   decimalsOf,
+  IMPORT_GAPS,
+  type ImportGap,
   type ImportPreview,
   type ImportQuestion,
   type ImportSource,
@@ -35,6 +37,7 @@ export interface FileReading {
   entries: FileEntry[];
   leftOut: LeftOutRow[];
   questions: ImportQuestion[];
+  gaps: ImportGap[];
   reading: ReadingChoices;
   table: ImportPreview['table'];
   /** Names the header of a table that was read by chosen columns. */
@@ -93,7 +96,8 @@ function readTables(source: Source, tables: Table[], { choices, home, latest }: 
     if (cents) questions.push({ about: 'currency', row: cents.row, value: cents.amount });
     else reading.currency = entries.find(({ row }) => row === assumed[0]?.row)?.currency ?? currency;
   }
-  return { entries, leftOut, questions, reading };
+  const lacking = lines.length > 0 ? source.gaps?.(lines) : undefined;
+  return { entries, leftOut, questions, reading, gaps: IMPORT_GAPS.filter((gap) => lacking?.[gap]) };
 }
 
 /** Reads a file into the common table. It knows nothing of the ledger. */
@@ -108,15 +112,25 @@ export async function readFile(bytes: Buffer, options: ReadingOptions): Promise<
   const about = { source: source?.id ?? 'columns', statement: source?.statement ?? false, table: other?.columns ?? [] };
   if (!source) {
     const questions: ImportQuestion[] = [{ about: 'columns', row: null, value: '' }];
-    return { ...about, entries: [], leftOut: [], questions, reading: { encoding, columns: other?.choices.columns } };
+    return {
+      ...about,
+      entries: [],
+      leftOut: [],
+      gaps: [],
+      questions,
+      reading: { encoding, columns: other?.choices.columns },
+    };
   }
 
   const tables = sheets.flatMap((sheet) => source.findTable(sheet) ?? []);
   const read = readTables(source, tables, { ...options, choices: other?.choices ?? options.choices });
+  const unknown = sheets.filter((sheet) => !known?.findTable(sheet));
+  const nearlyKnown = unknown.some((sheet) => (known ? [known] : SOURCES).some((one) => one.resembles?.(sheet)));
   const { columns, spending_sign } = other?.choices ?? {};
   return {
     ...about,
     ...read,
+    gaps: nearlyKnown ? ['layout', ...read.gaps] : read.gaps,
     leftOut: [...aroundTables(sheets, tables), ...read.leftOut],
     reading: { encoding, columns, spending_sign, ...read.reading },
     layout: other?.layout,

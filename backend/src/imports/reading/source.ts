@@ -4,13 +4,14 @@ import type {
   DateOrder,
   Day,
   ImportedKind,
+  ImportGap,
   ImportSource,
   LeftOutReason,
   TripSegment,
 } from '@family-ledger/core';
 import type { Sheet } from '../file/sheet';
 import type { Line } from './line';
-import { findTable, type Headings, type Table } from './table';
+import { findTable, type Headings, lacksOneColumn, type Table } from './table';
 
 /** What a reader makes of one row. Dates and times are read for it, from the columns `date` and `time`. */
 export interface Draft {
@@ -57,6 +58,8 @@ export interface Reader<Column extends string = string> {
   undated?(line: Line<Column>, previous: Draft | undefined): Outcome | undefined;
 }
 
+type Gaps = Partial<Record<ImportGap, boolean>>;
+
 export interface Source {
   id: ImportSource;
   /** A card company's record, whose amounts are what was billed. */
@@ -69,6 +72,10 @@ export interface Source {
   findTable(sheet: Sheet): Table | null;
   /** Of the sources that find a table in a file, the one that explains most of its columns is taken. */
   fit(table: Table): number;
+  /** Whether a sheet would hold its table, but for a missing column. */
+  resembles?(sheet: Sheet): boolean;
+  /** What these rows cannot say, for want of a column that changes how they count. */
+  gaps?(lines: Line[]): Gaps;
   reader(lines: Line[]): Reader;
 }
 
@@ -78,6 +85,7 @@ interface Definition<Column extends string> extends Pick<Source, 'id' | 'currenc
   /** The columns without which a table is not this source's. */
   needs: NoInfer<Column>[];
   amountColumns: NoInfer<Column>[];
+  gaps?(lines: Line<NoInfer<Column>>[]): Gaps;
   reader(lines: Line<NoInfer<Column>>[]): Reader<NoInfer<Column>>;
 }
 
@@ -85,6 +93,7 @@ interface Definition<Column extends string> extends Pick<Source, 'id' | 'currenc
 export const defineSource = <Column extends string>({ headings, needs, ...rest }: Definition<Column>): Source => ({
   statement: false,
   findTable: (sheet) => findTable(sheet, headings, needs),
+  resembles: (sheet) => lacksOneColumn(sheet, headings, needs),
   fit: (table) => new Set(table.columns.values()).size,
   ...rest,
 });

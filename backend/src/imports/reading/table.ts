@@ -57,3 +57,13 @@ export function findTable(sheet: Sheet, known: Headings, needed: string[]): Tabl
   }
   return null;
 }
+
+/** So many of a source's headings seldom meet by chance. */
+const TELLING_COLUMNS = 6;
+
+/** Whether a row would be that header, but for one of the `needed` columns. */
+export const lacksOneColumn = (sheet: Sheet, known: Headings, needed: string[]): boolean =>
+  topRows(sheet).some((headings) => {
+    const columns = findColumns(headings, known);
+    return columns.size >= TELLING_COLUMNS && needed.filter((column) => !columns.has(column)).length === 1;
+  });

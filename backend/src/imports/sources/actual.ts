@@ -1,4 +1,5 @@
 import { isNegative, isZero, negated } from '../cells/amounts';
+import { isBlank } from '../reading/gaps';
 import { defineSource } from '../reading/source';
 
 const SPLIT_MARK = /^\(split (into \d+|\d+ of \d+)\)\s*/i;
@@ -18,6 +19,7 @@ export const actual = defineSource({
   },
   needs: ['account', 'date', 'amount', 'category', 'cleared'],
   amountColumns: ['amount'],
+  gaps: (lines) => ({ type: isBlank(lines, 'account') || isBlank(lines, 'payee') || isBlank(lines, 'category') }),
   reader(lines) {
     const accounts = new Set(lines.map((line) => line.word('account')));
     const paidFor = new Set(

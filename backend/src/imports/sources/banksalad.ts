@@ -1,5 +1,6 @@
 import { isNegative, negated } from '../cells/amounts';
 import { joinTexts } from '../cells/words';
+import { isBlank } from '../reading/gaps';
 import { defineSource } from '../reading/source';
 
 const named = (category: string) => (category === '미분류' ? '' : category);
@@ -22,6 +23,7 @@ export const banksalad = defineSource({
   },
   needs: ['date', 'type', 'category', 'amount'],
   amountColumns: ['amount'],
+  gaps: (lines) => ({ currency: isBlank(lines, 'currency') }),
   reader: () => ({
     dated(line) {
       const amount = line.amount('amount');

@@ -1,4 +1,5 @@
 import { negated } from '../cells/amounts';
+import { isBlank } from '../reading/gaps';
 import { defineSource } from '../reading/source';
 
 export const chase = defineSource({
@@ -18,6 +19,7 @@ export const chase = defineSource({
   },
   needs: ['date', 'posted', 'type', 'amount'],
   amountColumns: ['amount'],
+  gaps: (lines) => ({ type: isBlank(lines, 'type') }),
   reader: () => ({
     dated: (line) => ({
       kind: line.word('type') === 'payment' ? 'transfer' : 'expense',

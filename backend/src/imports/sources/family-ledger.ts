@@ -10,6 +10,7 @@ import {
 import { isZero } from '../cells/amounts';
 import { readDay } from '../cells/dates';
 import { fold, numbersIn } from '../cells/words';
+import { isBlank } from '../reading/gaps';
 import type { Line } from '../reading/line';
 import { defineSource, type Draft } from '../reading/source';
 import type { Headings } from '../reading/table';
@@ -44,6 +45,7 @@ export const familyLedger = defineSource({
   headings: HEADINGS as Headings<ExportColumn>,
   needs: ['date', 'type', 'amount', 'currency', 'homeAmount'],
   amountColumns: ['amount', 'homeAmount'],
+  gaps: (lines) => ({ currency: isBlank(lines, 'currency') }),
   reader: () => ({
     dated(line) {
       const kind = KINDS.get(line.word('type'));

@@ -1,5 +1,6 @@
 import { isDay } from '@family-ledger/core';
 import { fold, numbersIn, shopName } from '../cells/words';
+import { isAbsent, isBlank } from '../reading/gaps';
 import type { Line } from '../reading/line';
 import { defineSource, type Outcome } from '../reading/source';
 import { inRound, shopOf } from './japanese-cards';
@@ -44,6 +45,11 @@ export const jcb = defineSource({
   headings: HEADINGS,
   needs: ['date', 'shop', 'amount'],
   amountColumns: ['amount', 'payment'],
+  gaps: (lines) => ({
+    amount: isBlank(lines, 'amount'),
+    installments: isBlank(lines, 'method'),
+    cancellation: isAbsent(lines, 'correction'),
+  }),
   reader: () => ({
     dated: readRow,
     /** A fee may give only its month, or no date, and then takes that of the row above. */

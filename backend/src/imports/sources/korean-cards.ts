@@ -1,6 +1,7 @@
 import { groupBy, type ImportSource, isCurrency } from '@family-ledger/core';
 import { isNegative, isZero, magnitude, readAmount } from '../cells/amounts';
 import { fold, numbersIn, shopName } from '../cells/words';
+import { isAbsent, isBlank } from '../reading/gaps';
 import type { Line } from '../reading/line';
 import { defineSource, type Draft, type Outcome, type Source } from '../reading/source';
 
@@ -103,6 +104,19 @@ function readRow(line: CardLine, sameApproval: CardLine[]): Outcome {
   };
 }
 
+function gaps(lines: CardLine[]) {
+  // A bill lists only what was charged, and leaves the months empty for a single payment.
+  const isBill = !isAbsent(lines, 'round', 'monthsAndRound');
+  const hidesMonths = (line: CardLine) => line.word('method').startsWith('할부') && installmentOf(line).months === 1;
+  const hidesPrice = (line: CardLine) =>
+    line.heading('won').startsWith('국내') && isZero(line.word('won') + line.word('dollars') + line.word('local'));
+  return {
+    amount: lines.some(hidesPrice),
+    cancellation: !isBill && isAbsent(lines, 'cancelled') && isBlank(lines, 'status'),
+    installments: lines.some(hidesMonths) || (!isBill && isAbsent(lines, 'months') && isBlank(lines, 'method')),
+  };
+}
+
 function koreanCard(id: ImportSource, ownHeading?: RegExp): Source {
   const source = defineSource({
     id,
@@ -112,6 +126,7 @@ function koreanCard(id: ImportSource, ownHeading?: RegExp): Source {
     headings: { ...HEADINGS, anyAmount: `${HEADINGS.won} ${HEADINGS.dollars} ${HEADINGS.local}` },
     needs: ['date', 'shop', 'anyAmount'],
     amountColumns: ['won', 'fullPrice', 'dollars', 'local'],
+    gaps,
     reader(lines) {
       const cancellable = lines.filter((line) => approvalOf(line) !== '');
       const byApproval = groupBy(cancellable, approvalOf);

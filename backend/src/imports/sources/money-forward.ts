@@ -1,5 +1,6 @@
 import { isNegative, negated } from '../cells/amounts';
 import { joinTexts, shopName } from '../cells/words';
+import { isBlank } from '../reading/gaps';
 import { defineSource } from '../reading/source';
 
 const named = (category: string) => (category === '未分類' ? '' : category);
@@ -24,6 +25,10 @@ export const moneyForward = defineSource({
   },
   needs: ['date', 'amount', 'category', 'transfer'],
   amountColumns: ['amount'],
+  gaps: (lines) => ({
+    type: isBlank(lines, 'transfer') || isBlank(lines, 'category') || isBlank(lines, 'subcategory'),
+    exclusion: isBlank(lines, 'counted'),
+  }),
   reader: () => ({
     dated(line) {
       const amount = line.amount('amount');

@@ -1,3 +1,4 @@
+import { isBlank } from '../reading/gaps';
 import { defineSource } from '../reading/source';
 import { paidAs, shopOf } from './japanese-cards';
 
@@ -18,6 +19,7 @@ export const paypay = defineSource({
   },
   needs: ['date', 'method', 'amount'],
   amountColumns: ['amount'],
+  gaps: (lines) => ({ installments: isBlank(lines, 'method') }),
   reader: () => ({
     dated(line) {
       const common = {

@@ -1,4 +1,5 @@
 import { fold } from '../cells/words';
+import { isBlank } from '../reading/gaps';
 import { defineSource } from '../reading/source';
 import { paidAs, shopOf } from './japanese-cards';
 
@@ -19,6 +20,7 @@ export const rakuten = defineSource({
   },
   needs: ['date', 'shop', 'amount'],
   amountColumns: ['amount'],
+  gaps: (lines) => ({ installments: isBlank(lines, 'method') }),
   reader() {
     let cancellations = false;
     return {

@@ -1,5 +1,6 @@
 import { readAmount } from '../cells/amounts';
 import { fold, plainText } from '../cells/words';
+import { isBlank } from '../reading/gaps';
 import type { Line } from '../reading/line';
 import { defineSource, type Source } from '../reading/source';
 
@@ -39,6 +40,7 @@ export const splitwise: Source = defineSource({
   headings: COMMON_HEADINGS,
   needs: ['date', 'cost', 'currency'],
   amountColumns: ['cost'],
+  gaps: (lines) => ({ type: isBlank(lines, 'category'), currency: isBlank(lines, 'currency') }),
   reader: () => ({
     dated(line) {
       if (line.cell('cost') === '' && line.row.cells.some((cell) => fold(cell) === 'totalbalance')) return 'total';
@@ -59,6 +61,7 @@ export const spliit: Source = defineSource({
   },
   needs: ['date', 'cost', 'reimbursement'],
   amountColumns: ['cost', 'originalCost'],
+  gaps: (lines) => ({ type: isBlank(lines, 'reimbursement'), currency: isBlank(lines, 'currency') }),
   reader: () => ({
     dated(line) {
       const paid = line.optionalAmount('originalCost');

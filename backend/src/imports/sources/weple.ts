@@ -1,4 +1,5 @@
 import { joinTexts } from '../cells/words';
+import { isBlank } from '../reading/gaps';
 import { defineSource } from '../reading/source';
 
 const KINDS = new Map(Object.entries({ 지출: 'expense', 수입: 'income', 이체: 'transfer' } as const));
@@ -21,6 +22,7 @@ export const weple = defineSource({
   },
   needs: ['date', 'type', 'amount'],
   amountColumns: ['amount'],
+  gaps: (lines) => ({ type: isBlank(lines, 'category') }),
   reader: () => ({
     dated(line) {
       const kind = KINDS.get(line.word('type'));

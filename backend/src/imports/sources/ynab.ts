@@ -1,4 +1,5 @@
 import { isNegative, isZero, negated } from '../cells/amounts';
+import { isBlank } from '../reading/gaps';
 import { defineSource } from '../reading/source';
 
 const INCOME = /^(inflow|income$|readytoassign|tobebudgeted|available(this|next)month)/;
@@ -19,6 +20,10 @@ export const ynab = defineSource({
   },
   needs: ['account', 'date', 'outflow', 'inflow'],
   amountColumns: ['outflow', 'inflow'],
+  gaps: (lines) => ({
+    type: isBlank(lines, 'payee') || isBlank(lines, 'category'),
+    amount: isBlank(lines, 'outflow') || isBlank(lines, 'inflow'),
+  }),
   reader: () => ({
     dated(line) {
       const payee = line.word('payee');

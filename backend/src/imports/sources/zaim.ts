@@ -1,4 +1,5 @@
 import { joinTexts } from '../cells/words';
+import { isAbsent, isBlank } from '../reading/gaps';
 import { defineSource } from '../reading/source';
 
 export const zaim = defineSource({
@@ -23,6 +24,7 @@ export const zaim = defineSource({
   },
   needs: ['date', 'method', 'income', 'expense'],
   amountColumns: ['income', 'expense', 'transfer'],
+  gaps: (lines) => ({ currency: isAbsent(lines, 'currency'), exclusion: isBlank(lines, 'counted') }),
   reader: () => ({
     dated(line) {
       const method = line.word('method');

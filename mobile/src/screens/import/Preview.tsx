@@ -7,6 +7,7 @@ import { useFormat } from '@/i18n';
 import { ColumnRows } from './ColumnRows';
 import { FileSummary } from './FileSummary';
 import { FirstEntries } from './FirstEntries';
+import { Gaps } from './Gaps';
 import { MappingRows } from './MappingRows';
 import { OutcomeRows } from './OutcomeRows';
 import { Questions } from './Questions';
@@ -62,6 +63,7 @@ export function Preview({ first, tripId, onApplied, onCancel }: PreviewProps) {
       {asksColumns && <ColumnRows preview={preview} onChange={reread} />}
       {questions.length === 0 && (
         <>
+          <Gaps gaps={preview.gaps} />
           <FileSummary preview={preview} />
           <OutcomeRows preview={preview} choose={choose} />
           <MappingRows preview={preview} choose={choose} />

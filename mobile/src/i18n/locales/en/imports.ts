@@ -100,6 +100,17 @@ export const imports = {
     currency: 'The file has amounts like {{value}}, and names no currency. Which is it?',
     choose: 'Choose',
   },
+  gaps: {
+    title: 'A column is missing or empty',
+    layout: "A table isn't in its usual form, so it may be misread or left out.",
+    amount: 'Some amounts may be wrong or left out.',
+    type: 'Transfers, refunds and income may be mistaken.',
+    currency: 'All amounts are taken to be in one currency.',
+    cancellation: 'Canceled purchases may count as spending.',
+    installments: 'Installments may count as single payments.',
+    exclusion: 'Rows that the other app kept out of its totals are counted.',
+    advice: 'Check the totals, or export the file again with all its columns.',
+  },
   reading: {
     title: 'How the file is read',
     spending_sign: 'Spending is written as',

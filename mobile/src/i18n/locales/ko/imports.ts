@@ -94,6 +94,17 @@ export const imports: Translation<'imports'> = {
     currency: '파일에 통화가 적혀 있지 않아요. ‘{{value}}’ 같은 금액은 어느 통화인가요?',
     choose: '선택',
   },
+  gaps: {
+    title: '빠졌거나 비어 있는 열이 있어요',
+    layout: '표가 평소 형식과 달라 잘못 읽히거나 빠질 수 있어요.',
+    amount: '일부 금액이 틀리거나 빠질 수 있어요.',
+    type: '이체, 환불, 수입을 잘못 구분할 수 있어요.',
+    currency: '모든 금액을 한 가지 통화로 읽어요.',
+    cancellation: '취소된 결제가 지출로 잡힐 수 있어요.',
+    installments: '할부가 일시불로 잡힐 수 있어요.',
+    exclusion: '이전 앱에서 합계에서 뺀 내역도 포함돼요.',
+    advice: '합계를 확인하거나, 모든 열을 넣어 파일을 다시 내보내 주세요.',
+  },
   reading: {
     title: '읽는 방법',
     spending_sign: '지출 표기',
