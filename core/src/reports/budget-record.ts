@@ -1,7 +1,8 @@
-import { budgetSummary } from '../budgets/budgets';
+import { budgetSummary, countsInBudgets } from '../budgets/budgets';
 import type { Day, Month } from '../calendar/days';
 import { periodRange } from '../calendar/periods';
 import type { Budget, Category } from '../entities/category';
+import type { Trip } from '../entities/trip';
 import type { Currency } from '../money/currencies';
 import type { Minor } from '../money/money';
 import type { Tally } from '../summary/tally';
@@ -14,6 +15,7 @@ export interface BudgetResult {
   month: Month;
   category_id: string;
   limit: Minor;
+  /** Without the trips that stay out of budgets. */
   spent: Total;
   /** Below zero when the budget did not hold. */
   remaining: Minor;
@@ -22,6 +24,7 @@ export interface BudgetResult {
 interface Sources {
   categories: readonly Category[];
   budgets: readonly Budget[];
+  trips: ReadonlyMap<string, Trip>;
   home: Currency;
   today: Day;
   startDay: number;
@@ -29,7 +32,7 @@ interface Sources {
 
 /** Every budget of those months, as Budgets shows it. */
 export function budgetRecord(months: readonly Month[], tallies: readonly Tally[], sources: Sources): BudgetResult[] {
-  const talliesIn = talliesByRange(tallies);
+  const talliesIn = talliesByRange(tallies.filter((tally) => countsInBudgets(tally, sources.trips)));
   return months.flatMap((month) => {
     const { byCategory } = figuresOf(talliesIn(periodRange(month, sources.startDay)), sources.home);
     const { lines } = budgetSummary(month, sources.today, { ...sources, byCategory });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { budgetRow, inRange, isLive, netWorthOver, periodRange, snapshotRow, tallyOf, yearRange } from '..';
 import { anyDay, anyPurchase, rowsOf } from '../testing/arbitraries';
-import { account, category, entry, NO_RATES } from '../testing/rows';
+import { account, category, entry, NO_RATES, trip } from '../testing/rows';
 import {
   budgetRecord,
   budgetVerdict,
@@ -154,10 +154,13 @@ describe('a review', () => {
     });
   });
 
-  test('holds a budget that is spent to the last won', () => {
+  test('holds a budget that is spent to the last won, and passes over a trip outside budgets', () => {
     const budgets = [budgetRow(food, '2027-01', '100000', 'KRW'), budgetRow(cafe, '2027-01', '30000', 'KRW')];
-    const sources = { categories: [food, cafe], budgets, trips: new Map(), home: 'KRW', today: TODAY, startDay: 1 };
-    expect(budgetVerdict(budgetRecord(['2027-01', '2027-02'], entries.map(tallyOf), sources))).toEqual({
+    const outside = trip({ outside_budgets: true });
+    const tallies = [...entries, { ...spend(cafe, '2027-02-06', '99000'), trip_id: outside.id }].map(tallyOf);
+    const trips = new Map([[outside.id, outside]]);
+    const sources = { categories: [food, cafe], budgets, trips, home: 'KRW', today: TODAY, startDay: 1 };
+    expect(budgetVerdict(budgetRecord(['2027-01', '2027-02'], tallies, sources))).toEqual({
       kept: [cafe.id],
       broken: [{ category_id: food.id, months: 1, over: 25000n }],
     });

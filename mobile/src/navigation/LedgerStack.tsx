@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { useTravelToReopen } from '@/hooks/travel-place';
 import { BalancesScreen } from '@/screens/assets/balances/BalancesScreen';
+import { LedgerScreen } from '@/screens/ledger';
 import { PinScreen } from '@/screens/lock';
 import { SpareInvitation } from '@/screens/sign-in';
 import { RefusalToast, UnsentChangesScreen } from '@/screens/sync';
@@ -39,6 +40,10 @@ export function LedgerStack() {
         <Screen name="Travel" component={later('TravelWorkspace')} options={{ ...RISING, gestureEnabled: false }} />
         <Group screenLayout={sceneLayout}>
           <Screen name="Entry" component={later('EntryScreen')} options={RISING} />
+          <Screen name="Entries" getComponent={() => LedgerScreen} />
+          <Screen name="Reports" component={later('ReportsScreen')} />
+          <Screen name="CategoryReport" component={later('CategoryReportScreen')} />
+          <Screen name="PeriodReview" component={later('PeriodReviewScreen')} />
           <Screen name="Paste" component={later('PasteScreen')} />
           <Screen name="Review" component={later('ReviewScreen')} />
           <Screen name="Inbox" component={later('InboxScreen')} />

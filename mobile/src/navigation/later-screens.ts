@@ -10,6 +10,7 @@ export { InboxScreen, PasteScreen, ReviewScreen } from '@/screens/messages';
 export { RatesScreen } from '@/screens/rates';
 export { RecentlyDeletedScreen } from '@/screens/recently-deleted';
 export { RuleFormScreen, RulesScreen } from '@/screens/recurring';
+export { CategoryReportScreen, PeriodReviewScreen, ReportsScreen } from '@/screens/reports';
 export { SettingsScreen } from '@/screens/settings';
 export { OwedScreen, SettleUpScreen, SettlingSettingsScreen } from '@/screens/settling';
 export { CompareScreen } from '@/screens/travel/compare/CompareScreen';

@@ -2,6 +2,8 @@ import type { LinkingOptions } from '@react-navigation/native';
 
 import type { RootRoutes } from './routes';
 
+const FILTER_PARSERS = { billing_day: Number, pending: (value: string) => value === 'true' };
+
 /** Sign in and Onboarding answer every address, so a link survives them. No path may be one of the API's. */
 export const linking: LinkingOptions<RootRoutes> = {
   prefixes: ['familyledger://'],
@@ -11,7 +13,7 @@ export const linking: LinkingOptions<RootRoutes> = {
       Tabs: {
         screens: {
           Home: '',
-          Ledger: { path: 'ledger', parse: { billing_day: Number, pending: (value: string) => value === 'true' } },
+          Ledger: { path: 'ledger', parse: FILTER_PARSERS },
           Budgets: 'budgets',
           Assets: 'assets',
           Settings: 'settings',
@@ -31,6 +33,10 @@ export const linking: LinkingOptions<RootRoutes> = {
         },
       },
       Entry: 'entry/:id?',
+      Entries: { path: 'entries', parse: FILTER_PARSERS },
+      Reports: 'reports',
+      CategoryReport: 'reports/category',
+      PeriodReview: 'reports/review',
       Paste: 'paste',
       Review: 'review',
       Inbox: 'settings/card-messages',

@@ -16,6 +16,7 @@ import { InstallHint } from './InstallHint';
 import { MemberStack } from './MemberStack';
 import { MonthCard } from './MonthCard';
 import { NetWorthCard } from './NetWorthCard';
+import { ReportsLink, ReviewOffer } from './ReportLinks';
 import { TravelControl } from './TravelControl';
 import { type Overview, useOverview } from './use-overview';
 
@@ -24,11 +25,13 @@ const Figures = memo(function Figures({ overview, onThisMonth }: { overview: Ove
     <>
       <MonthCard overview={overview} onThisMonth={onThisMonth} />
       <InstallHint />
+      <ReviewOffer />
       <TravelControl />
       <View className="flex-row gap-2.5">
         <BudgetCard overview={overview} />
         <NetWorthCard month={overview.worthMonth} />
       </View>
+      <ReportsLink month={overview.month} />
       <CardCycles overview={overview} />
       <BelowTheFold overview={overview} />
     </>

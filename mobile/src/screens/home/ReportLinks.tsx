@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Icon, IconButton, IconTile, Pill, Text } from '@/components';
+import { Card, Icon, IconButton, IconTile, Text, Touchable } from '@/components';
 import { useEntries, useStartDay, useToday } from '@/hooks';
 import { useFirstEntryDay } from '@/hooks/tallies';
 import { useFormat } from '@/i18n';
@@ -20,19 +20,23 @@ function Offer({ month, startDay }: { month: Month; startDay: number }) {
   const [anySpending] = useEntries({ ...periodRange(month, startDay), type: 'expense' }) ?? [];
   if (!anySpending) return null;
   const year = yearOf(month);
-  const pill = (period: string, params: PeriodParams, testID: string) => (
-    <Pill
-      label={t('reports.review.title', { period })}
+  const link = (period: string, params: PeriodParams, testID: string) => (
+    <Touchable
       testID={testID}
       onPress={() => navigation.navigate('PeriodReview', params)}
-    />
+      className="min-h-11 grow justify-center"
+    >
+      <Text bold size="support" tone="accentText">
+        {t('reports.review.title', { period })}
+      </Text>
+    </Touchable>
   );
   return (
-    <Card tint="accent" testID="home-review" className="flex-row items-center gap-2.5 py-1 pr-1">
+    <Card tint="accent" testID="home-review" className="flex-row items-center gap-2.5 py-0.5 pr-1">
       <Icon name="sparkles" size={18} tone="accentText" />
-      <View className="flex-1 flex-row flex-wrap gap-x-2">
-        {pill(format.monthName(month), { month }, 'home-review-month')}
-        {month.endsWith('-12') && pill(t('kit.year', { year: String(year) }), { year }, 'home-review-year')}
+      <View className="flex-1 flex-row flex-wrap gap-x-4">
+        {link(format.monthName(month), { month }, 'home-review-month')}
+        {month.endsWith('-12') && link(t('kit.year', { year: String(year) }), { year }, 'home-review-year')}
       </View>
       <IconButton
         icon="close"

@@ -34,7 +34,9 @@ export function Categories({ report: { figures, comparisons, scope } }: { report
   const dropped = [...(compared?.then.byCategory.keys() ?? [])].map((id) => [id, emptyTotal()] as const);
   const rows = ranked(new Map([...dropped, ...figures.byCategory])).map(([id, total]): BreakdownRow => {
     const category = categories.get(id ?? '');
-    const difference = compared && differenceOf(compared.now.byCategory.get(id), compared.then.byCategory.get(id));
+    const now = compared?.now.byCategory.get(id);
+    const then = compared?.then.byCategory.get(id);
+    const difference = (now ?? then) && differenceOf(now, then);
     const key = id ?? NONE;
     const params = { ...paramsOf(scope.period), member_id: scope.memberId, category_id: key };
     return {
@@ -70,7 +72,7 @@ export function Categories({ report: { figures, comparisons, scope } }: { report
           </Text>
         )}
       </Donut>
-      {compared && (
+      {comparisons.length > 1 && (
         <View
           role="radiogroup"
           aria-label={t('reports.compared.title')}
@@ -91,9 +93,12 @@ export function Categories({ report: { figures, comparisons, scope } }: { report
           ))}
         </View>
       )}
-      {compared?.partial && (
+      {compared && (
         <Text size="caption" tone="muted" className="pb-1 text-center">
-          {t('reports.compared.days', { now: wording.dates(compared.current), then: wording.dates(compared.earlier) })}
+          {t('reports.compared.days', {
+            now: compared.partial ? wording.dates(compared.current) : wording.period(scope.period),
+            then: wording.earlier(compared, scope.period),
+          })}
         </Text>
       )}
       <Breakdown rows={rows} currency={home} />

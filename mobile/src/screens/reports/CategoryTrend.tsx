@@ -3,7 +3,7 @@ import { figuresOf, monthSpan, talliesByRange } from '@family-ledger/core/report
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Divider } from '@/components';
+import { Divider, Text } from '@/components';
 import { useSpokenTotal } from '@/features/charts';
 import { useHomeCurrency } from '@/hooks';
 import { useFormat } from '@/i18n';
@@ -63,8 +63,11 @@ export function CategoryTrend({ scope, categoryId, tone }: { scope: Scope; categ
   const amount = format.money(abs(budget?.remaining ?? 0n), home);
   const standing = budget && t(isOver ? 'home.categories.over' : 'home.categories.near', { amount });
   const limit = budget && t('reports.trend.limit', { amount: format.money(budget.limit, home) });
+  const outside = budget ? chosen.spent.amount - budget.spent.amount : 0n;
   const title = t('reports.by.month');
-  const color = TONE_COLORS[tone];
+  const isBudgeted = trend.some((slot) => slot.budget);
+  // A category's own colour, which may be red, would read as a verdict beside a budget.
+  const color = isBudgeted ? colors.good : TONE_COLORS[tone];
   const columns = trend.map((slot) => {
     const over = slot.budget && slot.budget.remaining < 0n ? -slot.budget.remaining : 0n;
     return { slot, parts: [slot.spent.amount - over, over], against: slot.budget?.limit };
@@ -79,17 +82,17 @@ export function CategoryTrend({ scope, categoryId, tone }: { scope: Scope; categ
         {...choice}
         step="month"
         columns={columns}
-        colors={[color, colors.near]}
+        colors={[color, colors.danger]}
         label={title}
         reading={[format.month(chosen.month), spoken(chosen.spent), standing].filter(Boolean).join(', ')}
         testID="category-chart"
       />
-      {trend.some((slot) => slot.budget) && (
+      {isBudgeted && (
         <Legend
           items={[
             { label: t('reports.spent'), color },
             { label: t('reports.trend.budget'), color: colors.muted },
-            { label: t('reports.trend.over'), color: colors.near },
+            { label: t('reports.trend.over'), color: colors.danger },
           ]}
         />
       )}
@@ -103,6 +106,11 @@ export function CategoryTrend({ scope, categoryId, tone }: { scope: Scope; categ
         testID="category-month"
         onPress={() => open({ ...daysOnly(chosen), category_id: categoryId })}
       />
+      {outside !== 0n && (
+        <Text size="caption" tone="muted" className="pb-2">
+          {t('reports.trend.outside', { amount: format.money(outside, home) })}
+        </Text>
+      )}
     </ReportCard>
   );
 }

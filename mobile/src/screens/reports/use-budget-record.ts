@@ -2,7 +2,7 @@ import { type Month, periodRange, type Tally } from '@family-ledger/core';
 import { budgetRecord, type BudgetResult, spansOf } from '@family-ledger/core/reports';
 import { useMemo } from 'react';
 
-import { useBudgets, useCategories, useHomeCurrency } from '@/hooks';
+import { useBudgets, useCategories, useHomeCurrency, useRowsById } from '@/hooks';
 import { useLast, useOwnTallies } from './use-report';
 import type { Scope } from './use-scope';
 
@@ -18,11 +18,12 @@ export function useBudgetRecord({ today, startDay, memberId }: Scope, months: Mo
   const home = useHomeCurrency();
   const categories = useCategories();
   const budgets = useBudgets();
+  const trips = useRowsById('trip');
   const tallies = useOwnTallies(memberId, spansOf(months.map((month) => periodRange(month, startDay))));
   const fresh = useMemo(() => {
     if (!tallies) return undefined;
-    const sources = { categories, budgets, home, today, startDay };
+    const sources = { categories, budgets, trips, home, today, startDay };
     return { months, tallies, record: memberId ? [] : budgetRecord(months, tallies, sources) };
-  }, [tallies, months, memberId, categories, budgets, home, today, startDay]);
+  }, [tallies, months, memberId, categories, budgets, trips, home, today, startDay]);
   return useLast(fresh);
 }

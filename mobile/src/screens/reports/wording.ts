@@ -37,7 +37,7 @@ export function useWording() {
       if (partial || own.kind === 'range' || own.kind === 'all') return dates(earlier);
       return period(stepped(own, own.kind === 'month' && kind === 'yearAgo' ? -12 : -1));
     },
-    /** "₩12,000 more (8%)". Under the earlier figure it is "Spent ₩12,000 more than then (8%)". */
+    /** "₩12,000 more (8%)". Under the earlier figure it is "Up ₩12,000 from this (8%)". */
     change({ amount, percent }: Difference, form: 'change' | 'since' = 'change'): string {
       const text = t(`reports.${form}.${directionOf(amount)}`, { amount: format.money(abs(amount), home) });
       return percent ? t('reports.change.withPercent', { text, percent: format.percent(Math.abs(percent)) }) : text;

@@ -20,9 +20,9 @@ export const reports = {
     withPercent: '{{text}} ({{percent}})',
   },
   since: {
-    more: 'Spent {{amount}} more than then',
-    less: 'Spent {{amount}} less than then',
-    same: 'Spent the same as then',
+    more: 'Up {{amount}} from this',
+    less: 'Down {{amount}} from this',
+    same: 'The same as this',
   },
   compared: {
     title: 'Compared',
@@ -45,6 +45,7 @@ export const reports = {
   trend: {
     budget: 'Budget',
     over: 'Over budget',
+    outside: '{{amount}} of this is for trips that stay out of budgets.',
     limit: 'Budget {{amount}}',
     held_one: 'Within budget in {{held}} of {{count}} month',
     held_other: 'Within budget in {{held}} of {{count}} months',

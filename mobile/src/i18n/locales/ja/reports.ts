@@ -43,6 +43,7 @@ export const reports: Translation<'reports'> = {
   trend: {
     budget: '予算',
     over: '予算超過',
+    outside: 'このうち{{amount}}は、予算に含めない旅行の支出です。',
     limit: '予算{{amount}}',
     held_other: '{{count}}か月中{{held}}か月が予算内',
   },

@@ -43,6 +43,7 @@ export const reports: Translation<'reports'> = {
   trend: {
     budget: '예산',
     over: '예산 초과',
+    outside: '이 중 {{amount}}만큼은 예산에서 뺀 여행의 지출이에요.',
     limit: '예산 {{amount}}',
     held_other: '{{count}}개월 중 {{held}}개월 예산 지킴',
   },
