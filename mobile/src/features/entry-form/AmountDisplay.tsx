@@ -104,6 +104,8 @@ export function AmountDisplay({ draft, onCurrency, onRate }: AmountDisplayProps)
   const ofTrip = draft.trip && draft.wallets ? currenciesOf(draft.trip, draft.wallets) : [];
   const several = ofTrip.length > 1;
   const besideAmount = !roomy && !several;
+  // On a short phone the row of currencies takes the room that is otherwise kept for a sum.
+  const workingRoom = several && !roomy ? '' : 'min-h-[18px]';
   const currencyPill = (
     <Pill
       key={currency}
@@ -136,7 +138,7 @@ export function AmountDisplay({ draft, onCurrency, onRate }: AmountDisplayProps)
       ) : (
         roomy && currencyPill
       )}
-      <View className="min-h-[18px] max-w-full flex-row justify-end overflow-hidden">
+      <View className={`max-w-full flex-row justify-end overflow-hidden ${workingRoom}`}>
         <Text
           tabular
           size="support"
