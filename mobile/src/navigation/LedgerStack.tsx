@@ -2,7 +2,6 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 
 import { useTravelToReopen } from '@/hooks/travel-place';
-import { BalancesScreen } from '@/screens/assets/balances/BalancesScreen';
 import { LedgerScreen } from '@/screens/ledger';
 import { PinScreen } from '@/screens/lock';
 import { SpareInvitation } from '@/screens/sign-in';
@@ -55,7 +54,7 @@ export function LedgerStack() {
           <Screen name="Rules" component={later('RulesScreen')} />
           <Screen name="RuleForm" component={later('RuleFormScreen')} />
           <Screen name="Account" component={later('AccountScreen')} />
-          <Screen name="Balances" getComponent={() => BalancesScreen} />
+          <Screen name="Balances" component={later('BalancesScreen')} />
           <Screen name="AccountForm" component={later('AccountFormScreen')} />
           <Screen name="Import" component={later('ImportScreen')} />
           <Screen name="Pin" getComponent={() => PinScreen} />

@@ -9,7 +9,7 @@ import { CycleNote, EntryList, EntryRow, RateUpdateOffer, useShowsEntries } from
 import { SyncMark } from '@/features/sync';
 import { useToday } from '@/hooks';
 import { useFormat } from '@/i18n';
-import { CalendarList } from './calendar/CalendarList';
+import { later } from '@/navigation/later';
 import { FilterBar } from './FilterBar';
 import { inMonth } from './ledger-filter';
 import { LedgerEmpty } from './LedgerEmpty';
@@ -23,6 +23,8 @@ import { SwipeArea } from './SwipeArea';
 import { UpcomingFold, useUpcomingFold } from './UpcomingFold';
 import { useChosenDay } from './use-chosen-day';
 import { type LedgerListing, useLedgerListing } from './use-ledger-listing';
+
+const CalendarList = later('CalendarList');
 
 /** Part of a search's matches gets no total, which could be taken for that of them all. */
 function AboveList({ view, children }: { view: LedgerListing; children?: ReactNode }) {
