@@ -48,5 +48,5 @@ export async function extremeHousehold(backend: Backend): Promise<ExtremeHouseho
       await owner.add('asset_snapshot', { account_id: account.id, as_of: firstDay(addMonths(month, -ago)), balance });
     }
   }
-  return { owner, written: Array.from({ length: 8 }, (_, index) => longName(index)) };
+  return { owner, written: Array.from({ length: 2 * ASSET_KINDS.length }, (_, index) => longName(index)) };
 }
