@@ -124,6 +124,36 @@ test('a selection is recategorised where the category fits, and deleted with all
   await stored(family, []);
 });
 
+test('a selection moves to a card, a member, a trip and a day, and installments keep their dates', async () => {
+  const family = createFamily();
+  const blue = family.put('card', { name: 'Blue', billing_day: 15 });
+  const card_id = family.put('card', { name: 'Green', billing_day: 15 }).id;
+  const trip = family.put('trip', { name: 'Osaka', local_currency: 'JPY', start_on: today, end_on: today });
+  const sofa = family.buildEntry({ amount: '300000', card_id: blue.id });
+  family.putEntry();
+  family.ledger.put(...purchaseRows(sofa, 2, sofa.updated_at));
+  await openApp('ledger', family);
+  const moveTo = (place: string) => press('ledger-select', 'select-all', 'select-move', `select-to-${place}`);
+
+  for (const [place, name, moved] of [
+    ['card', /Green/, { card_id }],
+    ['member', /Jun/, { member_id: family.partner.id }],
+    ['trip', /Osaka/, { trip_id: trip.id, trip_segment: 'on_trip' }],
+  ] as const) {
+    await moveTo(place);
+    fireEvent.press(await screen.findByRole('radio', { name }));
+    await stored(family, [moved, moved, moved]);
+  }
+  await stored(family, [{ card_id }], 'installment');
+
+  const day = today.slice(0, 8) + (today.endsWith('-01') ? '02' : '01');
+  await moveTo('date');
+  await press(`day-${day}`);
+  await findText('Changed 1 entry. It does not apply to 1 more.');
+  const onThatDay = () => live(family).filter(({ occurred_on }) => occurred_on === day);
+  await eventually(() => expect(onThatDay()).toMatchObject([{ amount: '12000' }]));
+});
+
 test('a key is shown once, and can be revoked', async () => {
   await openApp('settings', createFamily());
   await press('settings-inbox', 'inbox-create');
