@@ -94,8 +94,8 @@ export const reports: Translation<'reports'> = {
     savedShare: '수입 {{income}} 중 {{amount}}({{percent}}) 남겼어요.',
     overspent: '수입 {{income}}보다 {{amount}} 더 썼어요.',
     category: {
-      rise: '{{name}} 지출이 가장 많이 늘었어요(+{{amount}}).',
-      fall: '{{name}} 지출이 가장 많이 줄었어요(−{{amount}}).',
+      rise: '{{name}} 지출이 {{amount}} 늘어 가장 많이 올랐어요.',
+      fall: '{{name}} 지출은 {{amount}} 줄어 가장 많이 아꼈어요.',
       largest: '{{name}} 지출이 가장 컸어요({{amount}}).',
     },
     budgets: {

@@ -27,19 +27,17 @@ import { useRemarks } from './use-remarks';
 function RemarkRow({ remark: { topic, icon, sentences }, onPress }: { remark: Remark; onPress: () => void }) {
   const { t } = useTranslation();
   return (
-    <Touchable testID={`review-${topic}`} onPress={onPress} className="flex-row gap-3 py-3 pl-4 pr-2.5">
-      <IconTile name={icon} />
-      <View className="flex-1 gap-0.5">
-        <Text bold size="caption" tone="muted">
+    <Touchable testID={`review-${topic}`} onPress={onPress} className="gap-1 px-4 py-3">
+      <View className="flex-row items-center gap-2 pb-0.5">
+        <IconTile name={icon} size={28} />
+        <Text bold size="support" tone="muted" className="flex-1">
           {t(`reports.review.topics.${topic}`)}
         </Text>
-        {sentences.map((sentence) => (
-          <Text key={sentence}>{sentence}</Text>
-        ))}
-      </View>
-      <View className="-ml-2 self-center">
         <Icon name="chevron-forward" size={16} tone="muted" />
       </View>
+      {sentences.map((sentence) => (
+        <Text key={sentence}>{sentence}</Text>
+      ))}
     </Touchable>
   );
 }
