@@ -63,8 +63,6 @@ export function ClaimCard({ claim }: { claim: Claim }) {
           </Text>
           <Button
             small
-            variant="secondary"
-            icon="checkmark"
             label={t('settling.friends.repaid')}
             accessibilityHint={owes}
             testID="claim-repaid"

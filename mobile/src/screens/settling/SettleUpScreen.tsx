@@ -2,6 +2,7 @@ import { isDay, type Trip } from '@family-ledger/core';
 import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { EmptyState, GoneScreen, Header, MonthSwitcher, Screen, Text } from '@/components';
 import { useRowsById, useStartDay, useThisMonth } from '@/hooks';
@@ -17,7 +18,9 @@ function ForMonth({ asked }: { asked: string | undefined }) {
   const [month, setMonth] = useState(asked && isDay(`${asked}-01`) ? asked : thisMonth);
   return (
     <>
-      <MonthSwitcher month={month} startDay={startDay} onChange={setMonth} />
+      <View className="flex-row justify-center pl-3">
+        <MonthSwitcher month={month} startDay={startDay} onChange={setMonth} />
+      </View>
       <Settling month={month} />
       <MonthTrips month={month} />
     </>

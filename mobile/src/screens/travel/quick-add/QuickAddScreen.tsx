@@ -85,7 +85,6 @@ function QuickAdd({ trip, segment, rows, forgotten }: QuickAddProps) {
       scroll={false}
       header={
         <TravelHeader title={trip.name}>
-          <PaidBy draft={draft} />
           <RefundToggle draft={draft} otherwise="expense" />
         </TravelHeader>
       }
@@ -94,6 +93,7 @@ function QuickAdd({ trip, segment, rows, forgotten }: QuickAddProps) {
         draft={draft}
         pills={forgotten ? FORGOTTEN_PILLS : usualPills}
         notice={forgotten ? t('travel.forgotten.notice') : undefined}
+        shortcut={<PaidBy draft={draft} />}
         onSave={offer.save}
       />
       {offer.sheet}
