@@ -16,7 +16,7 @@ import type { Dice } from './dice';
 
 /** Fields that a row's id derives from, or that only make sense beside others. `edits.ts` changes those that members do. */
 const NOT_ALONE: Partial<Record<WritableEntity, readonly string[]>> = {
-  transaction: [...PRICE_GROUP, 'trip_id', 'trip_segment', 'recurring_id', 'refund', 'refund_of'],
+  transaction: [...PRICE_GROUP, 'trip_id', 'trip_segment', 'recurring_id', 'refund', 'refund_of', 'typed_by'],
   category: ['translation_key'],
   budget: ['category_id', 'month'],
   asset_snapshot: ['account_id', 'as_of', 'currency'],
@@ -80,6 +80,7 @@ export class FieldValues {
       dice.pick(['cash', 'savings']),
       dice.pick(['red', 'blue']),
       [dice.pick(['THB', 'MYR'])],
+      { ours: dice.below(3), friends: [{ name: this.text, amount: dice.pick([null, figure]) }] },
       `1${dice.below(10)}:00`,
       { currency: 'JPY', from: '10000', to: figure },
     ];

@@ -86,6 +86,7 @@ export async function randomEdit(phone: TestPhone, dice: Dice, serial: number, r
       currency: dice.chance(70) ? home_currency : dice.pick(CURRENCIES),
       occurred_on: addDays(today, -dice.below(70)),
       category_id: maybe(tables.category.rows),
+      owed: release !== 'earlier' && dice.chance(25) ? { ours: 1, friends: [{ name, amount: null }] } : null,
     });
     return paid(withRate(entry, suggestedRate(entry, phone.rates)));
   }

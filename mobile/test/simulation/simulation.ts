@@ -12,6 +12,7 @@ import { Dice } from './dice';
 import { randomEdit, type Release } from './edits';
 import { FaultyLink } from './faulty-link';
 import { valuesIn } from './saved-values';
+import { Recordings } from './settling';
 import { sendingWholeRows } from './whole-rows';
 import { newestStamp, Witness } from './witness';
 
@@ -37,6 +38,7 @@ const clashesOf = ({ ledger, owner }: TestPhone) =>
 export class Simulation {
   private readonly dice: Dice;
   private readonly witness = new Witness();
+  private readonly recordings = new Recordings();
   private readonly devices: Device[] = [];
   private edits = 0;
 
@@ -65,6 +67,7 @@ export class Simulation {
       checkAppliedOnce(this.witness);
       this.witness.values.check(changes, this.witness.reported, this.count);
       checkRecurring(this.witness, changes);
+      this.recordings.check(changes, this.witness.refusals);
       for (const { phone } of this.devices) await checkEqual(phone, changes);
     } finally {
       for (const device of this.devices) device.close();
@@ -97,6 +100,10 @@ export class Simulation {
     if (!phone.disk.running) return;
     const [event, act] = dice.weighted<[string, () => unknown]>([
       [phone.status.complete ? 40 : 0, ['edits', () => this.edit(device)]],
+      [
+        phone.status.complete && device.release !== 'earlier' ? 6 : 0,
+        ['settling up', () => this.recordings.record(phone, dice, count)],
+      ],
       [device.busy ? 0 : 36, ['rounds', () => this.round(device)]],
       [link.offline ? 14 : 0, ['reconnections', () => (link.offline = false)]],
       [link.offline ? 0 : 4, ['offline spells', () => (link.offline = true)]],
@@ -183,7 +190,8 @@ export class Simulation {
 
   private noteReports(phone: TestPhone): void {
     for (const clash of clashesOf(phone)) this.witness.values.clashes.set(clash.id, clash);
-    for (const { change } of phone.status.refused) {
+    for (const { change, refusal } of phone.status.refused) {
+      this.witness.refusals.set(change.change_id, refusal);
       if (!this.witness.reported.has(change.change_id)) this.count('refusals reported');
       this.witness.reported.add(change.change_id);
     }

@@ -6,7 +6,18 @@ export const LATER_FIELD = 'from_a_later_release';
 
 /** The phone that sends whole rows has never heard of these, and leaves them out. */
 const isUnknownToOldPhone = (field: string): boolean =>
-  ['versions', 'merchant', 'refund', 'goal_is_limit', LATER_FIELD].includes(field);
+  [
+    'versions',
+    'merchant',
+    'refund',
+    'goal_is_limit',
+    'typed_by',
+    'personal',
+    'settlement',
+    'owed',
+    'repaid_by',
+    LATER_FIELD,
+  ].includes(field);
 
 /** A whole row never changes who spent an entry. */
 export const isEditedByOldPhone = (field: string): boolean => field !== 'member_id' && !isUnknownToOldPhone(field);

@@ -43,6 +43,8 @@ export class Witness {
   readonly applied = new Set<string>();
   /** Changes that their author was shown as refused. */
   readonly reported = new Set<string>();
+  /** Why each was. */
+  readonly refusals = new Map<string, string | undefined>();
   readonly values = new SavedValues();
 
   answered(changes: Change[], results: ChangeResult[]): void {
