@@ -51,6 +51,7 @@ test("a year's report follows the ledger, a member and the start day, and a figu
 
   await act(async () => void family.putEntry({ amount: '5000', occurred_on: '2025-12-31' }));
   await shows('report-expense', '₩225,000');
+  await shows('report-category-none', '₩25,000');
   await act(async () => void family.backend.households.update(family.me, { month_start_day: 25 }));
   await shows('report-expense', '₩145,000');
   await shows('report-dates', /Jan 25, 2025.*Jan 24, 2026/);
