@@ -107,7 +107,7 @@ export class ImportsService {
     });
   }
 
-  /** Those that changed anything. A member who looks at them is about to choose a file, so the reader starts meanwhile. */
+  /** The imports that changed anything. A member who looks at the list is about to choose a file, so the reader starts meanwhile. */
   async list(caller: Caller): Promise<PastImport[]> {
     const summaries = await this.ledgers.read(caller, (ledger) => new ImportRecords(ledger).summaries());
     this.thread.wake();

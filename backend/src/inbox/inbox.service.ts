@@ -101,7 +101,7 @@ export class InboxService {
     return plans.map((plan) => ({ ...received(plan), ...(refused.includes(plan) && { outcome: 'kept' }) }));
   }
 
-  /** Those that the messages could repeat, match, cancel or learn from. */
+  /** The entries that the messages could repeat, match, cancel or learn from. */
   private async entriesFor(sender: Sender, messages: CardMessage[], householdId: string, today: Day) {
     if (messages.every(({ amount }) => amount === null)) return [];
     const open: OpenLedger = (work) => this.ledgers.read(sender, work);

@@ -76,7 +76,7 @@ export async function openEntries(open: OpenLedger, glances: Glance[]): Promise<
   return entries.filter(isLive).sort((a, b) => placeOf(a) - placeOf(b));
 }
 
-/** Those of each group's latest day. */
+/** The entries of each group's latest day. */
 function latestOfEach(glances: Glance[], groupOf: (glance: Glance) => number): Glance[] {
   const latest = new Map<number, number>();
   for (const glance of glances)

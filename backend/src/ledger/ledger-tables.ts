@@ -61,7 +61,7 @@ export class LedgerTables {
     return this.open(await rowsOf<SealedRow>(this.tx, this.union(selections)));
   }
 
-  /** Those of the rows that are stored and do not open. */
+  /** Which of these rows are stored but cannot be unsealed. */
   async damagedAmong(keys: RowKey[]): Promise<(RowKey & { stamp: number })[]> {
     if (keys.length === 0) return [];
     const selections = [...groupBy(keys, (key) => key.entity)].map(([entity, group]): Selection => [

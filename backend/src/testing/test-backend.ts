@@ -41,6 +41,8 @@ export class TestBackend {
   async open(scratch = this.scratch) {
     this.scratch = scratch;
     this.app = await createApp(scratch.settings);
+    // Client and server share this process, so after a long task the client could reuse a connection as it times out.
+    this.app.getHttpServer().keepAliveTimeout = 0;
     await this.app.listen(0, '127.0.0.1');
     this.url = await this.app.getUrl();
     return this;

@@ -32,7 +32,7 @@ export interface PageWithCapabilities extends SyncPage {
   capabilities?: string[];
 }
 
-/** Those of this version. Entities and fields are read from their classes, so a new one needs no entry here. */
+/** What this version can store and serve. Entities and fields are read from their classes, so a new one needs no entry here. */
 export function capabilities(): string[] {
   const entities = Object.keys(WRITABLE) as WritableEntity[];
   const fields = entities.flatMap((entity) => Object.keys(newRow(entity, {})).map((field) => `${entity}.${field}`));

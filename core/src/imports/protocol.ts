@@ -158,7 +158,7 @@ export interface ImportCounts {
   added: number;
   /** Rows that are entries which the ledger already has. */
   matched: number;
-  /** Those of the matched entries that take their billed amount from the file. */
+  /** How many of the matched entries take their billed amount from the file. */
   billed: number;
 }
 

@@ -104,7 +104,7 @@ export async function settleRules(draft: MergeDraft): Promise<void> {
     if (entry.recurring_id === null || (entry.share_number ?? 1) > 1) continue;
     if (await draft.context.find('transaction', entry.id)) continue;
     if (isFarFromDue(entry, draft)) {
-      // Nor must one who tidies up after a wrong clock.
+      // Deleting a month that a wrong clock generated must not make the rule skip that month either.
       if (!isLive(entry)) draft.remove('transaction', entry.id);
       continue;
     }

@@ -14,7 +14,7 @@ interface ProgressBarProps {
   tone?: ColorRole;
   /** The colour at any percent, where being full is no warning. */
   color?: ColorRole;
-  /** Without one the bar is decoration, for a row that already says its figures. */
+  /** What a screen reader says. Leave it out where the row already says the figures. */
   label?: string;
   height?: number;
 }

@@ -18,7 +18,7 @@ export function HardwareKeys({ onKey }: HardwareKeysProps) {
   useEffect(() => {
     const listening = new AbortController();
     const { signal } = listening;
-    // A control takes Enter for itself, which is right only for someone who tabbed to it.
+    // Enter presses the focused control only if the member reached that control with Tab.
     const beforeControls = (event: KeyboardEvent) => {
       if (event.key === 'Tab') clicked = false;
       else if (event.key === 'Enter' && clicked) handle(event);

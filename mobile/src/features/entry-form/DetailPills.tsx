@@ -20,7 +20,7 @@ interface Detail {
   /** What has been chosen. Without it the pill shows the field's name. */
   value: string | undefined;
   icon?: IconName;
-  /** It differs from what an entry has by default. */
+  /** Whether the value differs from a new entry's. */
   set: boolean;
 }
 
@@ -91,7 +91,7 @@ interface DetailPillsProps {
   leading?: ReactNode;
 }
 
-/** They wrap onto a second line. On the shortest phones a home amount takes its room, and they slide beside Note. */
+/** The pills wrap onto two lines. On the shortest phones a home amount needs the second, so the pills scroll sideways. */
 export function DetailPills({ draft, names, onOpen, leading }: DetailPillsProps) {
   const details = useDetails(draft);
   const pill = (name: PillName) =>

@@ -75,7 +75,7 @@ export function BudgetsScreen({ route }: { route: RouteProp<TabRoutes, 'Budgets'
 
   const rowsOf = (lines: BudgetLine[]) =>
     lines.map((line) => <BudgetRow key={line.category.id} {...line} onPress={() => setEditedId(line.category.id)} />);
-  // It can have no budget, so it opens its entries.
+  // Spending with no category cannot have a budget, so its row opens the entries.
   function uncategorizedRow(spent: Total) {
     const params = { month, type: 'expense', category_id: NONE, ...summary?.scope } as const;
     const open = () => navigation.navigate('Tabs', { screen: 'Ledger', params });

@@ -18,7 +18,7 @@ interface MonthFigureProps {
   tone?: TextTone;
   signed?: boolean;
   right?: boolean;
-  /** What it leaves out for want of a rate is already spelled out in this card, so it shows only the count. */
+  /** The card already says that entries need a rate, so this figure shows only how many. */
   brief?: boolean;
 }
 

@@ -7,7 +7,7 @@ const isReference = (value: unknown) => value === NONE || isUuid(value);
 
 const VALID: Record<Field, (value: unknown) => boolean> = {
   month: isMonth,
-  // It is the household's, whatever a link says.
+  // The start day comes from the household, never from a link.
   start_day: () => false,
   cycle: isMonth,
   from: isDay,

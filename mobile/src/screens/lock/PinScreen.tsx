@@ -18,7 +18,7 @@ export function PinScreen() {
   const turnOff = useRoute<RouteProp<RootRoutes, 'Pin'>>().params?.turnOff;
   const [wasOn] = useState(() => useLock.getState().settings !== null);
   const [checked, setChecked] = useState(!wasOn);
-  // Its keys would otherwise also hear what is typed into the lock screen.
+  // The pad is hidden while the app is locked, or it would also take what is typed into the lock screen.
   const locked = useLock((lock) => lock.locked);
 
   async function finish(change: Promise<void>, message: string) {

@@ -18,7 +18,7 @@ import { useMessageLedger } from './use-message-ledger';
 /** What the member has said of one message. */
 interface Answers extends Partial<Pick<Transaction, 'card_id' | 'category_id'>> {
   included?: boolean;
-  /** It is not the entry that it looks like. */
+  /** The member said that this is not the entry that it resembles. */
   separate?: boolean;
 }
 

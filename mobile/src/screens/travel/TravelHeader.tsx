@@ -6,7 +6,7 @@ import { Header, Icon, Pill } from '@/components';
 import { useTravelNavigation } from './navigation';
 
 interface TravelHeaderProps {
-  /** Without one this is the workspace's first screen. */
+  /** The workspace's first screen has no title. */
   title?: string;
   children?: ReactNode;
 }

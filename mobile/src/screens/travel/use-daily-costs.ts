@@ -11,7 +11,7 @@ export interface TripCost extends DailyCost {
   total: Total;
 }
 
-/** Those of the trips that have begun and cost something, in the order given. Undefined during the first read. */
+/** The daily cost of the trips that have begun and cost something, in the order given. Undefined during the first read. */
 export function useDailyCosts(trips: readonly Trip[]): TripCost[] | undefined {
   const { entries } = useLedger();
   const today = useToday();

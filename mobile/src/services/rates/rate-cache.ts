@@ -47,7 +47,7 @@ export class RateCache {
   /** `askedFor` is the day that the backend answered this table for, and undefined for its latest. */
   async add(table: RateTable, fetchedAt: Timestamp, askedFor?: Day): Promise<void> {
     // The backend has no table between this one and the day asked for, so any cached there was withdrawn.
-    // So was the starter table, once there is any other.
+    // The starter table is withdrawn as soon as there is any other.
     const withdrawn = ({ asOf, starter }: RateTable) => starter ?? (asOf >= table.asOf && asOf <= (askedFor ?? asOf));
     const next = [...this.cached.filter((item) => !withdrawn(item.table)), { table, fetchedAt }];
     const newest = newestOf(next);

@@ -6,7 +6,7 @@ import { secureStorage } from './secure-storage';
 export interface StoredSession {
   tokens: Tokens;
   householdId: string | null;
-  /** They have no household because their membership ended elsewhere. */
+  /** The user has no household because their membership ended elsewhere. */
   removed?: boolean;
 }
 

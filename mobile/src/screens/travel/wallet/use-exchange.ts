@@ -56,7 +56,7 @@ export function useExchange({ trip, summary }: WalletParts, start: ExchangeStart
   const withoutStored: Written[] = stored ? [{ entity: 'trip', row: { ...trip, cash_rate: null }, opened: trip }] : [];
 
   function placed(entry: Transaction): Transaction {
-    // It keeps its place before whatever was spent from it.
+    // The exchange must sort before the entries that spent its cash.
     if (stored && entry.id === base.id) return { ...entry, created_at: `${entry.occurred_on}T00:00:00.000Z` };
     const isNewFee = entry.cash_move === 'fee' && !saved.some(({ id }) => id === entry.id);
     return isNewFee && !tripTakes(trip, 'on_trip', today) ? { ...entry, trip_segment: 'statement' } : entry;
