@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
-import { type ChangeResult, type EntityRow, planRestore, RateBook, Refusal } from '@family-ledger/core';
-import type { Backend, Client } from '../../../e2e/support';
-import { createHttp, type Send, sendThrough } from '@/services/api/http';
+import { type ChangeResult, type EntityRow, planRestore, RateBook, Refusal, type Tokens } from '@family-ledger/core';
+import type { Send } from '@/services/api/http';
+import type { Server } from './servers';
 import { signInRoutes } from '@/services/api/routes';
 import type { Undo, Written } from '@/services/writing/ledger-writer';
 import { Killed, PhoneDisk } from '../phone-disk';
@@ -34,7 +34,7 @@ interface Device {
 const clashesOf = ({ ledger, owner }: TestPhone) =>
   ledger.view.tables.getState().clash.rows.filter(({ member_id }) => member_id === owner.userId);
 
-/** Four phones of three members and three releases, living through one seed's edits and faults against a real backend. */
+/** Four phones of three members and three releases, living through one seed's edits and faults. */
 export class Simulation {
   private readonly dice: Dice;
   private readonly witness = new Witness();
@@ -43,7 +43,7 @@ export class Simulation {
   private edits = 0;
 
   constructor(
-    private readonly backend: Backend,
+    private readonly server: Server,
     seed: number,
     /** Counts what happened, by kind. */
     private readonly count: (event: string) => void,
@@ -55,15 +55,15 @@ export class Simulation {
 
   /** Throws if anything was lost, doubled or left different. */
   async run(): Promise<void> {
-    const { owner, partner } = await this.backend.couple();
+    const [owner, partner, third] = this.server.emails;
     try {
       await this.addDevice(owner, 'current');
       await this.addDevice(partner, 'current');
       await this.addDevice(partner, 'later');
-      await this.addDevice(await owner.invite('Old phone'), 'earlier');
+      await this.addDevice(third, 'earlier');
       for (let step = 0; step < STEPS; step++) await this.step(this.dice.pick(this.devices));
       await this.settle();
-      const { changes } = await owner.call<{ changes: EntityRow[] }>('GET', '/sync');
+      const { changes } = await this.read<{ changes: EntityRow[] }>(await this.server.tokensFor(owner), '/sync');
       checkAppliedOnce(this.witness);
       this.witness.values.check(changes, this.witness.reported, this.count);
       checkRecurring(this.witness, changes);
@@ -74,8 +74,13 @@ export class Simulation {
     }
   }
 
-  private async addDevice(member: Client, release: Release): Promise<void> {
-    const direct = sendThrough(createHttp(this.backend.url));
+  private read<Body>({ access_token }: Tokens, url: string): Promise<Body> {
+    return this.server.send({ method: 'GET', url, params: {}, headers: { Authorization: `Bearer ${access_token}` } });
+  }
+
+  private async addDevice(email: string, release: Release): Promise<void> {
+    const direct = this.server.send;
+    const tokens = await this.server.tokensFor(email);
     const toBackend = this.tamper(release === 'earlier' ? sendingWholeRows(direct) : direct);
     const witnessed: Send = async (request) => {
       const answer = await toBackend<{ results: ChangeResult[] }>(request);
@@ -84,13 +89,13 @@ export class Simulation {
     };
     const link = new FaultyLink(witnessed, this.dice, this.count);
     const db = await openSqlDatabase();
-    const owner = { userId: member.userId, householdId: (await member.household()).id };
-    const phone = new TestPhone(new PhoneDisk(db), link.send, owner, await this.backend.tokensFor(member.email));
+    const owner = { userId: tokens.user_id, householdId: (await this.read(tokens, '/me')).household_id };
+    const phone = new TestPhone(new PhoneDisk(db), link.send, owner, tokens);
     phone.newId = this.dice.id;
     // A phone with no rates saves foreign entries as pending.
-    if (this.dice.chance(50)) phone.rates = new RateBook([await member.call('GET', '/rates')]);
+    if (this.dice.chance(50)) phone.rates = new RateBook([await this.read(tokens, '/rates')]);
     link.meanwhile = () => this.step(this.dice.pick(this.devices));
-    this.devices.push({ phone: await phone.launch(), link, email: member.email, release, close: db.closeAsync });
+    this.devices.push({ phone: await phone.launch(), link, email, release, close: db.closeAsync });
   }
 
   private async step(device: Device): Promise<void> {
@@ -112,10 +117,7 @@ export class Simulation {
       [2, ['expired tokens', () => (link.tokenRanOut = true)]],
       [
         phone.tokens ? 1 : 0,
-        [
-          'ended sessions',
-          () => signInRoutes(sendThrough(createHttp(this.backend.url))).signOut(phone.tokens.refresh_token),
-        ],
+        ['ended sessions', () => signInRoutes(this.server.send).signOut(phone.tokens.refresh_token)],
       ],
       [
         phone.disk.full ? 20 : 1,
@@ -139,7 +141,7 @@ export class Simulation {
   private async revive(device: Device): Promise<void> {
     const { phone, email } = device;
     if (phone.disk.running && phone.tokens) return;
-    phone.tokens ??= await this.backend.tokensFor(email);
+    phone.tokens ??= await this.server.tokensFor(email);
     device.last = undefined;
     await phone.launch();
   }
