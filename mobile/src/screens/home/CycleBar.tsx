@@ -34,7 +34,7 @@ export const CycleBar = memoByValue(function CycleBar({ spend, currency }: Cycle
       }
       accessibilityHint={words?.text}
       onPress={() => navigation.navigate('Card', { id: card.id, cycle: cycle.month })}
-      className="min-h-11 justify-center gap-1.5 py-1.5"
+      className="min-h-11 justify-center gap-0.5 py-1"
     >
       <View className="flex-row items-baseline gap-1.5">
         <View className="flex-1 flex-row flex-wrap items-baseline gap-x-1.5">

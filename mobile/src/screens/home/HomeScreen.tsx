@@ -25,14 +25,14 @@ const Figures = memo(function Figures({ overview, onThisMonth }: { overview: Ove
     <>
       <MonthCard overview={overview} onThisMonth={onThisMonth} />
       <InstallHint />
-      <ReviewOffer />
       <TravelControl />
       <View className="flex-row gap-2.5">
         <BudgetCard overview={overview} />
         <NetWorthCard month={overview.worthMonth} />
       </View>
-      <ReportsLink month={overview.month} />
       <CardCycles overview={overview} />
+      <ReviewOffer />
+      <ReportsLink month={overview.month} />
       <BelowTheFold overview={overview} />
     </>
   );
