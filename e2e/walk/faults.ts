@@ -4,7 +4,15 @@ import { LANGUAGE_NAMES, type Language } from '../../mobile/src/i18n/languages';
 import { type Box, readScreen, type ShownText } from './read-screen';
 
 const INBOX_WORDS = ['iPhone', 'Android', 'Authorization', 'POST'];
-const SAME_EVERYWHERE = [...CURRENCIES, ...Object.values(LANGUAGE_NAMES), 'you@example.com', 'CSV', ...INBOX_WORDS];
+const SAME_EVERYWHERE = [
+  ...CURRENCIES,
+  ...Object.values(LANGUAGE_NAMES),
+  'you@example.com',
+  'CSV',
+  'Excel',
+  'ATM',
+  ...INBOX_WORDS,
+];
 /** Links, email addresses and the names of browsers and systems, which no language translates. */
 const UNTRANSLATED = /https?:\/\/[!-~]+|[\w.-]+@[\w.-]+|\b(Chrome|Linux|macOS|Windows)\b/g;
 const RAW = /\b[a-z]\w+\.[a-z]\w+|{{|\b(undefined|null|NaN)\b|\[object/;

@@ -31,7 +31,8 @@ export function readScreen(scale: number): { texts: ShownText[]; spoken: string[
   for (const walker = document.createTreeWalker(root, NodeFilter.SHOW_TEXT); walker.nextNode();) {
     const node = walker.currentNode as Text;
     const isGlyph = /^[\s\p{Co}]*$/u.test(node.data);
-    if (!isGlyph && node.parentElement?.checkVisibility({ opacityProperty: true })) nodes.push(node);
+    if (!isGlyph && node.parentElement?.checkVisibility({ opacityProperty: true, visibilityProperty: true }))
+      nodes.push(node);
   }
 
   const enlarged = [...new Set(nodes.map((node) => node.parentElement as HTMLElement))]
@@ -88,8 +89,10 @@ export function readScreen(scale: number): { texts: ShownText[]; spoken: string[
       });
     }
     if (layer && !layers.includes(layer)) layers.push(layer);
-    const overflows = own.scrollWidth > own.clientWidth || own.scrollHeight > own.clientHeight + 4;
-    const truncated = overflows && style(own).overflowX !== 'visible';
+    // A span inside a line is cut short with that line.
+    const box = style(own).display === 'inline' ? (own.parentElement ?? own) : own;
+    const overflows = box.scrollWidth > box.clientWidth || box.scrollHeight > box.clientHeight + 4;
+    const truncated = overflows && style(box).overflowX !== 'visible';
     return { text: node.data, lines: linesOf(node), truncated, frames, layer: layer ? layers.indexOf(layer) : -1 };
   });
   for (const { element, before } of enlarged) element.style.cssText = before;
