@@ -24,7 +24,7 @@ test('part of a purchase is refunded and shows on it, and the rest takes two tap
   await press('refund-start');
   await shows('entry-type-income', 'Refund');
   await keyIn('300000');
-  await shows('entry-notice', 'The refunds come to more than the ₩89,000 that was paid.');
+  await shows('entry-notice', 'The refunds come to more than the ₩89,000 that was paid.\nReceived by: Jun');
   await press('key-backspace', 'entry-save');
   await shows('home-expense', '₩59,000');
   await shows('home-income', '₩0');
