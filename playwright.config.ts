@@ -5,7 +5,7 @@ import { launchOptions, PHONE } from './e2e/support/browser';
 export default defineConfig({
   testDir: 'e2e',
   // Each worker runs a backend and a browser.
-  workers: Math.max(2, availableParallelism() - 1),
+  workers: Math.max(2, availableParallelism()),
   timeout: 120_000,
   expect: { timeout: 15_000 },
   forbidOnly: Boolean(process.env.CI),
@@ -14,5 +14,11 @@ export default defineConfig({
   reporter: 'list',
   // A folder per run, because a run empties its folder as it starts.
   outputDir: (process.env.E2E_OUTPUT ??= `test-results/${process.pid}`),
-  use: { ...PHONE, launchOptions: launchOptions(), screenshot: 'only-on-failure', actionTimeout: 20_000 },
+  // The headless shell opens no browser window for each test.
+  use: {
+    ...PHONE,
+    launchOptions: launchOptions(['chromium-headless-shell']),
+    screenshot: 'only-on-failure',
+    actionTimeout: 20_000,
+  },
 });

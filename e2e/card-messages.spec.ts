@@ -1,5 +1,6 @@
 import { expect, test } from './support';
 import { tap } from './support/entry-form';
+import { repeats } from './support/repeats';
 
 // The messages are invented, and each household has a card named after the company.
 const CASES = [
@@ -29,7 +30,7 @@ const CASES = [
   },
 ] as const;
 
-for (const { locale, home, card, text, entry, repeated } of CASES) {
+for (const { locale, home, card, text, entry, repeated } of repeats(CASES)) {
   test(`Add, Paste, Save records a purchase offline, and only once, in ${locale}`, async ({ backend, openPhone }) => {
     const { owner } = await backend.couple({ home_currency: home });
     const { id } = await owner.add('card', { name: card, billing_day: 15 });

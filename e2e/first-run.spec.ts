@@ -8,6 +8,7 @@ import { Backend, expect, Phone, test as base } from './support';
 import { PUBLIC_HOST } from './support/browser';
 import { startCaddy } from './support/caddy';
 import { keyIn, saveEntry, tap } from './support/entry-form';
+import { repeats } from './support/repeats';
 
 const OWNER = 'mina@example.com';
 const PARTNER = 'jun@example.com';
@@ -101,7 +102,7 @@ const READERS = [
   { locale: 'en-US', texts: en, subject: 'Sign in to Family Ledger' },
 ];
 
-for (const { locale, texts, subject } of process.env.TEST_FULL ? READERS : READERS.slice(0, 1)) {
+for (const { locale, texts, subject } of repeats(READERS)) {
   test(`from setup to two members through mail, in ${locale}`, async ({ host }) => {
     const mailbox = new Mailbox();
     try {

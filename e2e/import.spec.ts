@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { flowOf, groupBy, type ImportPreview, monthOf, type PastImport } from '@family-ledger/core';
 import type { Page } from '@playwright/test';
 import { type Client, expect, test } from './support';
+import { repeats } from './support/repeats';
 
 async function chooseFile(page: Page, name: string, lines: string[]) {
   const chooser = page.waitForEvent('filechooser');
@@ -39,7 +40,7 @@ const FILES = [
   },
 ] as const;
 
-for (const file of FILES) {
+for (const file of repeats(FILES)) {
   test(`a file goes from choice to undo in ${file.locale}`, async ({ backend, openPhone }) => {
     const owner = await backend.owner({ home_currency: file.home_currency });
     const { page } = await openPhone(owner, { locale: file.locale, path: '/settings' });

@@ -6,11 +6,12 @@ import { addressesOf, writtenBy } from './walk/addresses';
 import { faultsOn } from './walk/faults';
 import { outsizedHousehold } from './walk/outsized-household';
 import { open, Walker } from './walk/walker';
+import { repeats } from './support/repeats';
 
 const LOCALES = { ko: 'ko-KR', en: 'en-US', ja: 'ja-JP' };
 
 /** The other languages only visit each screen. */
-const TAPPED_THROUGH: readonly string[] = process.env.TEST_FULL ? LANGUAGES : ['ja'];
+const TAPPED_THROUGH = repeats(['ja', 'ko', 'en']);
 
 /** The sample household is shared, so whatever the walk's taps change stays on the phone. */
 const keepChanges = (context: BrowserContext) =>
@@ -20,8 +21,10 @@ const keepChanges = (context: BrowserContext) =>
 
 test.describe.configure({ mode: 'parallel' });
 
+const optionsFor = (language) => ({ locale: LOCALES[language], reducedMotion: 'reduce' }) as const;
+
 for (const language of LANGUAGES) {
-  const options = { locale: LOCALES[language], reducedMotion: 'reduce' } as const;
+  const options = optionsFor(language);
 
   test(`every screen of the sample household reads well in ${language}`, async ({ demo, openPhone }) => {
     test.setTimeout(900_000);
@@ -36,6 +39,10 @@ for (const language of LANGUAGES) {
       for (const [name, addresses] of screens) await walker.explore(page, name, addresses.at(-1) ?? '/');
     expect(walker.faults).toEqual([]);
   });
+}
+
+for (const language of repeats(['en', 'ko', 'ja'] as const)) {
+  const options = optionsFor(language);
 
   test(`the longest names and very large figures fit in ${language}`, async ({ backend, openPhone }) => {
     test.setTimeout(300_000);
@@ -46,6 +53,10 @@ for (const language of LANGUAGES) {
     await walker.visit(page, await addressesOf(owner));
     expect(walker.faults).toEqual([]);
   });
+}
+
+for (const language of repeats(['ko', 'en', 'ja'] as const)) {
+  const options = optionsFor(language);
 
   test(`the way in, an empty ledger and the lock read well in ${language}`, async ({ backend, openPhone }) => {
     test.setTimeout(300_000);

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { expect, PHONE, SMALL_PHONE, test } from '../support';
 import { faultsOn } from '../walk/faults';
 import { type ExtremeHousehold, extremeHousehold } from './extreme-household';
+import { repeats } from '../support/repeats';
 
 /** Goes through Home, the calendar, Assets and what they open, stopping to look at each. */
 async function tour(page: Page, look: (place: string) => Promise<void>): Promise<void> {
@@ -27,7 +28,7 @@ async function tour(page: Page, look: (place: string) => Promise<void>): Promise
 let extreme: ExtremeHousehold;
 test.beforeAll(async ({ backend }) => void (extreme = await extremeHousehold(backend)));
 
-for (const language of ['en', 'ko', 'ja'] as const) {
+for (const language of repeats(['en', 'ko', 'ja'] as const)) {
   test(`with extreme data nothing wraps, overlaps or is cut in ${language}`, async ({ openPhone }) => {
     const { page } = await openPhone(extreme.owner, { locale: language, reducedMotion: 'reduce' });
     await tour(page, async (place) => {
@@ -48,7 +49,7 @@ async function audit(page: Page, place: string): Promise<void> {
   expect(found, place).toEqual([]);
 }
 
-for (const colorScheme of ['light', 'dark'] as const) {
+for (const colorScheme of repeats(['light', 'dark'] as const)) {
   test(`Home and Assets pass axe, full and empty, ${colorScheme}`, async ({ backend, openPhone }) => {
     const options = { colorScheme, reducedMotion: 'reduce', viewport: { width: 390, height: 2600 } } as const;
     const { page } = await openPhone(extreme.owner, options);

@@ -22,9 +22,9 @@ export function onPath(names: string[]): string {
 }
 
 /** The Chromium on PATH, kept from contacting its maker. */
-export function launchOptions(): LaunchOptions {
+export function launchOptions(preferred: string[] = []): LaunchOptions {
   return {
-    executablePath: onPath(NAMES),
+    executablePath: onPath([...preferred, ...NAMES]),
     args: [
       '--disable-gpu',
       '--disable-background-networking',

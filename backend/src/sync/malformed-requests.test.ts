@@ -65,7 +65,7 @@ test('no route answers a malformed request with a 500', async () => {
       expect({ path, failed: answer.status >= 500 && !isAppleOff }).toEqual({ path, failed: false });
       if (answer.status >= 400) expect(answer.body).toMatchObject({ status: answer.status, code: expect.any(String) });
     });
-    await fc.assert(property, { numRuns: 40 });
+    await fc.assert(property, { numRuns: process.env.TEST_FULL ? 40 : 12 });
   }
 });
 
@@ -89,7 +89,7 @@ test('a good row with any fields spoiled is refused or stored, and the ledger st
     expect(results).toHaveLength(batch.length);
     for (const { status } of results) statuses.add(status);
   });
-  await fc.assert(property, { numRuns: 100 });
+  await fc.assert(property, { numRuns: process.env.TEST_FULL ? 100 : 40 });
 
   expect([...statuses].sort()).toEqual([200, 403, 409, 422]);
   expect(await owner.outcome('PATCH', '/households/current', { home_currency: 'USD' })).toBe('200');
