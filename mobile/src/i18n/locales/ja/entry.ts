@@ -52,7 +52,7 @@ export const entry: Translation<'entry'> = {
     drop: '残りを取り消す',
     keep: '分割払いを残す',
     dropping_other: '保存すると、残りの分割払い{{count}}回分も削除されます。',
-    refunded: '{{amount}}返金済み',
+    refunded: '{{amount}} 返金済み',
   },
   doubt: {
     title: 'この内容で合っていますか？',
