@@ -10,8 +10,8 @@ import { repeats } from './support/repeats';
 
 const LOCALES = { ko: 'ko-KR', en: 'en-US', ja: 'ja-JP' };
 
-/** The other languages only visit each screen. */
-const TAPPED_THROUGH = repeats(['ja', 'ko', 'en']);
+/** Tapping through takes minutes, so the screens are shared out between this many tests. */
+const PARTS = 4;
 
 /** The sample household is shared, so whatever the walk's taps change stays on the phone. */
 const keepChanges = (context: BrowserContext) =>
@@ -23,22 +23,33 @@ test.describe.configure({ mode: 'parallel' });
 
 const optionsFor = (language) => ({ locale: LOCALES[language], reducedMotion: 'reduce' }) as const;
 
-for (const language of LANGUAGES) {
-  const options = optionsFor(language);
+async function openSample(demo, openPhone, language) {
+  const { owner } = await demo.sampleCouple();
+  const walker = new Walker({ language, written: await writtenBy(owner) });
+  const { page } = await openPhone(owner, { ...optionsFor(language), prepare: keepChanges });
+  await expect(page.getByTestId('home-expense')).toBeVisible();
+  return { page, walker, screens: await addressesOf(owner) };
+}
 
+for (const language of LANGUAGES) {
   test(`every screen of the sample household reads well in ${language}`, async ({ demo, openPhone }) => {
     test.setTimeout(900_000);
-    const { owner } = await demo.sampleCouple();
-    const walker = new Walker({ language, written: await writtenBy(owner) });
-    const screens = await addressesOf(owner);
-    const { page } = await openPhone(owner, { ...options, prepare: keepChanges });
-    await expect(page.getByTestId('home-expense')).toBeVisible();
-
+    const { page, walker, screens } = await openSample(demo, openPhone, language);
     await walker.visit(page, screens);
-    if (TAPPED_THROUGH.includes(language))
-      for (const [name, addresses] of screens) await walker.explore(page, name, addresses.at(-1) ?? '/');
     expect(walker.faults).toEqual([]);
   });
+}
+
+for (const language of repeats(['ja', 'ko', 'en'] as const)) {
+  for (let part = 0; part < PARTS; part++) {
+    test(`what each control opens reads well in ${language}, part ${part + 1}`, async ({ demo, openPhone }) => {
+      test.setTimeout(900_000);
+      const { page, walker, screens } = await openSample(demo, openPhone, language);
+      for (const [name, addresses] of screens.filter((_, index) => index % PARTS === part))
+        await walker.explore(page, name, addresses.at(-1) ?? '/');
+      expect(walker.faults).toEqual([]);
+    });
+  }
 }
 
 for (const language of repeats(['en', 'ko', 'ja'] as const)) {

@@ -13,8 +13,8 @@ const SAME_EVERYWHERE = [
   'ATM',
   ...INBOX_WORDS,
 ];
-/** Links, email addresses and the names of browsers and systems, which no language translates. */
-const UNTRANSLATED = /https?:\/\/[!-~]+|[\w.-]+@[\w.-]+|\b(Chrome|Linux|macOS|Windows)\b/g;
+/** Links, email addresses, keys and the names of browsers and systems, which no language translates. */
+const UNTRANSLATED = /https?:\/\/[!-~]+|[\w.-]+@[\w.-]+|Bearer \S+|\b(Chrome|Linux|macOS|Windows)\b/g;
 const RAW = /\b[a-z]\w+\.[a-z]\w+|{{|\b(undefined|null|NaN)\b|\[object/;
 const FOREIGN: Record<Language, RegExp> = {
   en: /[가-힣ぁ-ヺ一-鿿]/,
@@ -54,8 +54,8 @@ function wordingFaults(text: string, { language, written }: Reader): string[] {
 function layoutFaults(shown: ShownText, all: ShownText[], { written }: Reader): string[] {
   const { text, lines, frames, layer, truncated } = shown;
   if (truncated) return without(written, text) === text ? ['is cut short'] : [];
-  // An address has no spaces, and must break somewhere.
-  const broken = /@|:\/\//.test(text) ? '' : lines.map((line) => line.text).join('|');
+  // An address or a key has no spaces, and must break somewhere.
+  const broken = /@|:\/\/|^Bearer /.test(text) ? '' : lines.map((line) => line.text).join('|');
   const crossed = all.find(
     (other) =>
       other !== shown &&

@@ -31,6 +31,8 @@ export function readScreen(scale: number): { texts: ShownText[]; spoken: string[
   for (const walker = document.createTreeWalker(root, NodeFilter.SHOW_TEXT); walker.nextNode();) {
     const node = walker.currentNode as Text;
     const isGlyph = /^[\s\p{Co}]*$/u.test(node.data);
+    // A field draws its own text, and the node inside it has no place on the page.
+    if (node.parentElement instanceof HTMLTextAreaElement) continue;
     if (!isGlyph && node.parentElement?.checkVisibility({ opacityProperty: true, visibilityProperty: true }))
       nodes.push(node);
   }
