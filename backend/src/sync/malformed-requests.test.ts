@@ -89,7 +89,10 @@ test('a good row with any fields spoiled is refused or stored, and the ledger st
     expect(results).toHaveLength(batch.length);
     for (const { status } of results) statuses.add(status);
   });
-  await fc.assert(property, { numRuns: process.env.TEST_FULL ? 100 : 40 });
+  // Chance alone seldom makes a row that is older than the stored one.
+  const { entity, row } = good.find((item) => item.entity === 'trip');
+  const stale = change({ entity, row: { ...row, name: 'Stale', updated_at: '2000-01-01T00:00:00.000Z' } });
+  await fc.assert(property, { numRuns: process.env.TEST_FULL ? 100 : 40, examples: [[[stale]]] });
 
   expect([...statuses].sort()).toEqual([200, 403, 409, 422]);
   expect(await owner.outcome('PATCH', '/households/current', { home_currency: 'USD' })).toBe('200');
